@@ -1,0 +1,53 @@
+import { isWithin, weekdayOf, type LocalDate } from '../shared/dates';
+import type { AbsenceRequest, AttendanceRecord, MarkValue, Pupil, Register } from './schema';
+
+export type Standing = Pick<AttendanceRecord, 'status' | 'reason' | 'note' | 'approval'>;
+type RequestFacts = Pick<AbsenceRequest, 'approval' | 'reason' | 'note'>;
+
+export const isLive = (request: Pick<AbsenceRequest, 'approval'>): boolean =>
+  request.approval === 'requested' || request.approval === 'approved';
+
+export const isEnrolled = (child: Pick<Pupil, 'spans'>, date: LocalDate): boolean =>
+  child.spans.some((span) => isWithin(date, span));
+
+export type OpeningDays = { openWeekdays: Register['openWeekdays']; closures: { from: LocalDate; to: LocalDate }[] };
+
+export const isOpen = (location: OpeningDays, date: LocalDate): boolean =>
+  location.openWeekdays.includes(weekdayOf(date)) && !location.closures.some((closure) => isWithin(date, closure));
+
+/** Each child's live request for a day. Live requests never overlap, so there is at most one. */
+export const liveRequestsOn = (requests: readonly AbsenceRequest[], date: LocalDate): Map<string, AbsenceRequest> =>
+  new Map(requests.filter((each) => isLive(each) && each.days.includes(date)).map((each) => [each.childId, each]));
+
+/** Where a child stands, given the staff mark and the request that covers the day. Null is "Not marked". */
+export function standingOf(mark: MarkValue | undefined, covering: RequestFacts | undefined): Standing | null {
+  const request = covering && isLive(covering) ? covering : undefined;
+  if (mark?.status === 'present') return { status: 'present', reason: null, note: mark.note, approval: 'none' };
+  if (!request)
+    return mark?.status ? { status: 'absent', reason: mark.reason, note: mark.note, approval: 'none' } : null;
+
+  const approval = request.approval === 'approved' ? 'approved' : 'requested';
+  if (!mark?.status) return { status: 'absent', reason: request.reason, note: request.note, approval };
+  if (approval === 'requested') return { status: 'absent', reason: mark.reason, note: mark.note, approval };
+  const reason = mark.reason === 'other' ? request.reason : mark.reason;
+  return { status: 'absent', reason, note: mark.note, approval: reason === request.reason ? 'approved' : 'none' };
+}
+
+/** `absent` leaves out the `excluded`, which are approved holidays. */
+export interface Counts {
+  present: number;
+  absent: number;
+  excluded: number;
+}
+
+export const countedAs = (standing: Pick<Standing, 'status' | 'reason' | 'approval'>): keyof Counts =>
+  standing.reason === 'holiday' && standing.approval === 'approved' ? 'excluded' : standing.status;
+
+export function countsOf(standings: Iterable<Standing | null>): Counts {
+  const counts = { present: 0, absent: 0, excluded: 0 };
+  for (const standing of standings) if (standing) counts[countedAs(standing)] += 1;
+  return counts;
+}
+
+export const rateOf = ({ present, absent }: Pick<Counts, 'present' | 'absent'>): number | null =>
+  present + absent === 0 ? null : present / (present + absent);

@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { defineFaults } from '../shared/faults';
+import { id, instant, line, weekday } from '../shared/fields';
+import { MODULES } from '../shared/modules';
+
+export const institutionFaults = defineFaults({
+  alreadyMember: {
+    status: 409,
+    en: 'This account already belongs to an institution',
+    el: 'Ο λογαριασμός ανήκει ήδη σε μια σχολική μονάδα',
+    cs: 'Tento účet už patří k jiné instituci',
+    hu: 'Ez a fiók már tartozik egy intézményhez',
+  },
+  badCurrency: {
+    status: 422,
+    en: 'Enter a three-letter code such as EUR',
+    el: 'Γράψτε έναν κωδικό τριών γραμμάτων, όπως EUR',
+    cs: 'Zadejte třípísmenný kód, například CZK',
+    hu: 'Hárombetűs kódot adjon meg, például HUF',
+  },
+  badTimeZone: {
+    status: 422,
+    en: 'Choose a time zone such as Europe/Prague',
+    el: 'Επιλέξτε ζώνη ώρας, όπως Europe/Athens',
+    cs: 'Vyberte časové pásmo, například Europe/Prague',
+    hu: 'Válasszon időzónát, például Europe/Budapest',
+  },
+});
+
+export const timeZone = line(64).refine((zone) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: zone }));
+  } catch {
+    return false;
+  }
+}, 'badTimeZone');
+
+export const institutionSchema = z.object({
+  id,
+  name: z.string(),
+  currency: z.string(),
+  enabledModules: z.array(z.enum(MODULES)),
+  createdAt: instant,
+});
+export type Institution = z.output<typeof institutionSchema>;
+
+export const setupSchema = z.object({
+  name: line(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'badCurrency'),
+  locationName: line(),
+  timeZone,
+});
+
+export const locationSchema = z.object({
+  id,
+  institutionId: id,
+  name: z.string(),
+  timeZone: z.string(),
+  /** ISO 3166 code that completes local phone numbers. Null for a zone of no country, such as UTC. */
+  country: z.string().nullable(),
+  openWeekdays: z.array(weekday),
+});
+export type Location = z.output<typeof locationSchema>;
