@@ -1,0 +1,3 @@
+import { accountsApi } from '@rollbook/core/accounts/api';
+
+export const access = [{ endpoint: accountsApi.profile, own: true }];

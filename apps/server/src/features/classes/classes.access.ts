@@ -1,0 +1,6 @@
+import { classesApi } from '@rollbook/core/classes/api';
+
+export const access = [
+  { endpoint: classesApi.list, own: true },
+  { endpoint: classesApi.create, input: ({ location }) => ({ body: { name: 'Foxes', locationId: location.id } }) },
+];

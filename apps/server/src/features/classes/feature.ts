@@ -1,0 +1,12 @@
+import { classesApi } from '@rollbook/core/classes/api';
+import type { Feature } from '#platform/feature';
+import { found, route } from '#platform/http/route';
+import { listClasses } from './queries';
+import { addClasses } from './service';
+
+export const classes: Feature = {
+  routes: [
+    route(classesApi.list, async ({ db, caller, now }) => ({ items: await listClasses(db, caller, now) })),
+    route(classesApi.create, async ({ db, body }) => found((await addClasses(db, body.locationId, [body.name]))[0])),
+  ],
+};

@@ -1,0 +1,10 @@
+import { institutionApi } from '@rollbook/core/institution/api';
+
+export const access = [
+  { endpoint: institutionApi.locations, own: true },
+  {
+    endpoint: institutionApi.create,
+    own: true,
+    input: () => ({ body: { name: 'Second', currency: 'EUR', locationName: 'Main', timeZone: 'UTC' } }),
+  },
+];

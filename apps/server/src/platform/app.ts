@@ -1,0 +1,13 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Config } from './config';
+import type { Database } from './database/database';
+
+/** What a running server offers its features. */
+export interface App {
+  config: Config;
+  database: Database;
+  clock: () => Date;
+  log: FastifyBaseLogger;
+  /** The address that links in mail begin with. It never comes from a request. */
+  publicUrl: () => string;
+}

@@ -1,0 +1,57 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+} from 'kysely';
+
+const CACHED_STATEMENTS = 500;
+
+/** A deferred transaction that later writes fails at once when another process holds the lock; this one waits. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Without this, Kysely leaves a failed migration half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function open(file: string) {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  // FULL is what makes an acknowledged write survive a power cut, and it has to be set on every open.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => void connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    prepare(sql: string) {
+      let statement = statements.get(sql);
+      if (!statement) {
+        if (statements.size >= CACHED_STATEMENTS) statements.clear();
+        statements.set(sql, (statement = connection.prepare(sql)));
+      }
+      return statement;
+    },
+  };
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const config = { database: open(file) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}

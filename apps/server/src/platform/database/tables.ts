@@ -1,0 +1,92 @@
+import type { LocalDate } from '@rollbook/core/shared/dates';
+import type { Language } from '@rollbook/core/shared/strings';
+import type { Role } from '@rollbook/core/staff/schema';
+
+/** SQLite binds no booleans, so both engines store 0 and 1. Instants are ISO text, and lists are JSON text. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** A row that belongs to an institution, and so is reached through a `Scope`. */
+export interface Owned {
+  institutionId: string;
+}
+
+/** The tables that every feature builds on. A feature adds its own by declaration merging, beside its migration. */
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    name: string;
+    passwordHash: string | null;
+    language: Language;
+    createdAt: string;
+  };
+  sessions: { id: string; userId: string; refreshHash: string; expiresAt: string };
+  accessTokens: { hash: string; sessionId: string; expiresAt: string };
+  /** One-use links. `makerMemberId` is null for those that no manager made. */
+  links: {
+    hash: string;
+    purpose: 'invite' | 'signUp' | 'reset';
+    memberId: string | null;
+    userId: string | null;
+    makerMemberId: string | null;
+    expiresAt: string;
+  };
+  institutions: { id: string; name: string; currency: string; enabledModules: string; createdAt: string };
+  locations: Owned & { id: string; name: string; timeZone: string; country: string | null; openWeekdays: string };
+  closures: Owned & { id: string; locationId: string; from: LocalDate; to: LocalDate; name: string };
+  members: Owned & {
+    id: string;
+    userId: string | null;
+    email: string;
+    role: Role;
+    locationIds: string;
+    status: 'invited' | 'active' | 'removed';
+  };
+  classes: Owned & { id: string; locationId: string; name: string; archived: Flag; version: number };
+  classTeachers: Owned & { classId: string; memberId: string };
+  slots: Owned & {
+    id: string;
+    classId: string;
+    weekday: number;
+    startTime: string;
+    endTime: string;
+    subject: string;
+    teacherId: string | null;
+    remoteUrl: string | null;
+    /** A removed slot stays for the sake of its attendance records. */
+    removed: Flag;
+  };
+  /** `classId` is the class of the latest enrolment. */
+  children: Owned & { id: string; classId: string; firstName: string; lastName: string; birthDate: LocalDate };
+  enrolments: Owned & { childId: string; classId: string; from: LocalDate; to: LocalDate | null };
+  parents: Owned & {
+    id: string;
+    name: string;
+    email: string | null;
+    phone: string | null;
+    language: Language;
+    inviteStatus: 'pending' | 'accepted';
+    linkHash: string | null;
+    /** The manager who copied the link. Null for a link that only the parent's mailbox has seen. */
+    linkMakerId: string | null;
+  };
+  childParents: Owned & { childId: string; parentId: string; position: number };
+  outbox: {
+    id: string;
+    institutionId: string | null;
+    channel: 'mail' | 'sms';
+    /** What it is, such as `staffInvite`, and the id of the record that it is about. */
+    topic: string;
+    subjectId: string;
+    recipient: string;
+    /** JSON. Emptied once the message is sent or given up, as it may hold a link. */
+    payload: string | null;
+    status: 'queued' | 'sent' | 'failed';
+    attempts: number;
+    dueAt: string;
+    createdAt: string;
+  };
+}
+
+export type OwnedTable = { [Name in keyof Tables]: Tables[Name] extends Owned ? Name : never }[keyof Tables];

@@ -1,0 +1,96 @@
+import type { ModuleName } from '@rollbook/core/shared/modules';
+import type { Language } from '@rollbook/core/shared/strings';
+import type { Role } from '@rollbook/core/staff/schema';
+import { sql } from 'kysely';
+import type { Connection } from '../database/scope';
+import { prepared } from '../database/prepared';
+import { hashOf } from '../secrets';
+
+interface Person {
+  name: string;
+  language: Language;
+}
+
+interface Inside {
+  institutionId: string;
+  modules: ModuleName[];
+}
+
+export interface Staff extends Person, Inside {
+  userId: string;
+  memberId: string;
+  role: Role;
+}
+
+export interface Account extends Person {
+  userId: string;
+  sessionId: string;
+  email: string;
+  /** The active membership, if there is one. */
+  staff: Staff | null;
+}
+
+export interface ParentCaller extends Person, Inside {
+  parentId: string;
+}
+
+const accounts = (db: Connection) =>
+  db.unscoped
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('members', (join) =>
+      join.onRef('members.userId', '=', 'users.id').on((eb) => eb('members.status', '=', sql.lit('active' as const))),
+    )
+    .leftJoin('institutions', 'institutions.id', 'members.institutionId')
+    .select([
+      'sessions.id as sessionId',
+      'users.id as userId',
+      'users.name',
+      'users.email',
+      'users.language',
+      'members.id as memberId',
+      'members.role',
+      'members.institutionId',
+      'institutions.enabledModules',
+    ]);
+
+const byAccessToken = prepared((db, args: { hash: string; now: string }) =>
+  accounts(db)
+    .innerJoin('accessTokens', 'accessTokens.sessionId', 'sessions.id')
+    .where('accessTokens.hash', '=', args.hash)
+    .where('accessTokens.expiresAt', '>', args.now),
+);
+
+const bySession = prepared((db, args: { id: string }) => accounts(db).where('sessions.id', '=', args.id));
+
+function toAccount([row]: Awaited<ReturnType<typeof bySession>>): Account | undefined {
+  if (!row) return undefined;
+  const { sessionId, userId, name, email, language, memberId, role, institutionId, enabledModules } = row;
+  const staff =
+    memberId && role && institutionId && enabledModules
+      ? { userId, name, language, memberId, role, institutionId, modules: JSON.parse(enabledModules) as ModuleName[] }
+      : null;
+  return { sessionId, userId, name, email, language, staff };
+}
+
+/** Looks the token up on every call, so that a removal or sign-out takes effect at once in every process. */
+export const findAccount = async (db: Connection, token: string, now: Date) =>
+  toAccount(await byAccessToken(db, { hash: hashOf(token), now: now.toISOString() }));
+
+export const findAccountOfSession = async (db: Connection, id: string) => toAccount(await bySession(db, { id }));
+
+/** The first use of a parent's link accepts her invitation. */
+export async function findParent(db: Connection, token: string): Promise<ParentCaller | undefined> {
+  const row = await db.unscoped
+    .selectFrom('parents')
+    .innerJoin('institutions', 'institutions.id', 'parents.institutionId')
+    .select(['parents.id', 'parents.name', 'language', 'institutionId', 'inviteStatus', 'enabledModules'])
+    .where('linkHash', '=', hashOf(token))
+    .executeTakeFirst();
+  if (!row) return undefined;
+  if (row.inviteStatus === 'pending') {
+    await db.unscoped.updateTable('parents').set({ inviteStatus: 'accepted' }).where('id', '=', row.id).execute();
+  }
+  const modules = JSON.parse(row.enabledModules) as ModuleName[];
+  return { parentId: row.id, name: row.name, language: row.language, institutionId: row.institutionId, modules };
+}

@@ -1,0 +1,38 @@
+import { Cron } from 'croner';
+import type { App } from './app';
+
+/** Background work. Every process runs every job, so a job claims its rows in the database and catches up by itself. */
+export interface Job {
+  /** A transaction can start it early with `notify({ wake: name })`. */
+  name: string;
+  /** A cron pattern. The job also runs at start. */
+  schedule: string;
+  run: (app: App) => Promise<void>;
+}
+
+/** Returns a function that stops the jobs and waits for those under way. */
+export function startJobs(app: App, jobs: Job[]): () => Promise<void> {
+  let stopped = false;
+  const runners = jobs.map((job) => {
+    let tail = Promise.resolve();
+    let waiting = false;
+    const trigger = () => {
+      if (waiting) return;
+      waiting = true;
+      tail = tail
+        .then(() => {
+          waiting = false;
+          return stopped ? undefined : job.run(app);
+        })
+        .catch((error: unknown) => app.log.error({ err: error, job: job.name }, 'A job failed'));
+    };
+    app.database.notices.on('notice', (notice) => 'wake' in notice && notice.wake === job.name && trigger());
+    trigger();
+    return { cron: new Cron(job.schedule, { unref: true }, trigger), idle: () => tail };
+  });
+  return async () => {
+    stopped = true;
+    for (const { cron } of runners) cron.stop();
+    await Promise.all(runners.map(({ idle }) => idle()));
+  };
+}

@@ -1,0 +1,124 @@
+import websocket, { type WebSocket } from '@fastify/websocket';
+import { CLOSED_UNAUTHORIZED, HEARTBEAT, type RealtimeEvent } from '@rollbook/core/shared/realtime';
+import type { FastifyInstance } from 'fastify';
+import type { App } from './app';
+import { findAccount, findAccountOfSession, type Account } from './http/callers';
+
+const CLOSED_TRY_AGAIN = 1013;
+const EVERY_CLASS = '*';
+
+interface Listener {
+  socket: WebSocket;
+  sessionId: string;
+  institutionId: string;
+  /** Class ids, or `EVERY_CLASS` for a manager. */
+  channels: string[];
+  answered: boolean;
+}
+
+/** The open sockets of this process, found by institution and class without a walk over all of them. */
+class Rooms {
+  readonly all = new Set<Listener>();
+  private readonly rooms = new Map<string, Set<Listener>>();
+
+  private keys = ({ institutionId, channels }: Listener) => [
+    institutionId,
+    ...channels.map((each) => `${institutionId} ${each}`),
+  ];
+
+  join(listener: Listener) {
+    this.all.add(listener);
+    for (const key of this.keys(listener)) this.rooms.set(key, (this.rooms.get(key) ?? new Set()).add(listener));
+  }
+
+  leave(listener: Listener) {
+    this.all.delete(listener);
+    for (const key of this.keys(listener)) {
+      const room = this.rooms.get(key);
+      if (room?.delete(listener) && room.size === 0) this.rooms.delete(key);
+    }
+  }
+
+  in(institutionId: string, channel?: string): Listener[] {
+    return [...(this.rooms.get(channel ? `${institutionId} ${channel}` : institutionId) ?? [])];
+  }
+}
+
+/** `GET /realtime?token=<access token>`: a member's socket joins the channels of every class that she may see. */
+export async function serveRealtime(server: FastifyInstance, app: App) {
+  const { database } = app;
+  const rooms = new Rooms();
+
+  async function channelsOf(account: Account | undefined) {
+    if (!account?.staff) return undefined;
+    const { role, memberId, institutionId } = account.staff;
+    if (role === 'manager') return [EVERY_CLASS];
+    const taught = await database
+      .read(institutionId)
+      .from('classTeachers')
+      .select('classId')
+      .where('memberId', '=', memberId)
+      .execute();
+    return taught.map((row) => row.classId);
+  }
+
+  async function admit(socket: WebSocket, token: unknown) {
+    const account = typeof token === 'string' ? await findAccount(database, token, app.clock()) : undefined;
+    const channels = await channelsOf(account);
+    if (!account?.staff || !channels) return socket.close(CLOSED_UNAUTHORIZED);
+    if (socket.readyState !== socket.OPEN) return;
+    const listener = {
+      socket,
+      channels,
+      sessionId: account.sessionId,
+      institutionId: account.staff.institutionId,
+      answered: true,
+    };
+    rooms.join(listener);
+    socket.on('pong', () => (listener.answered = true)).on('close', () => rooms.leave(listener));
+    socket.send(HEARTBEAT.text);
+  }
+
+  /** Access may have changed, so the socket hears nothing until it has been looked up again. */
+  async function review(listener: Listener, message: string) {
+    rooms.leave(listener);
+    const account = await findAccountOfSession(database, listener.sessionId);
+    const channels = await channelsOf(account);
+    if (!channels || account?.staff?.institutionId !== listener.institutionId)
+      return listener.socket.close(CLOSED_UNAUTHORIZED);
+    if (listener.socket.readyState !== listener.socket.OPEN) return;
+    listener.channels = channels;
+    rooms.join(listener);
+    listener.socket.send(message);
+  }
+
+  function broadcast(institutionId: string, event: RealtimeEvent) {
+    const message = JSON.stringify(event);
+    if (event.type === 'workspace.changed') {
+      for (const listener of rooms.in(institutionId))
+        review(listener, message).catch(() => listener.socket.close(CLOSED_TRY_AGAIN));
+      return;
+    }
+    for (const channel of [event.classId, EVERY_CLASS]) {
+      for (const { socket } of rooms.in(institutionId, channel)) socket.send(message);
+    }
+  }
+
+  database.notices.on('notice', (notice) => 'event' in notice && broadcast(notice.institutionId, notice.event));
+  database.notices.on('gap', () => rooms.all.forEach(({ socket }) => socket.close(CLOSED_TRY_AGAIN)));
+
+  const heartbeat = setInterval(() => {
+    for (const listener of rooms.all) {
+      if (!listener.answered) listener.socket.terminate();
+      listener.answered = false;
+      listener.socket.ping();
+      listener.socket.send(HEARTBEAT.text);
+    }
+  }, HEARTBEAT.everyMs).unref();
+  server.addHook('onClose', () => clearInterval(heartbeat));
+
+  await server.register(websocket, { options: { maxPayload: 1024 } });
+  server.get<{ Querystring: { token?: unknown } }>('/realtime', { websocket: true }, (socket, request) =>
+    admit(socket, request.query.token).catch(() => socket.close(CLOSED_TRY_AGAIN)),
+  );
+}

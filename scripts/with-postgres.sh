@@ -1,0 +1,16 @@
+#!/usr/bin/env bash
+# Runs a command with TEST_DATABASE_URL naming a throw-away PostgreSQL server on loopback.
+set -euo pipefail
+
+bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
+data=$(mktemp -d)
+port=$(node -e 'const s = net.createServer().listen(0, "127.0.0.1", () => { console.log(String(s.address().port)); s.close(); })')
+
+as_owner() { (cd / && if [ "$(id -u)" = 0 ]; then runuser -u postgres -- "$@"; else "$@"; fi); }
+[ "$(id -u)" != 0 ] || chown postgres "$data"
+trap 'as_owner "$bin/pg_ctl" -D "$data" -m immediate stop >/dev/null || true; rm -rf "$data"' EXIT
+
+as_owner "$bin/initdb" -D "$data" -U rollbook -A trust -E UTF8 --locale=C.UTF-8 --no-sync >/dev/null
+as_owner "$bin/pg_ctl" -D "$data" -l "$data/log" -o "-p $port -k $data -h 127.0.0.1" -w start >/dev/null
+
+TEST_DATABASE_URL="postgres://rollbook@127.0.0.1:$port/postgres" TEST_POSTGRES_DATA="$data" "$@"
