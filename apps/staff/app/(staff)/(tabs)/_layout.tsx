@@ -1,0 +1,1 @@
+export { SectionTabs as default } from '@/src/features/shell/SectionTabs';

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import { TextField, type TextFieldProps } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { useFaultText } from '@/src/locales/language';
+import type { Form } from './useForm';
+
+interface Bound<Values extends FieldValues, Name extends Path<Values>> {
+  form: Form<Values>;
+  name: Name;
+}
+
+function useField<Values extends FieldValues, Name extends Path<Values>>({ form, name }: Bound<Values, Name>) {
+  const faultText = useFaultText();
+  const { field, fieldState } = useController({ control: form.control, name });
+  return { ...field, error: fieldState.error?.message && faultText(fieldState.error.message) };
+}
+
+interface Control<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error: string | undefined;
+}
+
+/** Binds any control: `<FormField form={form} name="role">{(field) => <Choice {...field} … />}</FormField>`. */
+export function FormField<Values extends FieldValues, Name extends Path<Values>>({
+  children,
+  ...bound
+}: Bound<Values, Name> & { children: (field: Control<PathValue<Values, Name>>) => ReactElement }) {
+  const { value, onChange, error } = useField(bound);
+  return children({ value, onChange, error });
+}
+
+/** A text field of a form. Enter submits, except in a multiline one. */
+export function FormText<Values extends FieldValues>({
+  form,
+  name,
+  ...rest
+}: Bound<Values, Path<Values>> & TextFieldProps) {
+  const { value, onChange, onBlur, ref, error } = useField({ form, name });
+  const onSubmitEditing = rest.multiline ? undefined : form.submit;
+  return (
+    <TextField
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      onSubmitEditing={onSubmitEditing}
+      error={error}
+      {...rest}
+    />
+  );
+}
+
+export function FormFailure<Values extends FieldValues>({ form }: { form: Form<Values> }) {
+  const faultText = useFaultText();
+  const mended = form.failure === 'invalid' && Object.keys(form.formState.errors).length === 0;
+  return form.failure && !mended ? <Notice tone="bad" text={faultText(form.failure)} /> : null;
+}

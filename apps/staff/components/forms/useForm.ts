@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  useForm as useHookForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { ApiError } from '@/src/services/api-error';
+
+export interface Form<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
+  submit: () => void;
+  busy: boolean;
+  /** Why the last attempt failed. */
+  failure: unknown;
+  /** True while closing would lose typed text. */
+  isUnsaved: () => boolean;
+}
+
+interface Options<Values extends FieldValues, Parsed> {
+  /** The endpoint's own schema, so that the form and the server agree. */
+  schema: z.ZodType<Parsed, Values>;
+  defaults: NoInfer<DefaultValues<Values>>;
+  /** May close the form or navigate when it has saved. What it throws is shown, by field where the server names one. */
+  onSubmit: (values: Parsed) => Promise<unknown>;
+}
+
+export function useForm<Values extends FieldValues, Parsed>({
+  schema,
+  defaults,
+  onSubmit,
+}: Options<Values, Parsed>): Form<Values> {
+  const form = useHookForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues: defaults });
+  const [failure, setFailure] = useState<unknown>();
+  const saving = useRef(false);
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function save(values: Parsed) {
+    if (saving.current) return;
+    saving.current = true;
+    setFailure(undefined);
+    try {
+      await onSubmit(values);
+      form.reset(form.getValues());
+    } catch (error) {
+      const fields = Object.entries((error instanceof ApiError && error.fields) || {});
+      const shown = fields.filter(([path]) => form.getValues(path as Path<Values>) !== undefined);
+      for (const [path, code] of shown) form.setError(path as Path<Values>, { message: code });
+      setFailure(shown.length > 0 ? 'invalid' : error);
+    } finally {
+      saving.current = false;
+    }
+  }
+
+  return {
+    ...(form as UseFormReturn<Values, unknown, unknown>),
+    submit: () => void form.handleSubmit(save, () => setFailure('invalid'))(),
+    busy: isSubmitting,
+    failure,
+    isUnsaved: () => isDirty && !saving.current,
+  };
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, radii, sizes, space } from '@/src/theme/tokens';
+import { Icon, type IconData } from './Icon';
+import { Text } from './Text';
+import { Touch, type TouchProps } from './Touch';
+
+interface Props extends Omit<TouchProps, 'children'> {
+  label: string;
+  icon?: IconData;
+}
+
+export function Chip({ label, icon, style, ...rest }: Props) {
+  const ink = rest.selected ? 'brightGold' : 'navy';
+  return (
+    <Touch {...rest} style={[styles.chip, rest.selected && styles.selected, style]}>
+      <Text color={ink} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {icon && <Icon icon={icon} size={18} color={ink} />}
+    </Touch>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipStrip({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    borderWidth: sizes.rim,
+    borderColor: colors.gold,
+    backgroundColor: colors.white,
+  },
+  selected: { backgroundColor: colors.navy, borderColor: colors.navy },
+  label: { flexShrink: 1 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  line: { gap: 6 },
+});

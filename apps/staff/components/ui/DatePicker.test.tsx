@@ -1,0 +1,14 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DateField } from './DatePicker';
+
+it.each([
+  ['4/3/2022', '2022-03-04'],
+  [' 4. 3. 2022', '2022-03-04'],
+  ['2022.03.04.', '2022-03-04'],
+  ['31/02/2022', '31/02/2022'],
+])('reads the typed date "%s" as %s', (typed, expected) => {
+  const onChange = jest.fn();
+  render(<DateField label="Born" value="" today="2027-03-01" onChange={onChange} />);
+  fireEvent.changeText(screen.getByLabelText('Born'), typed);
+  expect(onChange).toHaveBeenLastCalledWith(expected);
+});

@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#061B33" />
+    <title>Rollbook</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #041226;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 3px solid #1d64d8;
+        outline-offset: 1px;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

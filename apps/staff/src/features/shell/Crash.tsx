@@ -1,0 +1,31 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { colors, space } from '@/src/theme/tokens';
+import { shellStrings } from './strings';
+
+/** On the web the usual cause is a piece of the app that did not load, which only a reload fetches again. */
+export function Crash({ retry }: ErrorBoundaryProps) {
+  const t = useT(shellStrings);
+  const tc = useT(common);
+  return (
+    <View style={styles.page}>
+      <EmptyState text={t('crashed')}>
+        <Button label={tc('retry')} onPress={() => (Platform.OS === 'web' ? window.location.reload() : void retry())} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.deepNavy,
+  },
+});

@@ -1,0 +1,1 @@
+export const startSync = (_userId: string) => () => {};

@@ -1,0 +1,75 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { dateIn } from '@rollbook/core/shared/dates';
+import { daycare, PASSWORD } from '../apps/server/testing/daycare';
+import { spawnServer } from '../apps/server/testing/process';
+
+export { expect };
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+/** Today at the test daycare, which is in Prague. Browser tests run on the real clock, on any day of the week. */
+export const today = () => dateIn('Europe/Prague', new Date());
+
+/** The built product on an empty data folder. `stop` and `start` keep its port and data. */
+export async function startProduct(env = {}) {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'rollbook-e2e-'));
+  let running = await spawnServer({ DATA_DIR, ...env });
+  const { url } = running;
+  return {
+    url,
+    dataDir: DATA_DIR,
+    daycare: (options?) => daycare(url, options),
+    stop: (signal?) => running.stop(signal),
+    start: async () => void (running = await spawnServer({ DATA_DIR, ...env, PORT: new URL(url).port })),
+    async remove() {
+      await running.stop('SIGKILL');
+      rmSync(DATA_DIR, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Each test has a server of its own, and fails on an uncaught error in any page of its default context. */
+export const test = base.extend<{ product: Awaited<ReturnType<typeof startProduct>>; settings: object }>({
+  settings: [{}, { option: true }],
+  product: async ({ settings }, provide) => {
+    const product = await startProduct(settings);
+    await provide(product);
+    await product.remove();
+  },
+  baseURL: ({ product }, provide) => provide(product.url),
+  context: async ({ context }, provide) => {
+    const errors = [];
+    context.on('weberror', (event) => errors.push(event.error().message));
+    await provide(context);
+    expect(errors).toEqual([]);
+  },
+});
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: typeof name === 'string' });
+/** Screens behind the current one stay in the page, hidden. */
+export const shown = (scope, text) =>
+  scope.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+
+export async function signIn(page: Page, { email }) {
+  if (!page.url().endsWith('/sign-in')) await page.goto('/sign-in');
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in with email').click();
+  await expect(page.getByRole('navigation')).toBeVisible();
+}
+
+/** Waits until the service worker holds the whole app, so that it can be opened offline. */
+export const appIsKept = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`)).toEqual([]);
+}
