@@ -8,5 +8,6 @@ export const accountStrings = defineStrings('accounts', {
     cs: 'Přihlásit se e-mailem',
     hu: 'Bejelentkezés e-maillel',
   },
+  signOut: { en: 'Sign out', el: 'Αποσύνδεση', cs: 'Odhlásit se', hu: 'Kijelentkezés' },
   password: { en: 'Password', el: 'Κωδικός', cs: 'Heslo', hu: 'Jelszó' },
 });
