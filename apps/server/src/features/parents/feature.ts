@@ -1,13 +1,35 @@
 import { parentsApi } from '@rollbook/core/parents/api';
+import { chunks, unique } from '@rollbook/core/shared/collections';
+import { faults } from '@rollbook/core/shared/faults';
 import type { Feature } from '#platform/feature';
-import { found, route } from '#platform/http/route';
-import { makeParentLink } from './invites';
+import { route } from '#platform/http/route';
+import { inviteParents } from './invites';
+import { linkStateOf, newLink, PARENTS_PER_QUERY, replaceLinks, requireParent } from './links';
 
 export const parents: Feature = {
   routes: [
     route(parentsApi.link, async ({ app, db, caller, params }) => {
-      const parent = found(await db.from('parents').select('id').where('id', '=', params.id).executeTakeFirst());
-      return makeParentLink(db, app, parent.id, caller.memberId);
+      const { id } = await requireParent(db, params.id);
+      const { hash, ...link } = newLink(app);
+      await replaceLinks(db, [{ id, hash }], caller.memberId);
+      return link;
+    }),
+
+    route(parentsApi.linkState, ({ app, db, params }) => linkStateOf(db, app, params.id)),
+
+    route(parentsApi.revokeLink, async ({ db, params }) => {
+      const { id } = await requireParent(db, params.id);
+      await replaceLinks(db, [{ id, hash: null }], null);
+    }),
+
+    route(parentsApi.invite, async ({ app, db, body }) => {
+      const parentIds = unique(body.parentIds);
+      for (const ids of chunks(parentIds, PARENTS_PER_QUERY)) {
+        const known = await db.from('parents').select('id').where('id', 'in', ids).execute();
+        if (known.length < ids.length) throw faults.notFound();
+      }
+      const emailed = await inviteParents(db, app, parentIds);
+      return { emailed, notEmailed: parentIds.length - emailed };
     }),
   ],
 };

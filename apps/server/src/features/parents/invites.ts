@@ -2,8 +2,8 @@ import { chunks } from '@rollbook/core/shared/collections';
 import { defineStrings } from '@rollbook/core/shared/strings';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
-import { canMail, queueMail, type Mail } from '#platform/outbox/mail';
-import { newSecret } from '#platform/secrets';
+import { canMail, queueMail } from '#platform/outbox/mail';
+import { INVITE_TOPIC, newLink, PARENTS_PER_QUERY, replaceLinks } from './links';
 
 const strings = defineStrings('parentInvite', {
   subject: {
@@ -20,37 +20,26 @@ const strings = defineStrings('parentInvite', {
   },
 });
 
-/** Replaces a parent's link. `makerId` is the manager who gets to see it, or null when it is only mailed. */
-export async function makeParentLink(db: WriteScope, app: App, parentId: string, makerId: string | null) {
-  const { token, hash } = newSecret();
-  await db.update('parents').set({ linkHash: hash, linkMakerId: makerId }).where('id', '=', parentId).execute();
-  return { token, url: `${app.publicUrl()}/p/${token}` };
-}
-
 /** Mails a fresh link to each of these parents who has an address, and answers how many that was. */
 export async function inviteParents(db: WriteScope, app: App, parentIds: string[]): Promise<number> {
   if (!canMail(app)) return 0;
   const institution = (await db.institution()).name;
-  const mails: Mail[] = [];
-  for (const ids of chunks(parentIds, 500)) {
+  let mailed = 0;
+  for (const ids of chunks([...parentIds].sort(), PARENTS_PER_QUERY)) {
     const parents = await db
       .from('parents')
       .select(['id', 'name', 'email', 'language'])
       .where('id', 'in', ids)
       .execute();
-    for (const { id, name, email, language } of parents) {
-      if (!email) continue;
+    const invites = parents.flatMap(({ email, ...parent }) => (email ? { ...parent, email, ...newLink(app) } : []));
+    await replaceLinks(db, invites, null);
+    const mails = invites.map(({ id, name, email, language, url }) => {
       const t = strings.in(language);
-      const values = { name, institution, url: (await makeParentLink(db, app, id, null)).url };
-      mails.push({
-        topic: 'parentInvite',
-        subjectId: id,
-        to: email,
-        subject: t('subject', values),
-        text: t('text', values),
-      });
-    }
+      const values = { name, institution, url };
+      return { topic: INVITE_TOPIC, subjectId: id, to: email, subject: t('subject', values), text: t('text', values) };
+    });
+    await queueMail(db, app, mails);
+    mailed += mails.length;
   }
-  await queueMail(db, app, mails);
-  return mails.length;
+  return mailed;
 }

@@ -1,0 +1,96 @@
+import emailIcon from '@iconify-icons/mdi/email-outline';
+import linkIcon from '@iconify-icons/mdi/link-variant';
+import type { Parent } from '@rollbook/core/children/schema';
+import { parentsApi } from '@rollbook/core/parents/api';
+import type { LinkState } from '@rollbook/core/parents/schema';
+import { useState } from 'react';
+import { Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { CopyLink } from '@/components/ui/CopyLink';
+import { Dialog } from '@/components/ui/Dialog';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { change, useApi } from '@/src/services/queries';
+import { parentStrings } from './strings';
+
+const MAIL_POLL_MS = 2000;
+const MAIL_PILLS = {
+  none: { label: 'notEmailed', tone: 'neutral' },
+  queued: { label: 'emailQueued', tone: 'waiting' },
+  sent: { label: 'emailed', tone: 'good' },
+  failed: { label: 'emailFailed', tone: 'bad' },
+} as const;
+
+function Status({ active, inviteStatus, mail }: LinkState) {
+  const t = useT(parentStrings);
+  const tCommon = useT(common);
+  const { label, tone } = MAIL_PILLS[mail?.status ?? 'none'];
+  return (
+    <Row wrap role="status">
+      <Pill label={t(active ? 'active' : 'inactive')} tone={active ? 'good' : 'neutral'} />
+      <Pill label={tCommon(label)} tone={tone} />
+      {active && <Pill label={t(inviteStatus)} tone={inviteStatus === 'accepted' ? 'good' : 'waiting'} />}
+    </Row>
+  );
+}
+
+/** For managers: make, mail or revoke the link to a parent's page. */
+export function ParentLinkDialog({ parent, onClose }: { parent: Parent; onClose: () => void }) {
+  const t = useT(parentStrings);
+  const input = { params: { id: parent.id } };
+  const query = useApi(parentsApi.linkState, input, {
+    refetchInterval: ({ state }) => state.data?.mail?.status === 'queued' && MAIL_POLL_MS,
+  });
+  const [url, setUrl] = useState<string>();
+  const { run, busy, failure } = useAction();
+  const [confirm, question] = useConfirm();
+
+  /** Every action ends the working link, so it asks first when there is one. */
+  function endLink(title: string, action: string, work: () => Promise<{ url?: string } | void>) {
+    run(async () => {
+      const text = t('stopsAtOnce', { name: parent.name });
+      if (query.data?.active && !(await confirm({ title, text, action, danger: true }))) return;
+      setUrl((await work())?.url);
+    });
+  }
+  const make = () => endLink(t('replaceTitle'), t('replace'), () => change(parentsApi.link, input));
+  const mail = () =>
+    endLink(t('replaceTitle'), t('replace'), async () => {
+      await change(parentsApi.invite, { body: { parentIds: [parent.id] } });
+    });
+  const revoke = () => endLink(t('revokeTitle'), t('revoke'), () => change(parentsApi.revokeLink, input));
+
+  return (
+    <Dialog title={t('title', { name: parent.name })} onClose={onClose}>
+      <Text variant="long">{t('about')}</Text>
+      {url && (
+        <>
+          <CopyLink label={t('link')} url={url} />
+          <Notice text={t('shownOnce')} />
+        </>
+      )}
+      <Loaded query={query}>
+        {(state) => (
+          <>
+            <Status {...state} />
+            {state.cannotMail && !url && <Notice tone="neutral" text={t(state.cannotMail)} />}
+            {failure}
+            {!url && <Button icon={linkIcon} label={t('make')} disabled={busy} onPress={make} />}
+            {!state.cannotMail && (
+              <Button kind="secondary" icon={emailIcon} label={t('mail')} disabled={busy} onPress={mail} />
+            )}
+            {state.active && <Button kind="danger" label={t('revoke')} disabled={busy} onPress={revoke} />}
+            <Text variant="small">{t('replaces')}</Text>
+          </>
+        )}
+      </Loaded>
+      {question}
+    </Dialog>
+  );
+}
