@@ -1,0 +1,86 @@
+import { dayList, type DayRow } from '../attendance/day-list';
+import { countedAs, isOpen, rateOf, type Standing } from '../attendance/records';
+import { REASONS, type Pupil, type Register } from '../attendance/schema';
+import { groupBy } from '../shared/collections';
+import { addDays, eachDay, type DateRange, type LocalDate } from '../shared/dates';
+
+/** What a child's day can be. `excluded` is an approved holiday, and `holiday` any other. */
+export const DAY_KINDS = ['present', ...REASONS, 'excluded', 'notMarked'] as const;
+export type DayKind = (typeof DAY_KINDS)[number];
+
+export function kindOf(standing: Pick<Standing, 'status' | 'reason' | 'approval'>): DayKind {
+  const counted = countedAs(standing);
+  return counted === 'absent' ? (standing.reason ?? 'other') : counted;
+}
+
+export type Totals = Record<DayKind, number> & { absent: number; rate: number | null };
+
+export function totalsOf(kinds: Iterable<DayKind | null>): Totals {
+  const counts = { present: 0, sick: 0, holiday: 0, homeDay: 0, other: 0, excluded: 0, notMarked: 0 };
+  for (const kind of kinds) if (kind) counts[kind] += 1;
+  const absent = REASONS.reduce((sum, reason) => sum + counts[reason], 0);
+  return { ...counts, absent, rate: rateOf({ present: counts.present, absent }) };
+}
+
+export interface SheetDay {
+  date: LocalDate;
+  closed: boolean;
+  /** The name of the closure that covers it. */
+  closure: string | null;
+  /** After today. It shows requests, which count only once the day has come. */
+  future: boolean;
+  /** An open day before today on which somebody was left unmarked. */
+  forgotten: boolean;
+  /** Null for a child with nothing to mark that day; nothing for one who is not on its list. */
+  kinds: Map<string, DayKind | null>;
+  totals: Totals;
+}
+
+/** A record keeps its class, so a mark that another class holds is on that class's sheet. */
+const heldElsewhere = ({ mark }: DayRow, classId: string) => Boolean(mark?.status) && mark?.classId !== classId;
+
+function sheetDays(register: Register, range: DateRange, today: LocalDate): SheetDay[] {
+  const marks = groupBy(register.marks, (mark) => mark.date);
+  return eachDay(range).map((date) => {
+    const closed = !isOpen(register, date);
+    const future = date > today;
+    const blank = closed || future ? null : 'notMarked';
+    const kinds = new Map(
+      dayList({ ...register, marks: marks.get(date) ?? [] }, date)
+        .filter((row) => !heldElsewhere(row, register.classId))
+        .map(({ child, standing }) => [child.id, standing ? kindOf(standing) : blank]),
+    );
+    const totals = totalsOf(future ? [] : kinds.values());
+    const closure = register.closures.find(({ from, to }) => from <= date && date <= to)?.name ?? null;
+    return { date, closed, closure, future, forgotten: date < today && totals.notMarked > 0, kinds, totals };
+  });
+}
+
+export interface MonthSheet {
+  days: SheetDay[];
+  children: (Pupil & { totals: Totals })[];
+  totals: Totals;
+}
+
+/** A class's whole-day records, children by days. Its totals end today. */
+export function monthSheet(register: Register, month: DateRange, today: LocalDate): MonthSheet {
+  const days = sheetDays(register, month, today);
+  const counted = days.filter((day) => !day.future);
+  return {
+    days,
+    children: register.children
+      .filter((child) => days.some((day) => day.kinds.has(child.id)))
+      .map((child) => ({ ...child, totals: totalsOf(counted.map((day) => day.kinds.get(child.id) ?? null)) })),
+    totals: totalsOf(counted.flatMap((day) => [...day.kinds.values()])),
+  };
+}
+
+export const UNFINISHED_DAYS = 14;
+
+/** The forgotten days of the last two weeks, as far as this copy of the register reaches. */
+export function unfinishedDays(register: Register, today: LocalDate): SheetDay[] {
+  const [earliest, yesterday] = [addDays(today, -UNFINISHED_DAYS), addDays(today, -1)];
+  const from = register.from > earliest ? register.from : earliest;
+  const to = register.to < yesterday ? register.to : yesterday;
+  return sheetDays(register, { from, to }, today).filter((day) => day.forgotten);
+}
