@@ -1,6 +1,6 @@
 import { endpoint } from '../shared/endpoint';
-import { listOf } from '../shared/fields';
-import { classSchema, newClassSchema } from './schema';
+import { byId, listOf } from '../shared/fields';
+import { classChangeSchema, classSchema, newClassSchema } from './schema';
 
 export const classesApi = {
   list: endpoint({
@@ -16,6 +16,15 @@ export const classesApi = {
     summary: 'Add a class',
     access: 'manager',
     body: newClassSchema,
+    response: classSchema,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/classes/:id',
+    summary: 'Rename a class, give it another location, archive it once it is empty, or restore it',
+    access: 'manager',
+    params: byId,
+    body: classChangeSchema,
     response: classSchema,
   }),
 };

@@ -1,5 +1,23 @@
 import * as z from 'zod';
+import { defineFaults } from '../shared/faults';
 import { id, line } from '../shared/fields';
+
+export const classFaults = defineFaults({
+  classNotEmpty: {
+    status: 409,
+    en: 'This class still has children. Move them, or mark them as left, before you archive it',
+    el: 'Η τάξη έχει ακόμη παιδιά. Μεταφέρετέ τα ή δηλώστε την αποχώρησή τους πριν την αρχειοθετήσετε',
+    cs: 'Ve třídě jsou ještě děti. Před archivací je přesuňte nebo zapište jejich odchod',
+    hu: 'A csoportban még vannak gyerekek. Archiválás előtt helyezze át őket, vagy rögzítse a távozásukat',
+  },
+  classArchived: {
+    status: 409,
+    en: 'This class is archived. Restore it first',
+    el: 'Η τάξη είναι αρχειοθετημένη. Επαναφέρετέ την πρώτα',
+    cs: 'Třída je archivovaná. Nejdřív ji obnovte',
+    hu: 'Ez a csoport archiválva van. Előbb állítsa vissza',
+  },
+});
 
 export const classSchema = z.object({
   id,
@@ -14,3 +32,6 @@ export const classSchema = z.object({
 export type Class = z.output<typeof classSchema>;
 
 export const newClassSchema = z.object({ name: line(), locationId: id });
+
+export const classChangeSchema = newClassSchema.extend({ archived: z.boolean() }).partial();
+export type ClassChange = z.output<typeof classChangeSchema>;

@@ -5,12 +5,12 @@ import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { visibleClasses } from './access';
 
+/** The enrolments that hold on a day or begin after it. */
+export const enrolledFrom = (db: Scope, date: LocalDate) =>
+  db.from('enrolments').where((eb) => eb.or([eb('enrolments.to', 'is', null), eb('enrolments.to', '>=', date)]));
+
 /** The enrolments that hold on a day. */
-export const enrolledOn = (db: Scope, date: LocalDate) =>
-  db
-    .from('enrolments')
-    .where('enrolments.from', '<=', date)
-    .where((eb) => eb.or([eb('enrolments.to', 'is', null), eb('enrolments.to', '>=', date)]));
+export const enrolledOn = (db: Scope, date: LocalDate) => enrolledFrom(db, date).where('enrolments.from', '<=', date);
 
 export async function listClasses(db: Scope, caller: Staff, now: Date): Promise<Class[]> {
   const visible = visibleClasses(db, caller);

@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { Class } from '@rollbook/core/classes/schema';
+import { classFaults, type Class, type ClassChange } from '@rollbook/core/classes/schema';
 import type { WriteScope } from '#platform/database/scope';
+import { flag } from '#platform/database/tables';
+import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
+import { requireClass } from './access';
+import { enrolledFrom } from './queries';
+import { touchClasses } from './versions';
+
+const findLocation = async (db: WriteScope, id: string) =>
+  found(await db.from('locations').select('id').where('id', '=', id).executeTakeFirst());
 
 export async function addClasses(db: WriteScope, locationId: string, names: string[]): Promise<Class[]> {
-  found(await db.from('locations').select('id').where('id', '=', locationId).executeTakeFirst());
+  await findLocation(db, locationId);
   const added = names.map((name) => ({ id: randomUUID(), name, locationId }));
   await db.insert(
     'classes',
@@ -12,4 +20,23 @@ export async function addClasses(db: WriteScope, locationId: string, names: stri
   );
   db.publish({ type: 'workspace.changed' });
   return added.map((each) => ({ ...each, archived: false, teacherIds: [], childCount: 0 }));
+}
+
+export async function changeClass(db: WriteScope, caller: Staff, id: string, change: ClassChange, now: Date) {
+  await db.lock('institutions', db.institutionId);
+  const held = await requireClass(db, caller, id, now);
+  const { name = held.name, locationId = held.locationId, archived = held.archived === 1 } = change;
+  await findLocation(db, locationId);
+  // An archived class is on no roll call, so a child left in it would be missed in a fire.
+  if (change.archived) {
+    const child = await enrolledFrom(db, held.today).select('childId').where('classId', '=', id).executeTakeFirst();
+    if (child) throw classFaults.classNotEmpty();
+  }
+  await db
+    .update('classes')
+    .set({ name, locationId, archived: flag(archived) })
+    .where('id', '=', id)
+    .execute();
+  await touchClasses(db, [id]);
+  db.publish({ type: 'workspace.changed' });
 }

@@ -1,7 +1,8 @@
 import { institutionApi } from '@rollbook/core/institution/api';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { countryOfZone, createInstitution } from './service';
+import { countryOfZone, listPlaces } from './places';
+import { createInstitution } from './service';
 import { listLocations } from './workspace';
 
 export const institution: Feature = {
@@ -10,6 +11,8 @@ export const institution: Feature = {
       const country = await countryOfZone(body.timeZone);
       return app.database.transaction((db) => createInstitution(db, caller, { ...body, country }, now));
     }),
+
+    route(institutionApi.places, ({ query }) => listPlaces(query.language)),
 
     route(institutionApi.locations, async ({ db, caller }) => ({ items: await listLocations(db, caller) })),
   ],

@@ -1,6 +1,7 @@
 import { institutionApi } from '@rollbook/core/institution/api';
 
 export const access = [
+  { endpoint: institutionApi.places, own: true },
   { endpoint: institutionApi.locations, own: true },
   {
     endpoint: institutionApi.create,

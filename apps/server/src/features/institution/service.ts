@@ -13,11 +13,6 @@ import { toInstitution, toLocation } from './workspace';
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
-export async function countryOfZone(timeZone: string): Promise<string | null> {
-  const { getCountryForTimezone } = await import('countries-and-timezones');
-  return getCountryForTimezone(timeZone)?.id ?? null;
-}
-
 export async function addLocation(
   db: WriteScope,
   location: Pick<Location, 'name' | 'timeZone' | 'country'>,

@@ -1,0 +1,60 @@
+import { classesApi } from '@rollbook/core/classes/api';
+import { newClassSchema, type Class, type ClassChange } from '@rollbook/core/classes/schema';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { FormField, FormText } from '@/components/forms/FormField';
+import { useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
+import { Select } from '@/components/ui/Select';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { changeWorkspace } from '@/src/features/institution/change-workspace';
+import { chooseLocation, useLocation, useWorkspace } from '@/src/state/workspace';
+import { classStrings } from './strings';
+
+const update = (id: string, body: ClassChange) => changeWorkspace(classesApi.update, { params: { id }, body });
+
+function Archiving({ group, onDone }: { group: Class; onDone: () => void }) {
+  const t = useT(classStrings);
+  const { run, busy, failure } = useAction();
+  const toggle = () => run(() => update(group.id, { archived: !group.archived }).then(onDone));
+  return (
+    <>
+      <Button kind="secondary" label={t(group.archived ? 'restore' : 'archive')} busy={busy} onPress={toggle} />
+      {failure ?? <Text variant="small">{t('archiveHint')}</Text>}
+    </>
+  );
+}
+
+/** Adds a class, or edits `group`. */
+export function ClassDialog({ group, onClose }: { group?: Class; onClose: () => void }) {
+  const t = useT(classStrings);
+  const tc = useT(common);
+  const { locations } = useWorkspace();
+  const location = useLocation();
+  const form = useForm({
+    schema: newClassSchema,
+    defaults: { name: group?.name ?? '', locationId: group?.locationId ?? location.id },
+    async onSubmit(body) {
+      await (group ? update(group.id, body) : changeWorkspace(classesApi.create, { body }));
+      chooseLocation(body.locationId);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={t(group ? 'edit' : 'add')} form={form} onClose={onClose}>
+      <FormText form={form} name="name" label={t('name')} autoFocus={!group} />
+      <FormField form={form} name="locationId">
+        {(field) => (
+          <Select
+            {...field}
+            label={tc('location')}
+            options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+      </FormField>
+      {group && <Archiving group={group} onDone={onClose} />}
+    </FormDialog>
+  );
+}
