@@ -1,13 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Command } from 'commander';
-import { OperatorError, readConfig } from '#platform/config';
+import { DIST, OperatorError, readConfig, SETTING_NAMES } from '#platform/config';
 
+const { version } = JSON.parse(readFileSync(join(DIST, '../package.json'), 'utf8')) as { version: string };
 const config = () => readConfig(process.env);
-const program = new Command('rollbook').description('Runs and looks after a Rollbook server.');
+
+const program = new Command('rollbook')
+  .description('Runs and looks after a Rollbook server.')
+  .version(version)
+  .showHelpAfterError()
+  .addHelpText(
+    'afterAll',
+    `\nSettings are environment variables, described in docs/operations.md:\n${SETTING_NAMES.join(', ')}`,
+  );
 
 program
   .command('serve')
   .description('run the server with the web app')
   .action(async () => void (await (await import('./commands/serve')).serve(config())));
+
+program
+  .command('backup')
+  .argument('<file>')
+  .description('write the database and files to one file, while the server runs')
+  .action(async (file: string) => (await import('./commands/backup')).backup(config(), file));
+
+program
+  .command('restore')
+  .argument('<file>', 'a backup file, or the folder of an automatic backup')
+  .option('--replace', 'replace the data that is there, after keeping a backup of it')
+  .description('load a backup into SQLite or PostgreSQL')
+  .action(async (file: string, options: { replace?: boolean }) =>
+    (await import('./commands/backup')).restore(config(), file, options),
+  );
 
 try {
   await program.parseAsync();

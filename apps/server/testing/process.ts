@@ -21,7 +21,7 @@ export async function spawnServer(env, command = 'serve') {
   });
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    await exited;
+    return exited;
   }
   return { url, pid: child.pid, stop, output: () => output };
 }

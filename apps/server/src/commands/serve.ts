@@ -1,16 +1,23 @@
 import { OperatorError, type Config } from '#platform/config';
+import { checkTransport } from '#platform/http/transport';
 import { createServer, type Server } from '../server';
+
+function explain(error: NodeJS.ErrnoException, { HOST, PORT }: Config) {
+  if (error.code === 'EADDRINUSE') return new OperatorError(`Port ${PORT} is in use. Set PORT to another.`);
+  if (error.code === 'EACCES')
+    return new OperatorError(`This user may not listen on port ${PORT}. Set PORT above 1023.`);
+  return error.syscall ? new OperatorError(`${HOST} is no address of this machine. Set HOST to one that is.`) : error;
+}
 
 /** Starts the server, and closes it cleanly on a signal. */
 export async function serve(config: Config): Promise<Server> {
+  checkTransport(config);
   const server = await createServer(config);
-  await server.start().catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE'
-      ? new OperatorError(`Port ${config.PORT} is in use. Set PORT to another.`)
-      : error;
-  });
+  await server.start().catch((error: NodeJS.ErrnoException) => Promise.reject(explain(error, config)));
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void server.close().then(() => process.exit(0)));
+  if (config.TRUST_PROXY && !config.PUBLIC_URL)
+    console.warn("Set PUBLIC_URL to the proxy's address, or links in mail will not work.");
   console.log(`Data folder: ${config.DATA_DIR}`);
   console.log(`Rollbook is running at ${server.app.publicUrl()}`);
   return server;

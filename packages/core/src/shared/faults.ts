@@ -77,6 +77,20 @@ export const faults = defineFaults({
     cs: 'Tento modul je vypnutý',
     hu: 'Ez a modul ki van kapcsolva',
   },
+  httpsRequired: {
+    status: 403,
+    en: 'Use the https address of this server',
+    el: 'Χρησιμοποιήστε τη διεύθυνση https του διακομιστή',
+    cs: 'Použijte adresu serveru začínající https',
+    hu: 'A szerver https-címét használja',
+  },
+  diskFull: {
+    status: 507,
+    en: "The server's storage is full. Tell whoever looks after it",
+    el: 'Ο χώρος του διακομιστή γέμισε. Ενημερώστε τον διαχειριστή',
+    cs: 'Úložiště serveru je plné. Dejte vědět správci',
+    hu: 'A szerver tárhelye megtelt. Szóljon az üzemeltetőnek',
+  },
   notFound: {
     status: 404,
     en: 'This no longer exists',

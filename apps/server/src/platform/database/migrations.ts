@@ -1,4 +1,4 @@
-import { Migrator, type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely } from 'kysely';
+import type { ColumnDefinitionBuilder, CreateTableBuilder, Kysely } from 'kysely';
 
 /** A released migration never changes, so it sees the database untyped. */
 export type Migration = (db: Kysely<unknown>) => Promise<void>;
@@ -20,11 +20,3 @@ export const index = (db: Kysely<unknown>, table: string, columns: string[]) =>
     .createIndex([table, ...columns].join('_'))
     .on(table)
     .columns(columns);
-
-/** Runs the missing migrations in the order of their names, in one transaction. */
-export async function migrate(db: Kysely<unknown>, migrations: Record<string, Migration>): Promise<void> {
-  const entries = Object.entries(migrations).map(([name, up]) => [name, { up }] as const);
-  const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(entries)) };
-  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
-  if (error) throw error instanceof Error ? error : new Error('A migration failed', { cause: error });
-}

@@ -1,12 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Dialect,
-} from 'kysely';
+import { CompiledQuery, SqliteDialect, SqliteDriver, type DatabaseConnection, type Dialect } from 'kysely';
 
 const CACHED_STATEMENTS = 500;
 
@@ -14,13 +7,6 @@ const CACHED_STATEMENTS = 500;
 class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
-/** Without this, Kysely leaves a failed migration half applied. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
   }
 }
 
@@ -52,6 +38,5 @@ export function sqliteDialect(file: string): Dialect {
   const config = { database: open(file) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
-    createAdapter: () => new TransactionalAdapter(),
   });
 }

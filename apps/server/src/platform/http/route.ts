@@ -91,10 +91,14 @@ export function found<Value>(value: Value | null | undefined): Value {
   return value;
 }
 
+/** As the file system, SQLite and PostgreSQL say it. */
+const OUT_OF_SPACE = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+
 /** What to answer for anything thrown. Errors of Fastify and its plugins carry a status code. */
 export function faultFor(error: unknown): Fault {
   if (error instanceof Fault) return error;
-  const { statusCode = 500 } = error as { statusCode?: number };
+  const { statusCode = 500, code = '' } = error as { statusCode?: number; code?: string };
+  if (OUT_OF_SPACE.has(code)) return faults.diskFull();
   if (statusCode === 404) return faults.notFound();
   if (statusCode === 413) return faults.tooLarge();
   if (statusCode === 429) return faults.tooManyRequests();

@@ -10,6 +10,7 @@ const hashed = [join(root, '_expo') + sep, join(root, 'assets') + sep];
 /** Serves the built web app. Any path that is no file is one of its screens. */
 export async function serveWebApp(server: FastifyInstance) {
   await server.register(helmet, {
+    strictTransportSecurity: false,
     contentSecurityPolicy: {
       directives: {
         connectSrc: ["'self'", 'blob:', 'data:'],

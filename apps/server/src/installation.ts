@@ -1,0 +1,41 @@
+import { features } from '#features/index';
+import { keepBackup } from '#platform/backup/automatic';
+import { OperatorError, type Config } from '#platform/config';
+import { baseMigration } from '#platform/database/base-migration';
+import { openDatabase } from '#platform/database/database';
+import { lockSchema, migrate, missingMigrations, type Migrations } from '#platform/database/migrate';
+import { openFileStore } from '#platform/files/store';
+
+export const migrations = features.reduce<Migrations>((all, feature) => ({ ...all, ...feature.migrations }), {
+  '0001-base': baseMigration,
+});
+
+/** Opens the database and the files as they are. `applied` is empty for a new installation. */
+export async function openInstallation(config: Config) {
+  const database = await openDatabase(config).catch((error: Error) => {
+    throw new OperatorError(
+      `The data could not be opened. Check ${config.DATABASE_URL ? 'DATABASE_URL and ' : ''}DATA_DIR: ${error.message}`,
+    );
+  });
+  try {
+    return { config, database, files: await openFileStore(config), applied: await database.transaction(lockSchema) };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** Opens the installation and brings it up to this release, after a backup if it holds data. */
+export async function openUpgraded(config: Config, now: Date) {
+  const { applied, ...installation } = await openInstallation(config);
+  try {
+    if (missingMigrations(migrations, applied).length > 0) {
+      if (applied.length > 0) await keepBackup(installation, 'before-upgrade', now);
+      await installation.database.transaction((db) => migrate(db, migrations));
+    }
+    return installation;
+  } catch (error) {
+    await installation.database.close();
+    throw error;
+  }
+}
