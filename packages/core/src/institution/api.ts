@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
-import { language, listOf } from '../shared/fields';
-import { institutionSchema, locationSchema, setupSchema } from './schema';
+import { byId, language, listOf } from '../shared/fields';
+import { institutionSchema, locationInputSchema, locationSchema, MONDAY_TO_FRIDAY, setupSchema } from './schema';
 
 export const institutionApi = {
   create: endpoint({
@@ -29,5 +29,24 @@ export const institutionApi = {
     summary: 'The locations that the caller may see',
     access: 'staff',
     response: listOf(locationSchema),
+  }),
+  addLocation: endpoint({
+    method: 'POST',
+    path: '/locations',
+    summary: 'Add a location',
+    access: 'manager',
+    body: locationInputSchema.extend({
+      openWeekdays: locationInputSchema.shape.openWeekdays.default(MONDAY_TO_FRIDAY),
+    }),
+    response: locationSchema,
+  }),
+  updateLocation: endpoint({
+    method: 'PUT',
+    path: '/locations/:id',
+    summary: 'Edit a location. New open weekdays hold from today',
+    access: 'manager',
+    params: byId,
+    body: locationInputSchema,
+    response: locationSchema,
   }),
 };

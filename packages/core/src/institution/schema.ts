@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { unique } from '../shared/collections';
 import { defineFaults } from '../shared/faults';
-import { id, instant, line, weekday } from '../shared/fields';
+import { blankable, id, instant, line, localDate, weekday } from '../shared/fields';
 import { MODULES } from '../shared/modules';
 
 export const institutionFaults = defineFaults({
@@ -55,13 +56,33 @@ export const setupSchema = z.object({
   timeZone,
 });
 
-export const locationSchema = z.object({
+export const weekdaysSchema = z.object({
+  openWeekdays: z.array(weekday),
+  /** The patterns that held before, oldest first, each with its last day. */
+  earlierWeekdays: z.array(z.object({ to: localDate, openWeekdays: z.array(weekday) })),
+});
+export type Weekdays = z.output<typeof weekdaysSchema>;
+
+export const locationSchema = weekdaysSchema.extend({
   id,
   institutionId: id,
   name: z.string(),
   timeZone: z.string(),
   /** ISO 3166 code that completes local phone numbers. Null for a zone of no country, such as UTC. */
   country: z.string().nullable(),
-  openWeekdays: z.array(weekday),
 });
 export type Location = z.output<typeof locationSchema>;
+
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
+export const locationInputSchema = z.object({
+  name: line(),
+  timeZone,
+  /** Left blank, it is the time zone's country. */
+  country: blankable(z.string().toUpperCase().length(2)),
+  openWeekdays: z
+    .array(weekday)
+    .min(1)
+    .overwrite((days) => unique(days).sort()),
+});
+export type LocationInput = z.output<typeof locationInputSchema>;

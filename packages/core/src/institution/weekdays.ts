@@ -1,10 +1,5 @@
 import { addDays, type LocalDate } from '../shared/dates';
-
-/** The weekdays on which a location opens, and the patterns that it had before, oldest first, each with its last day. */
-export interface Weekdays {
-  openWeekdays: number[];
-  earlierWeekdays: { to: LocalDate; openWeekdays: number[] }[];
-}
+import type { Weekdays } from './schema';
 
 export const openWeekdaysOn = (location: Weekdays, date: LocalDate): number[] =>
   (location.earlierWeekdays.find((pattern) => date <= pattern.to) ?? location).openWeekdays;

@@ -34,6 +34,7 @@ const placeOfClass = prepared((db, args: { classId: string; memberId: string }) 
       'locations.timeZone',
       'locations.country',
       'locations.openWeekdays',
+      'locations.earlierWeekdays',
       'classTeachers.memberId as teacherId',
     ])
     .where('classes.id', '=', args.classId),

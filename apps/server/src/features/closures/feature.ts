@@ -1,3 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { closuresApi } from '@rollbook/core/closures/api';
+import { openDaysChanged } from '#features/institution/open-days';
+import { requireLocation } from '#features/institution/workspace';
 import type { Feature } from '#platform/feature';
+import { found, route } from '#platform/http/route';
 
-export const closures: Feature = {};
+const COLUMNS = ['id', 'locationId', 'from', 'to', 'name'] as const;
+
+export const closures: Feature = {
+  routes: [
+    route(closuresApi.list, async ({ db, caller, query: { locationId, from, to } }) => {
+      await requireLocation(db, caller, locationId);
+      let closed = db.from('closures').select(COLUMNS).where('locationId', '=', locationId);
+      if (from) closed = closed.where('to', '>=', from);
+      if (to) closed = closed.where('from', '<=', to);
+      return { items: await closed.orderBy('from').orderBy('id').execute() };
+    }),
+
+    route(closuresApi.create, async ({ db, caller, body }) => {
+      await requireLocation(db, caller, body.locationId);
+      const closure = { ...body, id: randomUUID() };
+      await db.insert('closures', [closure]);
+      await openDaysChanged(db, closure.locationId);
+      return closure;
+    }),
+
+    route(closuresApi.update, async ({ db, params, body }) => {
+      const changed = db.update('closures').set(body).where('id', '=', params.id);
+      const closure = found(await changed.returning(COLUMNS).executeTakeFirst());
+      await openDaysChanged(db, closure.locationId);
+      return closure;
+    }),
+
+    route(closuresApi.remove, async ({ db, params }) => {
+      const deleted = db.delete('closures').where('id', '=', params.id);
+      const { locationId } = found(await deleted.returning('locationId').executeTakeFirst());
+      await openDaysChanged(db, locationId);
+    }),
+  ],
+};

@@ -1,8 +1,8 @@
 import { institutionApi } from '@rollbook/core/institution/api';
 import type { Feature } from '#platform/feature';
-import { route } from '#platform/http/route';
-import { countryOfZone, listPlaces } from './places';
-import { createInstitution } from './service';
+import { route, slowRoute } from '#platform/http/route';
+import { countryOfZone, listPlaces, withCountry } from './places';
+import { addLocation, changeLocation, createInstitution } from './service';
 import { listLocations } from './workspace';
 
 export const institution: Feature = {
@@ -15,5 +15,15 @@ export const institution: Feature = {
     route(institutionApi.places, ({ query }) => listPlaces(query.language)),
 
     route(institutionApi.locations, async ({ db, caller }) => ({ items: await listLocations(db, caller) })),
+
+    slowRoute(institutionApi.addLocation, async ({ app, caller, body }) => {
+      const input = await withCountry(body);
+      return app.database.write(caller.institutionId, (db) => addLocation(db, input));
+    }),
+
+    slowRoute(institutionApi.updateLocation, async ({ app, caller, params, body, now }) => {
+      const input = await withCountry(body);
+      return app.database.write(caller.institutionId, (db) => changeLocation(db, caller, params.id, input, now));
+    }),
   ],
 };

@@ -8,4 +8,13 @@ export const access = [
     own: true,
     input: () => ({ body: { name: 'Second', currency: 'EUR', locationName: 'Main', timeZone: 'UTC' } }),
   },
+  {
+    endpoint: institutionApi.addLocation,
+    own: true,
+    input: () => ({ body: { name: 'Žižkov', timeZone: 'Europe/Prague' } }),
+  },
+  {
+    endpoint: institutionApi.updateLocation,
+    input: ({ location }) => ({ params: { id: location.id }, body: location }),
+  },
 ];

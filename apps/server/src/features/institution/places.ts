@@ -1,11 +1,20 @@
 import type { institutionApi } from '@rollbook/core/institution/api';
+import type { LocationInput } from '@rollbook/core/institution/schema';
 import type { Output } from '@rollbook/core/shared/endpoint';
+import { faults } from '@rollbook/core/shared/faults';
 import type { Language } from '@rollbook/core/shared/strings';
 
 const loadAtlas = () => import('countries-and-timezones');
 
 export async function countryOfZone(timeZone: string): Promise<string | null> {
   return (await loadAtlas()).getCountryForTimezone(timeZone)?.id ?? null;
+}
+
+/** A blank country becomes the time zone's, and an unknown one is refused. */
+export async function withCountry(location: LocationInput): Promise<LocationInput> {
+  if (!location.country) return { ...location, country: await countryOfZone(location.timeZone) };
+  if (!(await loadAtlas()).getCountry(location.country)) throw faults.badValue({ field: 'country' });
+  return location;
 }
 
 export async function listPlaces(language: Language): Promise<Output<typeof institutionApi.places>> {

@@ -1,25 +1,49 @@
 import { randomUUID } from 'node:crypto';
 import {
   institutionFaults,
+  MONDAY_TO_FRIDAY,
   type Institution,
   type Location,
+  type LocationInput,
+  type Weekdays,
   type setupSchema,
 } from '@rollbook/core/institution/schema';
+import { withWeekdays } from '@rollbook/core/institution/weekdays';
+import { dateIn } from '@rollbook/core/shared/dates';
 import { MODULES } from '@rollbook/core/shared/modules';
 import type * as z from 'zod';
 import { WriteScope, type Transaction } from '#platform/database/scope';
-import type { Account } from '#platform/http/callers';
-import { toInstitution, toLocation } from './workspace';
+import type { Account, Staff } from '#platform/http/callers';
+import { openDaysChanged } from './open-days';
+import { requireLocation, toInstitution, toLocation } from './workspace';
 
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const weekdayColumns = ({ openWeekdays, earlierWeekdays }: Weekdays) => ({
+  openWeekdays: JSON.stringify(openWeekdays),
+  earlierWeekdays: JSON.stringify(earlierWeekdays),
+});
 
 export async function addLocation(
   db: WriteScope,
-  location: Pick<Location, 'name' | 'timeZone' | 'country'>,
+  { openWeekdays = MONDAY_TO_FRIDAY, ...location }: Omit<LocationInput, 'openWeekdays'> & { openWeekdays?: number[] },
 ): Promise<Location> {
-  const row = { ...location, id: randomUUID(), openWeekdays: JSON.stringify(MONDAY_TO_FRIDAY) };
+  const row = { ...location, id: randomUUID(), ...weekdayColumns({ openWeekdays, earlierWeekdays: [] }) };
   await db.insert('locations', [row]);
+  db.publish({ type: 'workspace.changed' });
   return toLocation({ ...row, institutionId: db.institutionId });
+}
+
+export async function changeLocation(db: WriteScope, caller: Staff, id: string, input: LocationInput, now: Date) {
+  await db.lock('institutions', db.institutionId);
+  const held = await requireLocation(db, caller, id);
+  const weekdays = withWeekdays(held, input.openWeekdays, dateIn(input.timeZone, now));
+  await db
+    .update('locations')
+    .set({ ...input, ...weekdayColumns(weekdays) })
+    .where('id', '=', id)
+    .execute();
+  await openDaysChanged(db, id);
+  db.publish({ type: 'workspace.changed' });
+  return { ...held, ...input, ...weekdays };
 }
 
 export async function createInstitution(

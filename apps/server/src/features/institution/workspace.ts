@@ -1,5 +1,6 @@
 import type { Workspace } from '@rollbook/core/accounts/schema';
-import type { Institution, Location } from '@rollbook/core/institution/schema';
+import type { Institution, Location, Weekdays } from '@rollbook/core/institution/schema';
+import { faults } from '@rollbook/core/shared/faults';
 import type { ModuleName } from '@rollbook/core/shared/modules';
 import { listClasses } from '#features/classes/queries';
 import type { Scope } from '#platform/database/scope';
@@ -11,10 +12,12 @@ export const toInstitution = (row: Tables['institutions']): Institution => ({
   enabledModules: JSON.parse(row.enabledModules) as ModuleName[],
 });
 
-export const toLocation = (row: Tables['locations']): Location => ({
-  ...row,
-  openWeekdays: JSON.parse(row.openWeekdays) as number[],
+export const weekdaysOf = (row: Record<keyof Weekdays, string>): Weekdays => ({
+  openWeekdays: JSON.parse(row.openWeekdays) as Weekdays['openWeekdays'],
+  earlierWeekdays: JSON.parse(row.earlierWeekdays) as Weekdays['earlierWeekdays'],
 });
+
+export const toLocation = (row: Tables['locations']): Location => ({ ...row, ...weekdaysOf(row) });
 
 /** A manager sees every location. A teacher sees those that she was given and those of her classes, or else the first. */
 export async function listLocations(db: Scope, caller: Staff): Promise<Location[]> {
@@ -33,6 +36,13 @@ export async function listLocations(db: Scope, caller: Staff): Promise<Location[
     .execute();
   const visible = new Set([...(JSON.parse(member.locationIds) as string[]), ...taught.map((row) => row.locationId)]);
   return visible.size > 0 ? all.filter((location) => visible.has(location.id)) : all.slice(0, 1);
+}
+
+/** The location, or a 403. One that does not exist looks like somebody else's. */
+export async function requireLocation(db: Scope, caller: Staff, id: string): Promise<Location> {
+  const location = (await listLocations(db, caller)).find((each) => each.id === id);
+  if (!location) throw faults.forbidden();
+  return location;
 }
 
 export const loadWorkspace = async (db: Scope, caller: Staff, now: Date): Promise<Workspace> => ({

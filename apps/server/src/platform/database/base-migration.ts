@@ -43,6 +43,7 @@ async function createInstitutions(db: Kysely<unknown>) {
     .addColumn('timeZone', 'text', required)
     .addColumn('country', 'text')
     .addColumn('openWeekdays', 'text', required)
+    .addColumn('earlierWeekdays', 'text', (column) => column.notNull().defaultTo('[]'))
     .execute();
   await index(db, 'locations', ['institutionId']).execute();
   await ownedTable(db, 'closures')

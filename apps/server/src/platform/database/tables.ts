@@ -33,7 +33,14 @@ export interface Tables {
     expiresAt: string;
   };
   institutions: { id: string; name: string; currency: string; enabledModules: string; createdAt: string };
-  locations: Owned & { id: string; name: string; timeZone: string; country: string | null; openWeekdays: string };
+  locations: Owned & {
+    id: string;
+    name: string;
+    timeZone: string;
+    country: string | null;
+    openWeekdays: string;
+    earlierWeekdays: string;
+  };
   closures: Owned & { id: string; locationId: string; from: LocalDate; to: LocalDate; name: string };
   members: Owned & {
     id: string;
