@@ -1,10 +1,29 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
-import { passwordSignInSchema, profileSchema, secret, signUpSchema, tokensSchema } from './schema';
+import { language } from '../shared/fields';
+import {
+  credentialSchema,
+  forgottenPasswordSchema,
+  linkSchema,
+  linkTokenSchema,
+  passwordResetSchema,
+  profileSchema,
+  secret,
+  signInOptionsSchema,
+  signUpSchema,
+  tokensSchema,
+} from './schema';
 
 const refreshBody = z.object({ refreshToken: secret.optional() }).nullish();
 
 export const accountsApi = {
+  options: endpoint({
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'The ways in that this server offers the caller',
+    access: 'public',
+    response: signInOptionsSchema,
+  }),
   signUp: endpoint({
     method: 'POST',
     path: '/auth/accounts',
@@ -18,7 +37,7 @@ export const accountsApi = {
     path: '/auth/session',
     summary: "Exchange a provider's credential for tokens",
     access: 'public',
-    body: passwordSignInSchema,
+    body: credentialSchema,
     response: tokensSchema,
   }),
   refresh: endpoint({
@@ -35,6 +54,43 @@ export const accountsApi = {
     summary: 'End the session of a refresh token or its cookie',
     access: 'public',
     body: refreshBody,
+  }),
+  describeLink: endpoint({
+    method: 'POST',
+    path: '/auth/link',
+    summary: 'What a one-use link is for, without using it',
+    access: 'public',
+    body: linkTokenSchema,
+    response: linkSchema,
+  }),
+  forgotPassword: endpoint({
+    method: 'POST',
+    path: '/auth/forgotten-password',
+    summary: 'Mail a reset link. The answer is the same for an address without an account',
+    access: 'public',
+    body: forgottenPasswordSchema,
+  }),
+  resetPassword: endpoint({
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Set a new password with a reset link, and end every other session',
+    access: 'public',
+    body: passwordResetSchema,
+    response: tokensSchema,
+  }),
+  join: endpoint({
+    method: 'POST',
+    path: '/me/membership',
+    summary: "Accept an invitation with the caller's account",
+    access: 'account',
+    body: linkTokenSchema,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    summary: "Set the language of the caller's mail",
+    access: 'account',
+    body: z.object({ language }),
   }),
   profile: endpoint({
     method: 'GET',

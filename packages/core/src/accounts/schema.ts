@@ -34,6 +34,13 @@ export const accountFaults = defineFaults({
     cs: 'Použijte alespoň 8 znaků',
     hu: 'Legalább 8 karaktert használjon',
   },
+  noMail: {
+    status: 409,
+    en: 'This server sends no email. Ask your manager, or whoever runs the server, for a reset link',
+    el: 'Αυτός ο διακομιστής δεν στέλνει email. Ζητήστε σύνδεσμο επαναφοράς από τη διεύθυνση ή από όποιον τον συντηρεί',
+    cs: 'Tento server neposílá e-maily. O odkaz pro nové heslo požádejte vedení nebo provozovatele serveru',
+    hu: 'Ez a szerver nem küld e-mailt. Jelszó-visszaállító hivatkozást a vezetőjétől vagy a szerver üzemeltetőjétől kérhet',
+  },
   linkDead: {
     status: 403,
     en: 'This link has expired or was already used. Ask for a new one',
@@ -47,7 +54,7 @@ export const accountFaults = defineFaults({
 export const COOKIE_SESSION_HEADER = 'x-session-cookie';
 
 export const secret = z.string().min(1).max(200);
-export const newPassword = z.string().min(8, 'shortPassword').max(200);
+const newPassword = z.string().min(8, 'shortPassword').max(200);
 
 export const signUpSchema = z.object({
   name: line(),
@@ -57,7 +64,30 @@ export const signUpSchema = z.object({
   language: language.default('en'),
 });
 
-export const passwordSignInSchema = z.object({ provider: z.literal('password'), email, password: secret });
+export const passwordSignInSchema = z.object({
+  provider: z.literal('password'),
+  email,
+  password: secret,
+  /** Becomes the language of the account's mail. */
+  language: language.optional(),
+});
+
+/** What any provider hands in for a session. */
+export const credentialSchema = z.discriminatedUnion('provider', [passwordSignInSchema]);
+
+export const signInOptionsSchema = z.object({ signUpOpen: z.boolean(), resetByMail: z.boolean() });
+
+export const linkTokenSchema = z.object({ token: secret });
+
+export const linkSchema = z.discriminatedUnion('purpose', [
+  z.object({ purpose: z.literal('signUp') }),
+  z.object({ purpose: z.literal('invite'), institutionName: z.string(), email: z.string(), role }),
+  z.object({ purpose: z.literal('reset'), email: z.string() }),
+]);
+export type Link = z.output<typeof linkSchema>;
+
+export const forgottenPasswordSchema = z.object({ email });
+export const passwordResetSchema = linkTokenSchema.extend({ password: newPassword });
 
 export const tokensSchema = z.object({ userId: id, accessToken: z.string(), refreshToken: z.string().optional() });
 export type Tokens = z.output<typeof tokensSchema>;

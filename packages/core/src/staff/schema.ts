@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineFaults } from '../shared/faults';
-import { email, id } from '../shared/fields';
+import { email, id, instant } from '../shared/fields';
 
 export const staffFaults = defineFaults({
   alreadyOnStaff: {
@@ -9,6 +9,27 @@ export const staffFaults = defineFaults({
     el: 'Το άτομο είναι ήδη στη λίστα προσωπικού',
     cs: 'Tato osoba už je v seznamu zaměstnanců',
     hu: 'Ez a személy már szerepel a munkatársak között',
+  },
+  lastManager: {
+    status: 409,
+    en: 'This is the only manager. Make somebody else a manager first',
+    el: 'Δεν υπάρχει άλλος διαχειριστής. Ορίστε πρώτα κάποιον άλλον',
+    cs: 'Toto je jediný správce. Nejprve jmenujte dalšího',
+    hu: 'Ő az egyetlen vezető. Előbb nevezzen ki másik vezetőt',
+  },
+  alreadyJoined: {
+    status: 409,
+    en: 'This person has already joined',
+    el: 'Το άτομο έχει ήδη αποδεχτεί την πρόσκληση',
+    cs: 'Tato osoba už pozvánku přijala',
+    hu: 'Ez a személy már csatlakozott',
+  },
+  notJoined: {
+    status: 409,
+    en: 'This person has not joined yet',
+    el: 'Το άτομο δεν έχει αποδεχτεί ακόμη την πρόσκληση',
+    cs: 'Tato osoba pozvánku zatím nepřijala',
+    hu: 'Ez a személy még nem csatlakozott',
   },
 });
 
@@ -25,12 +46,18 @@ export const memberSchema = z.object({
   locationIds: z.array(id),
   classIds: z.array(id),
   status: z.enum(['invited', 'active', 'removed']),
+  /** The live invitation. Null once the person has joined or the link has died. `mail` is null if none was sent. */
+  invitation: z.object({ expiresAt: instant, mail: z.enum(['queued', 'sent', 'failed']).nullable() }).nullable(),
 });
 export type Member = z.output<typeof memberSchema>;
 
-export const invitationSchema = z.object({
-  email,
-  role,
-  locationIds: z.array(id).max(1000).default([]),
-  classIds: z.array(id).max(1000).default([]),
-});
+export const invitedMemberSchema = memberSchema.extend({ inviteToken: z.string(), inviteUrl: z.string() });
+export type InvitedMember = z.output<typeof invitedMemberSchema>;
+
+const ids = z.array(id).max(1000);
+
+/** What a member may do, and where. */
+export const assignmentSchema = z.object({ role, locationIds: ids, classIds: ids });
+export type Assignment = z.output<typeof assignmentSchema>;
+
+export const invitationSchema = z.object({ email, role, locationIds: ids.default([]), classIds: ids.default([]) });

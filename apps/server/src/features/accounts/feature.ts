@@ -1,17 +1,31 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { faults } from '@rollbook/core/shared/faults';
 import { loadWorkspace } from '#features/institution/workspace';
+import { acceptInvitation } from '#features/staff/invitations';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
+import { canMail } from '#platform/outbox/mail';
+import { rateLimitsMigration } from '#platform/rate-limit';
 import { cookieToken, dropCookie, handOver } from './cookie';
-import { signIn, signUp } from './service';
+import { describeLink } from './links';
+import { purgeJob } from './purge';
+import { mailResetLink, resetPassword } from './reset';
+import { isSignUpOpen, signInWithPassword, signUp } from './service';
 import { endSession, refreshSession } from './sessions';
 
 export const accounts: Feature = {
+  migrations: { '0010-rate-limits': rateLimitsMigration },
+  jobs: [purgeJob],
   routes: [
+    route(accountsApi.options, ({ app, request }) =>
+      Promise.resolve({ signUpOpen: isSignUpOpen(app.config, request), resetByMail: canMail(app) }),
+    ),
+
     route(accountsApi.signUp, async (call) => handOver(call, await signUp(call.app, call.request, call.body))),
 
-    route(accountsApi.signIn, async (call) => handOver(call, await signIn(call.app, call.body))),
+    route(accountsApi.signIn, async (call) =>
+      handOver(call, await signInWithPassword(call.app, call.request, call.body)),
+    ),
 
     route(accountsApi.refresh, async (call) => {
       const token = call.body?.refreshToken ?? cookieToken(call.request);
@@ -23,6 +37,20 @@ export const accounts: Feature = {
       const token = body?.refreshToken ?? cookieToken(request);
       if (token) await app.database.transaction((db) => endSession(db, token));
       dropCookie(reply);
+    }),
+
+    route(accountsApi.describeLink, ({ app, body, now }) => describeLink(app.database, body.token, now)),
+
+    route(accountsApi.forgotPassword, ({ app, request, body }) => mailResetLink(app, request, body.email)),
+
+    route(accountsApi.resetPassword, async (call) => handOver(call, await resetPassword(call.app, call.body))),
+
+    route(accountsApi.join, ({ app, caller, body, now }) =>
+      app.database.transaction((db) => acceptInvitation(db, body.token, caller, now)),
+    ),
+
+    route(accountsApi.update, async ({ app, caller, body }) => {
+      await app.database.unscoped.updateTable('users').set(body).where('id', '=', caller.userId).execute();
     }),
 
     route(accountsApi.profile, async ({ app, now, caller: { userId, name, email, staff } }) => ({

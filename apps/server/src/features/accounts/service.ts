@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { accountFaults, type signUpSchema } from '@rollbook/core/accounts/schema';
+import { accountFaults, type passwordSignInSchema, type signUpSchema } from '@rollbook/core/accounts/schema';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
+import { acceptInvitation } from '#features/staff/invitations';
 import type { App } from '#platform/app';
 import { isLoopback, type Config } from '#platform/config';
-import { spendLink } from './links';
+import { addressOf, refund, spend } from '#platform/rate-limit';
+import { LIMITS } from './limits';
+import { readLink, spendLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
+import { findUser } from './users';
 import { startSession } from './sessions';
 
 const FORWARDING_HEADERS = [
@@ -18,21 +22,24 @@ const FORWARDING_HEADERS = [
 ];
 
 /** True when nothing suggests that the server can be reached from another machine. */
-export const isPurelyLocal = (config: Config, request: FastifyRequest): boolean =>
+const isPurelyLocal = (config: Config, request: FastifyRequest): boolean =>
   isLoopback(config.HOST) &&
   !config.PUBLIC_URL &&
   !config.TRUST_PROXY &&
   isLoopback(request.hostname) &&
   !FORWARDING_HEADERS.some((name) => name in request.headers);
 
+export const isSignUpOpen = (config: Config, request: FastifyRequest): boolean =>
+  config.OPEN_SIGNUP || isPurelyLocal(config, request);
+
 export async function signUp(app: App, request: FastifyRequest, input: z.output<typeof signUpSchema>) {
   const { name, email, language, inviteToken } = input;
-  if (!inviteToken && !app.config.OPEN_SIGNUP && !isPurelyLocal(app.config, request))
-    throw accountFaults.signUpClosed();
-  const passwordHash = await hashPassword(input.password);
   const now = app.clock();
+  if (!inviteToken && !isSignUpOpen(app.config, request)) throw accountFaults.signUpClosed();
+  const link = inviteToken ? await readLink(app.database, inviteToken, now) : undefined;
+  if (!isPurelyLocal(app.config, request)) await spend(app, LIMITS.signUp, await addressOf(request));
+  const passwordHash = await hashPassword(input.password);
   return app.database.transaction(async (db) => {
-    const link = inviteToken ? await spendLink(db, inviteToken, ['invite', 'signUp'], now) : undefined;
     const user = await db.unscoped
       .insertInto('users')
       .values({ id: randomUUID(), name, email, language, passwordHash, createdAt: now.toISOString() })
@@ -40,23 +47,42 @@ export async function signUp(app: App, request: FastifyRequest, input: z.output<
       .returning('id')
       .executeTakeFirst();
     if (!user) throw accountFaults.emailTaken({ field: 'email' });
-    if (link?.memberId)
-      await db.unscoped
-        .updateTable('members')
-        .set({ userId: user.id, status: 'active' })
-        .where('id', '=', link.memberId)
-        .where('status', '=', 'invited')
-        .execute();
+    if (inviteToken)
+      await (link?.purpose === 'invite'
+        ? acceptInvitation(db, inviteToken, { userId: user.id, email }, now)
+        : spendLink(db, inviteToken, 'signUp', now));
     return startSession(db, user.id, now);
   });
 }
 
-export async function signIn(app: App, { email, password }: { email: string; password: string }) {
-  const user = await app.database.unscoped
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+export async function signInWithPassword(
+  app: App,
+  request: FastifyRequest,
+  { email, password, language }: z.output<typeof passwordSignInSchema>,
+) {
+  const address = await addressOf(request);
+  // Narrowest first: a client that is shut out stops counting against the account's owner elsewhere.
+  const counters = [
+    [LIMITS.wrongPasswordHere, `${email} ${address}`],
+    [LIMITS.wrongPasswordsFromAddress, address],
+    [LIMITS.wrongPasswordsForAccount, email],
+  ] as const;
+  for (const [limit, who] of counters) await spend(app, limit, who);
+
+  const user = await findUser(app.database, email);
   if (!(await passwordMatches(password, user?.passwordHash)) || !user) throw accountFaults.wrongCredentials();
-  return app.database.transaction((db) => startSession(db, user.id, app.clock()));
+  for (const [limit, who] of counters) await refund(app, limit, who);
+
+  return app.database.transaction(async (db) => {
+    // A reset that committed while the password was being checked must not leave a session of the old one behind.
+    const unchanged = await db.unscoped
+      .updateTable('users')
+      .set({ language: language ?? user.language })
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .returning('id')
+      .executeTakeFirst();
+    if (!unchanged) throw accountFaults.wrongCredentials();
+    return startSession(db, user.id, app.clock());
+  });
 }

@@ -49,3 +49,8 @@ export async function refreshSession(db: Transaction, refreshToken: string, now:
 export async function endSession(db: Transaction, refreshToken: string) {
   await db.unscoped.deleteFrom('sessions').where('refreshHash', '=', hashOf(refreshToken)).execute();
 }
+
+/** Signs an account out everywhere. Publish `workspace.changed` too, which closes its sockets. */
+export async function endSessionsOf(db: Transaction, userId: string) {
+  await db.unscoped.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

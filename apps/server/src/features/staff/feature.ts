@@ -1,15 +1,42 @@
 import { staffApi } from '@rollbook/core/staff/api';
-import { makeLink } from '#features/accounts/links';
+import { staffFaults } from '@rollbook/core/staff/schema';
+import { makeResetLink } from '#features/accounts/reset';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { addMember } from './service';
+import { sendInvitation } from './invitations';
+import { getMember, listMembers } from './queries';
+import { addMember, lockStaff, removeMember, updateMember } from './service';
 
 export const staff: Feature = {
   routes: [
+    route(staffApi.list, async ({ db, now }) => ({ items: await listMembers(db, now) })),
+
     route(staffApi.invite, async ({ app, db, caller, body }) => {
-      const member = await addMember(db, body);
-      const link = await makeLink(db, app, { purpose: 'invite', memberId: member.id, makerMemberId: caller.memberId });
-      return { ...member, inviteToken: link.token, inviteUrl: link.url };
+      await lockStaff(db, caller);
+      return sendInvitation(db, app, caller, await addMember(db, body));
+    }),
+
+    route(staffApi.update, async ({ db, caller, params, body, now }) => {
+      await lockStaff(db, caller);
+      await updateMember(db, await getMember(db, now, params.id), body);
+      return getMember(db, now, params.id);
+    }),
+
+    route(staffApi.reinvite, async ({ app, db, caller, params }) => {
+      await lockStaff(db, caller);
+      return sendInvitation(db, app, caller, params.id);
+    }),
+
+    route(staffApi.resetLink, async ({ app, db, caller, params, now }) => {
+      await lockStaff(db, caller);
+      const { userId } = await getMember(db, now, params.id);
+      if (!userId) throw staffFaults.notJoined();
+      return makeResetLink(db, app, userId, caller.memberId);
+    }),
+
+    route(staffApi.remove, async ({ db, caller, params, now }) => {
+      await lockStaff(db, caller);
+      await removeMember(db, await getMember(db, now, params.id));
     }),
   ],
 };

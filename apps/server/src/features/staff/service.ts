@@ -1,33 +1,78 @@
 import { randomUUID } from 'node:crypto';
 import { unique } from '@rollbook/core/shared/collections';
 import { faults } from '@rollbook/core/shared/faults';
-import { staffFaults, type invitationSchema, type Member } from '@rollbook/core/staff/schema';
-import type * as z from 'zod';
+import { staffFaults, type Assignment, type Member } from '@rollbook/core/staff/schema';
+import { dropLinks } from '#features/accounts/links';
+import { endSessionsOf } from '#features/accounts/sessions';
 import type { WriteScope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
 
-async function requireAll(db: WriteScope, table: 'locations' | 'classes', ids: string[]) {
-  const rows = ids.length > 0 ? await db.from(table).select('id').where('id', 'in', ids).execute() : [];
-  if (rows.length !== ids.length) throw faults.notFound();
+const managers = (db: WriteScope) =>
+  db.from('members').select('id').where('role', '=', 'manager').where('status', '=', 'active');
+
+/** Changes to an institution's staff take turns, and a caller who lost her role while she waited is refused. */
+export async function lockStaff(db: WriteScope, caller: Staff) {
+  await db.lock('institutions', db.institutionId);
+  if (!(await managers(db).where('id', '=', caller.memberId).executeTakeFirst())) throw faults.forbidden();
 }
 
-export async function addMember(
-  db: WriteScope,
-  { email, role, ...given }: z.output<typeof invitationSchema>,
-): Promise<Member> {
-  const [locationIds, classIds] = [unique(given.locationIds), unique(given.classIds)];
-  await requireAll(db, 'locations', locationIds);
-  await requireAll(db, 'classes', classIds);
-  const member = { id: randomUUID(), userId: null, email, role, status: 'invited' as const };
+async function requireAll(db: WriteScope, table: 'locations' | 'classes', given: string[]) {
+  const ids = unique(given);
+  const rows = ids.length > 0 ? await db.from(table).select('id').where('id', 'in', ids).execute() : [];
+  if (rows.length !== ids.length) throw faults.notFound();
+  return ids;
+}
+
+async function assign(db: WriteScope, memberId: string, { role, locationIds, classIds }: Assignment) {
+  const locations = await requireAll(db, 'locations', locationIds);
+  const classes = await requireAll(db, 'classes', classIds);
+  await db
+    .update('members')
+    .set({ role, locationIds: JSON.stringify(locations) })
+    .where('id', '=', memberId)
+    .execute();
+  await db.delete('classTeachers').where('memberId', '=', memberId).execute();
+  await db.insert(
+    'classTeachers',
+    classes.map((classId) => ({ classId, memberId })),
+  );
+  db.publish({ type: 'workspace.changed' });
+}
+
+/** A manager has seen the links that she made, so they end with her role. */
+async function stepDown(db: WriteScope, { id, role }: Pick<Member, 'id' | 'role'>) {
+  if (role !== 'manager') return;
+  if (!(await managers(db).where('id', '<>', id).executeTakeFirst())) throw staffFaults.lastManager();
+  await dropLinks(db, 'makerMemberId', id);
+  await db.update('parents').set({ linkHash: null, linkMakerId: null }).where('linkMakerId', '=', id).execute();
+}
+
+export async function addMember(db: WriteScope, { email, ...assignment }: Assignment & { email: string }) {
+  const id = randomUUID();
   const added = await db
-    .insertInto('members', [{ ...member, locationIds: JSON.stringify(locationIds) }])
+    .insertInto('members', [{ id, userId: null, email, role: assignment.role, status: 'invited', locationIds: '[]' }])
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (!added) throw staffFaults.alreadyOnStaff({ field: 'email' });
-  await db.insert(
-    'classTeachers',
-    classIds.map((classId) => ({ classId, memberId: member.id })),
-  );
+  await assign(db, id, assignment);
+  return id;
+}
+
+export async function updateMember(db: WriteScope, member: Member, changes: Partial<Assignment>) {
+  if (changes.role === 'teacher') await stepDown(db, member);
+  await assign(db, member.id, { ...member, ...changes });
+}
+
+/** The row stays, as the author of her marks. Ending her sessions also makes her devices wipe their copies. */
+export async function removeMember(db: WriteScope, member: Pick<Member, 'id' | 'role' | 'userId'>) {
+  await stepDown(db, member);
+  await db.update('members').set({ status: 'removed' }).where('id', '=', member.id).execute();
+  await db.delete('classTeachers').where('memberId', '=', member.id).execute();
+  await dropLinks(db, 'memberId', member.id);
+  if (member.userId) {
+    await dropLinks(db, 'userId', member.userId);
+    await endSessionsOf(db, member.userId);
+  }
   db.publish({ type: 'workspace.changed' });
-  return { ...member, institutionId: db.institutionId, name: null, locationIds, classIds };
 }

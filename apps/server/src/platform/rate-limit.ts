@@ -1,0 +1,72 @@
+import { faults } from '@rollbook/core/shared/faults';
+import type { FastifyRequest } from 'fastify';
+import type { App } from './app';
+import { primary, required, type Migration } from './database/migrations';
+import { hashOf } from './secrets';
+import { after } from './time';
+
+declare module './database/tables' {
+  interface Tables {
+    /** `key` is a hash, so the table holds no email or network address in the clear. */
+    rateLimits: { key: string; count: number; expiresAt: string };
+  }
+}
+
+export const rateLimitsMigration: Migration = (db) =>
+  db.schema
+    .createTable('rateLimits')
+    .addColumn('key', 'text', primary)
+    .addColumn('count', 'integer', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+
+/** At most `most` attempts in the `per` milliseconds that follow the first. */
+export interface Limit {
+  name: string;
+  most: number;
+  per: number;
+}
+
+const keyOf = (limit: Limit, who: string) => hashOf(`${limit.name} ${who}`);
+
+/** The client's network address. One IPv6 subscriber owns a whole /64, which therefore counts as one. */
+export async function addressOf({ ip }: FastifyRequest): Promise<string> {
+  return ip.includes(':') ? (await import('@fastify/rate-limit')).normalizeIP(ip) : ip;
+}
+
+/**
+ * Counts one attempt for every server process, and throws 429 past the limit.
+ * Call it outside any transaction, so that an attempt which fails still counts.
+ */
+export async function spend({ database, clock }: App, limit: Limit, who: string) {
+  const now = clock();
+  const expiresAt = after(now, limit.per);
+  const { count } = await database.unscoped
+    .insertInto('rateLimits')
+    .values({ key: keyOf(limit, who), count: 1, expiresAt })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const running = eb.case().when('rateLimits.expiresAt', '>', now.toISOString());
+        return {
+          count: running
+            .then(eb('rateLimits.count', '+', 1))
+            .else(1)
+            .end(),
+          expiresAt: running.then(eb.ref('rateLimits.expiresAt')).else(expiresAt).end(),
+        };
+      }),
+    )
+    .returning('count')
+    .executeTakeFirstOrThrow();
+  if (count > limit.most) throw faults.tooManyRequests();
+}
+
+/** Takes back an attempt that proved honest. Counting first keeps parallel guesses from slipping under the limit. */
+export async function refund({ database }: App, limit: Limit, who: string) {
+  await database.unscoped
+    .updateTable('rateLimits')
+    .set((eb) => ({ count: eb('count', '-', 1) }))
+    .where('key', '=', keyOf(limit, who))
+    .where('count', '>', 0)
+    .execute();
+}
