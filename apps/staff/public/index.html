@@ -6,6 +6,8 @@
     <meta name="theme-color" content="#061B33" />
     <title>Rollbook</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,
