@@ -1,5 +1,7 @@
+import type { Weekdays } from '../institution/schema';
+import { openWeekdaysOn } from '../institution/weekdays';
 import { isWithin, weekdayOf, type LocalDate } from '../shared/dates';
-import type { AbsenceRequest, AttendanceRecord, MarkValue, Pupil, Register } from './schema';
+import type { AbsenceRequest, AttendanceRecord, MarkValue, Pupil } from './schema';
 
 export type Standing = Pick<AttendanceRecord, 'status' | 'reason' | 'note' | 'approval'>;
 type RequestFacts = Pick<AbsenceRequest, 'approval' | 'reason' | 'note'>;
@@ -10,10 +12,11 @@ export const isLive = (request: Pick<AbsenceRequest, 'approval'>): boolean =>
 export const isEnrolled = (child: Pick<Pupil, 'spans'>, date: LocalDate): boolean =>
   child.spans.some((span) => isWithin(date, span));
 
-export type OpeningDays = { openWeekdays: Register['openWeekdays']; closures: { from: LocalDate; to: LocalDate }[] };
+export type OpeningDays = Weekdays & { closures: { from: LocalDate; to: LocalDate }[] };
 
 export const isOpen = (location: OpeningDays, date: LocalDate): boolean =>
-  location.openWeekdays.includes(weekdayOf(date)) && !location.closures.some((closure) => isWithin(date, closure));
+  openWeekdaysOn(location, date).includes(weekdayOf(date)) &&
+  !location.closures.some((closure) => isWithin(date, closure));
 
 /** Each child's live request for a day. Live requests never overlap, so there is at most one. */
 export const liveRequestsOn = (requests: readonly AbsenceRequest[], date: LocalDate): Map<string, AbsenceRequest> =>

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { contactSchema } from '../children/schema';
+import { weekdaysSchema } from '../institution/schema';
 import { defineFaults } from '../shared/faults';
 import { id, instant, localDate, localTime, weekday } from '../shared/fields';
 
@@ -32,6 +33,20 @@ export const attendanceFaults = defineFaults({
     el: 'Το παιδί δεν έχει σημειωθεί ως παρόν',
     cs: 'Dítě není označeno jako přítomné',
     hu: 'A gyermek nincs jelenlévőként jelölve',
+  },
+  unknownSlot: {
+    status: 422,
+    en: 'The class has no such lesson on that day',
+    el: 'Η τάξη δεν έχει αυτό το μάθημα εκείνη την ημέρα',
+    cs: 'Třída ten den takovou hodinu nemá',
+    hu: 'A csoportnak aznap nincs ilyen órája',
+  },
+  notYourEdit: {
+    status: 403,
+    en: 'Somebody else made this change',
+    el: 'Την αλλαγή την έκανε άλλος χρήστης',
+    cs: 'Tuto změnu provedl někdo jiný',
+    hu: 'Ezt a módosítást valaki más végezte',
   },
   requestWithdrawn: {
     status: 409,
@@ -161,7 +176,7 @@ export const registerSchema = z.object({
   marks: z.array(markSchema),
   /** Every waiting request, and the others that end on or after `from`. */
   requests: z.array(absenceRequestSchema),
-  openWeekdays: z.array(weekday),
+  ...weekdaysSchema.shape,
   /** The location's closures that end on or after `from`. */
   closures: z.array(z.object({ id, from: localDate, to: localDate, name: z.string() })),
   slots: z.array(lessonSchema),

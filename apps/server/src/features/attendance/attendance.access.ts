@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { attendanceApi } from '@rollbook/core/attendance/api';
+
+const day = { from: '2027-03-01', to: '2027-03-01' };
+
+export const access = [
+  { endpoint: attendanceApi.register, input: ({ bees }) => ({ params: { classId: bees.id }, query: day }) },
+  { endpoint: attendanceApi.records, input: ({ bees }) => ({ query: { classId: bees.id, ...day } }) },
+  {
+    endpoint: attendanceApi.edit,
+    input: ({ bees, children }) => ({
+      body: {
+        id: randomUUID(),
+        deviceId: 'tablet',
+        kind: 'fill',
+        classId: bees.id,
+        date: day.from,
+        childIds: [children[0].id],
+      },
+    }),
+  },
+];

@@ -1,0 +1,18 @@
+import { touchClasses } from '#features/classes/versions';
+import type { WriteScope } from '#platform/database/scope';
+
+/**
+ * Reads what a change depends on, with every class that it concerns locked and its version raised.
+ * Only reading tells which classes those are, so on PostgreSQL it reads again once it holds them.
+ */
+export async function readLocked<State extends { classIds: string[] }>(db: WriteScope, read: () => Promise<State>) {
+  const versions: Record<string, number> = {};
+  const held = new Set<string>();
+  for (;;) {
+    const state = await read();
+    const missing = state.classIds.filter((classId) => !held.has(classId));
+    for (const classId of missing) held.add(classId);
+    Object.assign(versions, await touchClasses(db, missing));
+    if (missing.length === 0 || db.engine === 'sqlite') return { ...state, versions };
+  }
+}

@@ -1,0 +1,41 @@
+import type { Conflict, EditReply, Refusal } from '@rollbook/core/attendance/edit-schema';
+import { unique } from '@rollbook/core/shared/collections';
+import { prepared } from '#platform/database/prepared';
+import type { Scope, WriteScope } from '#platform/database/scope';
+
+/** What an edit met. It names colleagues by id, so that erasing an account leaves no name behind. */
+export interface Outcome {
+  conflicts: { conflict: Conflict; byUserId: string | null }[];
+  refused: Refusal[];
+}
+
+/** An edit's outcome, with the present state of what it touched. */
+export type Applied = Pick<EditReply, 'records' | 'marks' | 'requests' | 'versions'> & { outcome: Outcome };
+
+const find = prepared((db, args: { userId: string; id: string }) =>
+  db.from('attendanceEdits').select('outcome').where('userId', '=', args.userId).where('id', '=', args.id),
+);
+
+const insert = prepared((db, args: { userId: string; id: string; outcome: string | null; at: string }) =>
+  db.insertInto('attendanceEdits', [{ userId: args.userId, id: args.id, outcome: args.outcome, at: args.at }]),
+);
+
+/** The outcome of an edit that was applied before. */
+export async function findOutcome(db: Scope, userId: string, id: string): Promise<Outcome | undefined> {
+  const [row] = await find(db, { userId, id });
+  return row && (row.outcome ? (JSON.parse(row.outcome) as Outcome) : { conflicts: [], refused: [] });
+}
+
+export async function storeOutcome(db: WriteScope, userId: string, id: string, outcome: Outcome, now: Date) {
+  const isClean = outcome.conflicts.length + outcome.refused.length === 0;
+  await insert(db, { userId, id, outcome: isClean ? null : JSON.stringify(outcome), at: now.toISOString() });
+}
+
+export async function withNames(db: Scope, conflicts: Outcome['conflicts']): Promise<Conflict[]> {
+  const ids = unique(conflicts.flatMap((each) => each.byUserId ?? []));
+  const users =
+    ids.length > 0 ? await db.unscoped.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute() : [];
+  return conflicts.map(({ conflict, byUserId }) =>
+    'byName' in conflict ? { ...conflict, byName: users.find((user) => user.id === byUserId)?.name ?? null } : conflict,
+  );
+}

@@ -1,0 +1,25 @@
+import type { Edit, EditReply } from '@rollbook/core/attendance/edit-schema';
+import { attendanceFaults } from '@rollbook/core/attendance/schema';
+import { Fault } from '@rollbook/core/shared/faults';
+import { decideRequest } from '#features/requests/decisions';
+import type { App } from '#platform/app';
+import type { WriteScope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
+import { editDay } from './day-edits';
+import { findOutcome, withNames, type Applied } from './outcomes';
+
+/** Applies an edit once. A repeat answers with the first outcome and the current records. */
+export async function applyEdit(db: WriteScope, app: App, caller: Staff, edit: Edit, now: Date): Promise<EditReply> {
+  if (edit.userId && edit.userId !== caller.userId) throw attendanceFaults.notYourEdit();
+
+  // An edit that was stored before its author lost the class must not be reported to her as refused.
+  async function ifStoredEarlier(error: unknown): Promise<Applied> {
+    const outcome = error instanceof Fault && error.status === 403 && (await findOutcome(db, caller.userId, edit.id));
+    if (!outcome) throw error;
+    return { outcome, records: [], marks: [], requests: [], versions: {} };
+  }
+
+  const applying = edit.kind === 'decide' ? decideRequest(db, app, caller, edit, now) : editDay(db, caller, edit, now);
+  const { outcome, ...current } = await applying.catch(ifStoredEarlier);
+  return { id: edit.id, conflicts: await withNames(db, outcome.conflicts), refused: outcome.refused, ...current };
+}

@@ -1,0 +1,22 @@
+import { sql, type Expression } from 'kysely';
+import type { Connection } from './scope';
+
+/*
+ * A list travels as one JSON parameter, so that a `prepared` statement serves any number of ids or rows in one trip.
+ */
+
+/** For `where(column, 'in', …)`: the texts of a JSON array. */
+export const textsOf = (db: Connection, json: string) =>
+  db.engine === 'sqlite'
+    ? sql<string>`(select value from json_each(${json}))`
+    : sql<string>`(select value from json_array_elements_text(${json}::json))`;
+
+/** For `insert … select`: a row for each inner array of a JSON array. `cell` reads its columns. */
+export const rowsOf = (db: Connection, json: string, columns: Expression<unknown>[]) => {
+  const rows = db.engine === 'sqlite' ? sql`jsonb_each(${json})` : sql`jsonb_array_elements(${json}::jsonb)`;
+  // Without a `where`, SQLite would read a following `on conflict` as a join.
+  return sql<never>`select ${sql.join(columns)} from ${rows} where true`;
+};
+
+export const cell = (position: number, type: 'text' | 'bigint' = 'text') =>
+  sql`cast(value ->> ${sql.lit(position)} as ${sql.raw(type)})`;
