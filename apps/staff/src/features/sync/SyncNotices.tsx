@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { Column, Grid } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { useT } from '@/src/locales/language';
+import type { NotSaved } from './engine/notices';
+import { useConflicts, useNotSaved } from './hooks';
+import { ConflictCard, NotSavedCard } from './NoticeCards';
+import { syncStrings } from './strings';
+
+/** More would push the children off the screen. */
+const MOST_SHOWN = 2;
+
+/** What did not go as she meant it, in one class or in all. Each stays until she answers it. */
+export function SyncNotices({ classId }: { classId?: string }) {
+  const t = useT(syncStrings);
+  const belongs = ({ entry }: Pick<NotSaved, 'entry'>) => !classId || (entry?.classId ?? classId) === classId;
+  const notices = [...useNotSaved(), ...useConflicts()].filter(belongs);
+  if (notices.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Grid>
+        {notices
+          .slice(0, MOST_SHOWN)
+          .map((each) =>
+            'conflict' in each ? (
+              <ConflictCard key={each.id} notice={each} />
+            ) : (
+              <NotSavedCard key={each.id} row={each} />
+            ),
+          )}
+      </Grid>
+      {notices.length > MOST_SHOWN && (
+        <Button kind="secondary" label={t('seeAll', { count: notices.length })} onPress={() => router.push('/sync')} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { Column } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { homeFor } from '@/src/features/shell/menu';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { probe } from '@/src/services/reachability';
+import { useWorkspace } from '@/src/state/workspace';
+import { useSyncState, useUnsent } from './hooks';
+import { ConflictCard, NotSavedCard } from './NoticeCards';
+import { useEngine } from './store';
+import { syncStrings } from './strings';
+import { useSyncSummary } from './SyncPill';
+import { useWording } from './useWording';
+
+const PAGE = 30;
+
+function Section<Item>({ label, items, row }: { label: string; items: Item[]; row: (item: Item) => ReactNode }) {
+  const t = useT(syncStrings);
+  const [shown, setShown] = useState(PAGE);
+  if (items.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Text variant="label" color="deepBronze" level={2}>
+        {label}
+      </Text>
+      {items.slice(0, shown).map(row)}
+      {items.length > shown && <Button kind="secondary" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />}
+    </Column>
+  );
+}
+
+export function SyncScreen() {
+  const t = useT(syncStrings);
+  const shared = useT(common);
+  const wording = useWording();
+  const { online, lastSyncAt, conflicts, notSaved } = useSyncState();
+  const unsent = useUnsent();
+  const sending = useEngine(({ engine }) => engine?.isSending());
+
+  function retry() {
+    void probe();
+    useEngine.getState().engine?.resume();
+  }
+
+  return (
+    <StaffScreen narrow title={t('title')} parent={homeFor(useWorkspace())}>
+      <Card title={useSyncSummary().label}>
+        <Text variant="long">{t(online && unsent.length === 0 ? 'nothingWaits' : 'keptHere')}</Text>
+        <Text variant="small">{lastSyncAt ? t('lastSync', { when: wording.time(lastSyncAt) }) : t('neverSynced')}</Text>
+        <Button label={t('retryNow')} busy={sending && unsent.length > 0} onPress={retry} />
+      </Card>
+      <Section label={t('notSaved')} items={notSaved} row={(row) => <NotSavedCard key={row.id} row={row} />} />
+      <Section label={t('toCheck')} items={conflicts} row={(each) => <ConflictCard key={each.id} notice={each} />} />
+      <Section
+        label={t('unsent')}
+        items={unsent}
+        row={(entry) => (
+          <ListRow
+            key={entry.id}
+            title={wording.who(entry)}
+            detail={wording.what(entry)}
+            aside={<Pill tone="waiting" label={shared('pending')} />}
+          >
+            <Text variant="small" color="hint">
+              {wording.when(entry)}
+            </Text>
+          </ListRow>
+        )}
+      />
+    </StaffScreen>
+  );
+}

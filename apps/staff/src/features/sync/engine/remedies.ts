@@ -1,0 +1,24 @@
+import type { EditDraft } from './entry';
+import type { ConflictNotice, NotSaved } from './notices';
+
+/** The fresh edit behind "Use mine". It is based on the value that the notice showed, so a later one wins again. */
+export function draftOfMine({ entry: { edit }, conflict }: ConflictNotice): EditDraft | undefined {
+  if (edit.kind === 'decide') return conflict.kind === 'decided' ? { ...edit, seen: conflict.theirs } : undefined;
+  if (conflict.kind !== 'lost' && conflict.kind !== 'skipped') return undefined;
+  const marks = [{ childId: conflict.childId, ...conflict.mine, base: conflict.stamp }];
+  return { kind: 'mark', classId: edit.classId, date: edit.date, slotId: edit.slotId, marks };
+}
+
+/** The part of an edit that was not saved, to send once more. */
+export function draftOfUnsaved({ entry, childId }: NotSaved): EditDraft | undefined {
+  const edit = entry?.edit;
+  if (childId && edit?.kind === 'fill') return { ...edit, childIds: [childId] };
+  if (childId && edit?.kind === 'mark')
+    return { ...edit, marks: edit.marks.filter((mark) => mark.childId === childId) };
+  return edit;
+}
+
+/** Whether two people disagree about the child being in the building. */
+export const disputesPresence = ({ conflict }: ConflictNotice) =>
+  (conflict.kind === 'lost' || conflict.kind === 'skipped') &&
+  (conflict.mine.status === 'present') !== (conflict.theirs.status === 'present');

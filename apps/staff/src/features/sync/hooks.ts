@@ -1,0 +1,104 @@
+import type { DateRange, LocalDate } from '@rollbook/core/shared/dates';
+import { faults } from '@rollbook/core/shared/faults';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { Loadable } from '@/components/ui/Loaded';
+import { ApiError, isOffline } from '@/src/services/api-error';
+import { useOnline } from '@/src/state/connection';
+import { keysOf, type EditDraft } from './engine/entry';
+import type { NotSaved } from './engine/notices';
+import { disputesPresence } from './engine/remedies';
+import type { RegisterView } from './engine/view';
+import { useEngine } from './store';
+
+export { pendingKey, type EditDraft } from './engine/entry';
+export type { RegisterView } from './engine/view';
+
+const NONE: never[] = [];
+const OFFLINE = new ApiError(0, { code: 'offline' });
+
+function useViews(classIds: readonly string[], { from, to }: DateRange): Loadable<RegisterView[]> {
+  const ids = useShallow((latest: readonly string[]) => latest)(classIds);
+  const range = useMemo(() => ({ from, to }), [from, to]);
+  const online = useOnline();
+  const engine = useEngine((state) => state.engine);
+
+  useEffect(() => {
+    const watchers = ids.map((classId) => engine?.watch(classId, range));
+    return () => watchers.forEach((unwatch) => unwatch?.());
+  }, [engine, ids, range]);
+
+  const views = useEngine(useShallow(() => ids.flatMap((classId) => engine?.view(classId, range) ?? [])));
+  // A copy on screen is no failure: the pill says when it may be out of date.
+  const { error, isFetching } = useEngine(
+    useShallow(() => {
+      const missing = ids.flatMap((classId) => engine?.sourceFor(classId, range) ?? []).filter((each) => !each.copy);
+      const failure = missing.find((source) => source.error !== undefined)?.error;
+      const fetching = missing.some((source) => source.fetching);
+      return { error: failure ?? (fetching && !online ? OFFLINE : undefined), isFetching: fetching };
+    }),
+  );
+
+  return useMemo(() => {
+    const data = views.length > 0 || ids.length === 0 ? views : undefined;
+    const refetch = () => engine?.refetch([...ids]);
+    return { data, error: (data && isOffline(error) ? null : error) ?? null, isFetching, refetch };
+  }, [engine, ids, views, error, isFetching]);
+}
+
+/** A class with the queued edits replayed over it. No data and an offline error means that the days are not cached. */
+export function useRegister(classId: string, range: DateRange): Loadable<RegisterView> {
+  const query = useViews([classId], range);
+  return useMemo(() => ({ ...query, data: query.data?.[0] }), [query]);
+}
+
+/** Those of the classes that the device holds for that day. */
+export const useRegisters = (classIds: readonly string[], date: LocalDate) =>
+  useViews(classIds, { from: date, to: date });
+
+/** Resolves with the edit's id once it is on disk. If it cannot be written it rejects, and is listed as "Not saved". */
+export function submitEdit(draft: EditDraft): Promise<string> {
+  return useEngine.getState().engine?.submit(draft) ?? Promise.reject(faults.unauthorized());
+}
+
+export const useUnsent = () => useEngine(({ engine }) => engine?.queue().items ?? NONE);
+
+export const useConflicts = () => useEngine(({ engine }) => engine?.notices().conflicts ?? NONE);
+
+export function useNotSaved(): NotSaved[] {
+  const refused = useEngine(({ engine }) => engine?.notices().notSaved ?? NONE);
+  const unreadable = useEngine(useShallow(({ engine }) => engine?.queue().unreadable ?? NONE));
+  return useMemo(
+    () => [...refused, ...unreadable.map((id) => ({ id, entry: null, childId: null, code: 'unreadableEdit' }))],
+    [refused, unreadable],
+  );
+}
+
+/** `pendingCount` counts rows, as the register shows them: a reason and then a note for one child are one. */
+export function useSyncState() {
+  const unsent = useUnsent();
+  const pendingCount = useMemo(
+    () => new Set(unsent.flatMap((entry) => (keysOf(entry).length > 0 ? keysOf(entry) : entry.id))).size,
+    [unsent],
+  );
+  const lastSyncAt = useEngine(({ engine }) => engine?.lastSyncAt() ?? null);
+  return { online: useOnline(), pendingCount, lastSyncAt, conflicts: useConflicts(), notSaved: useNotSaved() };
+}
+
+/** The children whose presence on that day is the subject of a notice that she has not yet answered. */
+export function useDisputed(date: LocalDate): ReadonlySet<string> {
+  const conflicts = useConflicts();
+  return useMemo(() => {
+    const disputes = conflicts.filter((notice) => notice.entry.days?.from === date && disputesPresence(notice));
+    return new Set(disputes.map((notice) => notice.conflict.childId));
+  }, [conflicts, date]);
+}
+
+/** The `pendingKey`s and request ids on the "Not saved" list. */
+export function useNotSavedKeys(): ReadonlySet<string> {
+  const notSaved = useNotSaved();
+  return useMemo(
+    () => new Set(notSaved.flatMap((row) => (row.entry ? keysOf(row.entry, row.childId) : []))),
+    [notSaved],
+  );
+}
