@@ -119,7 +119,7 @@ export async function editDay(db: WriteScope, caller: Staff, edit: DayEdit, now:
     outcome = outcomeOf(day, result);
     const written = result.writes.map((write) => write.after);
     await storeMarks(db, written);
-    await logChanges(db, { by: { userId }, now, versions }, changesOf(edit, result));
+    await logChanges(db, { by: { userId }, now, versions, classId: edit.classId }, changesOf(edit, result));
     await storeOutcome(db, userId, edit.id, outcome, now);
     for (const mark of written) day.marks.set(mark.childId, mark);
   }

@@ -28,6 +28,9 @@ declare module '#platform/database/tables' {
     attendanceEdits: Owned & { userId: string; id: string; outcome: string | null; at: string };
     attendanceHistory: Owned & {
       childId: string;
+      /** One of the two is set: a request may span classes. */
+      classId: string | null;
+      requestId: string | null;
       date: LocalDate;
       kind: HistoryEntry['kind'];
       lost: Flag;
@@ -68,6 +71,8 @@ export const attendanceMigration: Migration = async (db) => {
     .execute();
   await ownedTable(db, 'attendanceHistory')
     .addColumn('childId', 'text', partOf('children'))
+    .addColumn('classId', 'text')
+    .addColumn('requestId', 'text')
     .addColumn('date', 'text', required)
     .addColumn('kind', 'text', required)
     .addColumn('lost', 'integer', required)

@@ -46,7 +46,7 @@ export async function findRequest(db: Scope, id: string): Promise<AbsenceRequest
 }
 
 /** The ids of requests, each joined as `asked` to the enrolments that share a day with its range. */
-const enrolledRequestIds = (db: Scope) =>
+export const enrolledRequestIds = (db: Scope) =>
   db
     .from('enrolments')
     .crossJoin('absenceRequests as asked')

@@ -48,6 +48,6 @@ export const logRequest = (
   { id, childId, from, to, reason }: Pick<AbsenceRequest, 'id' | 'childId' | 'from' | 'to' | 'reason'>,
   step: Step,
 ) =>
-  logChanges(db, signature, [
+  logChanges(db, { ...signature, requestId: id }, [
     { kind: 'request', requestId: id, childId, date: from, to, reason, lost: false, ...step },
   ]);
