@@ -21,6 +21,12 @@ program
   .action(async () => void (await (await import('./commands/serve')).serve(config())));
 
 program
+  .command('link')
+  .argument('[email]')
+  .description('print a one-use sign-up link, or a password reset link for an email')
+  .action(async (email?: string) => (await import('./commands/link')).link(config(), email));
+
+program
   .command('backup')
   .argument('<file>')
   .description('write the database and files to one file, while the server runs')
