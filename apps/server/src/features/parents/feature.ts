@@ -5,8 +5,10 @@ import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { inviteParents } from './invites';
 import { linkStateOf, newLink, PARENTS_PER_QUERY, replaceLinks, requireParent } from './links';
+import { serveParentPage } from './page/serve';
 
 export const parents: Feature = {
+  pages: serveParentPage,
   routes: [
     route(parentsApi.link, async ({ app, db, caller, params }) => {
       const { id } = await requireParent(db, params.id);

@@ -2,51 +2,25 @@ import emailIcon from '@iconify-icons/mdi/email-outline';
 import linkIcon from '@iconify-icons/mdi/link-variant';
 import type { Parent } from '@rollbook/core/children/schema';
 import { parentsApi } from '@rollbook/core/parents/api';
-import type { LinkState } from '@rollbook/core/parents/schema';
 import { useState } from 'react';
-import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { CopyLink } from '@/components/ui/CopyLink';
 import { Dialog } from '@/components/ui/Dialog';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
-import { change, useApi } from '@/src/services/queries';
+import { change } from '@/src/services/queries';
+import { LinkPills, useLinkState } from './ParentLinkStatus';
 import { parentStrings } from './strings';
-
-const MAIL_POLL_MS = 2000;
-const MAIL_PILLS = {
-  none: { label: 'notEmailed', tone: 'neutral' },
-  queued: { label: 'emailQueued', tone: 'waiting' },
-  sent: { label: 'emailed', tone: 'good' },
-  failed: { label: 'emailFailed', tone: 'bad' },
-} as const;
-
-function Status({ active, inviteStatus, mail }: LinkState) {
-  const t = useT(parentStrings);
-  const tCommon = useT(common);
-  const { label, tone } = MAIL_PILLS[mail?.status ?? 'none'];
-  return (
-    <Row wrap role="status">
-      <Pill label={t(active ? 'active' : 'inactive')} tone={active ? 'good' : 'neutral'} />
-      <Pill label={tCommon(label)} tone={tone} />
-      {active && <Pill label={t(inviteStatus)} tone={inviteStatus === 'accepted' ? 'good' : 'waiting'} />}
-    </Row>
-  );
-}
 
 /** For managers: make, mail or revoke the link to a parent's page. */
 export function ParentLinkDialog({ parent, onClose }: { parent: Parent; onClose: () => void }) {
   const t = useT(parentStrings);
   const input = { params: { id: parent.id } };
-  const query = useApi(parentsApi.linkState, input, {
-    refetchInterval: ({ state }) => state.data?.mail?.status === 'queued' && MAIL_POLL_MS,
-  });
+  const query = useLinkState(parent.id);
   const [url, setUrl] = useState<string>();
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
@@ -78,7 +52,7 @@ export function ParentLinkDialog({ parent, onClose }: { parent: Parent; onClose:
       <Loaded query={query}>
         {(state) => (
           <>
-            <Status {...state} />
+            <LinkPills {...state} />
             {state.cannotMail && !url && <Notice tone="neutral" text={t(state.cannotMail)} />}
             {failure}
             {!url && <Button icon={linkIcon} label={t('make')} disabled={busy} onPress={make} />}

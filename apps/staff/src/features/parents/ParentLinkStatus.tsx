@@ -1,0 +1,44 @@
+import { parentsApi } from '@rollbook/core/parents/api';
+import type { LinkState } from '@rollbook/core/parents/schema';
+import { Row } from '@/components/layout/Flex';
+import { Pill } from '@/components/ui/Pill';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { useApi } from '@/src/services/queries';
+import { parentStrings } from './strings';
+
+const MAIL_POLL_MS = 2000;
+const MAIL_PILLS = {
+  none: { label: 'notEmailed', tone: 'neutral' },
+  queued: { label: 'emailQueued', tone: 'waiting' },
+  sent: { label: 'emailed', tone: 'good' },
+  failed: { label: 'emailFailed', tone: 'bad' },
+} as const;
+
+export const useLinkState = (id: string) =>
+  useApi(
+    parentsApi.linkState,
+    { params: { id } },
+    {
+      refetchInterval: ({ state }) => state.data?.mail?.status === 'queued' && MAIL_POLL_MS,
+    },
+  );
+
+export function LinkPills({ active, inviteStatus, mail }: LinkState) {
+  const t = useT(parentStrings);
+  const tCommon = useT(common);
+  const { label, tone } = MAIL_PILLS[mail?.status ?? 'none'];
+  return (
+    <Row wrap role="status">
+      <Pill label={t(active ? 'active' : 'inactive')} tone={active ? 'good' : 'neutral'} />
+      <Pill label={tCommon(label)} tone={tone} />
+      {active && <Pill label={t(inviteStatus)} tone={inviteStatus === 'accepted' ? 'good' : 'waiting'} />}
+    </Row>
+  );
+}
+
+/** For managers: whether a parent has a link, whether it was mailed, and whether she has used one. */
+export function ParentLinkStatus({ parentId }: { parentId: string }) {
+  const { data } = useLinkState(parentId);
+  return data ? <LinkPills {...data} /> : null;
+}

@@ -1,0 +1,44 @@
+import { MAX_NOTE_LENGTH, type AbsenceRequest } from '@rollbook/core/attendance/schema';
+import { blankable, text } from '@rollbook/core/shared/fields';
+import * as z from 'zod';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { FormText } from '@/components/forms/FormField';
+import { useForm } from '@/components/forms/useForm';
+import { Column } from '@/components/layout/Flex';
+import { Text } from '@/components/ui/Text';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { decide } from './decisions';
+import { RequestLine } from './RequestSummary';
+import { requestStrings } from './strings';
+
+const schema = z.object({ note: blankable(text(MAX_NOTE_LENGTH)) });
+
+interface Props {
+  /** As it was on screen when the dialog opened, so that a colleague's decision since then is not overwritten. */
+  request: AbsenceRequest;
+  childName: string;
+  onClose: () => void;
+}
+
+export function RejectDialog({ request, childName, onClose }: Props) {
+  const t = useT(requestStrings);
+  const label = useT(common)('optional', { label: t('rejectionReason') });
+  const form = useForm({
+    schema,
+    defaults: { note: '' },
+    async onSubmit({ note }) {
+      await decide(request, 'rejected', note);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={t('rejectTitle')} submitLabel={t('reject')} form={form} onClose={onClose}>
+      <Column gap="xs">
+        <Text variant="row">{childName}</Text>
+        <RequestLine request={request} />
+      </Column>
+      <FormText form={form} name="note" label={label} multiline />
+    </FormDialog>
+  );
+}

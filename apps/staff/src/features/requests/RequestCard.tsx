@@ -1,0 +1,86 @@
+import type { AbsenceRequest } from '@rollbook/core/attendance/schema';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { useFormats, useT } from '@/src/locales/language';
+import { useLocation } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
+import { decide } from './decisions';
+import { RejectDialog } from './RejectDialog';
+import { RequestLine, RequestPills } from './RequestSummary';
+import { requestStrings } from './strings';
+
+interface Props {
+  request: AbsenceRequest;
+  childName: string;
+  /** Its decision is not on the server yet. */
+  pending?: boolean;
+  /** The capital line on top, such as the class's name. */
+  label?: string;
+}
+
+function Decision({ request: { decidedByName, decidedAt, decisionNote } }: { request: AbsenceRequest }) {
+  const t = useT(requestStrings);
+  const formats = useFormats();
+  const { timeZone } = useLocation();
+  const who = decidedByName && t('decidedBy', { name: decidedByName });
+  const when = decidedAt && formats.instant(decidedAt, 'dateTime', timeZone);
+  return (
+    <View style={styles.decision}>
+      <Text variant="small">{[who, when].filter(Boolean).join(' · ')}</Text>
+      {decisionNote ? <Text variant="long">{decisionNote}</Text> : null}
+    </View>
+  );
+}
+
+export function RequestCard({ request, childName, pending, label }: Props) {
+  const t = useT(requestStrings);
+  const { run, failure } = useAction();
+  const [rejecting, setRejecting] = useState<AbsenceRequest>();
+  const approve = () => run(() => decide(request, 'approved'));
+  const reject = () => setRejecting(request);
+  const { approval, note, parentName } = request;
+
+  return (
+    <Card role="group" aria-label={`${t('request')}: ${childName}`} style={styles.card}>
+      <View>
+        <Row wrap spread gap="xs">
+          <Text variant="label">{label ?? t('request')}</Text>
+          <RequestPills request={request} pending={pending} />
+        </Row>
+        <Text variant="row">{childName}</Text>
+        <RequestLine request={request} />
+        {note ? <Text variant="long">{note}</Text> : null}
+        {parentName ? <Text variant="small">{t('askedBy', { name: parentName })}</Text> : null}
+      </View>
+      {approval === 'requested' && (
+        <Row>
+          <Button label={t('approve')} onPress={approve} style={styles.half} />
+          <Button kind="danger" label={t('reject')} onPress={reject} style={styles.half} />
+        </Row>
+      )}
+      {(approval === 'approved' || approval === 'rejected') && (
+        <Row wrap>
+          <Decision request={request} />
+          {approval === 'approved' ? (
+            <Button kind="secondary" label={t('rejectInstead')} onPress={reject} />
+          ) : (
+            <Button kind="secondary" label={t('approveInstead')} onPress={approve} />
+          )}
+        </Row>
+      )}
+      {failure}
+      {rejecting && <RejectDialog request={rejecting} childName={childName} onClose={() => setRejecting(undefined)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md, paddingHorizontal: 14, gap: space.sm },
+  half: { flex: 1, paddingHorizontal: space.sm },
+  decision: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

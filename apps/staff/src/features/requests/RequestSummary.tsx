@@ -1,0 +1,23 @@
+import type { AbsenceRequest } from '@rollbook/core/attendance/schema';
+import { attendanceWords } from '@rollbook/core/attendance/strings';
+import { APPROVAL_TONES, describeRequest } from '@rollbook/core/parents/request-text';
+import { Row } from '@/components/layout/Flex';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { common } from '@/src/locales/common';
+import { useLanguage, useT } from '@/src/locales/language';
+
+export function RequestPills({ request, pending }: { request: AbsenceRequest; pending?: boolean }) {
+  const words = useT(attendanceWords);
+  const t = useT(common);
+  return (
+    <Row gap="xs">
+      <Pill label={words(request.approval)} tone={APPROVAL_TONES[request.approval]} />
+      {pending && <Pill label={t('pending')} tone="waiting" />}
+    </Row>
+  );
+}
+
+export function RequestLine({ request }: { request: AbsenceRequest }) {
+  return <Text>{describeRequest(request, useLanguage())}</Text>;
+}
