@@ -1,14 +1,14 @@
 import greek from '@fontsource-variable/roboto/files/roboto-greek-wght-normal.woff2';
 import latinExtended from '@fontsource-variable/roboto/files/roboto-latin-ext-wght-normal.woff2';
 import latin from '@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2';
+import { FONT_RANGES } from '@rollbook/core/shared/font-ranges';
 import type { TextStyle } from 'react-native';
 import type { Weight } from './tokens';
 
-/** The browser fetches a part only when a letter of its range is on screen. */
 const PARTS = [
-  [latinExtended, 'U+0100-02FF, U+1E00-1EFF, U+20A0-20C0'],
-  [greek, 'U+0370-03FF'],
-  [latin, 'U+0000-00FF, U+2000-206F, U+20AC, U+2212'],
+  [latinExtended, FONT_RANGES['latin-ext']],
+  [greek, FONT_RANGES.greek],
+  [latin, FONT_RANGES.latin],
 ];
 
 export const font = (weight: Weight): TextStyle => ({

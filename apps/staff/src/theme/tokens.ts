@@ -1,37 +1,6 @@
-export const colors = {
-  navy: '#061B33',
-  deepNavy: '#041226',
-  night: '#010610',
-  raisedNavy: '#0B1D3A',
-  gold: '#D4AF37',
-  brightGold: '#F2C94C',
-  bronze: '#8A610D',
-  deepBronze: '#5C3F00',
-  rim: '#EED58A',
-  glow: '#FBF0CB',
-  amber: '#F7CC5C',
-  deepAmber: '#EBB53A',
-  card: '#FFFDF7',
-  inset: '#FFF8E1',
-  idle: '#EEEEEE',
-  divider: '#E5E7EB',
-  white: '#FFFFFF',
-  typed: '#111827',
-  secondary: '#374151',
-  hint: '#5F6673',
-  mist: '#D5DCE6',
-  error: '#B42318',
-  good: '#157347',
-  goodTint: '#E8F8EF',
-  waiting: '#7A5200',
-  waitingTint: '#FFF4CF',
-  bad: '#9A241C',
-  badTint: '#FFE0DE',
-  glassOnGold: 'rgba(255,255,255,0.45)',
-  glassOnDark: 'rgba(255,255,255,0.14)',
-  veil: 'rgba(1,6,16,0.4)',
-  clear: 'transparent',
-} as const;
+import { colors } from '@rollbook/core/shared/colors';
+
+export { colors };
 export type ColorName = keyof typeof colors;
 
 /** Ink on tint, for what has a status. */
