@@ -26,8 +26,20 @@ const insertHistory = prepared(
   (db, args: Omit<Tables['attendanceHistory'], 'institutionId' | keyof Row> & { rows: string }) =>
     db.unscoped
       .insertInto('attendanceHistory')
-      .columns(['institutionId', 'classId', 'requestId', 'userId', 'parentId', 'at', 'version'])
-      .columns(['childId', 'date', 'kind', 'lost', 'change'])
+      .columns([
+        'institutionId',
+        'classId',
+        'requestId',
+        'userId',
+        'parentId',
+        'at',
+        'version',
+        'childId',
+        'date',
+        'kind',
+        'lost',
+        'change',
+      ])
       .expression(
         rowsOf(db, args.rows, [
           ...[db.institutionId, args.classId, args.requestId, args.userId, args.parentId, args.at, args.version].map(

@@ -19,13 +19,12 @@ const toMark = (row: MarkRow): Mark => ({ ...row, slotId: row.slotId || null, we
 const marksIn = (db: Scope, { from, to }: DateRange) =>
   db.from('marks').select(COLUMNS).where('date', '>=', from).where('date', '<=', to);
 
-/** Naming every slot that a class ever had lets the index go straight to the dates. */
-export const slotKeysOf = (classId: string) =>
-  sql<string>`(select ${sql.lit(WHOLE_DAY)} union all select id from slots where "classId" = ${classId})`;
-
-const ofClass = prepared((db, args: DateRange & { classId: string }) =>
-  marksIn(db, args).where('classId', '=', args.classId).where('slotId', 'in', slotKeysOf(args.classId)),
-);
+const ofClass = prepared((db, args: DateRange & { classId: string }) => {
+  // Naming every slot that the class ever had, and every status, lets the index go straight to the dates.
+  const slotIds = sql<string>`(select ${sql.lit(WHOLE_DAY)} union all select id from slots where "classId" = ${args.classId})`;
+  const held = marksIn(db, args).where('classId', '=', args.classId).where('slotId', 'in', slotIds);
+  return held.where('status', 'in', ['present', 'absent']).unionAll(held.where('status', 'is', null));
+});
 
 const ofChildren = prepared((db, args: DateRange & { childIds: string }) =>
   marksIn(db, args).where('childId', 'in', textsOf(db, args.childIds)),

@@ -61,7 +61,7 @@ export const attendanceMigration: Migration = async (db) => {
     .addColumn('fillId', 'text')
     .addPrimaryKeyConstraint('marks_key', ['childId', 'date', 'slotId'])
     .execute();
-  await index(db, 'marks', ['classId', 'slotId', 'date', 'status']).execute();
+  await index(db, 'marks', ['classId', 'slotId', 'status', 'date']).execute();
   await ownedTable(db, 'attendanceEdits')
     .addColumn('userId', 'text', partOf('users'))
     .addColumn('id', 'text', required)

@@ -50,5 +50,6 @@ export const requestsMigration: Migration = async (db) => {
     .addColumn('requestId', 'text', partOf('absenceRequests'))
     .addPrimaryKeyConstraint('requestDays_key', ['childId', 'date'])
     .execute();
+  await index(db, 'requestDays', ['institutionId', 'date', 'childId', 'requestId']).execute();
   await index(db, 'requestDays', ['requestId']).execute();
 };
