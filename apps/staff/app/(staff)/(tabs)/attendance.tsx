@@ -1,1 +1,10 @@
-export { MoreScreen as default } from '@/src/features/shell/MoreScreen';
+import { AttendanceTab } from '@/src/features/attendance/AttendanceTab';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function AttendanceRoute() {
+  return (
+    <Only module="attendance">
+      <AttendanceTab />
+    </Only>
+  );
+}

@@ -1,0 +1,16 @@
+import { localDate } from '@rollbook/core/shared/fields';
+import { useLocalSearchParams } from 'expo-router';
+import { RegisterScreen } from '@/src/features/attendance/RegisterScreen';
+import { WithClass } from '@/src/features/shell/ClassScreen';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function RegisterRoute() {
+  const { classId, date, slotId } = useLocalSearchParams<{ classId: string; date?: string; slotId?: string }>();
+  return (
+    <Only module="attendance">
+      <WithClass classId={classId}>
+        {(group) => <RegisterScreen group={group} date={localDate.safeParse(date).data} slotId={slotId} />}
+      </WithClass>
+    </Only>
+  );
+}

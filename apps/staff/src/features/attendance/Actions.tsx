@@ -1,0 +1,106 @@
+import undo from '@iconify-icons/mdi/undo';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { oversightStrings } from '@/src/features/oversight/strings';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { space } from '@/src/theme/tokens';
+import { useDrafts } from './drafts';
+import { markRestPresent, needsReason, restOf, undoFill } from './marking';
+import { useIsFuture, useRegisterStore, useSheet } from './store';
+import { registerStrings } from './strings';
+
+/** Undo appears under the finger that filled, so it sits out a double tap. */
+const DOUBLE_TAP_MS = 500;
+
+/** "Mark the rest present", then its Undo, then what is left to say. */
+export function FillAction() {
+  const t = useT(registerStrings);
+  const shared = useT(common);
+  const store = useRegisterStore();
+  const rows = useSheet((state) => state.rows);
+  const fillId = useSheet((state) => state.fillId);
+  const drafts = useDrafts((state) => state.drafts);
+  const future = useIsFuture();
+  const [armed, setArmed] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = fillId ? setTimeout(() => setArmed(fillId), DOUBLE_TAP_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [fillId]);
+
+  const all = Object.values(rows);
+  const rest = restOf(rows, drafts).length;
+  const unfinished = all.filter((row) => needsReason(row, drafts[row.key])).length;
+  const filled = fillId ? all.filter((row) => row.mark?.fillId === fillId).length : 0;
+  const undoing = { label: shared('undo'), disabled: armed !== fillId, onPress: () => void undoFill(store) };
+  if (future || all.length === 0) return <Row grow />;
+  if (rest > 0) {
+    return (
+      <Row grow gap="xs">
+        <Button
+          grow
+          label={t('markRest', { count: rest })}
+          onPress={() => void markRestPresent(store)}
+          style={styles.snug}
+        />
+        {filled > 0 && <IconButton icon={undo} {...undoing} />}
+      </Row>
+    );
+  }
+  return (
+    <Row grow>
+      <Text role="status" color={unfinished > 0 ? 'error' : 'good'} style={styles.said}>
+        {unfinished > 0
+          ? t('reasonsMissing', { count: unfinished })
+          : filled > 0
+            ? t('filled', { count: filled })
+            : t('complete')}
+      </Text>
+      {filled > 0 && <Button kind="secondary" {...undoing} style={styles.snug} />}
+    </Row>
+  );
+}
+
+export function RollCallButton() {
+  const t = useT(oversightStrings);
+  const { classId } = useRegisterStore();
+  return (
+    <Button
+      kind="secondary"
+      label={t('rollCall')}
+      onPress={() => router.push(`/roll-call?classId=${classId}`)}
+      style={styles.snug}
+    />
+  );
+}
+
+export function OtherButtons({ grow }: { grow?: boolean }) {
+  const t = useT(registerStrings);
+  const store = useRegisterStore();
+  const anybody = useSheet((state) => state.children.length > 0);
+  return (
+    <>
+      <Button
+        grow={grow}
+        kind="secondary"
+        label={t('monthSheet')}
+        onPress={() => router.push(`/class/${store.classId}/month`)}
+      />
+      {anybody && (
+        <Button
+          grow={grow}
+          kind="secondary"
+          label={t('phonedRequest')}
+          onPress={() => store.setState({ phoned: {} })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ snug: { paddingHorizontal: space.md }, said: { flex: 1, paddingLeft: space.xs } });

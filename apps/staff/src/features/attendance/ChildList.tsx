@@ -1,0 +1,130 @@
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
+import type { Pupil } from '@rollbook/core/attendance/schema';
+import { fullName } from '@rollbook/core/children/names';
+import { searchable } from '@rollbook/core/shared/text';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column, Row, useWide } from '@/components/layout/Flex';
+import { useContentStyle } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadState } from '@/components/ui/Loaded';
+import { Text } from '@/components/ui/Text';
+import { SyncNotices } from '@/src/features/sync/SyncNotices';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { isOffline } from '@/src/services/api-error';
+import { space } from '@/src/theme/tokens';
+import { OtherButtons } from './Actions';
+import { ChildRow } from './ChildRow';
+import { HAS_KEYBOARD, useRegisterKeys } from './keyboard';
+import { Requests, UnfinishedElsewhere } from './Notices';
+import { useRegisterStore, useSheet } from './store';
+import { registerStrings } from './strings';
+import { swipeableList } from './Swipe';
+
+const TWO_COLUMNS_FROM = 1080;
+const GAP = 6;
+/** A usual class is drawn whole. A longer list keeps about as many rows mounted, so that a tap costs the same. */
+const WINDOW = { initialNumToRender: 30, windowSize: 5 };
+
+function Top() {
+  const { classId } = useRegisterStore();
+  return (
+    <Column gap="sm">
+      <SyncNotices classId={classId} />
+      <UnfinishedElsewhere />
+      <Requests />
+    </Column>
+  );
+}
+
+function Bottom() {
+  const t = useT(registerStrings);
+  const anybody = useSheet((state) => state.children.length > 0);
+  if (useWide()) {
+    return HAS_KEYBOARD && anybody ? (
+      <Text variant="small" color="navy" center style={styles.bottom}>
+        {t('keys')}
+      </Text>
+    ) : null;
+  }
+  return (
+    <Row wrap style={styles.bottom}>
+      <OtherButtons grow />
+    </Row>
+  );
+}
+
+function Empty() {
+  const t = useT(registerStrings);
+  const shared = useT(common);
+  const store = useRegisterStore();
+  const query = useSheet((state) => state.query);
+  const anybody = useSheet((state) => state.children.length > 0);
+  if (!query.data && isOffline(query.error)) {
+    return (
+      <EmptyState icon={cloudOff} text={t('notCached')}>
+        <Button kind="secondary" label={shared('retry')} busy={query.isFetching} onPress={() => void query.refetch()} />
+      </EmptyState>
+    );
+  }
+  if (!query.data) return <LoadState query={query} />;
+  return anybody ? (
+    <EmptyState text={shared('noMatches')}>
+      <Button kind="secondary" label={t('showAll')} onPress={store.showEveryone} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon={accountGroup} text={t('nobody')}>
+      <Button label={t('addChild')} onPress={() => router.push(`/child/new?classId=${store.classId}`)} />
+    </EmptyState>
+  );
+}
+
+const renderRow = ({ item }: { item: Pupil }) => <ChildRow childId={item.id} />;
+const renderHalf = ({ item }: { item: Pupil }) => (
+  <View style={styles.half}>
+    <ChildRow childId={item.id} />
+  </View>
+);
+
+export function ChildList() {
+  const children = useSheet((state) => state.children);
+  const search = useSheet((state) => state.search);
+  const matched = useSheet((state) => state.matched);
+  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const listed = useMemo(() => {
+    const words = searchable(search ?? '').split(' ');
+    const found = (child: Pupil) => words.every((word) => searchable(fullName(child)).includes(word));
+    return children.filter((child) => (matched?.has(child.id) ?? true) && found(child));
+  }, [children, search, matched]);
+  useRegisterKeys(listed, columns);
+
+  return (
+    <FlatList
+      {...WINDOW}
+      key={columns}
+      data={listed}
+      numColumns={columns}
+      renderItem={columns === 1 ? renderRow : renderHalf}
+      columnWrapperStyle={columns === 1 ? undefined : styles.pair}
+      ListHeaderComponent={Top}
+      ListFooterComponent={Bottom}
+      ListEmptyComponent={Empty}
+      keyboardShouldPersistTaps="handled"
+      // Clipping would take the focus from a note that scrolls out of sight on Android.
+      removeClippedSubviews={false}
+      style={swipeableList}
+      contentContainerStyle={[useContentStyle(), styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GAP, paddingTop: 0, paddingBottom: space.lg },
+  pair: { marginHorizontal: -space.xs },
+  half: { width: '50%', paddingHorizontal: space.xs },
+  bottom: { marginTop: space.sm },
+});

@@ -1,0 +1,149 @@
+import { addDays } from '@rollbook/core/shared/dates';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, useWide } from '@/components/layout/Flex';
+import { cardStyle } from '@/components/ui/Card';
+import { DateDialog } from '@/components/ui/DatePicker';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { SyncPill } from '@/src/features/sync/SyncPill';
+import { useFormats, useT } from '@/src/locales/language';
+import { colors, radii, sizes, space, type ColorName } from '@/src/theme/tokens';
+import { useIsFuture, useRegisterStore, useSheet } from './store';
+import { registerStrings } from './strings';
+
+function DayStepper() {
+  const t = useT(registerStrings);
+  const formats = useFormats();
+  const store = useRegisterStore();
+  const date = useSheet((state) => state.date);
+  const today = useSheet((state) => state.today);
+  const [picking, setPicking] = useState(false);
+  const label =
+    date === today
+      ? t('todayIs', { date: formats.date(date, 'dayMonth') })
+      : formats.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  return (
+    <View style={styles.stepper}>
+      <Stepper
+        previousLabel={t('previousDay')}
+        nextLabel={t('nextDay')}
+        onStep={(step) => store.goTo(addDays(date, step))}
+      >
+        <Touch aria-label={`${t('chooseDay')}: ${label}`} onPress={() => setPicking(true)} style={styles.date}>
+          <Text variant="row" center aria-live="polite">
+            {label}
+          </Text>
+        </Touch>
+      </Stepper>
+      {picking && (
+        <DateDialog
+          title={t('chooseDay')}
+          value={date}
+          today={today}
+          onChange={store.goTo}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const Figure = memo(function Figure({ value, label, ink }: { value: string | number; label: string; ink: ColorName }) {
+  const wide = useWide();
+  return (
+    <Text variant={wide ? 'body' : 'small'} color={ink} center style={styles.figure}>
+      <Text variant={wide ? 'title' : 'heading'} color={ink}>
+        {value}
+      </Text>
+      {wide ? ' ' : '\n'}
+      {label}
+    </Text>
+  );
+});
+
+function Tally() {
+  const t = useT(registerStrings);
+  const formats = useFormats();
+  const { present, absent, notMarked, rate } = useSheet((state) => state.tally);
+  const loaded = useSheet((state) => state.loaded);
+  const future = useIsFuture();
+  const figure = (key: 'present' | 'absent' | 'notMarked' | 'expectedCount', count: number, ink: ColorName) => (
+    <Figure value={loaded ? count : '–'} label={t(key, { count })} ink={ink} />
+  );
+  return (
+    <View role="status" aria-label={t('tally')} style={styles.tally}>
+      {future ? figure('expectedCount', notMarked, 'navy') : figure('present', present, 'good')}
+      {figure('absent', absent, 'bad')}
+      {!future && figure('notMarked', notMarked, 'waiting')}
+      {!future && <Figure value={formats.rate(rate)} label={t('rate')} ink="navy" />}
+    </View>
+  );
+}
+
+/** Any day but an open today says so, in a band that cannot scroll away. */
+function DayFlag() {
+  const t = useT(registerStrings);
+  const store = useRegisterStore();
+  const date = useSheet((state) => state.date);
+  const today = useSheet((state) => state.today);
+  const closed = useSheet((state) => state.closed);
+  const lines = [
+    date !== today && t(date < today ? 'pastDay' : 'futureDay'),
+    closed && (closed.name ? t('closedFor', { name: closed.name }) : t('closedDay')),
+  ].filter(Boolean);
+  if (lines.length === 0) return null;
+  return (
+    <Row style={styles.flag}>
+      <Text color="white" style={styles.flagText}>
+        {lines.join(' · ')}
+      </Text>
+      {date !== today && (
+        <Touch onPress={() => store.goTo(today)} style={styles.back}>
+          <Text color="brightGold" style={styles.underlined}>
+            {t('backToToday')}
+          </Text>
+        </Touch>
+      )}
+    </Row>
+  );
+}
+
+/** The date, the totals and the state of sync. On a wide screen its children are the register's buttons. */
+export function DayCard({ children }: { children?: ReactNode }) {
+  const wide = useWide();
+  return (
+    <View style={cardStyle}>
+      <Row spread gap="xs" style={[styles.top, wide && styles.roomy]}>
+        <DayStepper />
+        {wide && <Tally />}
+        <View style={styles.sync}>
+          <SyncPill />
+        </View>
+      </Row>
+      {!wide && <Tally />}
+      {children}
+      <DayFlag />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingRight: space.sm },
+  roomy: { paddingHorizontal: space.sm, paddingTop: space.sm },
+  stepper: { flexShrink: 1 },
+  date: { flexShrink: 1, minWidth: 96, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.xs },
+  sync: { maxWidth: '38%' },
+  tally: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', paddingHorizontal: space.sm, paddingBottom: 6 },
+  figure: { flexGrow: 1, flexShrink: 1 },
+  flag: {
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.navy,
+    borderBottomLeftRadius: radii.card - 1,
+    borderBottomRightRadius: radii.card - 1,
+  },
+  flagText: { flex: 1, paddingVertical: space.xs },
+  back: { minHeight: sizes.touch, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,47 @@
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { PhonedRequestDialog } from '@/src/features/requests/PhonedRequestDialog';
+import { WaitingRequests } from '@/src/features/requests/WaitingRequests';
+import { useFormats, useT } from '@/src/locales/language';
+import { isUnfinished, useDrafts } from './drafts';
+import { useRegisterStore, useSheet } from './store';
+import { registerStrings } from './strings';
+
+/** Subscribes to the requests alone, so that marking does not draw their cards again. */
+export function Requests() {
+  const store = useRegisterStore();
+  const requests = useSheet((state) => state.requests);
+  const register = store.getState().query.data;
+  return register && requests.all.length > 0 ? <WaitingRequests register={register} /> : null;
+}
+
+export function PhonedRequest() {
+  const store = useRegisterStore();
+  const phoned = useSheet((state) => state.phoned);
+  const date = useSheet((state) => state.date);
+  const register = useSheet((state) => state.phoned && state.query.data);
+  if (!register) return null;
+  return (
+    <PhonedRequestDialog register={register} {...phoned} from={date} onClose={() => store.setState({ phoned: null })} />
+  );
+}
+
+/** An Absent or a note that was left on another day or lesson, by a swipe or by midnight. */
+export function UnfinishedElsewhere() {
+  const t = useT(registerStrings);
+  const formats = useFormats();
+  const store = useRegisterStore();
+  const date = useSheet((state) => state.date);
+  const slotId = useSheet((state) => state.chosenSlotId);
+  const left = useDrafts((state) =>
+    Object.values(state.drafts).find(
+      (each) => each.classId === store.classId && isUnfinished(each) && (each.date !== date || each.slotId !== slotId),
+    ),
+  );
+  if (!left) return null;
+  return (
+    <Notice text={t('unfinishedOn', { date: formats.date(left.date, 'short') })}>
+      <Button kind="secondary" label={t('open')} onPress={() => store.goTo(left.date, left.slotId)} />
+    </Notice>
+  );
+}

@@ -1,0 +1,88 @@
+import { dayList, tallyOf } from '@rollbook/core/attendance/day-list';
+import { isOpen } from '@rollbook/core/attendance/records';
+import type { Pupil } from '@rollbook/core/attendance/schema';
+import { fullName, sortedByName } from '@rollbook/core/children/names';
+import { groupBy } from '@rollbook/core/shared/collections';
+import { isWithin, weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
+import { searchable } from '@rollbook/core/shared/text';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { pendingKey, useNotSavedKeys, useRegister } from '@/src/features/sync/hooks';
+import { useFormats } from '@/src/locales/language';
+import { useToday } from '@/src/state/clock';
+import { useWorkspace, type PlacedClass } from '@/src/state/workspace';
+import { restoreDrafts } from './drafts';
+import { createRegisterStore, RegisterContext, type Row } from './store';
+
+const NOBODY: Pupil[] = [];
+
+const namesakesIn = (children: Pupil[]) =>
+  new Set(
+    [...groupBy(children, (child) => searchable(fullName(child))).values()]
+      .filter((same) => same.length > 1)
+      .flatMap((same) => same.map((child) => child.id)),
+  );
+
+interface Props {
+  group: PlacedClass;
+  date?: LocalDate;
+  slotId?: string;
+  children: ReactNode;
+}
+
+/** Feeds the synced register into the screen's store. Its children do not render when it does. */
+export function RegisterProvider({ group, children: screen, ...start }: Props) {
+  const userId = useWorkspace().user.id;
+  const formats = useFormats();
+  const today = useToday(group.location.timeZone);
+  const [store] = useState(() =>
+    createRegisterStore(group.id, {
+      today,
+      chosenDate: start.date && start.date !== today ? start.date : null,
+      chosenSlotId: start.slotId ?? null,
+    }),
+  );
+  const date = useStore(store, (state) => state.chosenDate) ?? today;
+  const chosenSlotId = useStore(store, (state) => state.chosenSlotId);
+  const query = useRegister(group.id, { from: date, to: date });
+  const notSaved = useNotSavedKeys();
+  const register = query.data;
+  const pupils = register?.children ?? NOBODY;
+  const sorted = useMemo(() => sortedByName(pupils, formats), [pupils, formats]);
+  const namesakes = useMemo(() => namesakesIn(pupils), [pupils]);
+
+  useEffect(() => void restoreDrafts(userId), [userId]);
+
+  useLayoutEffect(() => {
+    const slots = (register?.slots ?? [])
+      .filter((slot) => slot.weekday === weekdayOf(date))
+      .sort((a, b) => a.startTime.localeCompare(b.startTime));
+    const slotId = slots.some((slot) => slot.id === chosenSlotId) ? chosenSlotId : null;
+    const list = register ? dayList({ ...register, children: sorted }, date, slotId) : [];
+    const rows: Record<string, Row> = {};
+    for (const row of list) {
+      const key = pendingKey(row.child.id, date, slotId);
+      const saving = register?.pending.has(key) ? 'pending' : notSaved.has(key) ? 'notSaved' : null;
+      rows[row.child.id] = { ...row, key, saving, namesake: namesakes.has(row.child.id) };
+    }
+    const requests = register?.requests ?? [];
+    const closure = register?.closures.find((each) => isWithin(date, each));
+    store.show(
+      {
+        date,
+        today,
+        slotId,
+        slots,
+        rows,
+        loaded: register !== undefined,
+        closed: register && !isOpen(register, date) ? { name: closure?.name } : null,
+        children: list.map((row) => row.child),
+        tally: tallyOf(list),
+        requests: { all: requests, pending: requests.map(({ id }) => id).filter((id) => register?.pending.has(id)) },
+      },
+      query,
+    );
+  });
+
+  return <RegisterContext value={store}>{screen}</RegisterContext>;
+}

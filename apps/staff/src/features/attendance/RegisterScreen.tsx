@@ -1,0 +1,77 @@
+import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row, useWide } from '@/components/layout/Flex';
+import { useContentStyle } from '@/components/layout/Screen';
+import { ClassScreen } from '@/src/features/shell/ClassScreen';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import type { PlacedClass } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
+import { FillAction, OtherButtons, RollCallButton } from './Actions';
+import { ChildList } from './ChildList';
+import { DayCard } from './DayCard';
+import { Finder, FinderButton, SlotPicker } from './Finder';
+import { PhonedRequest } from './Notices';
+import { RegisterProvider } from './RegisterProvider';
+import { useRegisterStore } from './store';
+import { Swipe } from './Swipe';
+
+function Body() {
+  const wide = useWide();
+  const store = useRegisterStore();
+  const step = useCallback((days: number) => store.goTo(addDays(store.getState().date, days)), [store]);
+  return (
+    <>
+      <Column style={[useContentStyle(), styles.fixed]}>
+        <DayCard>
+          {wide && (
+            <Row style={styles.buttons}>
+              <FillAction />
+              <RollCallButton />
+              <OtherButtons />
+            </Row>
+          )}
+        </DayCard>
+        <SlotPicker />
+        <Finder />
+      </Column>
+      <Swipe onSwipe={step}>
+        <ChildList />
+      </Swipe>
+      <PhonedRequest />
+    </>
+  );
+}
+
+interface Props {
+  group: PlacedClass;
+  date?: LocalDate;
+  slotId?: string;
+  /** It is the Attendance tab itself, not a tab of Class Detail. */
+  home?: boolean;
+}
+
+export function RegisterScreen({ group, date, slotId, home }: Props) {
+  const wide = useWide();
+  const frame = {
+    scroll: false,
+    action: !wide && <FinderButton />,
+    footer: !wide && (
+      <>
+        <FillAction />
+        <RollCallButton />
+      </>
+    ),
+    children: <Body />,
+  };
+  return (
+    <RegisterProvider key={`${group.id} ${date} ${slotId}`} group={group} date={date} slotId={slotId}>
+      {home ? <StaffScreen title={group.name} {...frame} /> : <ClassScreen group={group} tab="attendance" {...frame} />}
+    </RegisterProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixed: { gap: 6, paddingBottom: 2 },
+  buttons: { padding: space.md, paddingTop: space.xs },
+});

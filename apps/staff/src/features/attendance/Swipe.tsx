@@ -1,0 +1,3 @@
+export { Swipe } from './SwipeGesture';
+
+export const swipeableList = undefined;

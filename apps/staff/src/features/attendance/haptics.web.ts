@@ -1,0 +1,2 @@
+export const feelTap = () => undefined;
+export const feelRefusal = () => undefined;

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { attendanceApi } from '@rollbook/core/attendance/api';
+import { dayOf } from '@rollbook/core/attendance/day-list';
+import { editSchema, type DayEdit, type Decision, type Edit } from '@rollbook/core/attendance/edit-schema';
+import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
+import { attendanceFaults, type Register } from '@rollbook/core/attendance/schema';
+import { dateIn, isWithin } from '@rollbook/core/shared/dates';
+import { faults } from '@rollbook/core/shared/faults';
+import type { Tables } from './tables';
+
+/** The register and its edits. Gives the means to act as a colleague or a parent. */
+export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit }) {
+  const colleagueId = randomUUID();
+  const outcomes = new Map();
+  let version = 1;
+
+  function locationOf(classId) {
+    const group = tables.classes.find((each) => each.id === classId);
+    if (!group) throw faults.forbidden();
+    return tables.locations.find((each) => each.id === group.locationId);
+  }
+
+  const classOf = (childId) => tables.children.find((child) => child.id === childId).classId;
+
+  const registerOf = (classId, range): Register => ({
+    classId,
+    version,
+    ...range,
+    children: tables.children.filter((child) => child.classId === classId).map(({ classId, ...child }) => child),
+    marks: tables.marks.filter((mark) => mark.classId === classId && isWithin(mark.date, range)),
+    requests: tables.requests.filter((request) => classOf(request.childId) === classId),
+    openWeekdays: locationOf(classId).openWeekdays,
+    earlierWeekdays: [],
+    closures: tables.closures,
+    slots: tables.slots,
+  });
+
+  function markDay(edit: DayEdit, userId) {
+    const { classId, date, slotId } = edit;
+    if (date > dateIn(locationOf(classId).timeZone, tables.now())) throw attendanceFaults.futureDate();
+    const { writes, ...outcome } = applyDayEdit(
+      dayOf(registerOf(classId, { from: date, to: date }), date, slotId),
+      edit,
+      {
+        userId,
+        nextStamp: (previous = 0) => Math.max(previous + 1, tables.now().getTime()),
+      },
+    );
+    const replaced = new Set(writes.map((write) => write.before));
+    tables.marks = [...tables.marks.filter((mark) => !replaced.has(mark)), ...writes.map((write) => write.after)];
+    return { classId, ...outcome };
+  }
+
+  function decide(edit: Decision) {
+    const request = tables.requests.find((each) => each.id === edit.requestId);
+    if (!request) throw faults.notFound();
+    const outcome = applyDecision(request, tables.requests, edit);
+    if (outcome.result === 'changed') {
+      const who = { decidedByName: tables.user.name, decidedAt: tables.now().toISOString() };
+      Object.assign(request, { approval: edit.approval, decisionNote: edit.note, ...who });
+    }
+    return {
+      classId: classOf(request.childId),
+      conflicts: outcome.result === 'conflict' ? [outcome.conflict] : [],
+      refused: outcome.result === 'refused' ? [outcome.refusal] : [],
+    };
+  }
+
+  function apply(edit: Edit, userId) {
+    if (!outcomes.has(edit.id)) {
+      const outcome = edit.kind === 'decide' ? decide(edit) : markDay(edit, userId);
+      outcomes.set(edit.id, outcome);
+      emit({ type: 'attendance.changed', classId: outcome.classId, version: ++version });
+    }
+    const { classId, ...outcome } = outcomes.get(edit.id);
+    const date = edit.kind === 'decide' ? '1900-01-01' : edit.date;
+    const { marks, requests } = registerOf(classId, { from: date, to: date });
+    // The app derives records from the marks and requests, and never reads the reply's.
+    return { id: edit.id, ...outcome, records: [], marks, requests, versions: { [classId]: version } };
+  }
+
+  on(attendanceApi.register, ({ params, query }) => registerOf(params.classId, query));
+  on(attendanceApi.edit, ({ body }) => apply(body, tables.user.id));
+
+  return {
+    editAsColleague: (edit) => apply(editSchema.parse({ id: randomUUID(), deviceId: 'other', ...edit }), colleagueId),
+
+    /** A parent asks for these days. */
+    requestAbsence(childId, days, rest = {}) {
+      const undecided = { approval: 'requested', decidedByName: null, decidedAt: null, decisionNote: null } as const;
+      const request = {
+        id: randomUUID(),
+        childId,
+        parentId: null,
+        parentName: 'Pat Parent',
+        from: days[0],
+        to: days.at(-1),
+        days,
+        reason: 'sick' as const,
+        note: null,
+        createdAt: tables.now().toISOString(),
+        ...undecided,
+        ...rest,
+      };
+      tables.requests.push(request);
+      emit({ type: 'attendance.changed', classId: classOf(childId), version: ++version });
+      emit({ type: 'absence.requested', classId: classOf(childId), requestId: request.id });
+      return request;
+    },
+  };
+}

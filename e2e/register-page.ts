@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+import { button, expect, field } from './support';
+
+const nameOf = (child) => (typeof child === 'string' ? child : `${child.firstName} ${child.lastName}`);
+
+/** A child's row, by the child or her full name. */
+export const row = (page: Page, child) => page.getByRole('group', { name: nameOf(child), exact: true });
+
+export const rows = (page: Page) => page.getByTestId('child-row').filter({ visible: true });
+
+export const tally = (page: Page) => page.getByRole('status', { name: 'Totals' });
+
+export async function openRegister(page: Page, classId, date?) {
+  await page.goto(`/class/${classId}/attendance${date ? `?date=${date}` : ''}`);
+  await expect(rows(page).first()).toBeVisible();
+}
+
+export const expectMarked = (page: Page, child, status: 'Present' | 'Absent') =>
+  expect(button(row(page, child), status)).toHaveAttribute('aria-pressed', 'true');
+
+export const expectTally = (page: Page, present, absent, notMarked) =>
+  expect(tally(page)).toHaveText(new RegExp(`^${present}\\spresent${absent}\\sabsent${notMarked}\\snot marked`));
+
+/** Opens a row for Clear, Went home and the child's page. */
+export const openRow = (page: Page, child) =>
+  row(page, child)
+    .getByRole('button', { name: nameOf(child) })
+    .click();
+
+export async function markPresent(page: Page, child) {
+  await button(row(page, child), 'Present').click();
+  await expectMarked(page, child, 'Present');
+}
+
+/** One edit, or two with a note. It leaves the row closed. */
+export async function markAbsent(page: Page, child, reason = 'Sick', note?) {
+  const line = row(page, child);
+  await button(line, 'Absent').click();
+  await button(line, reason).click();
+  await expect(button(line, reason)).toHaveAttribute('aria-pressed', 'true');
+  if (note) await field(line, 'Note').fill(note);
+  await button(line, 'Save').click();
+}
+
+export const markRestPresent = (page: Page) => button(page, /^Mark the rest present/).click();
