@@ -25,8 +25,6 @@ export function totalsOf(kinds: Iterable<DayKind | null>): Totals {
 export interface SheetDay {
   date: LocalDate;
   closed: boolean;
-  /** The name of the closure that covers it. */
-  closure: string | null;
   /** After today. It shows requests, which count only once the day has come. */
   future: boolean;
   /** An open day before today on which somebody was left unmarked. */
@@ -51,13 +49,17 @@ function sheetDays(register: Register, range: DateRange, today: LocalDate): Shee
         .map(({ child, standing }) => [child.id, standing ? kindOf(standing) : blank]),
     );
     const totals = totalsOf(future ? [] : kinds.values());
-    const closure = register.closures.find(({ from, to }) => from <= date && date <= to)?.name ?? null;
-    return { date, closed, closure, future, forgotten: date < today && totals.notMarked > 0, kinds, totals };
+    return { date, closed, future, forgotten: date < today && totals.notMarked > 0, kinds, totals };
   });
 }
 
+/** How many were present. Null on a day with no record, where 0 would claim that nobody came. */
+export const presentOn = ({ totals }: SheetDay): number | null =>
+  totals.present + totals.absent + totals.excluded > 0 ? totals.present : null;
+
 export interface MonthSheet {
   days: SheetDay[];
+  closures: Register['closures'];
   children: (Pupil & { totals: Totals })[];
   totals: Totals;
 }
@@ -68,6 +70,7 @@ export function monthSheet(register: Register, month: DateRange, today: LocalDat
   const counted = days.filter((day) => !day.future);
   return {
     days,
+    closures: register.closures.filter(({ from, to }) => from <= month.to && to >= month.from),
     children: register.children
       .filter((child) => days.some((day) => day.kinds.has(child.id)))
       .map((child) => ({ ...child, totals: totalsOf(counted.map((day) => day.kinds.get(child.id) ?? null)) })),

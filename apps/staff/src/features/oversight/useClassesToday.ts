@@ -1,0 +1,35 @@
+import type { Class } from '@rollbook/core/classes/schema';
+import { sortedByName } from '@rollbook/core/children/names';
+import { locationDay } from '@rollbook/core/oversight/location-day';
+import { useMemo } from 'react';
+import { useRegisters } from '@/src/features/sync/hooks';
+import { useFormats } from '@/src/locales/language';
+import { useToday } from '@/src/state/clock';
+import { useOnline } from '@/src/state/connection';
+
+/** Today's state of some classes of one location, from this device's copies. Rows come by class, then by name. */
+export function useClassesToday(classes: Class[], timeZone: string) {
+  const today = useToday(timeZone);
+  const formats = useFormats();
+  const classIds = useMemo(() => classes.map((each) => each.id), [classes]);
+  const query = useRegisters(classIds, today);
+  const { data } = query;
+
+  const state = useMemo(() => {
+    const registers = new Map(data?.map((register) => [register.classId, register]));
+    const ordered = classes.flatMap((each) => {
+      const register = registers.get(each.id);
+      return register ? [{ ...register, children: sortedByName(register.children, formats) }] : [];
+    });
+    return {
+      registers,
+      rows: locationDay(ordered, today),
+      missing: classes.filter((each) => !registers.has(each.id)),
+    };
+  }, [data, classes, formats, today]);
+
+  const online = useOnline();
+  /** The missing classes may yet arrive. */
+  const arriving = query.isFetching && online;
+  return { ...state, today, query, arriving };
+}

@@ -1,0 +1,198 @@
+import { fullName } from '@rollbook/core/children/names';
+import type { Class } from '@rollbook/core/classes/schema';
+import type { Location } from '@rollbook/core/institution/schema';
+import type { PlacedRow } from '@rollbook/core/oversight/location-day';
+import { ROLL_GROUPS, rollGroupOf, type RollGroup } from '@rollbook/core/oversight/roll-call';
+import { groupBy } from '@rollbook/core/shared/collections';
+import { dateIn } from '@rollbook/core/shared/dates';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/layout/Flex';
+import { useContentStyle } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { NotCounted } from '@/src/features/oversight/NotCounted';
+import { oversightStrings } from '@/src/features/oversight/strings';
+import { useClassesToday } from '@/src/features/oversight/useClassesToday';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { useDisputed } from '@/src/features/sync/hooks';
+import { SyncPill } from '@/src/features/sync/SyncPill';
+import { common } from '@/src/locales/common';
+import { useFormats, useT } from '@/src/locales/language';
+import { useClasses, useLocation, type PlacedClass } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
+import { RollRow } from './RollRow';
+import { rollCallStrings } from './strings';
+import { useTicks } from './useTicks';
+
+/** A group's heading, or one of its children. */
+type Line = { group: RollGroup; size: number } | { group: RollGroup; row: PlacedRow };
+
+function Scopes({ classId }: { classId: string | undefined }) {
+  const t = useT(common);
+  const classes = useClasses();
+  if (classes.length < 2) return null;
+  return (
+    <ChipStrip>
+      {[{ id: undefined, name: t('all') }, ...classes].map(({ id, name }) => (
+        <Chip key={id ?? ''} label={name} selected={id === classId} onPress={() => router.setParams({ classId: id })} />
+      ))}
+    </ChipStrip>
+  );
+}
+
+interface CountProps {
+  ticked: number;
+  toFind: number;
+  toCheck: number;
+  complete: boolean;
+}
+
+/** A child who may be in the building joins the count once ticked. Nothing turns green while one is left to check. */
+function Count({ ticked, toFind, toCheck, complete }: CountProps) {
+  const t = useT(rollCallStrings);
+  return (
+    <Column grow gap="xs" role="status">
+      <Text variant="title">{t('counted', { ticked, total: ticked + toFind })}</Text>
+      <Row wrap gap="xs">
+        {toFind > 0 && <Pill tone="bad" label={t('toFind', { count: toFind })} />}
+        {toCheck > 0 && <Pill tone="waiting" label={t('toCheck', { count: toCheck })} />}
+        {!complete && <Pill tone="bad" label={t('incomplete')} />}
+        {complete && toFind + toCheck === 0 && <Pill tone="good" label={t('allCounted')} />}
+      </Row>
+    </Column>
+  );
+}
+
+function RollCall({ classes, location, classId }: { classes: Class[]; location: Location; classId?: string }) {
+  const t = useT(rollCallStrings);
+  const shared = useT(oversightStrings);
+  const formats = useFormats();
+  const content = useContentStyle(true);
+  const [confirm, confirmDialog] = useConfirm();
+  const { arriving, registers, rows, missing, today } = useClassesToday(classes, location.timeZone);
+  const disputed = useDisputed(today);
+  const { ticks, unsaved, toggle, clear } = useTicks(location.id);
+
+  const groups = useMemo(() => groupBy(rows, (row) => rollGroupOf(row, disputed.has(row.child.id))), [rows, disputed]);
+  const byName = useMemo(() => groupBy(rows, (row) => fullName(row.child)), [rows]);
+  const lines = ROLL_GROUPS.flatMap((group): Line[] => {
+    const members = groups.get(group);
+    return members ? [{ group, size: members.length }, ...members.map((row) => ({ group, row }))] : [];
+  });
+  const [inside, unsure] = [groups.get('inside') ?? [], groups.get('unsure') ?? []];
+  const times = [...inside, ...unsure].flatMap((row) => ticks?.[row.child.id] ?? []);
+  const unticked = (members: PlacedRow[]) => members.filter((row) => !ticks?.[row.child.id]).length;
+
+  const loading = !ticks || (registers.size === 0 && arriving);
+  // The oldest copy says how far the whole list can be trusted.
+  const syncedAt = Math.min(...[...registers.values()].map((register) => new Date(register.syncedAt).getTime()));
+  const stale = registers.size > 0 && dateIn(location.timeZone, new Date(syncedAt)) < today;
+  const timeOf = (at: number, style: 'time' | 'dateTime' = 'time') => formats.instant(at, style, location.timeZone);
+
+  async function startAgain() {
+    if (await confirm({ title: t('clearTitle'), text: t('ticksOnly'), action: t('clear') })) {
+      clear(rows.map((row) => row.child.id));
+    }
+  }
+
+  const header = (
+    <Column gap="sm">
+      <NotCounted classes={missing} />
+      {stale && <Notice text={t('stale')} />}
+      {unsaved && <Notice tone="bad" text={t('ticksNotKept')} />}
+      {registers.size > 0 && (
+        <Card style={styles.facts}>
+          <Row spread wrap gap="xs">
+            <Text color="navy">{t('lastSync', { time: timeOf(syncedAt, stale ? 'dateTime' : 'time') })}</Text>
+            <SyncPill />
+          </Row>
+          <Text variant="small">
+            {times.length > 0 && `${t('startedAt', { time: timeOf(Math.min(...times)) })} · `}
+            {t('ticksOnly')}
+          </Text>
+        </Card>
+      )}
+    </Column>
+  );
+
+  const footer = !loading && rows.length > 0 && (
+    <>
+      <Count
+        ticked={times.length}
+        toFind={unticked(inside)}
+        toCheck={unticked(unsure)}
+        complete={missing.length === 0}
+      />
+      {times.length > 0 && (
+        <Button kind="secondary" label={t('clear')} onPress={() => void startAgain()} style={styles.clear} />
+      )}
+    </>
+  );
+
+  return (
+    <StaffScreen
+      title={classId ? `${shared('rollCall')} · ${classes[0]?.name}` : shared('rollCall')}
+      parent="/attendance"
+      tabs={<Scopes classId={classId} />}
+      scroll={false}
+      footer={footer}
+    >
+      {loading ? (
+        <Spinner />
+      ) : (
+        <FlatList
+          data={lines}
+          extraData={ticks}
+          initialNumToRender={40}
+          keyExtractor={(line) => ('row' in line ? line.row.child.id : line.group)}
+          contentContainerStyle={[content, styles.list]}
+          ListHeaderComponent={header}
+          ListEmptyComponent={missing.length === 0 ? <EmptyState text={t('nobody')} /> : null}
+          renderItem={({ item }) =>
+            'row' in item ? (
+              <RollRow
+                row={item.row}
+                group={item.group}
+                date={today}
+                className={classes.length > 1 ? classes.find(({ id }) => id === item.row.classId)?.name : undefined}
+                namesake={byName.get(fullName(item.row.child))?.length !== 1}
+                ticked={item.row.child.id in ticks}
+                onToggle={toggle}
+              />
+            ) : (
+              <Text variant="heading" level={2} style={styles.heading}>
+                {`${t(item.group)} · ${item.size}`}
+              </Text>
+            )
+          }
+        />
+      )}
+      {confirmDialog}
+    </StaffScreen>
+  );
+}
+
+/** The fire drill's list for a class, or else for the chosen location. It needs no connection. */
+export function RollCallScreen({ group }: { group?: PlacedClass }) {
+  const chosen = useLocation();
+  const all = useClasses();
+  const classes = useMemo(() => (group ? [group] : all), [group, all]);
+  const location = group?.location ?? chosen;
+  return <RollCall key={location.id} classes={classes} location={location} classId={group?.id} />;
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 6 },
+  facts: { gap: 0, paddingVertical: space.sm },
+  heading: { marginTop: space.sm, marginLeft: space.xs },
+  clear: { paddingHorizontal: space.sm },
+});

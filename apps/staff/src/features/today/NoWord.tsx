@@ -1,0 +1,45 @@
+import { fullName } from '@rollbook/core/children/names';
+import { hasNoWord, type PlacedRow } from '@rollbook/core/oversight/location-day';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Contacts } from '@/src/features/oversight/Contacts';
+import { useStandingText } from '@/src/features/oversight/useStandingText';
+import { useT } from '@/src/locales/language';
+import { useClass } from '@/src/state/workspace';
+import { ShortList } from './ShortList';
+import { todayStrings } from './strings';
+
+function ChildToCall({ row }: { row: PlacedRow }) {
+  const standingText = useStandingText();
+  return (
+    <ListRow
+      inset
+      title={fullName(row.child)}
+      detail={`${useClass(row.classId)?.name} · ${standingText(row.standing)}`}
+    >
+      <Contacts contacts={row.child.contacts} />
+    </ListRow>
+  );
+}
+
+export function NoWord({ rows }: { rows: PlacedRow[] }) {
+  const t = useT(todayStrings);
+  if (!rows.some((row) => row.expected)) return null;
+  // A gap in a register that has been taken says more than a register that nobody has opened yet.
+  const begun = new Set(rows.filter((row) => row.mark?.status === 'present').map((row) => row.classId));
+  const toCall = rows.filter(hasNoWord).sort((a, b) => Number(begun.has(b.classId)) - Number(begun.has(a.classId)));
+  const count = toCall.length > 0 && <Pill tone="waiting" label={String(toCall.length)} />;
+  return (
+    <Card hero label={t('expected')} title={t('noWord')} aside={count}>
+      {toCall.length === 0 ? (
+        <Text>{t('allAccounted')}</Text>
+      ) : (
+        <ShortList items={toCall} first={5}>
+          {(row) => <ChildToCall key={row.child.id} row={row} />}
+        </ShortList>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import fire from '@iconify-icons/mdi/fire';
+import inbox from '@iconify-icons/mdi/inbox-outline';
+import { isOpen } from '@rollbook/core/attendance/records';
+import type { Register } from '@rollbook/core/attendance/schema';
+import { isWithin, type LocalDate } from '@rollbook/core/shared/dates';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Column, Row, useWide } from '@/components/layout/Flex';
+import { ActionBanner } from '@/components/ui/ActionBanner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadState } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { NotCounted } from '@/src/features/oversight/NotCounted';
+import { oversightStrings } from '@/src/features/oversight/strings';
+import { useClassesToday } from '@/src/features/oversight/useClassesToday';
+import { goToSection } from '@/src/features/shell/navigation';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { shellStrings } from '@/src/features/shell/strings';
+import { SyncNotices } from '@/src/features/sync/SyncNotices';
+import { useFormats, useT } from '@/src/locales/language';
+import { useClasses, useLocation, useWorkspace } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
+import { NoWord } from './NoWord';
+import { Registers, UnfinishedRegisters } from './Registers';
+import { todayStrings } from './strings';
+import { WhoIsHere } from './WhoIsHere';
+
+const openRequests = () => router.push('/requests');
+
+function Plaque({ today }: { today: LocalDate }) {
+  const formats = useFormats();
+  return (
+    <Card hero style={styles.plaque}>
+      <Text variant="title" center>
+        {useWorkspace().institution.name}
+      </Text>
+      <Text center>{formats.date(today, 'long')}</Text>
+    </Card>
+  );
+}
+
+function WaitingRequests({ registers }: { registers: Register[] }) {
+  const t = useT(todayStrings);
+  // A request that spans a move is in two classes' copies.
+  const requests = registers.flatMap((register) => register.requests);
+  const count = new Set(requests.filter((each) => each.approval === 'requested').map((each) => each.id)).size;
+  return count > 0 && <ActionBanner title={t('requests', { count })} detail={t('waiting')} onPress={openRequests} />;
+}
+
+function ClosedToday({ register, today }: { register: Register | undefined; today: LocalDate }) {
+  const t = useT(todayStrings);
+  if (!register || isOpen(register, today)) return null;
+  const closure = register.closures.find((each) => isWithin(today, each));
+  return <Notice tone="neutral" text={closure ? `${t('closedToday')}: ${closure.name}` : t('closedToday')} />;
+}
+
+/** The chosen location's day at a glance, from this device's copies of the registers. */
+export function TodayScreen() {
+  const t = useT(todayStrings);
+  const shared = useT(oversightStrings);
+  const shell = useT(shellStrings);
+  const wide = useWide();
+  const classes = useClasses();
+  const { query, arriving, registers, rows, missing, today } = useClassesToday(classes, useLocation().timeZone);
+  const copies = [...registers.values()];
+
+  function body() {
+    if (classes.length === 0) {
+      return (
+        <EmptyState text={shared('noClasses')}>
+          <Button label={shared('openClasses')} onPress={() => goToSection('/classes')} />
+        </EmptyState>
+      );
+    }
+    if (copies.length === 0) return <LoadState query={{ ...query, data: undefined }} />;
+    const Columns = wide ? Row : Column;
+    return (
+      <Columns gap="md" style={wide && styles.columns}>
+        <Column grow={wide}>
+          <WaitingRequests registers={copies} />
+          <WhoIsHere rows={rows}>
+            <ClosedToday register={copies[0]} today={today} />
+            {!arriving && <NotCounted classes={missing} />}
+            <Button icon={fire} label={shared('rollCall')} onPress={() => router.push('/roll-call')} />
+          </WhoIsHere>
+          <Registers classes={classes} registers={registers} today={today} />
+        </Column>
+        <Column grow={wide}>
+          <NoWord rows={rows} />
+          <UnfinishedRegisters classes={classes} registers={registers} today={today} />
+        </Column>
+      </Columns>
+    );
+  }
+
+  return (
+    <StaffScreen
+      ground="dark"
+      title={shell('attendance')}
+      action={<IconButton on="dark" icon={inbox} label={t('allRequests')} onPress={openRequests} />}
+    >
+      <Plaque today={today} />
+      <SyncNotices />
+      {body()}
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  plaque: { gap: 0, paddingVertical: space.md },
+  columns: { alignItems: 'flex-start' },
+});
