@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
-import { id, listOf, localDate } from '../shared/fields';
-import { childSchema, newChildSchema } from './schema';
+import { byId, id, listOf, localDate } from '../shared/fields';
+import { childChangeSchema, childDetailSchema, childSchema, leaverSchema, moveSchema, newChildSchema } from './schema';
 
 export const childrenApi = {
   list: endpoint({
@@ -19,5 +19,38 @@ export const childrenApi = {
     access: 'manager',
     body: newChildSchema,
     response: childSchema,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/children/:id',
+    summary: "A child with contacts, and enrolments in the caller's classes",
+    access: 'staff',
+    params: byId,
+    response: childDetailSchema,
+  }),
+  update: endpoint({
+    method: 'PUT',
+    path: '/children/:id',
+    summary: 'Edit a child and replace the contacts. New contacts and changed addresses are invited',
+    access: 'manager',
+    params: byId,
+    body: childChangeSchema,
+    response: childSchema,
+  }),
+  move: endpoint({
+    method: 'POST',
+    path: '/children/moves',
+    summary: 'From a day on, children are in a class or have left. It replaces whatever was planned from that day',
+    access: 'manager',
+    body: moveSchema,
+    response: listOf(childSchema),
+  }),
+  leavers: endpoint({
+    method: 'GET',
+    path: '/classes/:id/leavers',
+    summary: 'The children who have left the institution from a class',
+    access: 'staff',
+    params: byId,
+    response: listOf(leaverSchema),
   }),
 };

@@ -6,4 +6,13 @@ export const access = [
     endpoint: childrenApi.create,
     input: ({ bees }) => ({ body: { classId: bees.id, firstName: 'New', lastName: 'Child', birthDate: '2023-01-01' } }),
   },
+  { endpoint: childrenApi.leavers, input: ({ bees }) => ({ params: { id: bees.id } }) },
+  { endpoint: childrenApi.get, input: ({ children }) => ({ params: { id: children[0].id } }) },
+  { endpoint: childrenApi.update, input: ({ children }) => ({ params: { id: children[0].id }, body: children[0] }) },
+  {
+    endpoint: childrenApi.move,
+    input: async ({ addChild, bees }) => ({
+      body: { childIds: [(await addChild(bees.id)).id], classId: null, from: '2027-07-01' },
+    }),
+  },
 ];

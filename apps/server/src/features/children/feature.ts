@@ -1,13 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { childrenApi } from '@rollbook/core/children/api';
-import { childFaults } from '@rollbook/core/children/schema';
-import { requireClass } from '#features/classes/access';
+import { childFaults, type ChildChange } from '@rollbook/core/children/schema';
+import { requireChild, requireClass, type ClassAccess } from '#features/classes/access';
 import { enrolledOn } from '#features/classes/queries';
 import { inviteParents } from '#features/parents/invites';
 import type { Feature } from '#platform/feature';
-import { found, route, slowRoute } from '#platform/http/route';
-import { loadPhoneReader } from './phones';
-import { loadChildren } from './queries';
-import { addChildren } from './service';
+import { route, slowRoute } from '#platform/http/route';
+import { moveChildren } from './enrolments';
+import { withFullPhones } from './phones';
+import { listLeavers, loadChild, loadChildDetail, loadChildren } from './queries';
+import { addChild, changeChild } from './service';
+
+/** The checks that depend on the location's date and country. */
+async function checked<Input extends ChildChange>(input: Input, { today, country }: ClassAccess): Promise<Input> {
+  if (input.birthDate > today) throw childFaults.bornInFuture({ field: 'birthDate' });
+  return { ...input, parents: await withFullPhones(input.parents, country) };
+}
 
 export const children: Feature = {
   routes: [
@@ -24,24 +32,39 @@ export const children: Feature = {
       return { items: items.map((child) => ({ ...child, classId })) };
     }),
 
+    route(childrenApi.leavers, async ({ db, caller, params, now }) => {
+      const { id, today } = await requireClass(db, caller, params.id, now);
+      return { items: await listLeavers(db, id, today) };
+    }),
+
+    route(childrenApi.get, async ({ db, caller, params }) => {
+      await requireChild(db, caller, params.id);
+      return loadChildDetail(db, caller, params.id);
+    }),
+
     slowRoute(childrenApi.create, async ({ app, db, caller, body, now }) => {
-      const { country, today } = await requireClass(db, caller, body.classId, now);
-      if (body.birthDate > today) throw childFaults.bornInFuture({ field: 'birthDate' });
-      const readPhone = await loadPhoneReader();
-      const parents = body.parents.map((contact, position) => {
-        const phone = contact.phone && readPhone(contact.phone, country);
-        if (contact.phone && !phone) throw childFaults.badPhone({ field: `parents.${position}.phone` });
-        return { ...contact, phone };
-      });
+      const draft = await checked(
+        { ...body, id: body.id ?? randomUUID() },
+        await requireClass(db, caller, body.classId, now),
+      );
       return app.database.write(caller.institutionId, async (writing) => {
-        const added = await addChildren(
-          writing,
-          [{ ...body, parents, startsOn: body.startsOn ?? today }],
-          caller.language,
-        );
-        await inviteParents(writing, app, added.newParentIds);
-        return found((await loadChildren(writing, added.childIds))[0]);
+        await inviteParents(writing, app, await addChild(writing, caller, draft, now));
+        return loadChild(writing, draft.id);
       });
+    }),
+
+    slowRoute(childrenApi.update, async ({ app, db, caller, params, body, now }) => {
+      const { id, classId } = await requireChild(db, caller, params.id);
+      const change = await checked(body, await requireClass(db, caller, classId, now));
+      return app.database.write(caller.institutionId, async (writing) => {
+        await inviteParents(writing, app, await changeChild(writing, caller, id, change, now));
+        return loadChild(writing, id);
+      });
+    }),
+
+    route(childrenApi.move, async ({ db, caller, body, now }) => {
+      await moveChildren(db, caller, body, now);
+      return { items: await loadChildren(db, body.childIds) };
     }),
   ],
 };

@@ -1,3 +1,4 @@
+import { childFaults, type ContactInput } from '@rollbook/core/children/schema';
 import type { CountryCode } from 'libphonenumber-js';
 
 export type PhoneReader = (typed: string, country: string | null) => string | null;
@@ -12,4 +13,14 @@ export async function loadPhoneReader(): Promise<PhoneReader> {
     });
     return phone?.isPossible() ? phone.number : null;
   };
+}
+
+/** The contacts with their phones in E.164, or a 422 on the first that is no phone number. */
+export async function withFullPhones(contacts: ContactInput[], country: string | null): Promise<ContactInput[]> {
+  const readPhone = await loadPhoneReader();
+  return contacts.map((contact, position) => {
+    const phone = contact.phone && readPhone(contact.phone, country);
+    if (contact.phone && !phone) throw childFaults.badPhone({ field: `parents.${position}.phone` });
+    return { ...contact, phone };
+  });
 }

@@ -1,6 +1,12 @@
-import type { Child } from '@rollbook/core/children/schema';
+import { fullName } from '@rollbook/core/children/names';
+import type { Child, ChildDetail, Leaver } from '@rollbook/core/children/schema';
 import { groupBy } from '@rollbook/core/shared/collections';
+import type { LocalDate } from '@rollbook/core/shared/dates';
+import { visibleClasses } from '#features/classes/access';
+import { enrolledFrom } from '#features/classes/queries';
 import type { Scope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
+import { found } from '#platform/http/route';
 
 export async function loadChildren(db: Scope, childIds: string[]): Promise<Child[]> {
   if (childIds.length === 0) return [];
@@ -24,3 +30,56 @@ export async function loadChildren(db: Scope, childIds: string[]): Promise<Child
     return { ...child, parents, parentIds: parents.map((parent) => parent.id) };
   });
 }
+
+export const loadChild = async (db: Scope, id: string): Promise<Child> => found((await loadChildren(db, [id]))[0]);
+
+export const enrolmentsOf = (db: Scope, childIds: string[]) =>
+  db
+    .from('enrolments')
+    .select(['childId', 'classId', 'from', 'to'])
+    .where('childId', 'in', childIds)
+    .orderBy('from')
+    .execute();
+
+/** The children of some parents, once for each parent. */
+export const childrenOfParents = async (db: Scope, parentIds: string[]) =>
+  parentIds.length === 0
+    ? []
+    : db
+        .from('childParents')
+        .innerJoin('children', 'children.id', 'childParents.childId')
+        .select(['parentId', 'childId', 'firstName', 'lastName'])
+        .where('parentId', 'in', parentIds)
+        .orderBy('firstName')
+        .execute();
+
+export async function loadChildDetail(db: Scope, caller: Staff, id: string): Promise<ChildDetail> {
+  const child = await loadChild(db, id);
+  const family = caller.role === 'manager' ? await childrenOfParents(db, child.parentIds) : [];
+  const siblings = family.filter((each) => each.childId !== id);
+  const enrolments = await db
+    .from('enrolments')
+    .select(['classId', 'from', 'to'])
+    .where('childId', '=', id)
+    .where('classId', 'in', visibleClasses(db, caller).select('classes.id'))
+    .orderBy('from')
+    .execute();
+  return {
+    ...child,
+    enrolments,
+    parents: child.parents.map((parent) => ({
+      ...parent,
+      siblings: siblings.filter((each) => each.parentId === parent.id).map(fullName),
+    })),
+  };
+}
+
+export const listLeavers = (db: Scope, classId: string, today: LocalDate): Promise<Leaver[]> =>
+  db
+    .from('children')
+    .leftJoin('enrolments', 'enrolments.childId', 'children.id')
+    .select((eb) => ['id', 'firstName', 'lastName', 'birthDate', eb.fn.max('enrolments.to').as('lastDay')])
+    .where('children.classId', '=', classId)
+    .where('id', 'not in', enrolledFrom(db, today).select('childId').where('enrolments.classId', '=', classId))
+    .groupBy('id')
+    .execute();

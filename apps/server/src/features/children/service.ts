@@ -1,25 +1,41 @@
 import { randomUUID } from 'node:crypto';
-import type { NewChild } from '@rollbook/core/children/schema';
-import { unique } from '@rollbook/core/shared/collections';
+import { withStart } from '@rollbook/core/children/enrolments';
+import { childFaults, type ChildChange, type NewChild } from '@rollbook/core/children/schema';
+import { chunks } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
+import { faults } from '@rollbook/core/shared/faults';
 import type { Language } from '@rollbook/core/shared/strings';
+import { requireActiveClass } from '#features/classes/access';
 import { touchClasses } from '#features/classes/versions';
 import type { WriteScope } from '#platform/database/scope';
-import { resolveContacts } from './contacts';
+import type { Staff } from '#platform/http/callers';
+import { contactRows, replaceContacts, resolveContacts } from './contacts';
+import { changeEnrolments } from './enrolments';
+import { enrolmentsOf, loadChild } from './queries';
+
+/** The classes whose registers show these parents. */
+async function classesOfParents(db: WriteScope, parentIds: string[]) {
+  const classIds: string[] = [];
+  for (const ids of chunks(parentIds, 500)) {
+    const rows = await db
+      .from('childParents')
+      .innerJoin('enrolments', 'enrolments.childId', 'childParents.childId')
+      .select('classId')
+      .distinct()
+      .where('parentId', 'in', ids)
+      .execute();
+    classIds.push(...rows.map((row) => row.classId));
+  }
+  return classIds;
+}
 
 /** Stores any number of checked children with their enrolments and contacts. It invites nobody. */
 export async function addChildren(db: WriteScope, drafts: (NewChild & { startsOn: LocalDate })[], language: Language) {
   await db.lock('institutions', db.institutionId);
-  await touchClasses(
-    db,
-    drafts.map((draft) => draft.classId),
-  );
-  const { idOf, newParentIds } = await resolveContacts(
-    db,
-    drafts.flatMap((draft) => draft.parents),
-    language,
-  );
-  const children = drafts.map((draft) => ({ ...draft, id: randomUUID() }));
+  const contacts = drafts.flatMap((draft) => draft.parents);
+  const { idOf, newParentIds, completedIds } = await resolveContacts(db, contacts, language);
+  await touchClasses(db, [...drafts.map((draft) => draft.classId), ...(await classesOfParents(db, completedIds))]);
+  const children = drafts.map((draft) => ({ ...draft, id: draft.id ?? randomUUID() }));
   await db.insert(
     'children',
     children.map(({ id, classId, firstName, lastName, birthDate }) => ({
@@ -37,12 +53,50 @@ export async function addChildren(db: WriteScope, drafts: (NewChild & { startsOn
   await db.insert(
     'childParents',
     children.flatMap(({ id, parents }) =>
-      unique(parents.flatMap((contact) => idOf.get(contact) ?? [])).map((parentId, position) => ({
-        childId: id,
-        parentId,
-        position,
-      })),
+      contactRows(
+        id,
+        parents.map((contact) => idOf.get(contact)),
+      ),
     ),
   );
+  db.publish({ type: 'workspace.changed' });
   return { childIds: children.map((child) => child.id), newParentIds };
+}
+
+/** Answers the ids of the parents to invite. */
+export async function changeChild(db: WriteScope, caller: Staff, id: string, change: ChildChange, now: Date) {
+  await db.lock('institutions', db.institutionId);
+  const child = await loadChild(db, id);
+  const { classId = child.classId, firstName, lastName, birthDate, startsOn, parents } = change;
+  if (classId !== child.classId) throw childFaults.classChangesByMove({ field: 'classId' });
+  await db.update('children').set({ firstName, lastName, birthDate }).where('id', '=', id).execute();
+  const { invited, changed } = await replaceContacts(db, child, parents, caller.language);
+
+  const enrolments = await enrolmentsOf(db, [id]);
+  await touchClasses(db, [
+    classId,
+    ...enrolments.map((each) => each.classId),
+    ...(await classesOfParents(db, changed)),
+  ]);
+  if (startsOn && startsOn !== enrolments[0]?.from) {
+    if (enrolments.length === 0) await requireActiveClass(db, caller, classId, now);
+    const before = enrolments[0]?.from ?? startsOn;
+    const from = before < startsOn ? before : startsOn;
+    await changeEnrolments(db, { childIds: [id], from }, (held) => withStart(held, classId, startsOn), now);
+  }
+  return invited;
+}
+
+/** Answers the ids of the parents to invite. An id that is already stored is a repeat, and edits that child. */
+export async function addChild(db: WriteScope, caller: Staff, draft: NewChild & { id: string }, now: Date) {
+  await db.lock('institutions', db.institutionId);
+  const { today } = await requireActiveClass(db, caller, draft.classId, now);
+  const stored = await db.unscoped
+    .selectFrom('children')
+    .select('institutionId')
+    .where('id', '=', draft.id)
+    .executeTakeFirst();
+  if (stored && stored.institutionId !== db.institutionId) throw faults.forbidden();
+  if (stored) return changeChild(db, caller, draft.id, draft, now);
+  return (await addChildren(db, [{ ...draft, startsOn: draft.startsOn ?? today }], caller.language)).newParentIds;
 }

@@ -1,3 +1,4 @@
+import { classFaults } from '@rollbook/core/classes/schema';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { prepared } from '#platform/database/prepared';
@@ -47,6 +48,13 @@ export async function requireClass(db: Scope, caller: Who, classId: string, now:
   const [place] = await placeOfClass(db, { classId, memberId: caller.memberId });
   if (!place || (caller.role !== 'manager' && !place.teacherId)) throw faults.forbidden();
   return { ...place, today: dateIn(place.timeZone, now) };
+}
+
+/** A class that children can join. Lock the institution first, as archiving does. */
+export async function requireActiveClass(db: Scope, caller: Who, classId: string, now: Date): Promise<ClassAccess> {
+  const place = await requireClass(db, caller, classId, now);
+  if (place.archived) throw classFaults.classArchived({ field: 'classId' });
+  return place;
 }
 
 /** The child, if the caller may see one of the classes that the child is, was or will be in. Otherwise a 403. */

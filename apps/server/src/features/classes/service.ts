@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { classFaults, type Class, type ClassChange } from '@rollbook/core/classes/schema';
+import { openDaysChanged } from '#features/institution/open-days';
 import type { WriteScope } from '#platform/database/scope';
 import { flag } from '#platform/database/tables';
 import type { Staff } from '#platform/http/callers';
@@ -37,6 +38,7 @@ export async function changeClass(db: WriteScope, caller: Staff, id: string, cha
     .set({ name, locationId, archived: flag(archived) })
     .where('id', '=', id)
     .execute();
-  await touchClasses(db, [id]);
+  if (locationId === held.locationId) await touchClasses(db, [id]);
+  else await openDaysChanged(db, locationId, now);
   db.publish({ type: 'workspace.changed' });
 }

@@ -17,25 +17,25 @@ export const closures: Feature = {
       return { items: await closed.orderBy('from').orderBy('id').execute() };
     }),
 
-    route(closuresApi.create, async ({ db, caller, body }) => {
+    route(closuresApi.create, async ({ db, caller, body, now }) => {
       await requireLocation(db, caller, body.locationId);
       const closure = { ...body, id: randomUUID() };
       await db.insert('closures', [closure]);
-      await openDaysChanged(db, closure.locationId);
+      await openDaysChanged(db, closure.locationId, now);
       return closure;
     }),
 
-    route(closuresApi.update, async ({ db, params, body }) => {
+    route(closuresApi.update, async ({ db, params, body, now }) => {
       const changed = db.update('closures').set(body).where('id', '=', params.id);
       const closure = found(await changed.returning(COLUMNS).executeTakeFirst());
-      await openDaysChanged(db, closure.locationId);
+      await openDaysChanged(db, closure.locationId, now);
       return closure;
     }),
 
-    route(closuresApi.remove, async ({ db, params }) => {
+    route(closuresApi.remove, async ({ db, params, now }) => {
       const deleted = db.delete('closures').where('id', '=', params.id);
       const { locationId } = found(await deleted.returning('locationId').executeTakeFirst());
-      await openDaysChanged(db, locationId);
+      await openDaysChanged(db, locationId, now);
     }),
   ],
 };

@@ -41,7 +41,7 @@ export async function changeLocation(db: WriteScope, caller: Staff, id: string, 
     .set({ ...input, ...weekdayColumns(weekdays) })
     .where('id', '=', id)
     .execute();
-  await openDaysChanged(db, id);
+  await openDaysChanged(db, id, now);
   db.publish({ type: 'workspace.changed' });
   return { ...held, ...input, ...weekdays };
 }

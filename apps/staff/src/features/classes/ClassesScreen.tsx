@@ -1,15 +1,13 @@
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import archive from '@iconify-icons/mdi/archive-outline';
-import pencil from '@iconify-icons/mdi/pencil-outline';
 import plus from '@iconify-icons/mdi/plus';
 import type { Class } from '@rollbook/core/classes/schema';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Column, Grid, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { EditableRow } from '@/components/ui/EditableRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
@@ -24,24 +22,14 @@ function ClassList({ classes, onEdit }: { classes: Class[]; onEdit?: (group: Cla
   return (
     <Grid>
       {classes.map((group) => (
-        <Row key={group.id}>
-          <Column grow>
-            <ListRow
-              icon={group.archived ? archive : accountGroup}
-              title={group.name}
-              detail={group.archived ? undefined : t('childCount', { count: group.childCount })}
-              onPress={() => router.push(`/class/${group.id}/children`)}
-            />
-          </Column>
-          {onEdit && (
-            <IconButton
-              on="gold"
-              icon={pencil}
-              label={t('editNamed', { name: group.name })}
-              onPress={() => onEdit(group)}
-            />
-          )}
-        </Row>
+        <EditableRow
+          key={group.id}
+          icon={group.archived ? archive : accountGroup}
+          title={group.name}
+          detail={group.archived ? undefined : t('childCount', { count: group.childCount })}
+          onPress={() => router.push(`/class/${group.id}/children`)}
+          onEdit={onEdit && (() => onEdit(group))}
+        />
       ))}
     </Grid>
   );

@@ -15,7 +15,6 @@ export const classStrings = defineStrings('classes', {
   },
   add: { en: 'Add class', el: 'Προσθήκη τάξης', cs: 'Přidat třídu', hu: 'Új csoport' },
   edit: { en: 'Edit class', el: 'Επεξεργασία τάξης', cs: 'Upravit třídu', hu: 'Csoport szerkesztése' },
-  editNamed: { en: 'Edit {{name}}', el: 'Επεξεργασία: {{name}}', cs: 'Upravit: {{name}}', hu: '{{name}} szerkesztése' },
   name: { en: 'Class name', el: 'Όνομα τάξης', cs: 'Název třídy', hu: 'Csoport neve' },
   import: {
     en: 'Import a class list',

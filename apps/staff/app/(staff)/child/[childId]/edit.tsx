@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import { EditChildScreen } from '@/src/features/children/ChildFormScreens';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function EditChildRoute() {
+  const { childId } = useLocalSearchParams<{ childId: string }>();
+  return (
+    <Only managerOnly>
+      <EditChildScreen key={childId} childId={childId} />
+    </Only>
+  );
+}

@@ -1,0 +1,39 @@
+import { fullName, type Named } from '@rollbook/core/children/names';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { EditableRow } from '@/components/ui/EditableRow';
+import { useIsManager } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
+
+interface Props {
+  child: Named & { id: string };
+  detail: string;
+  /** Undefined unless children are being chosen for a move. */
+  chosen?: boolean;
+  onToggle: (id: string) => void;
+}
+
+export const ChildRow = memo(function ChildRow({ child, detail, chosen, onToggle }: Props) {
+  const isManager = useIsManager();
+  const name = fullName(child);
+  if (chosen !== undefined) {
+    return (
+      <Card style={styles.choice}>
+        <Checkbox label={name} detail={detail} value={chosen} onChange={() => onToggle(child.id)} />
+      </Card>
+    );
+  }
+  return (
+    <EditableRow
+      title={name}
+      detail={detail}
+      onPress={() => router.push(`/child/${child.id}`)}
+      onEdit={isManager ? () => router.push(`/child/${child.id}/edit`) : undefined}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ choice: { paddingVertical: space.xs } });

@@ -1,0 +1,64 @@
+import { childrenApi } from '@rollbook/core/children/api';
+import { fullName, type Named } from '@rollbook/core/children/names';
+import { moveSchema } from '@rollbook/core/children/schema';
+import type { LocalDate } from '@rollbook/core/shared/dates';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { FormField } from '@/components/forms/FormField';
+import { useForm } from '@/components/forms/useForm';
+import { DateField } from '@/components/ui/DatePicker';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toast';
+import { classStrings } from '@/src/features/classes/strings';
+import { changeWorkspace } from '@/src/features/institution/change-workspace';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { ClassSelect } from './ClassSelect';
+import { childStrings } from './strings';
+
+const MOST_NAMED = 4;
+
+export interface Moving {
+  kind: 'move' | 'leave' | 'comeBack';
+  who: (Named & { id: string })[];
+  /** The class to offer first. */
+  classId?: string;
+}
+
+interface Props extends Moving {
+  today: LocalDate;
+  onMoved?: () => void;
+  onClose: () => void;
+}
+
+export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose }: Props) {
+  const t = useT(childStrings);
+  const tCommon = useT(common);
+  const tClass = useT(classStrings);
+  const leaving = kind === 'leave';
+  const form = useForm({
+    schema: moveSchema,
+    defaults: { childIds: who.map((child) => child.id), classId: leaving ? null : classId, from: today },
+    async onSubmit(body) {
+      await changeWorkspace(childrenApi.move, { body });
+      toast(tCommon('saved'));
+      onMoved?.();
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={t(kind)} form={form} onClose={onClose}>
+      <Text variant="row">
+        {who.length > MOST_NAMED ? tClass('childCount', { count: who.length }) : who.map(fullName).join(', ')}
+      </Text>
+      {!leaving && (
+        <FormField form={form} name="classId">
+          {(field) => <ClassSelect {...field} />}
+        </FormField>
+      )}
+      <FormField form={form} name="from">
+        {(field) => <DateField {...field} label={t(leaving ? 'leaveFrom' : 'moveFrom')} today={today} />}
+      </FormField>
+      <Text variant="small">{t('moveAbout')}</Text>
+    </FormDialog>
+  );
+}
