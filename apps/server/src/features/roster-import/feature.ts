@@ -1,3 +1,42 @@
+import { rosterImportApi } from '@rollbook/core/roster-import/api';
+import { nameKey } from '@rollbook/core/roster-import/names';
+import { unique } from '@rollbook/core/shared/collections';
+import { dateIn } from '@rollbook/core/shared/dates';
 import type { Feature } from '#platform/feature';
+import { found, slowRoute } from '#platform/http/route';
+import { readInWorker } from './reader';
+import { findKnown, loadRoll, openClasses, storeChildren } from './service';
+import { readUpload } from './upload';
 
-export const rosterImport: Feature = {};
+export const rosterImport: Feature = {
+  routes: [
+    slowRoute(rosterImportApi.run, async ({ app, db, caller, request, now }) => {
+      const { fields, bytes } = await readUpload(request);
+      const { locationId, classId, encoding, dateOrder, nameOrder, mapping } = fields;
+      const { timeZone, country } = found(
+        await db.from('locations').select(['timeZone', 'country']).where('id', '=', locationId).executeTakeFirst(),
+      );
+      const today = dateIn(timeZone, now);
+      const classes = await openClasses(db, locationId);
+      const chosen = classId ? found(classes.find(({ id }) => id === classId)) : undefined;
+      const classNames = classes.map(({ name }) => name);
+
+      const list = await readInWorker({
+        bytes,
+        settings: { encoding, dateOrder, nameOrder, mapping, today, country, classNames, className: chosen?.name },
+      });
+      const roll = await loadRoll(db);
+      const known = await findKnown(roll, list.children);
+      const [isKnown, existing] = [new Set(known), new Set(classNames.map(nameKey))];
+      const newClasses = unique(
+        list.children.map(({ className }, index) => (isKnown.has(index) ? '' : className)),
+      ).filter((name) => name && !existing.has(nameKey(name)));
+
+      const { institutionId, language } = caller;
+      const target = { institutionId, language, locationId, chosen, startsOn: fields.startsOn ?? today };
+      const mayStore = fields.commit && list.questions.length === 0;
+      const stored = mayStore ? await storeChildren(app.database, target, roll, list.children) : null;
+      return { ...list, known, newClasses, stored };
+    }),
+  ],
+};

@@ -1,0 +1,29 @@
+import { importFaults } from '@rollbook/core/roster-import/faults';
+import { readList, type ListSettings, type ReadList } from '@rollbook/core/roster-import/read-list';
+import { loadPhoneReader } from '#features/children/phones';
+import { decode, encodingQuestion, readText } from './text-file';
+
+export interface FileSettings extends ListSettings {
+  encoding?: string;
+}
+
+const ZIP = '504b0304';
+/** Old or locked Excel files, PDF, JPEG and PNG. */
+const OTHER_FORMATS = /^(d0cf11e0|25504446|ffd8ff|89504e47)/;
+
+export async function readFile(bytes: Buffer, settings: FileSettings): Promise<ReadList> {
+  const phones = await loadPhoneReader();
+  const readPhone = (typed: string) => phones(typed, settings.country);
+  const signature = bytes.toString('hex', 0, 4);
+  if (OTHER_FORMATS.test(signature)) throw importFaults.notAList();
+  if (signature === ZIP) return readList(await (await import('./workbook')).readSheets(bytes), settings, readPhone);
+
+  const text = decode(bytes, settings.encoding);
+  if (text === null) {
+    const questions = [encodingQuestion(bytes)];
+    return { children: [], problems: [], questions, answered: [], columns: [], skippedSheets: [] };
+  }
+  const list = readList([readText(text)], settings, readPhone);
+  if (settings.encoding) list.answered.unshift(encodingQuestion(bytes));
+  return list;
+}

@@ -1,0 +1,117 @@
+import { groupBy } from '../shared/collections';
+import { looksLikeDate, looksLikePhone } from './cells';
+import { isAdult, readLabel, type Label } from './labels';
+import { CONTACT_NUMBERS, contactRole, type ChildField, type ContactField, type Role } from './schema';
+
+type Labelled = Label & { at: number };
+
+/** One adult's columns. `key` is how the headers call her, such as `mother1` or `parent2`. */
+interface Adult {
+  key: string;
+  at: number;
+  columns: Partial<Record<ContactField, Labelled>>;
+}
+
+const keyOf = ({ who, number }: Label) => `${who ?? 'parent'}${number ?? 1}`;
+const isWay = ({ field }: Label) => field === 'email' || field === 'phone';
+
+function fieldByContent(samples: string[]) {
+  const mostly = (test: (cell: string) => boolean) => samples.filter(test).length > samples.length / 2;
+  if (mostly((cell) => /^\S+@/.test(cell))) return 'email';
+  if (mostly(looksLikeDate)) return 'birthDate';
+  return mostly(looksLikePhone) ? 'phone' : null;
+}
+
+function childColumns(labels: Labelled[]): Partial<Record<ChildField, Labelled>> {
+  const own = labels
+    .filter((label) => !isAdult(label) && (label.number ?? 1) === 1)
+    .sort((a, b) => Number(b.who === 'child') - Number(a.who === 'child') || a.rank - b.rank);
+  const find = (field: Label['field']) => own.find((label) => label.field === field);
+  const rest = { birthDate: find('birthDate'), className: find('className') };
+  const lastName = find('lastName');
+  const firstName = find('firstName') ?? find('name');
+  const fullName = find('fullName') ?? find('name') ?? find('person');
+  if (firstName && lastName) return { ...rest, firstName, lastName };
+  // `Name` beside `First name` alone may be the family name or the whole: that is for her to say.
+  return fullName && !(find('firstName') && fullName.field === 'name')
+    ? { ...rest, fullName }
+    : { ...rest, firstName, lastName };
+}
+
+function namedAdults(labels: Labelled[]): Adult[] {
+  const adults: Adult[] = [];
+  for (const label of labels) {
+    const field = label.field === 'firstName' || label.field === 'lastName' ? label.field : 'name';
+    const key = keyOf(label);
+    const same = adults.filter((adult) => adult.key === key).pop();
+    if (same && !same.columns[field]) same.columns[field] = label;
+    else adults.push({ key, at: label.at, columns: { [field]: label } });
+  }
+  return adults;
+}
+
+/** Gives email or phone columns to adults: by the header's own words, else in order, else to the nearest on the left. */
+function attach(adults: Adult[], labels: Labelled[], field: 'email' | 'phone') {
+  const told = labels.filter(isAdult);
+  const firstAdult = Math.min(...adults.map((adult) => adult.at), ...told.map((label) => label.at));
+  // A plain `Email` before the adults' columns, beside a `Parent email`, is the child's own.
+  const plain = labels.filter((label) => !label.who && (told.length === 0 || label.at > firstAdult));
+  for (const group of groupBy([...told, ...plain], (label) => `${label.who}${label.number}`).values()) {
+    group.forEach((label, index) => {
+      const isLoose = !label.who || (label.who === 'parent' && !adults.some(({ key }) => key === keyOf(label)));
+      let owners = isLoose ? adults : adults.filter(({ key }) => key === keyOf(label));
+      if (isLoose && label.number) {
+        const numbered = adults[label.number - 1];
+        owners = numbered ? [numbered] : field === 'phone' && !label.who ? adults : [];
+      }
+      const inOrder = owners.length === group.length && group.every(({ rank }) => rank === label.rank);
+      let owner = inOrder ? owners[index] : (owners.filter(({ at }) => at < label.at).pop() ?? owners[0]);
+      if (!owner) adults.push((owner = { key: keyOf(label), at: label.at, columns: {} }));
+      const held = owner.columns[field];
+      if (!held || label.rank < held.rank) owner.columns[field] = label;
+      if (held && field === 'phone') owner.columns.otherPhone ??= label.rank < held.rank ? held : label;
+    });
+  }
+}
+
+/** The role of each column, from its header and some of its cells. Names are never told from cells alone. */
+export function suggestRoles(headers: string[], samples: string[][], hasHeader: boolean): Role[] {
+  const labels = headers.flatMap((header, at): Labelled[] => {
+    const label = hasHeader ? readLabel(header) : null;
+    const content = fieldByContent(samples[at] ?? []);
+    if (!hasHeader) return content ? [{ who: null, number: null, field: content, rank: 0, at }] : [];
+    if (!label) return [];
+    return [{ ...label, at, field: label.field === 'person' && isAdult(label) ? (content ?? 'person') : label.field }];
+  });
+  const roles: Role[] = headers.map(() => null);
+  const child = childColumns(labels);
+  // Of several unnamed date columns, any could be the date of birth.
+  if (!hasHeader && labels.filter(({ field }) => field === 'birthDate').length > 1) delete child.birthDate;
+  for (const [field, label] of Object.entries(child)) if (label) roles[label.at] = field as ChildField;
+
+  const repeatsChildName = (label: Labelled) =>
+    !label.who &&
+    !roles[label.at] &&
+    Object.values(child).some((own) => own?.field === label.field && own.rank === label.rank);
+  const names = labels.filter((label) => !isWay(label) && label.field !== 'birthDate' && label.field !== 'className');
+  const adults = namedAdults(names.filter((label) => isAdult(label) || repeatsChildName(label)));
+  for (const field of ['email', 'phone'] as const) {
+    attach(
+      adults,
+      labels.filter((label) => label.field === field),
+      field,
+    );
+  }
+  adults
+    .filter(({ columns }) => columns.email ?? columns.phone)
+    .sort((a, b) => a.at - b.at)
+    .slice(0, CONTACT_NUMBERS.length)
+    .forEach(({ columns }, index) => {
+      for (const [field, { at }] of Object.entries(columns)) roles[at] = contactRole(index + 1, field as ContactField);
+    });
+  return roles;
+}
+
+export const canMakeChildren = (roles: Role[]) =>
+  roles.includes('birthDate') &&
+  (roles.includes('fullName') || (roles.includes('firstName') && roles.includes('lastName')));
