@@ -21,6 +21,11 @@ program
   .action(async () => void (await (await import('./commands/serve')).serve(config())));
 
 program
+  .command('demo')
+  .description('run a sample daycare in a temporary folder')
+  .action(async () => (await import('./commands/demo')).demo());
+
+program
   .command('link')
   .argument('[email]')
   .description('print a one-use sign-up link, or a password reset link for an email')
