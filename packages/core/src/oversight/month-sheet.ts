@@ -8,7 +8,9 @@ import { addDays, eachDay, type DateRange, type LocalDate } from '../shared/date
 export const DAY_KINDS = ['present', ...REASONS, 'excluded', 'notMarked'] as const;
 export type DayKind = (typeof DAY_KINDS)[number];
 
-export function kindOf(standing: Pick<Standing, 'status' | 'reason' | 'approval'>): DayKind {
+/** Null where there is nothing to mark: nobody is "not marked" on a closed day or one still to come. */
+export function kindOf(standing: Standing | null, day: { closed: boolean; future: boolean }): DayKind | null {
+  if (!standing) return day.closed || day.future ? null : 'notMarked';
   const counted = countedAs(standing);
   return counted === 'absent' ? (standing.reason ?? 'other') : counted;
 }
@@ -42,11 +44,10 @@ function sheetDays(register: Register, range: DateRange, today: LocalDate): Shee
   return eachDay(range).map((date) => {
     const closed = !isOpen(register, date);
     const future = date > today;
-    const blank = closed || future ? null : 'notMarked';
     const kinds = new Map(
       dayList({ ...register, marks: marks.get(date) ?? [] }, date)
         .filter((row) => !heldElsewhere(row, register.classId))
-        .map(({ child, standing }) => [child.id, standing ? kindOf(standing) : blank]),
+        .map(({ child, standing }) => [child.id, kindOf(standing, { closed, future })]),
     );
     const totals = totalsOf(future ? [] : kinds.values());
     return { date, closed, future, forgotten: date < today && totals.notMarked > 0, kinds, totals };

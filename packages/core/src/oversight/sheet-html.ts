@@ -1,6 +1,5 @@
 import { attendanceWords } from '../attendance/strings';
-import { fullName } from '../children/names';
-import { groupBy } from '../shared/collections';
+import { fullName, namesakesIn } from '../children/names';
 import type { LocalDate } from '../shared/dates';
 import type { Formats } from '../shared/format';
 import { html } from '../shared/html';
@@ -37,7 +36,7 @@ export function sheetHtml(sheet: MonthSheet, { title, place, today }: SheetHeadi
   const t = sheetStrings.in(language);
   const words = attendanceWords.in(language);
   const codes = kindCodes[language];
-  const namesakes = groupBy(sheet.children, fullName);
+  const namesakes = namesakesIn(sheet.children);
   const look = (day: SheetDay) => (day.closed ? 'closed' : day.future ? 'future' : '');
   const numberOf = (day: SheetDay) => Number(day.date.slice(8));
 
@@ -46,7 +45,7 @@ export function sheetHtml(sheet: MonthSheet, { title, place, today }: SheetHeadi
     html`<td class="rate">${formats.rate(totals.rate)}</td>`,
   ];
   const rows = sheet.children.map((child) => {
-    const born = namesakes.get(fullName(child))?.length !== 1 && html`<small>${formats.date(child.birthDate)}</small>`;
+    const born = namesakes.has(child.id) && html`<small>${formats.date(child.birthDate)}</small>`;
     const cells = sheet.days.map((day) => {
       const kind = day.kinds.get(child.id);
       return html`<td class="${look(day)}">${kind ? codes[kind] : kind === undefined && !day.closed && '–'}</td>`;

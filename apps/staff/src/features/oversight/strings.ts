@@ -41,4 +41,10 @@ export const oversightStrings = defineStrings('oversight', {
     hu: 'Itt még nincs csoportja',
   },
   openClasses: { en: 'Go to Classes', el: 'Μετάβαση στις τάξεις', cs: 'Přejít na třídy', hu: 'Ugrás a csoportokhoz' },
+  showMore: {
+    en: 'Show more ({{count}})',
+    el: 'Περισσότερα ({{count}})',
+    cs: 'Zobrazit další ({{count}})',
+    hu: 'Továbbiak ({{count}})',
+  },
 });

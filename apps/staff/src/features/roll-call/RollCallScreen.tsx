@@ -1,4 +1,4 @@
-import { fullName } from '@rollbook/core/children/names';
+import { namesakesIn } from '@rollbook/core/children/names';
 import type { Class } from '@rollbook/core/classes/schema';
 import type { Location } from '@rollbook/core/institution/schema';
 import type { PlacedRow } from '@rollbook/core/oversight/location-day';
@@ -83,7 +83,7 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
   const { ticks, unsaved, toggle, clear } = useTicks(location.id);
 
   const groups = useMemo(() => groupBy(rows, (row) => rollGroupOf(row, disputed.has(row.child.id))), [rows, disputed]);
-  const byName = useMemo(() => groupBy(rows, (row) => fullName(row.child)), [rows]);
+  const namesakes = useMemo(() => namesakesIn(rows.map((row) => row.child)), [rows]);
   const lines = ROLL_GROUPS.flatMap((group): Line[] => {
     const members = groups.get(group);
     return members ? [{ group, size: members.length }, ...members.map((row) => ({ group, row }))] : [];
@@ -164,7 +164,7 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
                 group={item.group}
                 date={today}
                 className={classes.length > 1 ? classes.find(({ id }) => id === item.row.classId)?.name : undefined}
-                namesake={byName.get(fullName(item.row.child))?.length !== 1}
+                namesake={namesakes.has(item.row.child.id)}
                 ticked={item.row.child.id in ticks}
                 onToggle={toggle}
               />

@@ -5,10 +5,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Contacts } from '@/src/features/oversight/Contacts';
+import { ShortList } from '@/src/features/oversight/ShortList';
 import { useStandingText } from '@/src/features/oversight/useStandingText';
 import { useT } from '@/src/locales/language';
 import { useClass } from '@/src/state/workspace';
-import { ShortList } from './ShortList';
 import { todayStrings } from './strings';
 
 function ChildToCall({ row }: { row: PlacedRow }) {

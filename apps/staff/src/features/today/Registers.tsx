@@ -11,9 +11,9 @@ import { Column } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
+import { ShortList } from '@/src/features/oversight/ShortList';
 import { oversightStrings } from '@/src/features/oversight/strings';
 import { useFormats, useT } from '@/src/locales/language';
-import { ShortList } from './ShortList';
 import { todayStrings } from './strings';
 
 interface LineProps {

@@ -5,7 +5,6 @@ import type { Register } from '@rollbook/core/attendance/schema';
 import { isWithin, type LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { Column, Row, useWide } from '@/components/layout/Flex';
 import { ActionBanner } from '@/components/ui/ActionBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +14,7 @@ import { LoadState } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { NotCounted } from '@/src/features/oversight/NotCounted';
+import { SideBySide } from '@/src/features/oversight/SideBySide';
 import { oversightStrings } from '@/src/features/oversight/strings';
 import { useClassesToday } from '@/src/features/oversight/useClassesToday';
 import { goToSection } from '@/src/features/shell/navigation';
@@ -63,7 +63,6 @@ export function TodayScreen() {
   const t = useT(todayStrings);
   const shared = useT(oversightStrings);
   const shell = useT(shellStrings);
-  const wide = useWide();
   const classes = useClasses();
   const { query, arriving, registers, rows, missing, today } = useClassesToday(classes, useLocation().timeZone);
   const copies = [...registers.values()];
@@ -77,10 +76,9 @@ export function TodayScreen() {
       );
     }
     if (copies.length === 0) return <LoadState query={{ ...query, data: undefined }} />;
-    const Columns = wide ? Row : Column;
     return (
-      <Columns gap="md" style={wide && styles.columns}>
-        <Column grow={wide}>
+      <SideBySide>
+        <>
           <WaitingRequests registers={copies} />
           <WhoIsHere rows={rows}>
             <ClosedToday register={copies[0]} today={today} />
@@ -88,12 +86,12 @@ export function TodayScreen() {
             <Button icon={fire} label={shared('rollCall')} onPress={() => router.push('/roll-call')} />
           </WhoIsHere>
           <Registers classes={classes} registers={registers} today={today} />
-        </Column>
-        <Column grow={wide}>
+        </>
+        <>
           <NoWord rows={rows} />
           <UnfinishedRegisters classes={classes} registers={registers} today={today} />
-        </Column>
-      </Columns>
+        </>
+      </SideBySide>
     );
   }
 
@@ -112,5 +110,4 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   plaque: { gap: 0, paddingVertical: space.md },
-  columns: { alignItems: 'flex-start' },
 });

@@ -16,12 +16,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { ShortList } from '@/src/features/oversight/ShortList';
 import { useStandingText } from '@/src/features/oversight/useStandingText';
 import { SyncPill } from '@/src/features/sync/SyncPill';
 import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { useClass } from '@/src/state/workspace';
-import { ShortList } from './ShortList';
 import { todayStrings } from './strings';
 
 const TILES = [

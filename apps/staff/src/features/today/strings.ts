@@ -58,10 +58,4 @@ export const todayStrings = defineStrings('today', {
     cs: 'Každé dítě je tady, nebo má důvod',
     hu: 'Minden gyermek itt van, vagy tudjuk, miért hiányzik',
   },
-  showMore: {
-    en: 'Show more ({{count}})',
-    el: 'Περισσότερα ({{count}})',
-    cs: 'Zobrazit další ({{count}})',
-    hu: 'Továbbiak ({{count}})',
-  },
 });

@@ -1,8 +1,7 @@
 import { attendanceWords } from '@rollbook/core/attendance/strings';
-import { fullName } from '@rollbook/core/children/names';
+import { fullName, namesakesIn } from '@rollbook/core/children/names';
 import { DAY_KINDS, presentOn, type MonthSheet, type SheetDay } from '@rollbook/core/oversight/month-sheet';
 import { kindCodes, kindName, sheetStrings } from '@rollbook/core/oversight/strings';
-import { groupBy } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { useRef } from 'react';
@@ -122,7 +121,7 @@ export function SheetGrid({ sheet, ...block }: Props) {
   const scroller = useRef<ScrollView>(null);
   const { language } = formats;
   const { pupils, last, today } = block;
-  const namesakes = groupBy(sheet.children, fullName);
+  const namesakes = namesakesIn(sheet.children);
   const line = [styles.name, { height: measures.row }];
 
   function showToday() {
@@ -139,7 +138,7 @@ export function SheetGrid({ sheet, ...block }: Props) {
           <Text variant="label">{t('child')}</Text>
         </View>
         {pupils.map((child) => {
-          const born = namesakes.get(fullName(child))?.length !== 1 && formats.date(child.birthDate, 'numeric');
+          const born = namesakes.has(child.id) && formats.date(child.birthDate, 'numeric');
           const detail = [formats.rate(child.totals.rate), born].filter(Boolean).join(' · ');
           const totals = DAY_KINDS.map((kind) => `${kindName(kind, language)} ${child.totals[kind]}`);
           return (

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Column } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { useT } from '@/src/locales/language';
-import { todayStrings } from './strings';
+import { oversightStrings } from './strings';
 
 const STEP = 50;
 
@@ -13,15 +13,18 @@ interface Props<Item> {
   children: (item: Item) => ReactNode;
 }
 
-/** At 7:30 a whole school is "not marked", so a list on the home screen opens by steps. */
+/** At 7:30 a whole school is "not marked", so a list that shares its screen opens by steps. */
 export function ShortList<Item>({ items, first, children }: Props<Item>) {
-  const t = useT(todayStrings);
-  const [shown, setShown] = useState(first);
+  const t = useT(oversightStrings);
+  const [opened, setOpened] = useState(first);
+  const shown = Math.max(opened, first);
   const count = items.length - shown;
   return (
     <Column gap="sm">
       {items.slice(0, shown).map(children)}
-      {count > 0 && <Button kind="secondary" label={t('showMore', { count })} onPress={() => setShown(shown + STEP)} />}
+      {count > 0 && (
+        <Button kind="secondary" label={t('showMore', { count })} onPress={() => setOpened(shown + STEP)} />
+      )}
     </Column>
   );
 }

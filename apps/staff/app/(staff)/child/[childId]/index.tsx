@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ChildScreen } from '@/src/features/oversight/child/ChildScreen';
+
+export default function ChildRoute() {
+  const { childId } = useLocalSearchParams<{ childId: string }>();
+  return <ChildScreen key={childId} childId={childId} />;
+}
