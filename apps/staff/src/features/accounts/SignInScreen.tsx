@@ -1,43 +1,42 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
-import { passwordSignInSchema } from '@rollbook/core/accounts/schema';
-import { FormFailure, FormText } from '@/components/forms/FormField';
-import { useForm } from '@/components/forms/useForm';
-import { Screen } from '@/components/layout/Screen';
+import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { Landing } from '@/src/features/shell/Landing';
-import { common } from '@/src/locales/common';
-import { useT } from '@/src/locales/language';
-import { request } from '@/src/services/http';
-import { signInWith } from '@/src/services/session';
+import { useFaultText, useT } from '@/src/locales/language';
+import { useApi } from '@/src/services/queries';
+import { useOnline } from '@/src/state/connection';
 import { useSession } from '@/src/state/session';
+import { Doorway } from './Doorway';
+import { ForgottenPasswordForm, PasswordSignInForm, SignUpForm } from './forms';
 import { accountStrings } from './strings';
 
-export function SignInScreen() {
+function WaysIn() {
   const t = useT(accountStrings);
-  const tc = useT(common);
-  const signedIn = useSession((state) => state.profile !== null);
-  const form = useForm({
-    schema: passwordSignInSchema,
-    defaults: { provider: 'password', email: '', password: '' },
-    onSubmit: (body) => signInWith(() => request(accountsApi.signIn, { body })),
-  });
-  if (signedIn) return <Landing />;
+  const faultText = useFaultText();
+  const [view, setView] = useState<'signIn' | 'createAccount' | 'forgot'>('signIn');
+  const options = useApi(accountsApi.options, undefined, { enabled: useOnline() }).data;
   return (
-    <Screen ground="dark" narrow>
-      <Card hero title={t('signIn')}>
-        <FormText
-          form={form}
-          name="email"
-          label={tc('email')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-        />
-        <FormText form={form} name="password" label={t('password')} secureTextEntry autoComplete="current-password" />
-        <FormFailure form={form} />
-        <Button kind="main" label={t('signInWithEmail')} busy={form.busy} onPress={form.submit} />
-      </Card>
-    </Screen>
+    <Doorway title={t(view)}>
+      {view === 'signIn' && (
+        <>
+          <PasswordSignInForm />
+          {options?.signUpOpen && (
+            <Button kind="secondary" label={t('createAccount')} onPress={() => setView('createAccount')} />
+          )}
+          <Button kind="plain" label={t('forgot')} onPress={() => setView('forgot')} />
+          {options?.signUpOpen === false && <Text center>{t('byInvitation')}</Text>}
+        </>
+      )}
+      {view === 'createAccount' && <SignUpForm action={t('createAccount')} />}
+      {view === 'forgot' &&
+        (options?.resetByMail === false ? <Notice text={faultText('noMail')} /> : <ForgottenPasswordForm />)}
+      {view !== 'signIn' && <Button kind="plain" label={t('toSignIn')} onPress={() => setView('signIn')} />}
+    </Doorway>
   );
+}
+
+export function SignInScreen() {
+  return useSession((state) => state.profile !== null) ? <Landing /> : <WaysIn />;
 }

@@ -1,10 +1,29 @@
 import logout from '@iconify-icons/mdi/logout';
 import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/useConfirm';
 import { useT } from '@/src/locales/language';
 import { signOut } from '@/src/services/session';
 import { accountStrings } from './strings';
 
-export function SignOutButton() {
+/** Works offline, and asks first while `unsent` changes wait on the device. */
+export function SignOutButton({ unsent = 0 }: { unsent?: number }) {
   const t = useT(accountStrings);
-  return <Button kind="danger" icon={logout} label={t('signOut')} onPress={() => void signOut()} />;
+  const [confirm, question] = useConfirm();
+
+  async function leave() {
+    const warning = {
+      title: t('unsent', { count: unsent }),
+      text: t('unsentAbout'),
+      action: t('signOutAnyway'),
+      danger: true,
+    };
+    if (unsent === 0 || (await confirm(warning))) await signOut();
+  }
+
+  return (
+    <>
+      <Button kind="danger" icon={logout} label={t('signOut')} onPress={() => void leave()} />
+      {question}
+    </>
+  );
 }

@@ -1,14 +1,17 @@
 import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { staffStrings } from '@/src/features/staff/strings';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { settingsStrings } from './strings';
 
 export function AccountCard() {
   const t = useT(settingsStrings);
-  const { user } = useWorkspace();
+  const tStaff = useT(staffStrings);
+  const { user, role } = useWorkspace();
   return (
-    <Card label={t('account')} title={user.name}>
+    <Card label={t('account')} title={user.name} aside={<Pill label={tStaff(role)} />}>
       <Text>{user.email}</Text>
     </Card>
   );

@@ -1,17 +1,23 @@
-import { SignOutButton } from '@/src/features/accounts/SignOutButton';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
 import { useT } from '@/src/locales/language';
+import { useIsManager } from '@/src/state/workspace';
 import { AccountCard } from './AccountCard';
+import { InstitutionCard } from './InstitutionCard';
 import { LanguageCard } from './LanguageCard';
+import { SignOutCard } from './SignOutCard';
+import { SyncCard } from './SyncCard';
 
 export function SettingsScreen() {
   const t = useT(shellStrings);
+  const isManager = useIsManager();
   return (
     <StaffScreen narrow title={t('settings')}>
       <AccountCard />
       <LanguageCard />
-      <SignOutButton />
+      {isManager && <InstitutionCard />}
+      <SyncCard />
+      <SignOutCard />
     </StaffScreen>
   );
 }

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { Landing } from '@/src/features/shell/Landing';
+import { useT } from '@/src/locales/language';
+import { useSession } from '@/src/state/session';
+import { Doorway } from './Doorway';
+import { SignOutButton } from './SignOutButton';
+import { accountStrings } from './strings';
+
+export function WelcomeScreen() {
+  const t = useT(accountStrings);
+  const profile = useSession((state) => state.profile);
+  if (!profile || profile.workspace) return <Landing />;
+  return (
+    <Doorway label={t('welcome')} title={profile.user.name}>
+      <Text variant="long">{t('welcomeAbout')}</Text>
+      <Button kind="main" label={t('createInstitution')} onPress={() => router.replace('/setup')} />
+      <SignOutButton />
+    </Doorway>
+  );
+}

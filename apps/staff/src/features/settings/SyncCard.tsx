@@ -1,0 +1,15 @@
+import syncIcon from '@iconify-icons/mdi/sync';
+import { router } from 'expo-router';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { syncStrings } from '@/src/features/sync/strings';
+import { useSyncSummary } from '@/src/features/sync/SyncPill';
+import { useT } from '@/src/locales/language';
+
+export function SyncCard() {
+  const t = useT(syncStrings);
+  const summary = useSyncSummary();
+  return (
+    <ListRow icon={syncIcon} title={t('title')} aside={<Pill {...summary} />} onPress={() => router.push('/sync')} />
+  );
+}

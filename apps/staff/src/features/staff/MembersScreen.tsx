@@ -1,0 +1,102 @@
+import accountPlus from '@iconify-icons/mdi/account-plus-outline';
+import { staffApi } from '@rollbook/core/staff/api';
+import type { Member } from '@rollbook/core/staff/schema';
+import { useState } from 'react';
+import { Grid, Row, useWide } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { Text } from '@/components/ui/Text';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { shellStrings } from '@/src/features/shell/strings';
+import { useFormats, useT } from '@/src/locales/language';
+import { useEvent } from '@/src/services/events';
+import { refetch, useApi } from '@/src/services/queries';
+import { useLocation, useWorkspace, type Membership } from '@/src/state/workspace';
+import { nameOf } from './HandedLink';
+import { InviteDialog } from './InviteDialog';
+import { MemberDialog } from './MemberDialog';
+import { MemberStatus } from './MemberStatus';
+import { staffStrings } from './strings';
+
+const MAIL_POLL_MS = 3000;
+
+/** A member with her classes, and the locations that she was given or teaches at. */
+function place(member: Member, workspace: Membership) {
+  const classes = workspace.classes.filter(({ id }) => member.classIds.includes(id));
+  const locations = workspace.locations.filter(
+    ({ id }) => member.locationIds.includes(id) || classes.some((each) => each.locationId === id),
+  );
+  return { member, classes, locations };
+}
+
+const namesOf = (things: { name: string }[]) => things.map((each) => each.name).join(', ');
+
+function MemberRow({ member, classes, locations, onPress }: ReturnType<typeof place> & { onPress: () => void }) {
+  const t = useT(staffStrings);
+  const facts =
+    member.role === 'manager'
+      ? [t('manager'), t('allLocations'), namesOf(classes)]
+      : [t('teacher'), namesOf(locations), namesOf(classes) || t('noClass')];
+  return (
+    <ListRow
+      title={nameOf(member)}
+      detail={facts.filter(Boolean).join(' · ')}
+      aside={<MemberStatus member={member} />}
+      onPress={onPress}
+    >
+      {member.name && (
+        <Text variant="small" color="hint">
+          {member.email}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+export function MembersScreen() {
+  const t = useT(staffStrings);
+  const title = useT(shellStrings)('staff');
+  const { compare } = useFormats();
+  const workspace = useWorkspace();
+  const here = useLocation();
+  const wide = useWide();
+  const [inviting, setInviting] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const query = useApi(staffApi.list, undefined, {
+    refetchInterval: ({ state }) =>
+      Boolean(state.data?.items.some((each) => each.invitation?.mail === 'queued')) && MAIL_POLL_MS,
+  });
+  useEvent('workspace.changed', () => void refetch(staffApi.list));
+
+  const members = query.data?.items ?? [];
+  const open = members.find((each) => each.id === openId);
+  // Somebody with no location shows everywhere, or nobody could find her.
+  const rows = members
+    .map((member) => place(member, workspace))
+    .filter(({ member, locations }) => member.role === 'manager' || locations.length === 0 || locations.includes(here))
+    .sort((a, b) => compare(nameOf(a.member), nameOf(b.member)));
+  const alone = rows.length <= 1;
+  const invite = <Button icon={accountPlus} label={t('invite')} onPress={() => setInviting(true)} />;
+
+  return (
+    <StaffScreen title={title}>
+      <Loaded query={query}>
+        {() => (
+          <>
+            {!alone && (wide ? <Row>{invite}</Row> : invite)}
+            <Grid>
+              {rows.map((row) => (
+                <MemberRow key={row.member.id} {...row} onPress={() => setOpenId(row.member.id)} />
+              ))}
+            </Grid>
+            {alone && <EmptyState text={t('empty')}>{invite}</EmptyState>}
+          </>
+        )}
+      </Loaded>
+      {inviting && <InviteDialog members={members} onClose={() => setInviting(false)} />}
+      {open && <MemberDialog member={open} onClose={() => setOpenId(undefined)} />}
+    </StaffScreen>
+  );
+}
