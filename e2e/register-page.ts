@@ -43,3 +43,13 @@ export async function markAbsent(page: Page, child, reason = 'Sick', note?) {
 }
 
 export const markRestPresent = (page: Page) => button(page, /^Mark the rest present/).click();
+
+/** How many rows need no scrolling, with neither end hidden behind a bar. */
+export const wholeRowsOnScreen = (page: Page) =>
+  rows(page).evaluateAll(
+    (all) =>
+      all.filter((each) => {
+        const { left, width, top, bottom } = each.getBoundingClientRect();
+        return [top + 1, bottom - 1].every((y) => each.contains(document.elementFromPoint(left + width / 2, y)));
+      }).length,
+  );

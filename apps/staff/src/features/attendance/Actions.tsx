@@ -1,4 +1,5 @@
 import undo from '@iconify-icons/mdi/undo';
+import { fullName } from '@rollbook/core/children/names';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,10 +7,12 @@ import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 import { oversightStrings } from '@/src/features/oversight/strings';
+import { requestStrings } from '@/src/features/requests/strings';
 import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
-import { space } from '@/src/theme/tokens';
+import { sizes, space } from '@/src/theme/tokens';
 import { useDrafts } from './drafts';
 import { markRestPresent, needsReason, restOf, undoFill } from './marking';
 import { useIsFuture, useRegisterStore, useSheet } from './store';
@@ -35,7 +38,8 @@ export function FillAction() {
 
   const all = Object.values(rows);
   const rest = restOf(rows, drafts).length;
-  const unfinished = all.filter((row) => needsReason(row, drafts[row.key])).length;
+  const unfinished = all.filter((row) => needsReason(row, drafts[row.key]));
+  const first = unfinished[0]?.child;
   const filled = fillId ? all.filter((row) => row.mark?.fillId === fillId).length : 0;
   const undoing = { label: shared('undo'), disabled: armed !== fillId, onPress: () => void undoFill(store) };
   if (future || all.length === 0) return <Row grow />;
@@ -54,13 +58,20 @@ export function FillAction() {
   }
   return (
     <Row grow>
-      <Text role="status" color={unfinished > 0 ? 'error' : 'good'} style={styles.said}>
-        {unfinished > 0
-          ? t('reasonsMissing', { count: unfinished })
-          : filled > 0
-            ? t('filled', { count: filled })
-            : t('complete')}
-      </Text>
+      {first ? (
+        <Touch
+          onPress={() =>
+            store.views.has(first.id) ? store.reveal(first.id) : store.setState({ search: fullName(first) })
+          }
+          style={[styles.said, styles.target]}
+        >
+          <Text color="error">{t('reasonsMissing', { count: unfinished.length })}</Text>
+        </Touch>
+      ) : (
+        <Text role="status" color="good" style={styles.said}>
+          {filled > 0 ? t('filled', { count: filled }) : t('complete')}
+        </Text>
+      )}
       {filled > 0 && <Button kind="secondary" {...undoing} style={styles.snug} />}
     </Row>
   );
@@ -82,6 +93,7 @@ export function RollCallButton() {
 export function OtherButtons({ grow }: { grow?: boolean }) {
   const t = useT(registerStrings);
   const store = useRegisterStore();
+  const ofRequests = useT(requestStrings);
   const anybody = useSheet((state) => state.children.length > 0);
   return (
     <>
@@ -95,7 +107,7 @@ export function OtherButtons({ grow }: { grow?: boolean }) {
         <Button
           grow={grow}
           kind="secondary"
-          label={t('phonedRequest')}
+          label={ofRequests('phoned')}
           onPress={() => store.setState({ phoned: {} })}
         />
       )}
@@ -103,4 +115,8 @@ export function OtherButtons({ grow }: { grow?: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ snug: { paddingHorizontal: space.md }, said: { flex: 1, paddingLeft: space.xs } });
+const styles = StyleSheet.create({
+  snug: { paddingHorizontal: space.md },
+  target: { minHeight: sizes.touch, justifyContent: 'center' },
+  said: { flex: 1, paddingLeft: space.xs },
+});

@@ -1,4 +1,4 @@
-import { MoreScreen } from '@/src/features/shell/MoreScreen';
+import { TodayScreen } from '@/src/features/today/TodayScreen';
 import { useClass, useClasses, useIsManager } from '@/src/state/workspace';
 import { RegisterScreen } from './RegisterScreen';
 
@@ -7,5 +7,5 @@ export function AttendanceTab() {
   const classes = useClasses();
   const manager = useIsManager();
   const only = useClass(!manager && classes.length === 1 ? classes[0]?.id : undefined);
-  return only ? <RegisterScreen home group={only} /> : <MoreScreen />;
+  return only ? <RegisterScreen home group={only} /> : <TodayScreen />;
 }

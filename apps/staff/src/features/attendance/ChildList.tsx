@@ -5,7 +5,7 @@ import { fullName } from '@rollbook/core/children/names';
 import { searchable } from '@rollbook/core/shared/text';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Column, Row, useWide } from '@/components/layout/Flex';
 import { useContentStyle } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -24,8 +24,9 @@ import { Requests, UnfinishedElsewhere } from './Notices';
 import { useRegisterStore, useSheet } from './store';
 import { registerStrings } from './strings';
 import { swipeableList } from './Swipe';
+import { useReveal } from './useReveal';
+import { useRoomy } from './useRoomy';
 
-const TWO_COLUMNS_FROM = 1080;
 const GAP = 6;
 /** A usual class is drawn whole. A longer list keeps about as many rows mounted, so that a tap costs the same. */
 const WINDOW = { initialNumToRender: 30, windowSize: 5 };
@@ -94,17 +95,19 @@ export function ChildList() {
   const children = useSheet((state) => state.children);
   const search = useSheet((state) => state.search);
   const matched = useSheet((state) => state.matched);
-  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const columns = useRoomy() ? 2 : 1;
   const listed = useMemo(() => {
     const words = searchable(search ?? '').split(' ');
     const found = (child: Pupil) => words.every((word) => searchable(fullName(child)).includes(word));
     return children.filter((child) => (matched?.has(child.id) ?? true) && found(child));
   }, [children, search, matched]);
   useRegisterKeys(listed, columns);
+  const scrolling = useReveal();
 
   return (
     <FlatList
       {...WINDOW}
+      {...scrolling}
       key={columns}
       data={listed}
       numColumns={columns}
@@ -123,7 +126,7 @@ export function ChildList() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: GAP, paddingTop: 0, paddingBottom: space.lg },
+  content: { gap: GAP, paddingTop: 2, paddingBottom: space.lg },
   pair: { marginHorizontal: -space.xs },
   half: { width: '50%', paddingHorizontal: space.xs },
   bottom: { marginTop: space.sm },

@@ -1,29 +1,30 @@
 import { addDays } from '@rollbook/core/shared/dates';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, useWide } from '@/components/layout/Flex';
+import { Row } from '@/components/layout/Flex';
 import { cardStyle } from '@/components/ui/Card';
 import { DateDialog } from '@/components/ui/DatePicker';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { SyncPill } from '@/src/features/sync/SyncPill';
+import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space, type ColorName } from '@/src/theme/tokens';
 import { useIsFuture, useRegisterStore, useSheet } from './store';
 import { registerStrings } from './strings';
+import { useRoomy } from './useRoomy';
 
 function DayStepper() {
   const t = useT(registerStrings);
+  const shared = useT(common);
   const formats = useFormats();
   const store = useRegisterStore();
   const date = useSheet((state) => state.date);
   const today = useSheet((state) => state.today);
   const [picking, setPicking] = useState(false);
-  const label =
-    date === today
-      ? t('todayIs', { date: formats.date(date, 'dayMonth') })
-      : formats.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  const weekday = date === today ? shared('today') : formats.date(date, 'weekday');
+  const day = formats.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
   return (
     <View style={styles.stepper}>
       <Stepper
@@ -31,9 +32,16 @@ function DayStepper() {
         nextLabel={t('nextDay')}
         onStep={(step) => store.goTo(addDays(date, step))}
       >
-        <Touch aria-label={`${t('chooseDay')}: ${label}`} onPress={() => setPicking(true)} style={styles.date}>
+        <Touch
+          aria-label={`${t('chooseDay')}: ${weekday}, ${day}`}
+          onPress={() => setPicking(true)}
+          style={styles.date}
+        >
+          <Text variant="label" center numberOfLines={1}>
+            {weekday}
+          </Text>
           <Text variant="row" center aria-live="polite">
-            {label}
+            {day}
           </Text>
         </Touch>
       </Stepper>
@@ -51,13 +59,13 @@ function DayStepper() {
 }
 
 const Figure = memo(function Figure({ value, label, ink }: { value: string | number; label: string; ink: ColorName }) {
-  const wide = useWide();
+  const roomy = useRoomy();
   return (
-    <Text variant={wide ? 'body' : 'small'} color={ink} center style={styles.figure}>
-      <Text variant={wide ? 'title' : 'heading'} color={ink}>
+    <Text variant={roomy ? 'body' : 'small'} color={ink} center style={styles.figure}>
+      <Text variant={roomy ? 'title' : 'heading'} color={ink}>
         {value}
       </Text>
-      {wide ? ' ' : '\n'}
+      {roomy ? ' ' : '\n'}
       {label}
     </Text>
   );
@@ -112,17 +120,17 @@ function DayFlag() {
 
 /** The date, the totals and the state of sync. On a wide screen its children are the register's buttons. */
 export function DayCard({ children }: { children?: ReactNode }) {
-  const wide = useWide();
+  const roomy = useRoomy();
   return (
     <View style={cardStyle}>
-      <Row spread gap="xs" style={[styles.top, wide && styles.roomy]}>
+      <Row spread gap="xs" style={[styles.top, roomy && styles.roomy]}>
         <DayStepper />
-        {wide && <Tally />}
+        {roomy && <Tally />}
         <View style={styles.sync}>
           <SyncPill />
         </View>
       </Row>
-      {!wide && <Tally />}
+      {!roomy && <Tally />}
       {children}
       <DayFlag />
     </View>
@@ -132,9 +140,10 @@ export function DayCard({ children }: { children?: ReactNode }) {
 const styles = StyleSheet.create({
   top: { paddingRight: space.sm },
   roomy: { paddingHorizontal: space.sm, paddingTop: space.sm },
-  stepper: { flexShrink: 1 },
-  date: { flexShrink: 1, minWidth: 96, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.xs },
-  sync: { maxWidth: '38%' },
+  // A fixed width keeps the arrows under the finger from one day to the next.
+  stepper: { width: 208 },
+  date: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.sm },
+  sync: { flexShrink: 1, flexBasis: 170, alignItems: 'flex-end' },
   tally: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', paddingHorizontal: space.sm, paddingBottom: 6 },
   figure: { flexGrow: 1, flexShrink: 1 },
   flag: {

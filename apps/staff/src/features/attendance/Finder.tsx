@@ -54,6 +54,7 @@ export function Finder() {
           autoCorrect={false}
           returnKeyType="search"
           value={search ?? ''}
+          onFocus={() => store.setState({ revealed: null })}
           onChangeText={(text) => store.setState({ search: text })}
           style={styles.search}
         />

@@ -1,9 +1,11 @@
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PhonedRequestDialog } from '@/src/features/requests/PhonedRequestDialog';
 import { WaitingRequests } from '@/src/features/requests/WaitingRequests';
+import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
-import { isUnfinished, useDrafts } from './drafts';
+import { isUnfinished, setDraft, useDrafts } from './drafts';
 import { useRegisterStore, useSheet } from './store';
 import { registerStrings } from './strings';
 
@@ -29,19 +31,25 @@ export function PhonedRequest() {
 /** An Absent or a note that was left on another day or lesson, by a swipe or by midnight. */
 export function UnfinishedElsewhere() {
   const t = useT(registerStrings);
+  const shared = useT(common);
   const formats = useFormats();
   const store = useRegisterStore();
   const date = useSheet((state) => state.date);
-  const slotId = useSheet((state) => state.chosenSlotId);
-  const left = useDrafts((state) =>
-    Object.values(state.drafts).find(
-      (each) => each.classId === store.classId && isUnfinished(each) && (each.date !== date || each.slotId !== slotId),
-    ),
-  );
-  if (!left) return null;
+  const slotId = useSheet((state) => state.slotId);
+  const [key, left] =
+    useDrafts(
+      useShallow((state) =>
+        Object.entries(state.drafts).find(
+          ([, each]) =>
+            each.classId === store.classId && isUnfinished(each) && (each.date !== date || each.slotId !== slotId),
+        ),
+      ),
+    ) ?? [];
+  if (!key || !left) return null;
   return (
     <Notice text={t('unfinishedOn', { date: formats.date(left.date, 'short') })}>
-      <Button kind="secondary" label={t('open')} onPress={() => store.goTo(left.date, left.slotId)} />
+      <Button label={t('open')} onPress={() => store.goTo(left.date, left.slotId)} />
+      <Button kind="secondary" label={shared('discard')} onPress={() => setDraft(key, undefined)} />
     </Notice>
   );
 }

@@ -1,10 +1,8 @@
 import { dayList, tallyOf } from '@rollbook/core/attendance/day-list';
 import { isOpen } from '@rollbook/core/attendance/records';
 import type { Pupil } from '@rollbook/core/attendance/schema';
-import { fullName, sortedByName } from '@rollbook/core/children/names';
-import { groupBy } from '@rollbook/core/shared/collections';
+import { namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import { isWithin, weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
-import { searchable } from '@rollbook/core/shared/text';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { pendingKey, useNotSavedKeys, useRegister } from '@/src/features/sync/hooks';
@@ -15,13 +13,6 @@ import { restoreDrafts } from './drafts';
 import { createRegisterStore, RegisterContext, type Row } from './store';
 
 const NOBODY: Pupil[] = [];
-
-const namesakesIn = (children: Pupil[]) =>
-  new Set(
-    [...groupBy(children, (child) => searchable(fullName(child))).values()]
-      .filter((same) => same.length > 1)
-      .flatMap((same) => same.map((child) => child.id)),
-  );
 
 interface Props {
   group: PlacedClass;

@@ -25,8 +25,10 @@ function Body() {
       <Column style={[useContentStyle(), styles.fixed]}>
         <DayCard>
           {wide && (
-            <Row style={styles.buttons}>
-              <FillAction />
+            <Row wrap style={styles.buttons}>
+              <Row style={styles.fill}>
+                <FillAction />
+              </Row>
               <RollCallButton />
               <OtherButtons />
             </Row>
@@ -72,6 +74,7 @@ export function RegisterScreen({ group, date, slotId, home }: Props) {
 }
 
 const styles = StyleSheet.create({
-  fixed: { gap: 6, paddingBottom: 2 },
+  fixed: { gap: 6, paddingBottom: space.xs },
+  fill: { flexGrow: 1, flexBasis: 300 },
   buttons: { padding: space.md, paddingTop: space.xs },
 });

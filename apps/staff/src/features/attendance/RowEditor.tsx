@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { requestStrings } from '@/src/features/requests/strings';
 import { common } from '@/src/locales/common';
 import { useFaultText, useT } from '@/src/locales/language';
 import { sizes, space } from '@/src/theme/tokens';
@@ -35,12 +36,13 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
   const t = useT(registerStrings);
   const shared = useT(common);
   const word = useT(attendanceWords);
+  const ofRequests = useT(requestStrings);
   const faultText = useFaultText();
   const store = useRegisterStore();
   const future = useIsFuture();
   const { child, mark, request, standing } = row;
   const unfinished = needsReason(row, draft);
-  const away = unfinished || standing?.status === 'absent';
+  const away = unfinished || Boolean(draft.showsReasons) || standing?.status === 'absent';
   const act = () => actOn(store, child.id);
 
   /** For what closes the row, and so takes the focused control away. */
@@ -72,7 +74,7 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
         </Text>
       )}
       {request?.note && <Text variant="long">{t('parentWrote', { note: request.note })}</Text>}
-      {(away || standing || draft.noteUnsent) && !future && (
+      {(away || standing) && !future && (
         <TextField
           hideLabel
           label={t('note')}
@@ -81,6 +83,7 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
           maxLength={MAX_NOTE_LENGTH}
           returnKeyType="done"
           onChangeText={(note) => act()?.type(note)}
+          onFocus={() => store.reveal(child.id)}
           onBlur={() => act()?.leaveNote()}
           onSubmitEditing={save}
           aside={<Button label={shared('save')} onPress={save} />}
@@ -97,14 +100,14 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
         )}
         <Link label={t('childPage')} onPress={() => router.push(`/child/${child.id}`)} />
         {!request && !standing && !unfinished && (
-          <Link label={t('phonedRequest')} onPress={() => store.setState({ phoned: { childId: child.id } })} />
+          <Link label={ofRequests('phoned')} onPress={() => store.setState({ phoned: { childId: child.id } })} />
         )}
       </Line>
       {standing?.reason === 'holiday' && !request && (
         <Notice text={t('holidayCounts')}>
           <Button
             kind="secondary"
-            label={t('approveNow')}
+            label={ofRequests('approveNow')}
             onPress={() => store.setState({ phoned: { childId: child.id, reason: 'holiday' } })}
           />
         </Notice>

@@ -1,17 +1,16 @@
-import { valueOf } from '@rollbook/core/attendance/edits';
 import type { MarkValue, Reason } from '@rollbook/core/attendance/schema';
 import { submitEdit, type EditDraft } from '@/src/features/sync/hooks';
 import { isUnfinished, setDraft, useDrafts, type Draft } from './drafts';
 import { feelRefusal, feelTap } from './haptics';
 import type { RegisterStore, Row } from './store';
 
-/** Absent was tapped, and neither a mark nor a request gives a reason. */
-export const needsReason = (row: Row, draft: Draft | undefined) =>
-  Boolean(draft?.absent) && row.standing?.status !== 'absent';
+/** Absent was tapped, or a note has no mark to go with, and neither a mark nor a request gives a reason. */
+export const needsReason = ({ standing }: Row, draft: Draft | undefined) =>
+  Boolean(standing ? standing.status === 'present' && draft?.absent : draft && isUnfinished(draft));
 
 /** Whom "Mark the rest present" fills: no mark, no live request and no unfinished Absent. */
 export const restOf = (rows: Record<string, Row>, drafts: Record<string, Draft>) =>
-  Object.values(rows).filter((row) => !row.standing && !drafts[row.key]?.absent);
+  Object.values(rows).filter((row) => !row.standing && !needsReason(row, drafts[row.key]));
 
 /** Every edit carries the day that was on screen at the tap. */
 function dayOnScreen(store: RegisterStore) {
@@ -34,14 +33,12 @@ export function actOn(store: RegisterStore, childId: string) {
   const draft = useDrafts.getState().drafts[key];
   const typed = draft?.note?.trim();
   const noteFor = (status: MarkValue['status']) => (typed ?? (mark?.status === status ? mark.note : null)) || null;
-  const settled = draft && { ...day, note: draft.note };
+  const settled = draft && { ...day, note: draft.note, showsReasons: draft.showsReasons };
+  const unfinished = needsReason(row, draft);
 
   /** Stores a value and leaves the row as `after`. If storing fails, what was typed comes back. */
   function write(value: MarkValue, after: Draft | undefined) {
     setDraft(key, after);
-    const held = valueOf(mark ?? { status: null, reason: null, note: null });
-    const same = held.status === value.status && held.reason === value.reason && held.note === value.note;
-    if (same && !mark?.fillId) return;
     const marks = [{ childId, ...value, base: mark?.stamp ?? null, seenRequestId: request?.id ?? null }];
     void submit({ kind: 'mark', ...day, marks }).then((editId) => editId || setDraft(key, draft));
   }
@@ -50,27 +47,34 @@ export function actOn(store: RegisterStore, childId: string) {
     standing &&
     write({ status: standing.status, reason: mark?.reason ?? standing.reason, note: noteFor(standing.status) }, after);
 
+  function open(next: Draft) {
+    setDraft(key, next);
+    store.reveal(childId);
+  }
+
   function save() {
-    if (!needsReason(row as Row, draft)) return standing ? keepStanding(undefined) : setDraft(key, undefined);
-    feelRefusal();
-    setDraft(key, { ...day, ...draft, refused: true });
+    if (unfinished) {
+      feelRefusal();
+      open({ ...day, ...draft, refused: true });
+    } else if (standing && (draft?.noteUnsent || !mark?.status)) keepStanding(undefined);
+    else setDraft(key, undefined);
   }
 
   /** Closing keeps what was typed, and never hides an unfinished Absent. */
-  const close = () => (draft && isUnfinished(draft) ? save() : setDraft(key, undefined));
+  const close = () => (unfinished || draft?.noteUnsent ? save() : setDraft(key, undefined));
 
   return {
     save,
     close,
-    toggle: () => (draft ? close() : setDraft(key, day)),
+    toggle: () => (draft ? close() : open(day)),
     present: () => write({ status: 'present', reason: null, note: noteFor('present') }, undefined),
     absent() {
       feelTap();
-      setDraft(key, { ...day, ...draft, absent: standing?.status !== 'absent' });
+      open({ ...day, ...draft, absent: standing?.status !== 'absent', showsReasons: true });
     },
     choose: (reason: Reason) => write({ status: 'absent', reason, note: noteFor('absent') }, settled),
     type: (note: string) => setDraft(key, { ...day, ...draft, note, noteUnsent: true }),
-    leaveNote: () => draft?.noteUnsent && !needsReason(row, draft) && keepStanding(settled),
+    leaveNote: () => draft?.noteUnsent && !unfinished && keepStanding(settled),
     clear: () => write({ status: null, reason: null, note: null }, undefined),
     cancel: () => setDraft(key, undefined),
     setWentHome(wentHome: boolean) {

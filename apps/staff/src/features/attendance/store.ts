@@ -43,6 +43,8 @@ interface State extends Sheet {
   filter: Filter;
   /** Who matched when the filter was chosen. They stay listed when marked, so that rows hold still. */
   matched: ReadonlySet<string> | null;
+  /** The row to scroll into view. It is a new object at each call. */
+  revealed: { childId: string } | null;
   /** The fill that Undo takes back. */
   fillId: string | null;
   /** Set while the dialog for a phoned request is open. */
@@ -77,12 +79,13 @@ export function createRegisterStore(classId: string, start: Pick<State, 'today' 
     matched: null,
     fillId: null,
     phoned: null,
+    revealed: null,
   }));
 
   return {
     ...store,
     classId,
-    /** The mounted rows, for the keyboard to move between. */
+    /** The mounted rows, to focus and to scroll to. */
     views: new Map<string, View>(),
 
     /** What has not changed keeps its identity. */
@@ -100,6 +103,8 @@ export function createRegisterStore(classId: string, start: Pick<State, 'today' 
       store.setState(({ today }) => ({ chosenDate: date === today ? null : date, chosenSlotId })),
 
     filterBy: (filter: Filter) => store.setState(({ rows }) => ({ filter, matched: matching(rows, filter) })),
+
+    reveal: (childId: string) => store.setState({ revealed: { childId } }),
 
     showEveryone: () => store.setState({ search: null, filter: 'all', matched: null }),
   };

@@ -1,7 +1,6 @@
 import { defineStrings } from '@rollbook/core/shared/strings';
 
 export const registerStrings = defineStrings('register', {
-  todayIs: { en: 'Today, {{date}}', el: 'Σήμερα, {{date}}', cs: 'Dnes, {{date}}', hu: 'Ma, {{date}}' },
   chooseDay: { en: 'Choose a day', el: 'Επιλογή ημέρας', cs: 'Vybrat den', hu: 'Nap kiválasztása' },
   previousDay: { en: 'Previous day', el: 'Προηγούμενη ημέρα', cs: 'Předchozí den', hu: 'Előző nap' },
   nextDay: { en: 'Next day', el: 'Επόμενη ημέρα', cs: 'Další den', hu: 'Következő nap' },
@@ -53,7 +52,7 @@ export const registerStrings = defineStrings('register', {
   showAll: { en: 'Show everyone', el: 'Εμφάνιση όλων', cs: 'Zobrazit všechny', hu: 'Mindenki mutatása' },
   markRest: {
     en: 'Mark the rest present ({{count}})',
-    el: 'Τα υπόλοιπα παρόντα ({{count}})',
+    el: 'Υπόλοιπα παρόντα ({{count}})',
     cs: 'Ostatní přítomni ({{count}})',
     hu: 'A többiek jelen ({{count}})',
   },
@@ -75,8 +74,6 @@ export const registerStrings = defineStrings('register', {
     hu: '{{count}} hiányzás ok nélkül',
   },
   monthSheet: { en: 'Month sheet', el: 'Μηνιαίο φύλλο', cs: 'Měsíční přehled', hu: 'Havi ív' },
-  phonedRequest: { en: 'Record a request', el: 'Καταχώριση αιτήματος', cs: 'Zapsat žádost', hu: 'Kérelem rögzítése' },
-  approveNow: { en: 'Approve now', el: 'Έγκριση τώρα', cs: 'Schválit hned', hu: 'Jóváhagyás most' },
   holidayCounts: {
     en: 'A holiday lowers the rate until it is approved',
     el: 'Οι διακοπές μειώνουν το ποσοστό μέχρι να εγκριθούν',
@@ -98,10 +95,10 @@ export const registerStrings = defineStrings('register', {
   childPage: { en: 'Child’s page', el: 'Καρτέλα παιδιού', cs: 'Karta dítěte', hu: 'Adatlap' },
   born: { en: 'Born {{date}}', el: 'Γενν. {{date}}', cs: 'Nar. {{date}}', hu: 'Szül. {{date}}' },
   unfinishedOn: {
-    en: 'Something was left unfinished on {{date}}',
-    el: 'Κάτι έμεινε ημιτελές: {{date}}',
-    cs: 'Něco zůstalo nedokončené: {{date}}',
-    hu: 'Valami befejezetlen maradt: {{date}}',
+    en: 'An absence or note is unfinished: {{date}}',
+    el: 'Ημιτελής απουσία ή σημείωση: {{date}}',
+    cs: 'Nedokončená absence či poznámka: {{date}}',
+    hu: 'Befejezetlen hiányzás vagy megjegyzés: {{date}}',
   },
   open: { en: 'Open', el: 'Άνοιγμα', cs: 'Otevřít', hu: 'Megnyitás' },
   notCached: {
