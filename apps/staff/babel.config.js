@@ -1,4 +1,7 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]] };
-};
+module.exports = (api) => ({
+  presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]],
+  // Jest cannot run `import()`.
+  plugins: api.env('test')
+    ? ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']
+    : [],
+});
