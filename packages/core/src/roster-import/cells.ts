@@ -1,8 +1,8 @@
 import { line } from '../shared/fields';
 import { readTypedDate } from '../shared/typed-date';
 
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-const NOTHING = /^([\p{Pd}?._/]+|#?n\/a|null|none|nincs|není|nemá|δεν έχει)$/iu;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const NOTHING = /^([\p{Pd}?._/`=*]+|#?n\/a|null|none|nincs|není|nemá|δεν έχει)$/iu;
 
 /** A cell without what spreadsheets wrap around its text, and empty where it says "nothing". Line breaks stay. */
 export function cleanCell(cell: string): string {

@@ -40,7 +40,7 @@ const WORDS = {
   three: '3 iii third třetí harmadik τρίτος τρίτου',
   four: '4 iv fourth čtvrtý negyedik',
   filler: `s of the and or legal official current person required optional st nd rd th d m y dd mm yy yyyy
-    a na do ho zákonný zákonného zákonní zákonných zák osoba osoby kmenová rrrr
+    a na do ho zákonný zákonného zákonní zákonných osoba osoby kmenová rrrr
     az és törvényes óvodai bölcsődei viselt éééé hh nn
     του της και ος ου ο ταχυδρομείο ταχυδρομείου ηη μμ εεεε`,
 };
@@ -59,6 +59,7 @@ const MEANINGS = new Map(
 const PHRASES: [RegExp, string][] = [
   [/\be mail/g, 'email'],
   [/\bd o b\b/, 'dob'],
+  [/\bzak (?=zast)/, ''],
   [/\bhome ?(room|group)\b/, 'homeroom'],
   [/\bfirst (?=parent|guardian|contact|carer)/, '1 '],
   [/\bfamily (?=email|phone|contact)/, 'parent '],

@@ -16,7 +16,8 @@ export function decode(bytes: Buffer, chosen = 'utf-8'): string | null {
   const marked = Object.entries(MARKS).find(([mark]) => bytes.toString('hex', 0, 3).startsWith(mark))?.[1];
   try {
     // Node 20 reads windows-1252 as Latin-1 unless it is streaming.
-    return new TextDecoder(marked ?? chosen, { fatal: true }).decode(bytes, { stream: true });
+    const decoder = new TextDecoder(marked ?? chosen, { fatal: true });
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     return null;
   }

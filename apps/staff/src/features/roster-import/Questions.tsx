@@ -1,0 +1,48 @@
+import type { ImportResult, Question } from '@rollbook/core/roster-import/schema';
+import type { LocalDate } from '@rollbook/core/shared/dates';
+import type { DateOrder } from '@rollbook/core/shared/typed-date';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Choices';
+import { useFormats, useT } from '@/src/locales/language';
+import { strings } from './strings';
+import type { Answers } from './upload';
+
+const FIELDS = ['encoding', 'dateOrder', 'nameOrder'] as const;
+
+interface Props {
+  list: ImportResult;
+  answers: Answers;
+  onAnswer: (changed: Answers) => void;
+}
+
+/** Each option shows how it would read an example from the file. An answered question stays, so that it can be changed. */
+export function Questions({ list, answers, onAnswer }: Props) {
+  const t = useT(strings);
+  const formats = useFormats();
+
+  function optionsOf({ field, options = [] }: Question) {
+    const labelled = options.map(({ value, reading: [first, second] }) => {
+      if (field !== 'dateOrder') return { value, label: second ?? first ?? value };
+      return { value, label: first ? formats.date(first as LocalDate) : t(`order.${value as DateOrder}`) };
+    });
+    return labelled.filter(({ label }, index) => labelled.findIndex((other) => other.label === label) === index);
+  }
+
+  return FIELDS.map((field) => {
+    const question = [...list.questions, ...list.answered].find((each) => each.field === field);
+    if (!question) return null;
+    const title = t(`ask.${field}`, { example: question.example ?? '' });
+    return (
+      <Card key={field} title={title}>
+        <Choice
+          hideLabel
+          label={title}
+          hint={t('forWholeList')}
+          options={optionsOf(question)}
+          value={answers[field]}
+          onChange={(value) => onAnswer({ [field]: value })}
+        />
+      </Card>
+    );
+  });
+}
