@@ -30,6 +30,8 @@ export function StatTile({ value, label, icon, color = 'bronze', navy }: Props) 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
     flexBasis: 120,
     alignSelf: 'stretch',
     alignItems: 'center',
