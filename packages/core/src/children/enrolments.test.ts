@@ -8,7 +8,9 @@ const DAYS = eachDay({ from: addDays(FIRST, -1), to: addDays(FIRST, 21) });
 const day = fc.integer({ min: 0, max: 20 }).map((offset) => addDays(FIRST, offset));
 const move = fc.record({ classId: fc.constantFrom('bees', 'owls', 'foxes', null), from: day });
 const moves = fc.array(move, { maxLength: 8 });
-const replay = (list) => list.reduce((held, { classId, from }) => withMove(held, classId, from), []);
+const STARTED = [{ classId: 'bees', from: DAYS[0], to: null }];
+const replay = (list, first = STARTED) =>
+  list.reduce((held, { classId, from }) => withMove(held, classId, from), first);
 const classesOn = (enrolments, date) => enrolments.filter((each) => isWithin(date, each)).map((each) => each.classId);
 const check = (property) => fc.assert(property, { seed: 1, numRuns: 300 });
 
@@ -28,7 +30,7 @@ it('puts a child, on each day, in the one class of the last move that reaches th
       const enrolments = replay(list);
       expectWellFormed(enrolments);
       for (const date of DAYS) {
-        const classId = list.filter(({ from }) => from <= date).at(-1)?.classId;
+        const classId = [...STARTED, ...list].filter(({ from }) => from <= date).at(-1)?.classId;
         expect(classesOn(enrolments, date)).toEqual(classId ? [classId] : []);
       }
     }),
@@ -46,11 +48,16 @@ it('leaves no trace of a wrong move that another corrects, nor of a repeat', () 
 it('corrects the first day, unless it would pass the end of the first stay', () => {
   check(
     fc.property(moves, day, (list, from) => {
-      const held = replay(list);
+      const held = replay(list, []);
       if (held[0]?.to && from > held[0].to) return void expect(() => withStart(held, 'bees', from)).toThrow(/last day/);
       const changed = withStart(held, 'bees', from);
       expectWellFormed(changed);
       expect(changed).toEqual([{ classId: 'bees', to: null, ...held[0], from }, ...held.slice(1)]);
     }),
   );
+});
+
+it('moves a child who starts later without bringing the start forward', () => {
+  const later = [{ classId: 'bees', from: '2027-10-01', to: null }] as const;
+  expect(withMove(later, 'owls', '2027-09-01')).toEqual([{ classId: 'owls', from: '2027-10-01', to: null }]);
 });

@@ -3,7 +3,10 @@ import { childFaults, type Enrolment } from './schema';
 
 // A child's enrolments are kept in order of time and never overlap.
 
-/** Earlier days stand, and whatever held from `from` on gives way to the class, or to nothing for a child who leaves. */
+/**
+ * Earlier days stand, and whatever held from `from` on gives way to the class, or to nothing for a child who leaves.
+ * A move never brings the child's very first day forward.
+ */
 export function withMove(enrolments: readonly Enrolment[], classId: string | null, from: LocalDate): Enrolment[] {
   const eve = addDays(from, -1);
   const earlier = enrolments
@@ -12,6 +15,7 @@ export function withMove(enrolments: readonly Enrolment[], classId: string | nul
   if (classId === null) return earlier;
   const last = earlier.at(-1);
   if (last?.classId === classId && last.to === eve) return [...earlier.slice(0, -1), { ...last, to: null }];
+  if (!last) return [{ classId, from: enrolments[0]?.from ?? from, to: null }];
   return [...earlier, { classId, from, to: null }];
 }
 

@@ -154,6 +154,7 @@ it('refuses bad input by its field and stores nothing', async () => {
     [{ birthDate: '2023-02-29' }, { birthDate: 'badDate' }],
     [{ parents: [{ name: 'No Way' }] }, { 'parents.0.email': 'emailOrPhone' }],
     [{ parents: [jana, { name: 'Short', phone: '12' }] }, { 'parents.1.phone': 'badPhone' }],
+    [{ parents: [{ name: 'Abroad', phone: '(510) 555-0134' }] }, { 'parents.0.phone': 'badPhone' }],
     [{ parents: Array(5).fill(jana) }, { parents: 'tooMany' }],
   ]) {
     expect(await refusal(childrenApi.create, change)).toEqual([422, fields]);

@@ -11,7 +11,9 @@ export async function loadPhoneReader(): Promise<PhoneReader> {
       defaultCountry: (country ?? undefined) as CountryCode | undefined,
       extract: false,
     });
-    return phone?.isPossible() ? phone.number : null;
+    // A local number must fit its country's plan, or a foreign one typed without + would get the wrong prefix.
+    const prefixIsSure = typed.trim().startsWith('+') || phone?.countryCallingCode === '1';
+    return phone && (prefixIsSure ? phone.isPossible() : phone.isValid()) ? phone.number : null;
   };
 }
 

@@ -113,7 +113,9 @@ export function ChildForm({ classId, child }: { classId: string; child?: ChildDe
       </Card>
       {child && <Enrolments child={child} today={today} />}
       <ContactFields form={form} stored={child?.parents ?? []} />
-      <FormActions form={form} />
+      <Card>
+        <FormActions form={form} />
+      </Card>
       {saved && (
         <InvitesDialog
           child={saved}
