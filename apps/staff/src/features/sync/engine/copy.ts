@@ -34,8 +34,11 @@ export function pack(copy: Copy, size: number, today: LocalDate): string | undef
   let { from, marks } = copy.register;
   let text = JSON.stringify(copy);
   while (text.length > size && from < today) {
-    from = addDays(from, 1);
-    marks = marks.filter((mark) => mark.date >= from);
+    const room = (marks.length * size) / text.length;
+    do {
+      from = addDays(from, 1);
+      marks = marks.filter((mark) => mark.date >= from);
+    } while (marks.length > room && from < today);
     text = JSON.stringify({ ...copy, register: { ...copy.register, from, marks } });
   }
   return text.length > BUDGET.value ? undefined : text;
@@ -63,4 +66,15 @@ export function withReply(copy: Copy, reply: EditReply, ownClass: boolean, now: 
       requests: upsert(register.requests, requests, idOf),
     },
   };
+}
+
+/** This tab's copy with the one that another tab stored. A copy that is not whole may lack marks that this one has. */
+export function withStored(mine: Copy | undefined, stored: Copy): Copy {
+  if (!mine) return stored;
+  const lead = stored.register.version - mine.register.version;
+  if (lead < 0 || (lead === 0 && !stored.whole)) return mine;
+  if (stored.whole) return stored;
+  const stamps = new Map(stored.register.marks.map((mark) => [markKey(mark), mark.stamp]));
+  const later = mine.register.marks.filter((mark) => mark.stamp > (stamps.get(markKey(mark)) ?? -1));
+  return { ...stored, register: { ...stored.register, marks: upsert(stored.register.marks, later, markKey) } };
 }

@@ -67,6 +67,8 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   /** Stores what the reply says before the edit goes, so that a kill at any point only repeats the edit. */
   async function deliver(entry: Entry): Promise<Delivery> {
     await notices.flush();
+    // A kill came between storing its notice and deleting it. Sent again, it might get a different answer.
+    if (notices.isStored(entry.id)) return 'done';
     const answer = await answerTo(entry.edit, transport);
     if ('again' in answer) return answer.again;
     if ('reply' in answer) await registers.takeReply(answer.reply, entry.classId);

@@ -112,6 +112,7 @@ export function createNotices({ device, userId, onSettled, onChange }: Options) 
     prefix,
     add,
     contents: () => contents,
+    isStored: (editId: string) => stored.has(editId),
     load: () => turn(load),
 
     async dismiss(ids: string[]) {

@@ -2,9 +2,9 @@ import type { EditReply } from '@rollbook/core/attendance/edit-schema';
 import { registerSchema } from '@rollbook/core/attendance/schema';
 import { addDays, dateIn, type DateRange } from '@rollbook/core/shared/dates';
 import { backoff, type Device } from '../queue/device';
-import { allowanceOf, pack, withReply, type Copy } from './copy';
+import { allowanceOf, pack, withReply, withStored, type Copy } from './copy';
 import { createShelf } from './shelf';
-import { statusOf, type Transport } from './transport';
+import { isForbidden, type Transport } from './transport';
 import { shareParts } from './view';
 
 export interface VisibleClass {
@@ -85,7 +85,7 @@ export function createRegisters({ device, transport, userId, awaitsReply, onChan
     return shelf.exclusively(async () => {
       const stored = source.range ? undefined : await shelf.readIfNew(source.classId);
       if (!isCurrent(source)) return;
-      if (stored && stored.register.version >= (source.copy?.register.version ?? 0)) take(source, stored);
+      if (stored) take(source, withStored(source.copy, stored));
       const changed = change?.();
       if (changed) take(source, changed);
       onChange();
@@ -108,7 +108,7 @@ export function createRegisters({ device, transport, userId, awaitsReply, onChan
       failures = 0;
     } catch (error) {
       source.error = error;
-      if (statusOf(error) === 403) await withdraw(source.classId, error).catch(() => undefined);
+      if (isForbidden(error)) await withdraw(source.classId, error).catch(() => undefined);
       else later('retry', backoff(++failures), () => refresh((each) => each.error !== undefined));
     }
     source.fetching = false;
@@ -164,6 +164,7 @@ export function createRegisters({ device, transport, userId, awaitsReply, onChan
   async function reload(classId: string) {
     const recent = sources.get(classId);
     if (recent) await update(recent);
+    checkSoon();
   }
 
   return {

@@ -1,6 +1,6 @@
 import { editReplySchema, type Edit, type EditReply } from '@rollbook/core/attendance/edit-schema';
 import type { DateRange } from '@rollbook/core/shared/dates';
-import { ApiError } from '../../../services/api-error';
+import type { ApiError } from '../../../services/api-error';
 
 /** Calls to the server as the engine's user. A failure rejects with an `ApiError`. */
 export interface Transport {
@@ -8,7 +8,8 @@ export interface Transport {
   readRegister: (classId: string, range: DateRange) => Promise<unknown>;
 }
 
-export const statusOf = (error: unknown) => (error instanceof ApiError ? error.status : 0);
+/** By our own code, since a network's filter may answer 403 too. */
+export const isForbidden = (error: unknown) => (error as Partial<ApiError>).code === 'forbidden';
 
 export type Answer = { reply: EditReply } | { refusal: string } | { again: 'retry' | 'pause' };
 
@@ -18,10 +19,9 @@ export async function answerTo(edit: Edit, transport: Transport): Promise<Answer
     const reply = editReplySchema.safeParse(await transport.sendEdit(edit)).data;
     return reply?.id === edit.id ? { reply } : { again: 'retry' };
   } catch (error) {
-    if (!(error instanceof ApiError)) return { again: 'retry' };
-    const { status, body, fields, code } = error;
+    const { status = 0, body } = error as Partial<ApiError>;
     if (status === 401) return { again: 'pause' };
-    if (body.id !== edit.id || status < 400 || status === 429 || status >= 500) return { again: 'retry' };
-    return { refusal: Object.values(fields ?? {})[0] ?? code };
+    if (body?.id !== edit.id || status < 400 || status === 429 || status >= 500) return { again: 'retry' };
+    return { refusal: Object.values(body.fields ?? {})[0] ?? body.code };
   }
 }

@@ -1,0 +1,95 @@
+import { DAYS } from './school';
+
+/** A broken promise. `kind` names the promise. */
+export class Violation extends Error {
+  constructor(
+    readonly kind: string,
+    detail: unknown,
+  ) {
+    super(`${kind}: ${JSON.stringify(detail)}`);
+  }
+}
+
+export const cellOf = ({ childId, date }) => `${childId} ${date}`;
+export const said = (mark) => (mark?.status ? `${mark.status} ${mark.reason ?? ''} ${mark.note ?? ''}` : 'not marked');
+
+/**
+ * What each edit must do, worked out from who saw what and who wrote last. It shares no code with the product's rules,
+ * and never compares stamps: a stamp only names the write that a screen showed.
+ */
+export function createLedger(children) {
+  const writes = new Map<string, { hand: string; editId: string; stamp: number; untouched: boolean }>();
+  const placeToday = new Map<string, string>(children.map((child) => [child.id, child.classId]));
+  const placeOn = (childId, date) =>
+    date >= DAYS.today ? placeToday.get(childId) : children.find((child) => child.id === childId).classId;
+
+  /** For one child: the value that must be stored afterwards, and what the teacher must be told. */
+  function judgeChild({ draft, hand }, childId: string, before): { value?: string; told?: string; home?: boolean } {
+    const cell = cellOf({ childId, date: draft.date });
+    const [held, last] = [before.marks.get(cell), writes.get(cell)];
+    if (draft.kind === 'undoFill') return last?.editId === draft.fillId && last.untouched ? { value: said(null) } : {};
+    const inClass = placeOn(childId, draft.date) === draft.classId || (held?.status && held.classId === draft.classId);
+    if (!inClass) return { told: 'refused' };
+    const request = before.requests.find(
+      (each) => each.childId === childId && each.from === draft.date && each.approval !== 'rejected',
+    );
+    const touch = () => void (last && (last.untouched = false));
+
+    if (draft.kind === 'wentHome') {
+      if (held?.status !== 'present') return { told: 'refused' };
+      if (Boolean(held.wentHome) !== draft.wentHome) touch();
+      return { home: draft.wentHome };
+    }
+    if (draft.kind === 'fill') {
+      if (held?.status === 'present') return touch() ?? {};
+      return held?.status || request ? { told: 'skipped' } : { value: said({ status: 'present' }) };
+    }
+    const mark = draft.marks.find((each) => each.childId === childId);
+    if (said(mark) === said(held)) return touch() ?? {};
+    if (last && last.hand !== hand && last.stamp !== mark.base) return { told: 'lost' };
+    const unseen = request && mark.status && ![request.id, undefined].includes(mark.seenRequestId);
+    return { value: said(mark), told: unseen ? 'metRequest' : undefined };
+  }
+
+  function judgeDecision({ draft }, before, after) {
+    const { approval, childId } = before.requests.find((each) => each.id === draft.requestId);
+    const second = ![draft.approval, draft.seen, 'requested'].includes(approval);
+    const stored = after.requests.find((each) => each.id === draft.requestId).approval;
+    if (stored !== (second ? approval : draft.approval)) throw new Violation('wrong value', { draft, stored });
+    return second ? [`decided ${childId}`] : [];
+  }
+
+  return {
+    placeOn,
+    move: (childId: string, classId: string) => void placeToday.set(childId, classId),
+
+    /** Checks an edit's first application. Returns what its author must be told. */
+    judge(tap, before, after): string[] {
+      const { draft, hand, id } = tap;
+      if (draft.kind === 'decide') return judgeDecision(tap, before, after);
+      const named = draft.marks?.map((mark) => mark.childId) ?? draft.childIds ?? [draft.childId];
+      const told = [];
+      const changed = new Set<string>();
+      for (const { id: childId } of children) {
+        if (draft.kind !== 'undoFill' && !named.includes(childId)) continue;
+        const cell = cellOf({ childId, date: draft.date });
+        const verdict = judgeChild(tap, childId, before);
+        const stored = after.marks.get(cell);
+        if (verdict.told) told.push(`${verdict.told} ${childId}`);
+        if (verdict.home !== undefined && verdict.home !== Boolean(stored.wentHome)) {
+          throw new Violation('wrong value', { draft, stored });
+        }
+        if (!verdict.value) continue;
+        if (said(stored) !== verdict.value) throw new Violation('wrong value', { draft, stored });
+        writes.set(cell, { hand, editId: id, stamp: stored.stamp, untouched: true });
+        changed.add(cell);
+      }
+      for (const [cell, stored] of after.marks) {
+        if (!changed.has(cell) && said(stored) !== said(before.marks.get(cell))) {
+          throw new Violation('overwritten unseen', { draft, stored });
+        }
+      }
+      return told;
+    },
+  };
+}

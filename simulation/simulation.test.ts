@@ -1,0 +1,45 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { SAFEGUARDS } from './safeguards';
+import { openSchool } from './school';
+import { simulate } from './simulate';
+
+let school;
+beforeAll(async () => void (school = await openSchool()));
+afterAll(() => school.close());
+
+test('nothing is lost, doubled or leaked under seeded faults', async () => {
+  const happened = new Set();
+  for (let seed = 1; seed <= 30; seed++) {
+    const { violation, counts } = await simulate(school, seed);
+    expect(violation, `seed ${seed}`).toBeUndefined();
+    for (const name of Object.keys(counts)) happened.add(name);
+  }
+  const faults = 'dropRequest dropReply lateRequest lateReply 401 429 500 portal kill unwritten switchUser access move';
+  const outcomes = 'applied lost skipped metRequest refused refusal';
+  expect([...happened]).toEqual(expect.arrayContaining(`${faults} ${outcomes}`.split(' ')));
+});
+
+test('a seed repeats exactly', async () => {
+  expect(await simulate(school, 7)).toEqual(await simulate(school, 7));
+});
+
+test('a kill at each storage write of a short run loses nothing', async () => {
+  const run = (write, moment) => simulate(school, 3, { steps: 10, killAt: { write, moment } });
+  const { counts } = await run(0, 'before');
+  expect(counts.applied).toBeGreaterThan(2);
+  for (let write = 1; write <= counts.write; write++) {
+    for (const moment of ['before', 'after']) {
+      expect((await run(write, moment)).violation, `${moment} write ${write}`).toBeUndefined();
+    }
+  }
+});
+
+describe('the simulation fails without the safeguard that', () => {
+  test.each(Object.entries(SAFEGUARDS))('%s', async (_, broken) => {
+    let kind = '';
+    for (let seed = 1; seed <= 200 && !broken.caughtAs.test(kind); seed++) {
+      kind = (await simulate(school, seed, { broken })).violation?.kind ?? '';
+    }
+    expect(kind).toMatch(broken.caughtAs);
+  });
+});
