@@ -1,8 +1,10 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
+import { attendanceApi } from '@rollbook/core/attendance/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { client } from '../apps/server/testing/client';
 import { PASSWORD, signUp } from '../apps/server/testing/daycare';
-import { appIsKept, button, DESKTOP, expect, expectAccessible, field, shown, signIn, test } from './support';
+import { markPresent, openRegister } from './register-page';
+import { appIsKept, button, DESKTOP, expect, expectAccessible, field, shown, signIn, test, today } from './support';
 
 const signInForm = (page) => button(page, 'Sign in with email');
 
@@ -48,7 +50,7 @@ test('an invited teacher sees only her class, resets her password by link, and i
   await oaks.addClass('Owls');
   await page.setViewportSize(DESKTOP);
   await signIn(page, oaks.manager);
-  await button(page, 'Staff').click();
+  await button(page.getByRole('navigation'), 'Staff').click();
   await button(page, 'Invite').click();
   const dialog = page.getByRole('dialog');
   await field(dialog, 'Email').fill('tereza@example.com');
@@ -74,6 +76,12 @@ test('an invited teacher sees only her class, resets her password by link, and i
   await expect(teacher.getByText('Owls')).toHaveCount(0);
   await expect(button(teacher, 'Staff')).toHaveCount(0);
   await expect(row).toContainText('Active');
+
+  await row.click();
+  await button(dialog, 'Owls').click();
+  await button(dialog, 'Save').click();
+  await expect(row).toContainText('Bees, Owls');
+  await expect(button(teacher, /^Owls/)).toBeVisible();
 
   await row.click();
   await button(dialog, 'Password reset link').click();
@@ -102,7 +110,7 @@ test('an existing account joins, stays signed in over a restart, and a sign-out 
   context,
   product,
 }) => {
-  const [oaks, person] = await Promise.all([product.daycare({ children: 0 }), signUp(product.url, { name: 'Milan' })]);
+  const [oaks, person] = await Promise.all([product.daycare({ children: 1 }), signUp(product.url, { name: 'Milan' })]);
   const { inviteUrl } = await oaks.manager.call(staffApi.invite, { body: { email: person.email, role: 'manager' } });
   await page.goto(inviteUrl);
   await button(page, 'I already have an account').click();
@@ -117,15 +125,26 @@ test('an existing account joins, stays signed in over a restart, and a sign-out 
   await page.goto('/staff');
   await expect(shown(page, oaks.manager.email)).toBeVisible();
 
-  await page.goto('/settings');
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await openRegister(page, oaks.bees.id);
   const [cookie] = await context.cookies();
   await product.stop();
+  await markPresent(page, oaks.children[0]);
+  await expect(shown(page, 'Pending')).toBeVisible();
+  await page.goto('/settings');
+  await expect(shown(page, /1 Pending/)).toBeVisible();
   await button(page, 'Sign out').click();
+  await expect(shown(page, '1 change has not been sent')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
   await expect(signInForm(page)).toBeVisible();
   await product.start();
   await page.goto('/staff');
   await expect(signInForm(page)).toBeVisible();
   const renewal = () => client(product.url).attempt(accountsApi.refresh, { body: { refreshToken: cookie.value } });
   await expect.poll(async () => (await renewal()).status).toBe(401);
+
+  const query = { classId: oaks.bees.id, from: today(), to: today() };
+  const records = async () => (await oaks.manager.call(attendanceApi.records, { query })).items;
+  expect(await records()).toEqual([]);
+  await signIn(page, person);
+  await expect.poll(records).toMatchObject([{ status: 'present' }]);
 });

@@ -101,7 +101,7 @@ describe('password reset', () => {
     const { manager } = await server.daycare({ children: 0 });
     const socket = await listenAs(server.url, manager);
     await manager.call(accountsApi.update, { body: { language: 'cs' } });
-    for (const _ of [1, 2]) await post(accountsApi.forgotPassword, { email: manager.email });
+    for (let asked = 0; asked < 2; asked++) await post(accountsApi.forgotPassword, { email: manager.email });
     const [first, second] = [await smtp.mailTo(manager.email), await smtp.mailTo(manager.email, 2)];
     expect(first.subject).toBe('Nastavte si nové heslo do Rollbooku');
     expect(first.link).toContain(`${server.url}/reset#`);
@@ -145,7 +145,7 @@ describe('limits', () => {
   it('stop parallel guessing at one account for a while, but neither right passwords nor colleagues', async () => {
     const [target, colleague] = await Promise.all([signUp(server.url), signUp(server.url)]);
     await useUp(LIMITS.wrongPasswordHere, `${target.email} 127.0.0.1`, 2);
-    for (const _ of [1, 2, 3]) expect((await signIn(target.email)).status).toBe(200);
+    for (let time = 0; time < 3; time++) expect((await signIn(target.email)).status).toBe(200);
     const guesses = await Promise.all([1, 2, 3, 4].map((guess) => signIn(target.email, `guess ${guess}`)));
     expect(guesses.map((answer) => answer.status).sort()).toEqual([401, 401, 429, 429]);
     expect((await signIn(target.email)).status).toBe(429);

@@ -20,7 +20,7 @@ const strings = defineStrings('inviteMail', {
   },
   text: {
     en: 'Hello,\n\n{{name}} invites you to the staff of {{institution}}. Open this link to join. It works once, for 14 days:\n\n{{url}}',
-    el: 'Γεια σας,\n\n{{name}} σας προσκαλεί στο προσωπικό της μονάδας «{{institution}}». Ανοίξτε τον σύνδεσμο για να αποδεχτείτε. Λειτουργεί μία φορά, για 14 ημέρες:\n\n{{url}}',
+    el: 'Γεια σας,\n\nΟ/Η {{name}} σας προσκαλεί στο προσωπικό της μονάδας «{{institution}}». Ανοίξτε τον σύνδεσμο για να αποδεχτείτε. Λειτουργεί μία φορά, για 14 ημέρες:\n\n{{url}}',
     cs: 'Dobrý den,\n\n{{name}} vás zve mezi zaměstnance instituce {{institution}}. Pozvánku přijmete přes tento odkaz. Lze ho použít jednou a platí 14 dní:\n\n{{url}}',
     hu: 'Üdvözöljük!\n\n{{name}} meghívja Önt munkatársnak ide: {{institution}}. Ezen a hivatkozáson csatlakozhat. Egyszer használható, és 14 napig érvényes:\n\n{{url}}',
   },

@@ -14,14 +14,11 @@ afterAll(() => smtp.stop());
 
 const invite = (email = newEmail()) => manager.call(staffApi.invite, { body: { email, role: 'teacher' } });
 const stateOf = ({ id }) =>
-  expect.poll(async () => (await manager.call(staffApi.list)).items.find((each) => each.id === id).invitation.mail, {
-    timeout: 10_000,
-  });
+  expect.poll(async () => (await manager.call(staffApi.list)).items.find((each) => each.id === id).invitation.mail);
 const rowOf = ({ id }) =>
   server.app.database.unscoped.selectFrom('outbox').selectAll().where('subjectId', '=', id).executeTakeFirst();
 const afterStart = (ms) => new Date(Date.parse(MONDAY_MORNING) + ms).toISOString();
-const firstAttemptFailed = (member) =>
-  expect.poll(async () => (await rowOf(member)).dueAt, { timeout: 10_000 }).toBe(afterStart(MINUTE));
+const firstAttemptFailed = (member) => expect.poll(async () => (await rowOf(member)).dueAt).toBe(afterStart(MINUTE));
 
 async function runMailAt(ms) {
   server.setNow(afterStart(ms));

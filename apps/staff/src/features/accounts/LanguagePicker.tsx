@@ -1,13 +1,14 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@rollbook/core/shared/strings';
-import { Choice } from '@/components/ui/Choices';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/layout/Flex';
+import { Chip } from '@/components/ui/Chip';
 import { common } from '@/src/locales/common';
 import { currentLanguage, setLanguage, useLanguage, useT } from '@/src/locales/language';
 import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { useSession } from '@/src/state/session';
-
-const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { space } from '@/src/theme/tokens';
 
 let unsaved = false;
 
@@ -24,5 +25,21 @@ const choose = (language: Language) => void setLanguage(language).then(save);
 /** Each language is named in itself, so that anybody can find hers. */
 export function LanguagePicker() {
   const t = useT(common);
-  return <Choice hideLabel label={t('language')} options={OPTIONS} value={useLanguage()} onChange={choose} />;
+  const current = useLanguage();
+  return (
+    <Row wrap gap="xs" role="group" aria-label={t('language')}>
+      {LANGUAGES.map((language) => (
+        <Chip
+          key={language}
+          label={LANGUAGE_NAMES[language]}
+          selected={language === current}
+          onPress={() => choose(language)}
+          style={styles.chip}
+        />
+      ))}
+    </Row>
+  );
 }
+
+// All four fit one line of a small phone.
+const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: space.sm } });

@@ -19,8 +19,9 @@ export function AssignmentFields<Values extends Partial<Assignment>>(props: { fo
   const { locations, classes } = useWorkspace();
   const [role, locationIds, classIds] = useWatch({ control: form.control, name: ['role', 'locationIds', 'classIds'] });
 
+  const isChosen = (locationId: string) => locationIds.length === 0 || locationIds.includes(locationId);
   const offered = classes.filter(
-    ({ id, archived, locationId }) => classIds.includes(id) || (!archived && locationIds.includes(locationId)),
+    ({ id, archived, locationId }) => classIds.includes(id) || (!archived && isChosen(locationId)),
   );
   const spansLocations = new Set(offered.map((each) => each.locationId)).size > 1;
   const classOptions = locations.flatMap((location) =>

@@ -40,17 +40,13 @@ function MemberRow({ member, classes, locations, onPress }: ReturnType<typeof pl
       ? [t('manager'), t('allLocations'), namesOf(classes)]
       : [t('teacher'), namesOf(locations), namesOf(classes) || t('noClass')];
   return (
-    <ListRow
-      title={nameOf(member)}
-      detail={facts.filter(Boolean).join(' · ')}
-      aside={<MemberStatus member={member} />}
-      onPress={onPress}
-    >
+    <ListRow title={nameOf(member)} detail={facts.filter(Boolean).join(' · ')} onPress={onPress}>
       {member.name && (
         <Text variant="small" color="hint">
           {member.email}
         </Text>
       )}
+      <MemberStatus member={member} />
     </ListRow>
   );
 }
