@@ -50,7 +50,6 @@ function everyMark(db: Scope, args: Args, inLesson: boolean) {
 const requestedDays = (db: Scope, { from, to }: DateRange) =>
   db.unscoped
     .selectFrom('requestDays')
-    .innerJoin('absenceRequests', 'absenceRequests.id', 'requestDays.requestId')
     .where('requestDays.institutionId', '=', db.institutionId)
     .where('requestDays.date', '>=', from)
     .where('requestDays.date', '<=', to);
@@ -61,8 +60,8 @@ const herClass = sql<SqlBool>`enrolments."childId" = "requestDays"."childId" and
 const factsOf = (classId: Expression<unknown>, inLesson: Flag) => [
   sql`${classId}`.as('classId'),
   sql.lit(inLesson).as('inLesson'),
-  sql.ref('absenceRequests.approval').as('approval'),
-  sql.ref('absenceRequests.reason').as('askedReason'),
+  sql.ref('requestDays.approval').as('approval'),
+  sql.ref('requestDays.reason').as('askedReason'),
   sql.ref('marks.reason').as('markReason'),
   ...['present', 'absent'].map((status) => sql`count(*) filter (where marks.status = ${sql.lit(status)})`.as(status)),
   sql`count(*) filter (where marks.status is null)`.as('unmarked'),
@@ -72,8 +71,7 @@ const FACTS = sql`1, 3, 4, 5`;
 const requestedWholeDays = (db: Scope, args: Args) =>
   requestedDays(db, args)
     .leftJoin('marks', (join) => join.on(herMark).on('marks.slotId', '=', wholeDay))
-    .leftJoin('enrolments', (join) => join.on(herClass))
-    .select(factsOf(sql`coalesce(marks."classId", enrolments."classId")`, 0))
+    .select(factsOf(sql`coalesce(marks."classId", (select "classId" from enrolments where ${herClass}))`, 0))
     .groupBy(FACTS);
 
 const requestedMarkedLessons = (db: Scope, args: Args) =>

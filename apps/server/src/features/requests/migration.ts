@@ -22,8 +22,14 @@ declare module '#platform/database/tables' {
       decisionNote: string | null;
       createdAt: string;
     };
-    /** The days of live requests only. The key keeps two of them from ever sharing a day. */
-    requestDays: Owned & { childId: string; date: LocalDate; requestId: string };
+    /** The days of live requests, with what reports count them by. The key keeps two from ever sharing a day. */
+    requestDays: Owned & {
+      childId: string;
+      date: LocalDate;
+      requestId: string;
+      approval: RequestApproval;
+      reason: Reason;
+    };
   }
 }
 
@@ -48,8 +54,10 @@ export const requestsMigration: Migration = async (db) => {
     .addColumn('childId', 'text', partOf('children'))
     .addColumn('date', 'text', required)
     .addColumn('requestId', 'text', partOf('absenceRequests'))
+    .addColumn('approval', 'text', required)
+    .addColumn('reason', 'text', required)
     .addPrimaryKeyConstraint('requestDays_key', ['childId', 'date'])
     .execute();
-  await index(db, 'requestDays', ['institutionId', 'date', 'childId', 'requestId']).execute();
+  await index(db, 'requestDays', ['institutionId', 'date', 'childId', 'approval', 'reason']).execute();
   await index(db, 'requestDays', ['requestId']).execute();
 };

@@ -9,7 +9,7 @@ import type { Tables } from '#platform/database/tables';
 import { findRequest } from './queries';
 import { classIdsOf, loadStays } from './stays';
 
-type Extent = Pick<AbsenceRequest, 'id' | 'childId' | 'to' | 'days' | 'approval'>;
+type Extent = Pick<AbsenceRequest, 'id' | 'childId' | 'to' | 'days' | 'approval' | 'reason'>;
 type Verdict = Pick<Tables['absenceRequests'], 'decidedBy' | 'decidedAt' | 'decisionNote'>;
 type Step = Pick<Extract<HistoryEntry, { kind: 'request' }>, 'before' | 'after'> & { lost?: boolean };
 
@@ -23,11 +23,11 @@ export const lockRequest = (db: WriteScope, id: string) =>
   });
 
 export async function claimDays(db: WriteScope, request: Extent) {
-  const { id: requestId, childId } = request;
+  const { id: requestId, childId, approval, reason } = request;
   if (isLive(request))
     await db.insert(
       'requestDays',
-      request.days.map((date) => ({ childId, date, requestId })),
+      request.days.map((date) => ({ childId, date, requestId, approval, reason })),
     );
 }
 
