@@ -1,5 +1,6 @@
 import type { AbsenceRequest, RequestApproval } from '../attendance/schema';
 import { attendanceWords } from '../attendance/strings';
+import { daysBetween, type LocalDate } from '../shared/dates';
 import { formatsFor } from '../shared/format';
 import { defineStrings, type Language } from '../shared/strings';
 
@@ -29,9 +30,16 @@ export const APPROVAL_TONES = {
   withdrawn: 'neutral',
 } as const satisfies Record<RequestApproval, string>;
 
-/** "Holiday · Mon 8 Mar – Fri 12 Mar · 5 days". The count stays on one line with its word. */
-export function describeRequest(request: Pick<AbsenceRequest, 'reason' | 'from' | 'to' | 'days'>, language: Language) {
+const DAYS_WITHOUT_YEAR = 180;
+
+/** "Holiday · Mon 8 Mar – Fri 12 Mar · 5 days". Distant dates name their year, so that a mistyped one shows. */
+export function describeRequest(
+  request: Pick<AbsenceRequest, 'reason' | 'from' | 'to' | 'days'>,
+  language: Language,
+  today: LocalDate,
+) {
   const words = attendanceWords.in(language);
+  const style = Math.abs(daysBetween(today, request.from)) > DAYS_WITHOUT_YEAR ? 'medium' : 'short';
   const days = words('days', { count: request.days.length }).replace(' ', '\u00a0');
-  return [words(request.reason), formatsFor(language).range(request), days].join(' · ');
+  return [words(request.reason), formatsFor(language).range(request, style), days].join(' · ');
 }

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { parentSchema } from '../children/schema';
-import { instant } from '../shared/fields';
 
 export const MAX_INVITES = 20_000;
 
@@ -11,6 +10,6 @@ export const linkStateSchema = z.object({
   /** Why no invitation can be mailed, or null when one can. */
   cannotMail: z.enum(['noMailServer', 'noAddress']).nullable(),
   /** What became of the mail that holds the working link. Null when that link was not mailed. */
-  mail: z.object({ status: z.enum(['queued', 'sent', 'failed']), queuedAt: instant }).nullable(),
+  mail: z.object({ status: z.enum(['queued', 'sent', 'failed']) }).nullable(),
 });
 export type LinkState = z.output<typeof linkStateSchema>;

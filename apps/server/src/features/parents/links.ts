@@ -4,6 +4,7 @@ import type { App } from '#platform/app';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import { found } from '#platform/http/route';
 import { canMail } from '#platform/outbox/mail';
+import { mailStates } from '#platform/outbox/mail-state';
 import { newSecret } from '#platform/secrets';
 
 export const INVITE_TOPIC = 'parentInvite';
@@ -37,12 +38,7 @@ export const requireParent = async (db: Scope, id: string) =>
 export async function linkStateOf(db: Scope, app: App, parentId: string): Promise<LinkState> {
   const { linkHash, inviteStatus, email } = await requireParent(db, parentId);
   const active = linkHash !== null;
-  const mail = await db.unscoped
-    .selectFrom('outbox')
-    .select(['status', 'createdAt as queuedAt'])
-    .where('subjectId', '=', parentId)
-    .where('topic', '=', INVITE_TOPIC)
-    .executeTakeFirst();
+  const status = (await mailStates(db, INVITE_TOPIC, [parentId])).get(parentId);
   const cannotMail = !canMail(app) ? 'noMailServer' : email === null ? 'noAddress' : null;
-  return { active, inviteStatus, cannotMail, mail: active && mail ? mail : null };
+  return { active, inviteStatus, cannotMail, mail: active && status ? { status } : null };
 }

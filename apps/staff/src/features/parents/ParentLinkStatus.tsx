@@ -1,19 +1,13 @@
 import { parentsApi } from '@rollbook/core/parents/api';
 import type { LinkState } from '@rollbook/core/parents/schema';
 import { Row } from '@/components/layout/Flex';
+import { MailPill } from '@/components/ui/MailPill';
 import { Pill } from '@/components/ui/Pill';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { parentStrings } from './strings';
 
 const MAIL_POLL_MS = 2000;
-const MAIL_PILLS = {
-  none: { label: 'notEmailed', tone: 'neutral' },
-  queued: { label: 'emailQueued', tone: 'waiting' },
-  sent: { label: 'emailed', tone: 'good' },
-  failed: { label: 'emailFailed', tone: 'bad' },
-} as const;
 
 export const useLinkState = (id: string) =>
   useApi(
@@ -26,12 +20,10 @@ export const useLinkState = (id: string) =>
 
 export function LinkPills({ active, inviteStatus, mail }: LinkState) {
   const t = useT(parentStrings);
-  const tCommon = useT(common);
-  const { label, tone } = MAIL_PILLS[mail?.status ?? 'none'];
   return (
     <Row wrap role="status">
       <Pill label={t(active ? 'active' : 'inactive')} tone={active ? 'good' : 'neutral'} />
-      <Pill label={tCommon(label)} tone={tone} />
+      <MailPill state={mail?.status} />
       {active && <Pill label={t(inviteStatus)} tone={inviteStatus === 'accepted' ? 'good' : 'waiting'} />}
     </Row>
   );

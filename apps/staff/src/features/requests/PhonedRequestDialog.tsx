@@ -1,10 +1,9 @@
 import { absenceRequestSchema, REASONS, type Reason, type Register } from '@rollbook/core/attendance/schema';
 import { attendanceWords } from '@rollbook/core/attendance/strings';
-import { fullName, sortedByName } from '@rollbook/core/children/names';
+import { fullName, namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import { describeRequest, requestFields } from '@rollbook/core/parents/request-text';
 import { requestsApi } from '@rollbook/core/requests/api';
 import { phonedRequestSchema } from '@rollbook/core/requests/schema';
-import { groupBy } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -71,11 +70,10 @@ export function PhonedRequestDialog({ register: { children }, childId, from, rea
   const overlapped = overlappedBy(form.failure);
 
   const options = useMemo(() => {
-    const namesakes = groupBy(children, fullName);
+    const namesakes = namesakesIn(children);
     return sortedByName(children, formats).map((child) => {
       const name = fullName(child);
-      const alone = namesakes.get(name)?.length === 1;
-      return { value: child.id, label: alone ? name : `${name} (${formats.date(child.birthDate)})` };
+      return { value: child.id, label: namesakes.has(child.id) ? `${name} (${formats.date(child.birthDate)})` : name };
     });
   }, [children, formats]);
 
@@ -121,7 +119,7 @@ export function PhonedRequestDialog({ register: { children }, childId, from, rea
         {(control) => <DateField {...control} label={field('to')} hint={field('toHint')} today={today} />}
       </FormField>
       {overlapped && (
-        <Notice text={`${words(overlapped.approval)}: ${describeRequest(overlapped, formats.language)}`} />
+        <Notice text={`${words(overlapped.approval)}: ${describeRequest(overlapped, formats.language, today)}`} />
       )}
       <FormText form={form} name="note" label={field('note')} />
       <FormField form={form} name="approveNow">

@@ -47,32 +47,34 @@ export function RequestCard({ request, childName, pending, label }: Props) {
 
   return (
     <Card role="group" aria-label={`${t('request')}: ${childName}`} style={styles.card}>
-      <View>
-        <Row wrap spread gap="xs">
-          <Text variant="label">{label ?? t('request')}</Text>
-          <RequestPills request={request} pending={pending} />
-        </Row>
-        <Text variant="row">{childName}</Text>
-        <RequestLine request={request} />
-        {note ? <Text variant="long">{note}</Text> : null}
-        {parentName ? <Text variant="small">{t('askedBy', { name: parentName })}</Text> : null}
-      </View>
-      {approval === 'requested' && (
-        <Row>
-          <Button label={t('approve')} onPress={approve} style={styles.half} />
-          <Button kind="danger" label={t('reject')} onPress={reject} style={styles.half} />
-        </Row>
-      )}
-      {(approval === 'approved' || approval === 'rejected') && (
-        <Row wrap>
-          <Decision request={request} />
-          {approval === 'approved' ? (
-            <Button kind="secondary" label={t('rejectInstead')} onPress={reject} />
-          ) : (
-            <Button kind="secondary" label={t('approveInstead')} onPress={approve} />
-          )}
-        </Row>
-      )}
+      <Row wrap>
+        <View style={styles.summary}>
+          <Row wrap spread gap="xs">
+            <Text variant="label">{label ?? t('request')}</Text>
+            <RequestPills request={request} pending={pending} />
+          </Row>
+          <Text variant="row">{childName}</Text>
+          <RequestLine request={request} />
+          {note ? <Text variant="long">{note}</Text> : null}
+          {parentName ? <Text variant="small">{t('askedBy', { name: parentName })}</Text> : null}
+        </View>
+        {approval === 'requested' && (
+          <Row style={styles.actions}>
+            <Button label={t('approve')} onPress={approve} style={styles.half} />
+            <Button kind="danger" label={t('reject')} onPress={reject} style={styles.half} />
+          </Row>
+        )}
+        {(approval === 'approved' || approval === 'rejected') && (
+          <Row wrap style={styles.actions}>
+            <Decision request={request} />
+            {approval === 'approved' ? (
+              <Button kind="secondary" label={t('rejectInstead')} onPress={reject} />
+            ) : (
+              <Button kind="secondary" label={t('approveInstead')} onPress={approve} />
+            )}
+          </Row>
+        )}
+      </Row>
       {failure}
       {rejecting && <RejectDialog request={rejecting} childName={childName} onClose={() => setRejecting(undefined)} />}
     </Card>
@@ -81,6 +83,9 @@ export function RequestCard({ request, childName, pending, label }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md, paddingHorizontal: 14, gap: space.sm },
+  // Side by side where the card is wide enough for both, else the buttons fill a line of their own.
+  summary: { flexGrow: 20, flexShrink: 1, flexBasis: 380 },
+  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
   half: { flex: 1, paddingHorizontal: space.sm },
   decision: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

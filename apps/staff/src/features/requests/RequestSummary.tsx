@@ -6,6 +6,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { common } from '@/src/locales/common';
 import { useLanguage, useT } from '@/src/locales/language';
+import { useToday } from '@/src/state/clock';
+import { useLocation } from '@/src/state/workspace';
 
 export function RequestPills({ request, pending }: { request: AbsenceRequest; pending?: boolean }) {
   const words = useT(attendanceWords);
@@ -19,5 +21,6 @@ export function RequestPills({ request, pending }: { request: AbsenceRequest; pe
 }
 
 export function RequestLine({ request }: { request: AbsenceRequest }) {
-  return <Text>{describeRequest(request, useLanguage())}</Text>;
+  const today = useToday(useLocation().timeZone);
+  return <Text>{describeRequest(request, useLanguage(), today)}</Text>;
 }

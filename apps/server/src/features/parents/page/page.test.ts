@@ -60,6 +60,11 @@ it('takes a request, and shows the decision with its reason', async () => {
   expect(after).not.toContain('Withdraw');
 });
 
+it('names the year of distant dates, so that a mistyped one shows', async () => {
+  const { ask } = await family();
+  expect((await ask({ from: '2028-03-08', to: '' })).source).toContain('8 Mar 2028');
+});
+
 it('stores one request for a form that is sent several times at once', async () => {
   const { ask, stored } = await family();
   const answers = await Promise.all([ask(), ask(), ask()]);
@@ -88,7 +93,7 @@ it('asks for siblings together, and for none of them if one overlaps', async () 
 
 it.each([
   [{ reason: [] }, 'reason', 'Choose a reason'],
-  [{ childId: [] }, 'childId', 'Fill this in'],
+  [{ childId: [] }, 'childId', 'Choose at least one'],
   [{ from: '' }, 'from', 'Fill this in'],
   [{ from: '2027-02-30' }, 'from', 'Enter a real date'],
   [{ from: '2027-01-04' }, 'from', 'A request can start at most 30 days ago'],

@@ -19,6 +19,9 @@ const tones = (['good', 'waiting', 'bad'] as const).map(
   (tone) => `.${tone} { color: ${colors[tone]}; background: ${colors[`${tone}Tint`]} }`,
 );
 
+/** Used in two rules, since a browser that does not know `:has` drops the whole of a rule that holds it. */
+const CHOSEN = `border-color: ${colors.navy}; background: ${colors.navy}; color: ${colors.brightGold}`;
+
 const RULES = `
 *, ::before { box-sizing: border-box }
 html { background: ${colors.amber}; -webkit-text-size-adjust: 100% }
@@ -41,7 +44,8 @@ header { padding: 16px 20px; border: 1px solid ${colors.gold}; border-radius: 28
 header h1 { color: ${colors.white} }
 header p { color: ${colors.brightGold}; font-weight: 700 }
 footer { display: grid; gap: 12px; color: ${colors.navy}; font-size: .875rem; text-align: center }
-footer .chips { justify-content: center }
+footer .chips { justify-content: center; gap: 4px }
+footer .chip { padding: 4px 9px; font-size: inherit }
 
 .card { padding: 16px; border: 1px solid ${colors.rim}; border-radius: 22px; background: ${colors.card}; box-shadow: 0 4px 8px #00000014 }
 .item { gap: 6px; padding: 12px; border-radius: 18px; background: ${colors.inset} }
@@ -66,7 +70,8 @@ legend { margin-bottom: 4px }
   border: 1px solid ${colors.gold}; background: ${colors.white}; color: ${colors.navy}; font: inherit; text-decoration: none; cursor: pointer }
 .chip { border-radius: 23px; font-size: .9375rem; font-weight: 700 }
 .chip input { flex: none; width: 18px; height: 18px; margin: 0; accent-color: ${colors.brightGold} }
-.chip:has(:checked), .chip[aria-current], .action { border-color: ${colors.navy}; background: ${colors.navy}; color: ${colors.brightGold} }
+.chip[aria-current], .action { ${CHOSEN} }
+.chip:has(:checked) { ${CHOSEN} }
 .button { border-radius: 15px; font-weight: 900; text-align: center }
 .button.main { min-height: 56px; background: ${colors.brightGold}; font-size: 1.125rem }
 .button.danger { border-color: ${colors.bad}; background: ${colors.bad}; color: ${colors.white} }

@@ -18,6 +18,12 @@ export const absenceStrings = defineStrings('parentAbsences', {
     hu: 'Jelenleg egyik gyermeke sincs beíratva.',
   },
   yours: { en: 'Your requests', el: 'Τα αιτήματά σας', cs: 'Vaše omluvenky', hu: 'Az Ön kérelmei' },
+  seeAnswers: {
+    en: 'See requests and answers',
+    el: 'Αιτήματα και απαντήσεις',
+    cs: 'Omluvenky a odpovědi',
+    hu: 'Kérelmek és válaszok',
+  },
   noneYet: {
     en: 'None yet. What you send appears here, with the answer.',
     el: 'Κανένα ακόμη. Ό,τι στέλνετε εμφανίζεται εδώ, μαζί με την απάντηση.',

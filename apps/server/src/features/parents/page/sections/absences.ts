@@ -5,8 +5,8 @@ import { APPROVAL_TONES, describeRequest, requestFields } from '@rollbook/core/p
 import { afterWithdrawal } from '@rollbook/core/requests/rules';
 import { newRequestSchema, type NewRequest, type OwnChild } from '@rollbook/core/requests/schema';
 import { unique } from '@rollbook/core/shared/collections';
-import { Fault } from '@rollbook/core/shared/faults';
-import { id, parseInput } from '@rollbook/core/shared/fields';
+import { Fault, faults } from '@rollbook/core/shared/faults';
+import { faultOf, id, parseInput } from '@rollbook/core/shared/fields';
 import { html } from '@rollbook/core/shared/html';
 import type { Language } from '@rollbook/core/shared/strings';
 import { readTypedDate } from '@rollbook/core/shared/typed-date';
@@ -25,14 +25,17 @@ const overlappedBy = (fault: unknown) =>
 const isSame = (request: AbsenceRequest, asked: NewRequest) =>
   (['from', 'to', 'reason', 'note'] as const).every((field) => request[field] === asked[field]);
 
-/** One request for each ticked child. With none ticked, the schema names that along with any other mistakes. */
+/** One request for each ticked child. Having ticked none is reported together with any other mistakes. */
 function readRequests(posted: URLSearchParams): NewRequest[] {
   // A browser without a date picker sends the date as it was typed.
   const dateOf = (typed: string | null) => readTypedDate(typed ?? '', 'dmy') ?? typed?.trim();
   const from = dateOf(posted.get('from'));
   const shared = { from, to: dateOf(posted.get('to')) || from, reason: posted.get('reason'), note: posted.get('note') };
-  const childIds = posted.has('childId') ? unique(posted.getAll('childId')) : [undefined];
-  return childIds.map((childId) => parseInput(newRequestSchema, { ...shared, childId }));
+  if (!posted.has('childId')) {
+    const { error } = newRequestSchema.safeParse(shared);
+    throw faults.invalid({ fields: { ...(error && faultOf(error).fields), childId: 'chooseOne' } });
+  }
+  return unique(posted.getAll('childId')).map((childId) => parseInput(newRequestSchema, { ...shared, childId }));
 }
 
 function askForm(language: Language, children: OwnChild[], refused: Refused | undefined) {
@@ -82,7 +85,7 @@ function requestItem(language: Language, request: AbsenceRequest, child: OwnChil
       <h3>${fullName(child)}</h3>
       ${pill(APPROVAL_TONES[approval], attendanceWords.in(language)(approval))}
     </div>
-    <p>${describeRequest(request, language)}</p>
+    <p>${describeRequest(request, language, child.today)}</p>
     ${written(note)} ${answer && html`<p class="notice written ${APPROVAL_TONES[approval]}">${answer}</p>`}
     ${withdrawal(language, request, child)}
   </article>`;
@@ -112,7 +115,9 @@ export const absences: Section = {
     ]);
     // Straight after sending or withdrawing she sees the result, and not an empty form that looks unsent.
     const listFirst = !refused && (query.has('done') || start > 0);
-    return [overlapped && itemOf(overlapped), listFirst ? [list, asking] : [asking, list]];
+    if (listFirst) return [list, asking];
+    const jump = items.length > 0 && !refused && html`<a class="button action" href="#yours">${t('seeAnswers')}</a>`;
+    return [jump, overlapped && itemOf(overlapped), asking, html`<div id="yours">${list}</div>`];
   },
 
   actions: {
