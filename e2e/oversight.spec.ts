@@ -119,7 +119,7 @@ test('the roll call works with the server stopped, and only "Went home" reaches 
   await product.start();
   await expect(shown(page, 'All saved')).toBeVisible({ timeout: 60_000 });
   expect(await records()).toEqual(before.map((record) => ({ ...record, wentHome: record.status === 'present' })));
-  await button(page, 'Still here').click();
+  await button(page, 'Came back').click();
   await expect(shown(page, 'Should be in the building · 1')).toBeVisible();
   await expect.poll(records).toEqual(before);
 });

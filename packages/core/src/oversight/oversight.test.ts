@@ -177,7 +177,7 @@ describe('its exports', () => {
   it('prints what users typed as text', () => {
     const typed = '<b>Ice & "cream"</b>';
     const sheet = { ...named(typed), closures: [{ id: 'c', ...MARCH, name: typed }] };
-    const page = sheetHtml(sheet, { title: typed, place: typed, today: TODAY }, formatsFor('el'));
+    const page = sheetHtml(sheet, { title: typed, place: typed, asOf: TODAY }, formatsFor('el'));
     expect(page).not.toContain('<b>Ice');
     expect(page.split('&lt;b&gt;Ice &amp; &quot;cream&quot;')).toHaveLength(6);
   });

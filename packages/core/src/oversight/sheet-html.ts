@@ -19,19 +19,19 @@ const STYLE = html`<style>
   small { display: block; font-size: 6pt; font-weight: normal }
   .name { width: 42mm; padding-inline: 1mm; text-align: left; font-weight: normal; overflow-wrap: anywhere }
   .sum { width: 7.5mm; font-weight: bold }
-  .rate { width: 13mm; font-weight: bold }
+  .rate { width: 14mm; font-weight: bold }
   .closed { background: #ddd }
   .future { color: #555; font-style: italic }
 </style>`;
 
-export interface SheetHeading {
+interface SheetHeading {
   title: string;
   place: string;
-  today: LocalDate;
+  asOf: LocalDate;
 }
 
 /** The sheet as a page for A4 landscape. A long class runs on, with the days repeated on each page. */
-export function sheetHtml(sheet: MonthSheet, { title, place, today }: SheetHeading, formats: Formats): string {
+export function sheetHtml(sheet: MonthSheet, { title, place, asOf }: SheetHeading, formats: Formats): string {
   const { language } = formats;
   const t = sheetStrings.in(language);
   const words = attendanceWords.in(language);
@@ -79,7 +79,7 @@ export function sheetHtml(sheet: MonthSheet, { title, place, today }: SheetHeadi
       </head>
       <body>
         <h1>${title}</h1>
-        <p>${place} · ${t('asOf', { date: formats.date(today) })}</p>
+        <p>${place} · ${t('asOf', { date: formats.date(asOf) })}</p>
         <table>
           <thead>
             <tr>

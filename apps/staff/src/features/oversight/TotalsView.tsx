@@ -31,6 +31,7 @@ export function TotalTiles({ totals }: { totals: Totals }) {
 /** The totals by reason, which are also the key to the cells' letters. */
 export function TotalsByKind({ totals }: { totals: Totals }) {
   const t = useT(sheetStrings);
+  const words = useT(attendanceWords);
   const language = useLanguage();
   return (
     <>
@@ -42,6 +43,7 @@ export function TotalsByKind({ totals }: { totals: Totals }) {
             label={`${kindCodes[language][kind]} · ${kindName(kind, language)}: ${totals[kind]}`}
           />
         ))}
+        <Pill label={words('closed')} />
       </Row>
       <Text variant="small">{t('howCounted')}</Text>
     </>

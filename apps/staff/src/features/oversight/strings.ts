@@ -34,6 +34,12 @@ export const oversightStrings = defineStrings('oversight', {
     cs: 'V tomto zařízení chybí a nejsou započítány: {{classes}}. Tyto děti zkontrolujte jinak',
     hu: 'Nincs ezen az eszközön, ezért nem számoltuk: {{classes}}. Ezeket a gyerekeket más módon ellenőrizze',
   },
+  stale: {
+    en: 'This list has not been synced today. Children whom others marked show as not marked',
+    el: 'Η λίστα δεν συγχρονίστηκε σήμερα. Παιδιά που σημείωσαν άλλοι φαίνονται χωρίς καταχώριση',
+    cs: 'Seznam dnes nebyl synchronizován. Děti, které označil někdo jiný, jsou tu neoznačené',
+    hu: 'A lista ma még nem szinkronizálódott. A mások által jelölt gyerekek jelöletlenként látszanak',
+  },
   noClasses: {
     en: 'There is no class here for you yet',
     el: 'Δεν έχετε ακόμη τάξη εδώ',

@@ -1,6 +1,7 @@
 import type { Class } from '@rollbook/core/classes/schema';
 import { sortedByName } from '@rollbook/core/children/names';
 import { locationDay } from '@rollbook/core/oversight/location-day';
+import { dateIn } from '@rollbook/core/shared/dates';
 import { useMemo } from 'react';
 import { useRegisters } from '@/src/features/sync/hooks';
 import { useFormats } from '@/src/locales/language';
@@ -21,12 +22,16 @@ export function useClassesToday(classes: Class[], timeZone: string) {
       const register = registers.get(each.id);
       return register ? [{ ...register, children: sortedByName(register.children, formats) }] : [];
     });
+    // The oldest copy says how far the whole can be trusted.
+    const syncedAt = ordered.map((register) => register.syncedAt).sort()[0];
     return {
       registers,
+      syncedAt,
+      stale: syncedAt !== undefined && dateIn(timeZone, new Date(syncedAt)) < today,
       rows: locationDay(ordered, today),
       missing: classes.filter((each) => !registers.has(each.id)),
     };
-  }, [data, classes, formats, today]);
+  }, [data, classes, formats, today, timeZone]);
 
   const online = useOnline();
   /** The missing classes may yet arrive. */

@@ -4,7 +4,6 @@ import type { Location } from '@rollbook/core/institution/schema';
 import type { PlacedRow } from '@rollbook/core/oversight/location-day';
 import { ROLL_GROUPS, rollGroupOf, type RollGroup } from '@rollbook/core/oversight/roll-call';
 import { groupBy } from '@rollbook/core/shared/collections';
-import { dateIn } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -78,25 +77,27 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
   const formats = useFormats();
   const content = useContentStyle(true);
   const [confirm, confirmDialog] = useConfirm();
-  const { arriving, registers, rows, missing, today } = useClassesToday(classes, location.timeZone);
+  const { arriving, registers, rows, missing, today, syncedAt, stale } = useClassesToday(classes, location.timeZone);
   const disputed = useDisputed(today);
   const { ticks, unsaved, toggle, clear } = useTicks(location.id);
 
   const groups = useMemo(() => groupBy(rows, (row) => rollGroupOf(row, disputed.has(row.child.id))), [rows, disputed]);
   const namesakes = useMemo(() => namesakesIn(rows.map((row) => row.child)), [rows]);
-  const lines = ROLL_GROUPS.flatMap((group): Line[] => {
-    const members = groups.get(group);
-    return members ? [{ group, size: members.length }, ...members.map((row) => ({ group, row }))] : [];
-  });
+  const lines = useMemo(
+    () =>
+      ROLL_GROUPS.flatMap((group): Line[] => {
+        const members = groups.get(group);
+        return members ? [{ group, size: members.length }, ...members.map((row) => ({ group, row }))] : [];
+      }),
+    [groups],
+  );
   const [inside, unsure] = [groups.get('inside') ?? [], groups.get('unsure') ?? []];
   const times = [...inside, ...unsure].flatMap((row) => ticks?.[row.child.id] ?? []);
   const unticked = (members: PlacedRow[]) => members.filter((row) => !ticks?.[row.child.id]).length;
 
   const loading = !ticks || (registers.size === 0 && arriving);
-  // The oldest copy says how far the whole list can be trusted.
-  const syncedAt = Math.min(...[...registers.values()].map((register) => new Date(register.syncedAt).getTime()));
-  const stale = registers.size > 0 && dateIn(location.timeZone, new Date(syncedAt)) < today;
-  const timeOf = (at: number, style: 'time' | 'dateTime' = 'time') => formats.instant(at, style, location.timeZone);
+  const timeOf = (at: number | string, style: 'time' | 'dateTime' = 'time') =>
+    formats.instant(at, style, location.timeZone);
 
   async function startAgain() {
     if (await confirm({ title: t('clearTitle'), text: t('ticksOnly'), action: t('clear') })) {
@@ -107,9 +108,9 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
   const header = (
     <Column gap="sm">
       <NotCounted classes={missing} />
-      {stale && <Notice text={t('stale')} />}
+      {stale && <Notice text={shared('stale')} />}
       {unsaved && <Notice tone="bad" text={t('ticksNotKept')} />}
-      {registers.size > 0 && (
+      {syncedAt && (
         <Card style={styles.facts}>
           <Row spread wrap gap="xs">
             <Text color="navy">{t('lastSync', { time: timeOf(syncedAt, stale ? 'dateTime' : 'time') })}</Text>
@@ -152,7 +153,8 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
         <FlatList
           data={lines}
           extraData={ticks}
-          initialNumToRender={40}
+          initialNumToRender={20}
+          windowSize={5}
           keyExtractor={(line) => ('row' in line ? line.row.child.id : line.group)}
           contentContainerStyle={[content, styles.list]}
           ListHeaderComponent={header}

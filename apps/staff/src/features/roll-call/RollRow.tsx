@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { Touch } from '@/components/ui/Touch';
 import { useAction } from '@/components/ui/useAction';
+import { registerStrings } from '@/src/features/attendance/strings';
 import { Contacts } from '@/src/features/oversight/Contacts';
 import { useStandingText } from '@/src/features/oversight/useStandingText';
 import { submitEdit } from '@/src/features/sync/hooks';
@@ -39,11 +40,11 @@ interface Props {
 }
 
 function WentHome({ row, date }: Pick<Props, 'row' | 'date'>) {
-  const t = useT(rollCallStrings);
+  const t = useT(registerStrings);
   const words = useT(attendanceWords);
   const action = useAction();
   const wentHome = !row.mark?.wentHome;
-  const label = wentHome ? words('wentHome') : t('stillHere');
+  const label = wentHome ? words('wentHome') : t('cameBack');
 
   async function submit() {
     await submitEdit({ kind: 'wentHome', classId: row.classId, date, slotId: null, childId: row.child.id, wentHome });

@@ -17,7 +17,7 @@ export const rollCallStrings = defineStrings('rollCall', {
   away: { en: 'Absent today', el: 'Απουσιάζουν σήμερα', cs: 'Dnes chybí', hu: 'Ma hiányoznak' },
   counted: {
     en: '{{ticked}} of {{total}} counted',
-    el: 'Μετρήθηκαν {{ticked}} από {{total}}',
+    el: '{{ticked}} από {{total}}',
     cs: 'Spočítáno {{ticked}} z {{total}}',
     hu: 'Megvan: {{ticked}} / {{total}}',
   },
@@ -52,12 +52,6 @@ export const rollCallStrings = defineStrings('rollCall', {
     cs: 'Poslední synchronizace {{time}}',
     hu: 'Utolsó szinkronizálás: {{time}}',
   },
-  stale: {
-    en: 'This list has not been synced today. Children whom others marked show as not marked',
-    el: 'Η λίστα δεν συγχρονίστηκε σήμερα. Παιδιά που σημείωσαν άλλοι φαίνονται χωρίς καταχώριση',
-    cs: 'Seznam dnes nebyl synchronizován. Děti, které označil někdo jiný, jsou tu neoznačené',
-    hu: 'A lista ma még nem szinkronizálódott. A mások által jelölt gyerekek jelöletlenként látszanak',
-  },
   startedAt: { en: 'First tick {{time}}', el: 'Έναρξη {{time}}', cs: 'Zahájeno {{time}}', hu: 'Kezdés: {{time}}' },
   ticksOnly: {
     en: 'Ticks stay on this device and never change attendance',
@@ -84,7 +78,6 @@ export const rollCallStrings = defineStrings('rollCall', {
     cs: 'Kontakty a další: {{name}}',
     hu: 'Kapcsolattartók és egyebek: {{name}}',
   },
-  stillHere: { en: 'Still here', el: 'Είναι ακόμη εδώ', cs: 'Je ještě tady', hu: 'Még itt van' },
   nobody: {
     en: 'No child is on the list today',
     el: 'Κανένα παιδί δεν είναι στη λίστα σήμερα',

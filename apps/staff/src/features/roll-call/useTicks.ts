@@ -1,11 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { freshTicks, type Ticks } from '@rollbook/core/oversight/roll-call';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import * as z from 'zod';
-import { useEvent } from '@/src/services/events';
 import { CACHE_PREFIX, readStored, writeStored } from '@/src/services/storage';
 import { serverNow } from '@/src/state/clock';
 
+const CHECK_MS = 5000;
 const ticksSchema = z.record(z.string(), z.number());
 
 /** A location's ticks on this device, which its classes' roll calls share. Undefined until they have been read. */
@@ -28,7 +28,12 @@ export function useTicks(locationId: string) {
       [key, showIfFresh],
     ),
   );
-  useEvent('resumed', () => ticks && showIfFresh(latest.current));
+  // A tablet may be left on this screen from one drill to the next.
+  useEffect(() => {
+    const timer =
+      ticks && Object.keys(ticks).length > 0 ? setInterval(() => showIfFresh(latest.current), CHECK_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [ticks, showIfFresh]);
 
   const store = useCallback(
     (next: Ticks) => {

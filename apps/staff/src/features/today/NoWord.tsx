@@ -2,7 +2,6 @@ import { fullName } from '@rollbook/core/children/names';
 import { hasNoWord, type PlacedRow } from '@rollbook/core/oversight/location-day';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Contacts } from '@/src/features/oversight/Contacts';
 import { ShortList } from '@/src/features/oversight/ShortList';
@@ -30,9 +29,8 @@ export function NoWord({ rows }: { rows: PlacedRow[] }) {
   // A gap in a register that has been taken says more than a register that nobody has opened yet.
   const begun = new Set(rows.filter((row) => row.mark?.status === 'present').map((row) => row.classId));
   const toCall = rows.filter(hasNoWord).sort((a, b) => Number(begun.has(b.classId)) - Number(begun.has(a.classId)));
-  const count = toCall.length > 0 && <Pill tone="waiting" label={String(toCall.length)} />;
   return (
-    <Card hero label={t('expected')} title={t('noWord')} aside={count}>
+    <Card hero label={`${t('expected')} · ${toCall.length}`} title={t('noWord')}>
       {toCall.length === 0 ? (
         <Text>{t('allAccounted')}</Text>
       ) : (

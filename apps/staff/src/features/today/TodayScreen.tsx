@@ -22,6 +22,7 @@ import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
 import { SyncNotices } from '@/src/features/sync/SyncNotices';
 import { useFormats, useT } from '@/src/locales/language';
+import { useOnline } from '@/src/state/connection';
 import { useClasses, useLocation, useWorkspace } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { NoWord } from './NoWord';
@@ -63,8 +64,9 @@ export function TodayScreen() {
   const t = useT(todayStrings);
   const shared = useT(oversightStrings);
   const shell = useT(shellStrings);
+  const online = useOnline();
   const classes = useClasses();
-  const { query, arriving, registers, rows, missing, today } = useClassesToday(classes, useLocation().timeZone);
+  const { query, arriving, registers, rows, missing, today, stale } = useClassesToday(classes, useLocation().timeZone);
   const copies = [...registers.values()];
 
   function body() {
@@ -82,6 +84,7 @@ export function TodayScreen() {
           <WaitingRequests registers={copies} />
           <WhoIsHere rows={rows}>
             <ClosedToday register={copies[0]} today={today} />
+            {stale && !online && <Notice text={shared('stale')} />}
             {!arriving && <NotCounted classes={missing} />}
             <Button icon={fire} label={shared('rollCall')} onPress={() => router.push('/roll-call')} />
           </WhoIsHere>

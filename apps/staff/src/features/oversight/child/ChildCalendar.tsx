@@ -29,7 +29,7 @@ function Day({ date, day, current }: { date: LocalDate; day: ChildDay | undefine
   const kind = day && kindOf(day.record, day);
   if (!day || (!kind && day.closed)) {
     return (
-      <View style={[styles.day, current && styles.current]}>
+      <View style={[styles.day, day && styles.closed, current && styles.current]}>
         <Text color="hint">{number}</Text>
       </View>
     );
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.rim,
     borderColor: colors.clear,
   },
+  closed: { backgroundColor: colors.idle },
   future: { borderColor: colors.divider },
   current: { borderColor: colors.navy },
 });

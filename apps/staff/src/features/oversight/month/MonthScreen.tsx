@@ -6,7 +6,7 @@ import { monthSheet, type MonthSheet } from '@rollbook/core/oversight/month-shee
 import { sheetHtml } from '@rollbook/core/oversight/sheet-html';
 import { sheetStrings } from '@rollbook/core/oversight/strings';
 import { chunks } from '@rollbook/core/shared/collections';
-import { monthOf, type LocalDate } from '@rollbook/core/shared/dates';
+import { dateIn, monthOf, type LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -30,6 +30,7 @@ import { useToday } from '@/src/state/clock';
 import { useWorkspace, type PlacedClass } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { TotalsByKind, TotalTiles } from '../TotalsView';
+import { createSharedScroll } from './shared-scroll';
 import { SheetGrid } from './SheetGrid';
 import { monthStrings } from './strings';
 
@@ -75,7 +76,11 @@ export function MonthScreen({ group, date }: { group: PlacedClass; date: LocalDa
   const { institution } = useWorkspace();
   const action = useAction();
   const today = useToday(group.location.timeZone);
-  const month = useMemo(() => monthOf(date ?? today), [date, today]);
+  // Each month starts from its own place.
+  const { month, scroll } = useMemo(
+    () => ({ month: monthOf(date ?? today), scroll: createSharedScroll() }),
+    [date, today],
+  );
   const query = useRegister(group.id, month);
   const register = query.data;
   const sheet = useMemo(
@@ -89,7 +94,9 @@ export function MonthScreen({ group, date }: { group: PlacedClass; date: LocalDa
   function print(printed: MonthSheet) {
     const title = `${group.name} · ${formats.date(month.from, 'month')}`;
     const place = `${institution.name} · ${group.location.name}`;
-    return printHtml({ html: sheetHtml(printed, { title, place, today }, formats), name, landscape: true });
+    // Offline, the page must not look newer than the copy that it was made from.
+    const asOf = register ? dateIn(group.location.timeZone, new Date(register.syncedAt)) : today;
+    return printHtml({ html: sheetHtml(printed, { title, place, asOf }, formats), name, landscape: true });
   }
 
   async function saveCsv(saved: MonthSheet) {
@@ -157,6 +164,7 @@ export function MonthScreen({ group, date }: { group: PlacedClass; date: LocalDa
               last={index === blocks.length - 1}
               classId={group.id}
               today={today}
+              scroll={scroll}
             />
           ) : null
         }

@@ -4,7 +4,6 @@ import { DAY_KINDS, presentOn, type MonthSheet, type SheetDay } from '@rollbook/
 import { kindCodes, kindName, sheetStrings } from '@rollbook/core/oversight/strings';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
-import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWide } from '@/components/layout/Flex';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +12,7 @@ import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space, tones, type ColorName } from '@/src/theme/tokens';
 import { KIND_TONES } from '../kind-tones';
 import { oversightStrings } from '../strings';
+import { useScrollWith, type SharedScroll } from './shared-scroll';
 
 /** A thumb needs 44 points. With a mouse the whole month fits a laptop's screen instead. */
 const PHONE = { name: 124, day: sizes.touch, idle: 24, sum: 32, row: sizes.touch };
@@ -24,8 +24,8 @@ function useMeasures() {
   return { name, day: day * fontScale, idle: idle * fontScale, sum: sum * fontScale, row: row * fontScale };
 }
 
-/** A closed day with no record has nothing to open, and takes little room. */
-const isIdle = (day: SheetDay) => day.closed && ![...day.kinds.values()].some(Boolean);
+/** A day with nobody on its list, or a closed one with no record, has nothing to open and takes little room. */
+const isIdle = (day: SheetDay) => (day.closed || day.kinds.size === 0) && ![...day.kinds.values()].some(Boolean);
 
 interface CellProps {
   text: string | number | null;
@@ -54,10 +54,11 @@ interface Props {
   last: boolean;
   classId: string;
   today: LocalDate;
+  scroll: SharedScroll;
 }
 
 /** Every cell of a day opens that day, so the column is one button: 31 stops for a keyboard instead of hundreds. */
-function DayColumn({ day, pupils, last, classId, today }: Omit<Props, 'sheet'> & { day: SheetDay }) {
+function DayColumn({ day, pupils, last, classId, today }: Omit<Props, 'sheet' | 'scroll'> & { day: SheetDay }) {
   const shared = useT(oversightStrings);
   const words = useT(attendanceWords);
   const formats = useFormats();
@@ -69,7 +70,7 @@ function DayColumn({ day, pupils, last, classId, today }: Omit<Props, 'sheet'> &
   const content = (
     <>
       <View style={[styles.head, { height: row }, day.forgotten && styles.forgotten, current && styles.today]}>
-        <Text variant="small" color={current ? 'brightGold' : 'navy'}>
+        <Text variant="small" color={current ? 'brightGold' : idle ? 'hint' : 'navy'} style={idle && styles.idle}>
           {Number(day.date.slice(8))}
         </Text>
         {!idle && (
@@ -113,23 +114,30 @@ function DayColumn({ day, pupils, last, classId, today }: Omit<Props, 'sheet'> &
 }
 
 /** Names stay put while the days scroll. A name opens the child's page, which also reads each day aloud. */
-export function SheetGrid({ sheet, ...block }: Props) {
+export function SheetGrid({ sheet, scroll, ...block }: Props) {
   const t = useT(sheetStrings);
   const formats = useFormats();
   const wide = useWide();
   const measures = useMeasures();
-  const scroller = useRef<ScrollView>(null);
   const { language } = formats;
   const { pupils, last, today } = block;
   const namesakes = namesakesIn(sheet.children);
   const line = [styles.name, { height: measures.row }];
 
-  function showToday() {
-    if (wide || !sheet.days.some((day) => day.date === today)) return;
-    const passed = sheet.days.filter((day) => day.date < today).slice(0, -3);
-    const x = passed.reduce((sum, day) => sum + (isIdle(day) ? measures.idle : measures.day), 0);
-    scroller.current?.scrollTo({ x, animated: false });
-  }
+  // The current month opens on its last few days, and another on its first with anything to show.
+  const current = sheet.days.findIndex((day) => day.date === today);
+  const passed = wide
+    ? []
+    : sheet.days.slice(
+        0,
+        Math.max(
+          0,
+          current - 3,
+          sheet.days.findIndex((day) => !isIdle(day)),
+        ),
+      );
+  const start = passed.reduce((sum, day) => sum + (isIdle(day) ? measures.idle : measures.day), 0);
+  const scrolling = useScrollWith(scroll, start);
 
   return (
     <View style={styles.grid}>
@@ -168,13 +176,7 @@ export function SheetGrid({ sheet, ...block }: Props) {
           </View>
         )}
       </View>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        onLayout={showToday}
-        style={styles.days}
-        contentContainerStyle={styles.stretch}
-      >
+      <ScrollView {...scrolling} horizontal style={styles.days} contentContainerStyle={styles.stretch}>
         {sheet.days.map((day) => (
           <DayColumn key={day.date} day={day} {...block} />
         ))}
@@ -207,7 +209,8 @@ const styles = StyleSheet.create({
   days: { flex: 1 },
   stretch: { flexGrow: 1 },
   column: { borderRightWidth: 1, borderColor: colors.divider },
-  closed: { backgroundColor: colors.idle },
+  closed: { backgroundColor: colors.idle, borderColor: colors.white },
+  idle: { fontSize: 10 },
   sum: { backgroundColor: colors.inset, borderColor: colors.rim },
   head: { alignItems: 'center', justifyContent: 'center', borderBottomWidth: 1, borderColor: colors.divider },
   forgotten: { backgroundColor: colors.amber },
