@@ -8,6 +8,8 @@ const rolesOf = (line) =>
     .join(' ');
 
 it.each([
+  ["First name;Last name;Child's name;Born", '- - fullName birthDate'],
+  ["Child's name;Surname", 'firstName lastName'],
   [
     "Child's Name;D.O.B.;Room;Parent/Guardian;E-mail Address;Contact Number",
     'fullName birthDate className 1.name 1.email 1.phone',

@@ -31,6 +31,9 @@ function childColumns(labels: Labelled[]): Partial<Record<ChildField, Labelled>>
   const lastName = find('lastName');
   const firstName = find('firstName') ?? find('name');
   const fullName = find('fullName') ?? find('name') ?? find('person');
+  // Beside `Child's name`, a plain `First name` and `Last name` may be those of whoever filled in the form.
+  const isOutranked = fullName?.who && fullName.field !== 'person' && !firstName?.who && !lastName?.who;
+  if (isOutranked) return { ...rest, fullName };
   if (firstName && lastName) return { ...rest, firstName, lastName };
   // `Name` beside `First name` alone may be the family name or the whole: that is for her to say.
   return fullName && !(find('firstName') && fullName.field === 'name')

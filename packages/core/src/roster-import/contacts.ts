@@ -57,7 +57,9 @@ export function readContacts(
 ): ListedContact[] {
   const [given, family] = [cell('firstName'), cell('lastName')];
   const nameCell =
-    given && family ? `${given} ${family}` : `${cell('name') || given} ${cell('name').includes(family) ? '' : family}`;
+    given && family
+      ? `${given} ${family}`
+      : `${cell('name') || given} ${` ${cell('name')} `.includes(` ${family} `) ? '' : family}`;
   const [emailCell, phoneCell] = [cell('email'), cell('phone') || cell('otherPhone')];
   const all = `${emailCell} ${phoneCell} ${nameCell}`;
   if (!all.trim()) return [];

@@ -83,6 +83,11 @@ describe('questions', () => {
     expect((await read(file, { encoding: 'windows-1252' })).children[0].lastName).toBe('Šimon');
   });
 
+  it('shows a word that tells the code pages apart, however late it comes', async () => {
+    const file = Buffer.from(`${'a,b\n'.repeat(20_000)}R\xe9ka,\xc9v\xe1,\xc1d\xe1m,Gy\xf5z\xf5`, 'latin1');
+    expect((await read(file)).questions[0].options[0].reading[0]).toContain('Győző');
+  });
+
   it('asks for a code page when only the last letter is accented', async () => {
     expect(asked(await read(Buffer.from('Born,Class,First,Last\n2022-01-01,A,Anna,Nov\xe1', 'latin1')))).toEqual([
       'encoding',
@@ -128,6 +133,14 @@ it('reports every row and value that it leaves out', async () => {
   expect(list.children.map(({ firstName }) => firstName)).toEqual(['Anna', 'Cyril', 'Dana']);
   await expect(read(`${CLEAN}\n"Ben,Baker\n${ANNA}`)).rejects.toThrow('row 3');
   await expect(read(HEADER)).rejects.toMatchObject({ code: 'emptyList' });
+});
+
+it.each([
+  ['Martina', 'Martina Martin'],
+  ['Martina Martin', 'Martina Martin'],
+])('joins the contact name %s with its surname once', async (name, joined) => {
+  const file = `${HEADER},Parent surname\n${ANNA.replace('Eva Černá', name)},Martin`;
+  expect((await read(file)).children[0].parents[0].name).toBe(joined);
 });
 
 it('finds two guardians in one cell, or in rows under merged cells', async () => {

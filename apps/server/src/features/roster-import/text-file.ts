@@ -1,12 +1,14 @@
 import { importFaults } from '@rollbook/core/roster-import/faults';
 import { LIMITS, type Question } from '@rollbook/core/roster-import/schema';
 import { isHeader, type Sheet } from '@rollbook/core/roster-import/tables';
-import { groupBy } from '@rollbook/core/shared/collections';
+import { groupBy, unique } from '@rollbook/core/shared/collections';
 import { CsvError, parse } from 'csv-parse/sync';
 
 const MARKS = { efbbbf: 'utf-8', fffe: 'utf-16le', feff: 'utf-16be' };
 const CODE_PAGES = ['windows-1250', 'windows-1253', 'windows-1252', 'iso-8859-2', 'iso-8859-7', 'macintosh'];
 const SEPARATORS = ['\t', ';', ',', '|'];
+const LONGEST_WORD = 20;
+const WORD = new RegExp(`[a-z\\x80-\\xff]{1,${LONGEST_WORD}}`, 'gi');
 const TRIAL_ROWS = 40;
 /** Leaves room for blank rows and repeated headers. The exact limit is checked on the rows that remain. */
 const MOST_RECORDS = 3 * LIMITS.rows;
@@ -23,13 +25,19 @@ export function decode(bytes: Buffer, chosen = 'utf-8'): string | null {
   }
 }
 
-/** Shows the file's most accented words as each code page would read them. */
+/** Shows, in each code page, the words of the file on which the code pages disagree most. */
 export function encodingQuestion(bytes: Buffer): Question {
-  const accents = (word: string) => word.replace(/[^\x80-\xff]/g, '').length;
-  const words = [...new Set(bytes.toString('latin1', 0, 2 ** 16).match(/[a-z\x80-\xff]{1,20}/gi))]
-    .filter(accents)
-    .sort((a, b) => accents(b) - accents(a))
-    .slice(0, 3);
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - LONGEST_WORD);
+  const words = unique(bytes.toString('latin1', start, start + 2 ** 16).match(WORD) ?? [])
+    .filter((word) => /[\x80-\xff]/.test(word))
+    .slice(0, 500)
+    .map((word) => ({
+      word,
+      readings: unique(CODE_PAGES.map((page) => decode(Buffer.from(word, 'latin1'), page))).length,
+    }))
+    .sort((a, b) => b.readings - a.readings)
+    .slice(0, 3)
+    .map(({ word }) => word);
   const options = CODE_PAGES.flatMap((value) => {
     const text = decode(Buffer.from(words.join(', '), 'latin1'), value);
     return text === null || /\p{Cc}/u.test(text) ? [] : { value, reading: [text] };
