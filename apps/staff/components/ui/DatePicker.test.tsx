@@ -12,3 +12,11 @@ it.each([
   fireEvent.changeText(screen.getByLabelText('Born'), typed);
   expect(onChange).toHaveBeenLastCalledWith(expected);
 });
+
+it('picks a day from the calendar', async () => {
+  const onChange = jest.fn();
+  render(<DateField label="Born" value="" today="2027-03-01" onChange={onChange} />);
+  fireEvent.press(screen.getByLabelText('Open the calendar'));
+  fireEvent.press(await screen.findByLabelText(/ 28 March 2027/, {}, { timeout: 30_000 }));
+  expect(onChange).toHaveBeenLastCalledWith('2027-03-28');
+});

@@ -85,8 +85,7 @@ export async function signInWith(getTokens: () => Promise<Tokens>): Promise<Prof
 
 /** Takes effect at once, offline too. */
 export async function signOut() {
-  await leave();
-  await writeStored(SIGN_OUT_KEY, true).catch(() => undefined);
+  await Promise.all([leave(), writeStored(SIGN_OUT_KEY, true).catch(() => undefined)]);
   void tellServerOfSignOut();
 }
 
