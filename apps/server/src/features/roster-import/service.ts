@@ -100,14 +100,14 @@ export async function storeChildren(database: Database, target: Target, roll: Ro
       childIds.push(...(await addChildren(db, drafts, target.language)).childIds);
       added += fresh.length;
     }
-    const uninvited = await db
+    // With `linkHash is null` in the query, SQLite would start from that column's index and walk every parent.
+    const contacts = await db
       .from('childParents')
       .innerJoin('parents', 'parents.id', 'childParents.parentId')
-      .select('parentId')
+      .select(['parentId', 'linkHash'])
       .where('childId', 'in', childIds)
-      .where('linkHash', 'is', null)
       .execute();
-    for (const { parentId } of uninvited) parentIds.add(parentId);
+    for (const { parentId, linkHash } of contacts) if (linkHash === null) parentIds.add(parentId);
   }
 
   for (const batch of chunks(children, PER_TRANSACTION)) {
