@@ -23,7 +23,7 @@ export interface DayOutcome {
   refused: Refusal[];
 }
 
-const CLEARED: MarkValue = { status: null, reason: null, note: null };
+export const CLEARED: MarkValue = { status: null, reason: null, note: null };
 const PRESENT: MarkValue = { status: 'present', reason: null, note: null };
 
 export const valueOf = ({ status, reason, note }: MarkValue): MarkValue =>
@@ -53,7 +53,9 @@ export function applyDayEdit(day: Day, edit: DayEdit, author: Author): DayOutcom
   function write(childId: string, value: MarkValue, fillId: string | null = null) {
     const before = day.marks.get(childId);
     const after: Mark = {
-      ...value,
+      status: value.status,
+      reason: value.reason,
+      note: value.note,
       childId,
       classId: before?.status ? before.classId : edit.classId,
       date: edit.date,

@@ -1,7 +1,7 @@
 import type { DayEdit } from '@rollbook/core/attendance/edit-schema';
-import { applyDayEdit, valueOf, type Day, type DayOutcome } from '@rollbook/core/attendance/edits';
+import { applyDayEdit, CLEARED, valueOf, type Day, type DayOutcome } from '@rollbook/core/attendance/edits';
 import { liveRequestsOn } from '@rollbook/core/attendance/records';
-import { attendanceFaults, type MarkValue } from '@rollbook/core/attendance/schema';
+import { attendanceFaults } from '@rollbook/core/attendance/schema';
 import { unique } from '@rollbook/core/shared/collections';
 import { weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
 import { requireClass } from '#features/classes/access';
@@ -14,8 +14,6 @@ import { readLocked } from './locks';
 import { loadClassMarks, loadSlotMarks, storeMarks } from './marks';
 import { findOutcome, storeOutcome, type Applied, type Outcome } from './outcomes';
 import { recordOf } from './records';
-
-const NOT_MARKED: MarkValue = { status: null, reason: null, note: null };
 
 const dayOf = ({ date }: DayEdit) => ({ from: date, to: date });
 
@@ -85,7 +83,7 @@ function changesOf({ date, slotId, kind }: DayEdit, { writes, conflicts }: DayOu
             date,
             slotId,
             lost: false,
-            before: valueOf(before ?? NOT_MARKED),
+            before: valueOf(before ?? CLEARED),
             after: valueOf(after),
           },
     );

@@ -9,7 +9,7 @@ import type { Scope } from '#platform/database/scope';
 import { countGroups, type Group } from './counts';
 
 /** A statement over this many marks holds SQLite's one thread for a few milliseconds. */
-const MARKS_PER_STATEMENT = 30_000;
+const MARKS_PER_STATEMENT = 15_000;
 const SCHOOL_DAYS_A_WEEK = 5;
 
 interface Sums {

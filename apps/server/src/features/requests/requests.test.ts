@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { institutionApi } from '@rollbook/core/institution/api';
 import { requestsApi } from '@rollbook/core/requests/api';
-import { describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 import { absent, march, present, registerWorld } from '#testing/attendance';
 import { useTestServer } from '#testing/harness';
+import { startSmtp } from '#testing/smtp';
 import { listenAs } from '#testing/socket';
 
-const server = useTestServer();
+const smtp = await startSmtp();
+afterAll(() => smtp.stop());
+const server = useTestServer({ SMTP_URL: smtp.url });
 const days = (...numbers) => numbers.map(march);
 const datesOf = (records) => records.map((record) => record.date);
 
@@ -109,6 +112,22 @@ describe('asking', () => {
 });
 
 describe('deciding', () => {
+  it('mails the parent once, in her language', async () => {
+    const { addChild, bees, parentOf, asking, tablet, db } = await registerWorld(server, { children: 0 });
+    const email = `${randomUUID()}@example.com`;
+    const child = await addChild(bees.id, { parents: [{ name: 'Réka', email, language: 'hu' }] });
+    const request = await (await parentOf(child)).call(requestsApi.parentCreate, { body: asking(child, 2, 2) });
+    const edit = tablet.draft({ kind: 'decide', requestId: request.id, approval: 'rejected', note: 'Hívjon <minket>' });
+    await tablet.send(edit);
+    await tablet.send(edit);
+    const text = expect.stringMatching(/2027\. március 2\..*Betegség.*Hívjon <minket>/s);
+    const subject = 'A hiányzást nem hagyták jóvá: Anna Adler';
+    await expect.poll(() => smtp.mailsTo(email)).toContainEqual(expect.objectContaining({ subject, text }));
+    expect(
+      await db.unscoped.selectFrom('outbox').select('id').where('subjectId', '=', request.id).execute(),
+    ).toHaveLength(1);
+  });
+
   it('a rejection reverts to no record and erases no staff mark', async () => {
     const { ask, tablet, child, records } = await family();
     const request = await ask(1, 3);
@@ -163,7 +182,8 @@ describe('deciding', () => {
 it('withdraws a waiting request whole, and an approved one from tomorrow', async () => {
   const { ask, tablet, withdraw, records } = await family();
   const waiting = await ask(1, 2);
-  for (const _ of [1, 2]) expect((await withdraw(waiting)).body.approval).toBe('withdrawn');
+  const [first, again] = [await withdraw(waiting), await withdraw(waiting)];
+  expect([first.body.approval, again.body.approval]).toEqual(['withdrawn', 'withdrawn']);
   const approved = await ask(1, 5);
   await tablet.decide(approved, 'approved');
   server.setNow('2027-03-02T08:00:00Z');
