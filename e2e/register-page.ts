@@ -30,6 +30,7 @@ export const openRow = (page: Page, child) =>
 export async function markPresent(page: Page, child) {
   await button(row(page, child), 'Present').click();
   await expectMarked(page, child, 'Present');
+  await expect(row(page, child)).toContainText(/Pending|Saved|Not saved|Went home/);
 }
 
 /** One edit, or two with a note. It leaves the row closed. */

@@ -50,6 +50,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const store = useRegisterStore();
   const row = useSheet((state) => state.rows[childId]);
   const draft = useDrafts((state) => row && state.drafts[row.key]);
+  const tapped = useSheet((state) => (state.tapped?.key === row?.key ? state.tapped?.status : undefined));
   const future = useIsFuture();
   const remember = useCallback(
     (view: View | null) => void (view ? store.views.set(childId, view) : store.views.delete(childId)),
@@ -60,7 +61,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const name = fullName(row.child);
   const born = row.namesake && t('born', { date: formats.date(row.child.birthDate) });
   const unfinished = needsReason(row, draft);
-  const status = unfinished ? undefined : row.standing?.status;
+  const status = unfinished ? undefined : (tapped ?? row.standing?.status);
   return (
     <View
       ref={remember}

@@ -71,14 +71,21 @@ const Figure = memo(function Figure({ value, label, ink }: { value: string | num
   );
 });
 
+type Counted = 'present' | 'absent' | 'notMarked' | 'expectedCount';
+
+const Count = memo(function Count({ of, count, ink }: { of: Counted; count: number | null; ink: ColorName }) {
+  const t = useT(registerStrings);
+  return <Figure value={count ?? '–'} label={t(of, { count: count ?? 0 })} ink={ink} />;
+});
+
 function Tally() {
   const t = useT(registerStrings);
   const formats = useFormats();
   const { present, absent, notMarked, rate } = useSheet((state) => state.tally);
   const loaded = useSheet((state) => state.loaded);
   const future = useIsFuture();
-  const figure = (key: 'present' | 'absent' | 'notMarked' | 'expectedCount', count: number, ink: ColorName) => (
-    <Figure value={loaded ? count : '–'} label={t(key, { count })} ink={ink} />
+  const figure = (of: Counted, count: number, ink: ColorName) => (
+    <Count of={of} count={loaded ? count : null} ink={ink} />
   );
   return (
     <View role="status" aria-label={t('tally')} style={styles.tally}>
@@ -138,11 +145,11 @@ export function DayCard({ children }: { children?: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingRight: space.sm },
+  top: { paddingRight: space.sm, paddingTop: 2 },
   roomy: { paddingHorizontal: space.sm, paddingTop: space.sm },
   // A fixed width keeps the arrows under the finger from one day to the next.
-  stepper: { width: 208 },
-  date: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.sm },
+  stepper: { width: 196 },
+  date: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.md },
   sync: { flexShrink: 1, flexBasis: 170, alignItems: 'flex-end' },
   tally: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', paddingHorizontal: space.sm, paddingBottom: 6 },
   figure: { flexGrow: 1, flexShrink: 1 },

@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PhonedRequestDialog } from '@/src/features/requests/PhonedRequestDialog';
@@ -48,8 +49,10 @@ export function UnfinishedElsewhere() {
   if (!key || !left) return null;
   return (
     <Notice text={t('unfinishedOn', { date: formats.date(left.date, 'short') })}>
-      <Button label={t('open')} onPress={() => store.goTo(left.date, left.slotId)} />
-      <Button kind="secondary" label={shared('discard')} onPress={() => setDraft(key, undefined)} />
+      <Row>
+        <Button label={t('open')} onPress={() => store.goTo(left.date, left.slotId)} />
+        <Button kind="secondary" label={shared('discard')} onPress={() => setDraft(key, undefined)} />
+      </Row>
     </Notice>
   );
 }

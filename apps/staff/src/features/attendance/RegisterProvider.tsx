@@ -50,11 +50,17 @@ export function RegisterProvider({ group, children: screen, ...start }: Props) {
       .sort((a, b) => a.startTime.localeCompare(b.startTime));
     const slotId = slots.some((slot) => slot.id === chosenSlotId) ? chosenSlotId : null;
     const list = register ? dayList({ ...register, children: sorted }, date, slotId) : [];
+    const before = store.getState().rows;
     const rows: Record<string, Row> = {};
     for (const row of list) {
       const key = pendingKey(row.child.id, date, slotId);
       const saving = register?.pending.has(key) ? 'pending' : notSaved.has(key) ? 'notSaved' : null;
-      rows[row.child.id] = { ...row, key, saving, namesake: namesakes.has(row.child.id) };
+      const { child, mark, request } = row;
+      const namesake = namesakes.has(child.id);
+      const old = before[child.id];
+      const same = old?.key === key && old.child === child && old.mark === mark && old.request === request;
+      rows[child.id] =
+        same && old.saving === saving && old.namesake === namesake ? old : { ...row, key, saving, namesake };
     }
     const requests = register?.requests ?? [];
     const closure = register?.closures.find((each) => isWithin(date, each));
@@ -73,7 +79,7 @@ export function RegisterProvider({ group, children: screen, ...start }: Props) {
       },
       query,
     );
-  });
+  }, [store, query, register, sorted, namesakes, notSaved, date, today, chosenSlotId]);
 
   return <RegisterContext value={store}>{screen}</RegisterContext>;
 }

@@ -89,6 +89,15 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
           aside={<Button label={shared('save')} onPress={save} />}
         />
       )}
+      {standing?.reason === 'holiday' && !request && (
+        <Notice text={t('holidayCounts')}>
+          <Button
+            kind="secondary"
+            label={ofRequests('approveNow')}
+            onPress={() => store.setState({ phoned: { childId: child.id, reason: 'holiday' } })}
+          />
+        </Notice>
+      )}
       <Line wrap style={styles.links}>
         {unfinished && <Link label={shared('cancel')} onPress={finish((actions) => actions.cancel())} />}
         {!unfinished && mark?.status && <Link label={t('clear')} onPress={finish((actions) => actions.clear())} />}
@@ -103,15 +112,6 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
           <Link label={ofRequests('phoned')} onPress={() => store.setState({ phoned: { childId: child.id } })} />
         )}
       </Line>
-      {standing?.reason === 'holiday' && !request && (
-        <Notice text={t('holidayCounts')}>
-          <Button
-            kind="secondary"
-            label={ofRequests('approveNow')}
-            onPress={() => store.setState({ phoned: { childId: child.id, reason: 'holiday' } })}
-          />
-        </Notice>
-      )}
     </Column>
   );
 }

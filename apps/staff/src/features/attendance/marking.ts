@@ -40,7 +40,12 @@ export function actOn(store: RegisterStore, childId: string) {
   function write(value: MarkValue, after: Draft | undefined) {
     setDraft(key, after);
     const marks = [{ childId, ...value, base: mark?.stamp ?? null, seenRequestId: request?.id ?? null }];
-    void submit({ kind: 'mark', ...day, marks }).then((editId) => editId || setDraft(key, draft));
+    const tapped = { key, status: value.status };
+    store.setState({ tapped });
+    void submit({ kind: 'mark', ...day, marks }).then((editId) => {
+      if (store.getState().tapped === tapped) store.setState({ tapped: null });
+      if (!editId) setDraft(key, draft);
+    });
   }
 
   const keepStanding = (after: Draft | undefined) =>

@@ -45,6 +45,8 @@ interface State extends Sheet {
   matched: ReadonlySet<string> | null;
   /** The row to scroll into view. It is a new object at each call. */
   revealed: { childId: string } | null;
+  /** The last mark tapped, until it is on disk. Its button answers at once; "Pending" waits for the disk. */
+  tapped: { key: string; status: Status | null } | null;
   /** The fill that Undo takes back. */
   fillId: string | null;
   /** Set while the dialog for a phoned request is open. */
@@ -79,6 +81,7 @@ export function createRegisterStore(classId: string, start: Pick<State, 'today' 
     matched: null,
     fillId: null,
     phoned: null,
+    tapped: null,
     revealed: null,
   }));
 

@@ -18,7 +18,7 @@ export function useReveal() {
         row?.measureInWindow((_left, top, _rowWidth, height) => {
           const below = top + height + space.xs - (frameTop + frameHeight);
           const distance = Math.min(top - frameTop, Math.max(0, below));
-          if (distance !== 0) ref.current?.scrollToOffset({ offset: offset.current + distance, animated: false });
+          if (distance !== 0) ref.current?.scrollToOffset({ offset: offset.current + distance, animated: true });
         }),
       );
     }
