@@ -17,9 +17,11 @@ import { NotCounted } from '@/src/features/oversight/NotCounted';
 import { SideBySide } from '@/src/features/oversight/SideBySide';
 import { oversightStrings } from '@/src/features/oversight/strings';
 import { useClassesToday } from '@/src/features/oversight/useClassesToday';
+import { listRequests } from '@/src/features/requests/listed';
 import { goToSection } from '@/src/features/shell/navigation';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
+import type { RegisterView } from '@/src/features/sync/hooks';
 import { SyncNotices } from '@/src/features/sync/SyncNotices';
 import { useFormats, useT } from '@/src/locales/language';
 import { useOnline } from '@/src/state/connection';
@@ -44,11 +46,9 @@ function Plaque({ today }: { today: LocalDate }) {
   );
 }
 
-function WaitingRequests({ registers }: { registers: Register[] }) {
+function WaitingRequests({ registers }: { registers: RegisterView[] }) {
   const t = useT(todayStrings);
-  // A request that spans a move is in two classes' copies.
-  const requests = registers.flatMap((register) => register.requests);
-  const count = new Set(requests.filter((each) => each.approval === 'requested').map((each) => each.id)).size;
+  const count = listRequests(registers).filter(({ request }) => request.approval === 'requested').length;
   return count > 0 && <ActionBanner title={t('requests', { count })} detail={t('waiting')} onPress={openRequests} />;
 }
 
