@@ -56,12 +56,14 @@ export const field = (scope, name) => scope.getByRole('textbox', { name, exact: 
 export const shown = (scope, text) =>
   scope.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
 
-export async function signIn(page: Page, { email }) {
+/** Signs in and opens a section of the menu. With `section` null it stays where the app lands. */
+export async function signIn(page: Page, { email }, section: string | null = 'Attendance') {
   if (!page.url().endsWith('/sign-in')) await page.goto('/sign-in');
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in with email').click();
   await expect(page.getByRole('navigation')).toBeVisible();
+  if (section) await button(page.getByRole('navigation'), section).click();
 }
 
 /** Waits until the service worker holds the whole app, so that it can be opened offline. */

@@ -1,7 +1,13 @@
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import accountTie from '@iconify-icons/mdi/account-tie-outline';
+import calendar from '@iconify-icons/mdi/calendar-month-outline';
+import calendarStar from '@iconify-icons/mdi/calendar-star';
+import chart from '@iconify-icons/mdi/chart-bar';
+import chat from '@iconify-icons/mdi/chat-outline';
 import clipboardCheck from '@iconify-icons/mdi/clipboard-check-outline';
 import cog from '@iconify-icons/mdi/cog-outline';
+import newspaper from '@iconify-icons/mdi/newspaper-variant-outline';
+import receipt from '@iconify-icons/mdi/receipt-text-outline';
 import type { Workspace } from '@rollbook/core/accounts/schema';
 import type { ModuleName } from '@rollbook/core/shared/modules';
 import type { IconData } from '@/components/ui/Icon';
@@ -27,6 +33,7 @@ export const MENU_GROUPS = ['classroom', 'office'] as const;
 
 /** People land on the first item that they may use. */
 const MENU: MenuItem[] = [
+  { label: 'newsfeed', href: '/newsfeed', icon: newspaper, group: 'classroom', tab: true, module: 'newsfeed' },
   {
     label: 'attendance',
     href: '/attendance',
@@ -36,12 +43,23 @@ const MENU: MenuItem[] = [
     module: 'attendance',
   },
   { label: 'classes', href: '/classes', icon: accountGroup, group: 'classroom', tab: true },
+  { label: 'calendar', href: '/calendar', icon: calendar, group: 'classroom', module: 'calendar' },
+  { label: 'events', href: '/events', icon: calendarStar, group: 'classroom', module: 'events' },
+  { label: 'chat', href: '/chat', icon: chat, group: 'classroom', tab: true, module: 'chat' },
   { label: 'staff', href: '/staff', icon: accountTie, group: 'office', managerOnly: true },
+  { label: 'billing', href: '/invoices', icon: receipt, group: 'office', module: 'billing', managerOnly: true },
+  { label: 'reports', href: '/reports', icon: chart, group: 'office', module: 'reports', managerOnly: true },
   { label: 'settings', href: '/settings', icon: cog, group: 'office' },
 ];
 
 /** Each is a route under `/class/[classId]/`. */
-const CLASS_TABS = [{ label: 'children' }, { label: 'attendance', module: 'attendance' }] as const satisfies (Needs & {
+const CLASS_TABS = [
+  { label: 'children' },
+  { label: 'timetable', module: 'timetable' },
+  { label: 'attendance', module: 'attendance' },
+  { label: 'gradebook', module: 'gradebook' },
+  { label: 'gallery', module: 'gallery' },
+] as const satisfies (Needs & {
   label: Label;
 })[];
 export type ClassTab = (typeof CLASS_TABS)[number]['label'];
