@@ -6,6 +6,7 @@ export type RealtimeEvent =
   | { type: 'workspace.changed' }
   | { type: 'attendance.changed'; classId: string; version: number }
   | { type: 'absence.requested'; classId: string; requestId: string }
+  | { type: 'post.changed'; classId: string }
   | { type: 'rsvp.changed'; classId: string; eventId: string }
   | { type: 'message.new'; classId: string; conversationId: string; messageId: number; authorId: string | null }
   | { type: 'thread.urgent'; classId: string; conversationId: string; authorId: string | null };
