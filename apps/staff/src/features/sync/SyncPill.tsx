@@ -8,16 +8,16 @@ import { useSyncState } from './hooks';
 import { syncStrings } from './strings';
 import { dotted } from './useWording';
 
-/** The state of sync in a few words. It reads "All saved" only when nothing needs her. */
-export function useSyncSummary(): { label: string; tone: Tone } {
+/** The state of sync: its most urgent part as `label`, and all of it as `whole`. "All saved" means that nothing needs her. */
+export function useSyncSummary(): { label: string; whole: string; tone: Tone } {
   const t = useT(syncStrings);
   const { online, pendingCount, conflicts, notSaved } = useSyncState();
-  const pending = pendingCount > 0 && t('pendingCount', { count: pendingCount });
-  if (notSaved.length > 0)
-    return { label: dotted(t('notSavedCount', { count: notSaved.length }), pending), tone: 'bad' };
-  if (pending || !online) return { label: dotted(!online && t('offline'), pending), tone: 'waiting' };
-  if (conflicts.length > 0) return { label: t('toCheckCount', { count: conflicts.length }), tone: 'waiting' };
-  return { label: t('allSaved'), tone: 'good' };
+  const failed = notSaved.length > 0 && t('notSavedCount', { count: notSaved.length });
+  const waiting = dotted(!online && t('offline'), pendingCount > 0 && t('pendingCount', { count: pendingCount }));
+  const toCheck = conflicts.length > 0 && t('toCheckCount', { count: conflicts.length });
+  const label = failed || waiting || toCheck;
+  if (!label) return { label: t('allSaved'), whole: t('allSaved'), tone: 'good' };
+  return { label, whole: dotted(waiting, failed, toCheck), tone: failed ? 'bad' : 'waiting' };
 }
 
 export function SyncPill() {

@@ -50,7 +50,7 @@ export function SyncScreen() {
 
   return (
     <StaffScreen narrow title={t('title')} parent={homeFor(useWorkspace())}>
-      <Card title={useSyncSummary().label}>
+      <Card title={useSyncSummary().whole}>
         <Text variant="long">{t(online && unsent.length === 0 ? 'nothingWaits' : 'keptHere')}</Text>
         <Text variant="small">{lastSyncAt ? t('lastSync', { when: wording.time(lastSyncAt) }) : t('neverSynced')}</Text>
         <Button label={t('retryNow')} busy={sending && unsent.length > 0} onPress={retry} />

@@ -9,7 +9,7 @@ import { signInWith, signOut } from '@/src/services/session';
 import { useConnection } from '@/src/state/connection';
 import { useSession } from '@/src/state/session';
 import { PASSWORD } from '../../../../server/testing/daycare';
-import { useTestServer } from '../../../../server/testing/harness';
+import { useTestServer as serverForThisFile } from '../../../../server/testing/harness';
 import { startSync } from './start';
 import { useEngine } from './store';
 
@@ -38,7 +38,7 @@ vi.mock('expo-secure-store', () => {
 vi.mock('react-native', () => ({ AppState: {} }));
 vi.mock('@/src/services/server-url', () => ({ API_URL: '' }));
 
-const server = useTestServer();
+const server = serverForThisFile();
 const TODAY = '2027-03-01';
 const DAY = { from: TODAY, to: TODAY } as const;
 const { getAdapter, AxiosError } = await import('axios');
@@ -223,6 +223,7 @@ test('a token refresh that times out signs nobody out and keeps every edit', asy
   expect(useConnection.getState().online).toBe(false);
   expect(useSession.getState().profile.user.id).toBe(site.teacher.userId);
   expect(queued()).toHaveLength(12);
+  expect([view(site.bees.id).pending.size, view(site.bees.id).marks.length]).toEqual([12, 12]);
 
   goOnline();
   await drained();

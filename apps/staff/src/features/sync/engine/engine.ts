@@ -32,8 +32,8 @@ const identify = (device: Device) =>
     return id;
   });
 
-const sameItems = <Item>(a: readonly Item[], b: readonly Item[]) =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
+const startsWith = <Item>(items: readonly Item[], first: readonly Item[]) =>
+  first.every((item, index) => item === items[index]);
 
 /** One user's attendance on one device: cached registers, queued edits, and notices of what went otherwise. */
 export function createEngine({ device, transport, userId, onChange }: Options) {
@@ -87,10 +87,13 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     if (!copy) return void views.delete(key);
     const entries = lane.contents().items.filter((entry) => entry.classId === classId || entry.edit.kind === 'decide');
     const last = views.get(key);
-    if (last?.copy === copy && sameItems(last.entries, entries)) return last.view;
+    // A tap replays only itself, however long the queue has grown.
+    const soFar = last?.copy === copy && startsWith(entries, last.entries) ? last : undefined;
+    if (soFar?.entries.length === entries.length) return soFar.view;
     const { register, syncedAt } = copy;
     const to = range.to > register.to ? range.to : register.to;
-    const next = shareParts(last?.view, { ...replay({ ...register, to }, entries, userId), syncedAt });
+    const start = soFar?.view ?? { ...register, to, syncedAt, pending: new Set<string>() };
+    const next = shareParts(last?.view, replay(start, entries.slice(soFar?.entries.length), userId));
     views.set(key, { copy, entries, view: next });
     return next;
   }

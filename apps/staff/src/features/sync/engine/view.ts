@@ -47,13 +47,13 @@ function decide(requests: AbsenceRequest[], edit: Decision, at: string): Absence
   return upsert(requests, [decided], idOf);
 }
 
-/** The server's copy with the queued edits replayed on it by the server's own rules. */
-export function replay(register: Register, entries: readonly Entry[], userId: string) {
+/** The register with more queued edits replayed on it by the server's own rules. */
+export function replay(register: RegisterView, entries: readonly Entry[], userId: string): RegisterView {
   const author = { userId, nextStamp: (previous = 0) => previous };
   const { marks } = register;
   const days = new Map<string, ReturnType<typeof dayOf>>();
   const written: Mark[] = [];
-  const pending = new Set<string>();
+  const pending = new Set(register.pending);
   let { requests } = register;
 
   function apply(edit: DayEdit) {
