@@ -29,10 +29,14 @@ const stored = ({ manager, bees, children }, date = today()) =>
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  test('24 children with two absences take five taps, and a swipe changes the day', async ({ page, product }) => {
+  test('24 children with two absences take six taps from landing, and a swipe changes the day', async ({
+    page,
+    product,
+  }) => {
     const school = await product.daycare({ children: 24 });
     const { children } = school;
-    await signIn(page, await school.addTeacher());
+    await signIn(page, await school.addTeacher(), null);
+    await button(page, 'Attendance').tap();
     await expectTally(page, 0, 0, 24);
     await expect.poll(() => wholeRowsOnScreen(page)).toBeGreaterThanOrEqual(8);
 

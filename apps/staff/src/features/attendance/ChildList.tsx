@@ -6,7 +6,7 @@ import { searchable } from '@rollbook/core/shared/text';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Column, Row, useWide } from '@/components/layout/Flex';
+import { Column, Row } from '@/components/layout/Flex';
 import { useContentStyle } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -45,7 +45,7 @@ function Top() {
 function Bottom() {
   const t = useT(registerStrings);
   const anybody = useSheet((state) => state.children.length > 0);
-  if (useWide()) {
+  if (useRoomy()) {
     return HAS_KEYBOARD && anybody ? (
       <Text variant="small" color="navy" center style={styles.bottom}>
         {t('keys')}

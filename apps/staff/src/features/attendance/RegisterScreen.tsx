@@ -15,9 +15,11 @@ import { PhonedRequest } from './Notices';
 import { RegisterProvider } from './RegisterProvider';
 import { useRegisterStore } from './store';
 import { Swipe } from './Swipe';
+import { useRoomy } from './useRoomy';
 
 function Body() {
   const wide = useWide();
+  const roomy = useRoomy();
   const store = useRegisterStore();
   const step = useCallback((days: number) => store.goTo(addDays(store.getState().date, days)), [store]);
   return (
@@ -30,7 +32,7 @@ function Body() {
                 <FillAction />
               </Row>
               <RollCallButton />
-              <OtherButtons />
+              {roomy && <OtherButtons />}
             </Row>
           )}
         </DayCard>
