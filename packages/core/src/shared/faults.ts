@@ -198,6 +198,13 @@ export const faults = defineFaults({
     cs: 'Zadejte platné datum včetně roku',
     hu: 'Létező dátumot adjon meg, évszámmal',
   },
+  badTime: {
+    status: 422,
+    en: 'Enter a time like 9:30',
+    el: 'Γράψτε μια ώρα όπως 9:30',
+    cs: 'Zadejte čas ve tvaru 9:30',
+    hu: 'Ilyen formájú időt adjon meg: 9:30',
+  },
   endBeforeStart: {
     status: 422,
     en: 'The end is before the start',

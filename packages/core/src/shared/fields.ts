@@ -48,7 +48,9 @@ export const localDate = z.iso.date().refine((date) => date >= '1900' && date < 
 export const instant = z.iso.datetime();
 
 /** A time on the wall clock, `HH:mm`. */
-export const localTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const localTime = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: ({ input }) => (input ? 'badTime' : 'required') });
 
 export const weekday = z.int().min(1).max(7);
 export const language = z.enum(LANGUAGES);

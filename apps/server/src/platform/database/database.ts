@@ -3,6 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely, sql } from 'kysely';
 import type { Config } from '../config';
+import { groupCommits } from './group-commit';
 import { Scope, WriteScope, type Connection, type Notice, type Transaction } from './scope';
 import type { Tables } from './tables';
 
@@ -17,6 +18,7 @@ export interface Database extends Connection {
 
 /** What differs between the engines: the connection, and how notices reach the other processes. */
 interface Backend extends Connection {
+  transact: <Result>(work: (transaction: Kysely<Tables>) => Promise<Result>) => Promise<Result>;
   beforeCommit?: (transaction: Kysely<Tables>, notices: Notice[]) => Promise<void>;
   afterCommit?: (notices: Notice[]) => void;
   stop?: () => Promise<void>;
@@ -26,9 +28,11 @@ export const sqliteFile = (config: Config) => join(config.DATA_DIR, 'rollbook.sq
 
 async function openSqlite(config: Config, emitter: Database['notices']): Promise<Backend> {
   const { sqliteDialect } = await import('./sqlite');
+  const unscoped = new Kysely<Tables>({ dialect: sqliteDialect(sqliteFile(config)) });
   return {
     engine: 'sqlite',
-    unscoped: new Kysely({ dialect: sqliteDialect(sqliteFile(config)) }),
+    unscoped,
+    transact: groupCommits(unscoped),
     afterCommit: (notices) => notices.forEach((notice) => emitter.emit('notice', notice)),
   };
 }
@@ -36,10 +40,12 @@ async function openSqlite(config: Config, emitter: Database['notices']): Promise
 async function openPostgres(url: string, emitter: Database['notices']): Promise<Backend> {
   const { listen, NOTIFY_CHANNEL, postgresDialect } = await import('./postgres');
   const onNotice = (payload: string) => emitter.emit('notice', JSON.parse(payload) as Notice);
+  const unscoped = new Kysely<Tables>({ dialect: postgresDialect(url) });
   return {
     engine: 'postgres',
     stop: await listen(url, onNotice, () => emitter.emit('gap')),
-    unscoped: new Kysely({ dialect: postgresDialect(url) }),
+    unscoped,
+    transact: (work) => unscoped.transaction().execute(work),
     async beforeCommit(transaction, notices) {
       const payloads = notices.map((notice) => JSON.stringify(notice));
       await sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
@@ -59,7 +65,7 @@ export async function openDatabase(config: Config): Promise<Database> {
 
   const transaction: Database['transaction'] = async (work) => {
     const raised: Notice[] = [];
-    const result = await unscoped.transaction().execute(async (inner) => {
+    const result = await backend.transact(async (inner) => {
       const value = await work({ engine, unscoped: inner, notify: (notice) => void raised.push(notice) });
       if (raised.length > 0) await backend.beforeCommit?.(inner, raised);
       return value;

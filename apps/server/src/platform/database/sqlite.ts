@@ -44,6 +44,8 @@ function open(file: string) {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  // Savepoints keep their undo pages here.
+  connection.pragma('temp_store = MEMORY');
   const statements = new Map<string, Statement>();
   return {
     close: () => void connection.close(),
