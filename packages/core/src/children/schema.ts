@@ -20,6 +20,20 @@ export const childFaults = defineFaults({
     cs: 'Toto není telefonní číslo. Zahraniční začněte znakem +',
     hu: 'Ez nem telefonszám. A külföldit + jellel kezdje',
   },
+  knownByOtherEmail: {
+    status: 422,
+    en: 'This person is already a contact, with another email. Leave this empty for now: you can change it once the child is saved',
+    el: 'Το άτομο είναι ήδη επαφή, με άλλο email. Αφήστε το κενό προς το παρόν: θα μπορείτε να το αλλάξετε μετά την αποθήκευση',
+    cs: 'Tato osoba už je mezi kontakty, s jiným e-mailem. Nechte pole zatím prázdné: po uložení dítěte půjde e-mail změnit',
+    hu: 'Ez a személy már kapcsolattartó, másik e-mail-címmel. Egyelőre hagyja üresen: a gyermek mentése után módosíthatja',
+  },
+  knownByOtherPhone: {
+    status: 422,
+    en: 'This person is already a contact, with another number. Leave this empty for now: you can change it once the child is saved',
+    el: 'Το άτομο είναι ήδη επαφή, με άλλο τηλέφωνο. Αφήστε το κενό προς το παρόν: θα μπορείτε να το αλλάξετε μετά την αποθήκευση',
+    cs: 'Tato osoba už je mezi kontakty, s jiným číslem. Nechte pole zatím prázdné: po uložení dítěte půjde číslo změnit',
+    hu: 'Ez a személy már kapcsolattartó, másik telefonszámmal. Egyelőre hagyja üresen: a gyermek mentése után módosíthatja',
+  },
   bornInFuture: {
     status: 422,
     en: 'The date of birth is in the future',

@@ -10,6 +10,13 @@ export const classFaults = defineFaults({
     cs: 'Ve třídě jsou ještě děti. Před archivací je přesuňte nebo zapište jejich odchod',
     hu: 'A csoportban még vannak gyerekek. Archiválás előtt helyezze át őket, vagy rögzítse a távozásukat',
   },
+  classHasPast: {
+    status: 409,
+    en: 'This class has past registers here, which must not change. Add a class at the other location and move the children to it',
+    el: 'Η τάξη έχει εδώ παλαιότερα παρουσιολόγια, που δεν πρέπει να αλλάξουν. Προσθέστε τάξη στο άλλο παράρτημα και μεταφέρετε εκεί τα παιδιά',
+    cs: 'Třída tu má minulou docházku, která se nesmí změnit. Přidejte třídu v druhé pobočce a děti do ní přesuňte',
+    hu: 'A csoportnak itt korábbi jelenléti ívei vannak, amelyek nem változhatnak. Vegyen fel csoportot a másik telephelyen, és helyezze át oda a gyermekeket',
+  },
   classArchived: {
     status: 409,
     en: 'This class is archived. Restore it first',

@@ -55,6 +55,27 @@ it('shares a contact between siblings, completes her, and invites her once', asy
   expect((await get(child, await addTeacher())).parents[0].siblings).toEqual([]);
 });
 
+it("refuses a sibling's contact with another phone or email, rather than dropping what was typed", async () => {
+  const { jana, child, add, get, manager, bees } = await family({ phone: '601123456' });
+  const before = await get(child);
+  const other = await add([]);
+  const petr = { name: 'Petr Novák', email: newEmail() };
+  for (const [change, fields] of [
+    [{ phone: '602123456' }, { 'parents.1.phone': 'knownByOtherPhone' }],
+    [{ email: newEmail() }, { 'parents.1.email': 'knownByOtherEmail' }],
+  ]) {
+    const body = { ...other, id: undefined, parents: [petr, { ...jana, ...change }] };
+    for (const endpoint of [childrenApi.create, childrenApi.update]) {
+      const answer = await manager.attempt(endpoint, { params: { id: other.id }, body });
+      expect([answer.status, answer.body.fields]).toEqual([422, fields]);
+    }
+  }
+  expect(await get(child)).toEqual(before);
+  expect((await get(other)).parents).toEqual([]);
+  expect((await manager.call(childrenApi.list, { query: { classId: bees.id } })).items).toHaveLength(2);
+  expect((await add([{ ...jana, phone: '' }])).parentIds).toEqual(child.parentIds);
+});
+
 it('keeps apart two people at one address, namesakes, and other institutions', async () => {
   const { jana, child, add } = await family();
   const other = await add([

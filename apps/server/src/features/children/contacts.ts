@@ -1,79 +1,55 @@
-import { randomUUID } from 'node:crypto';
-import type { ContactInput, Parent } from '@rollbook/core/children/schema';
-import { chunks, unique } from '@rollbook/core/shared/collections';
+import type { childFaults, ContactInput, Parent } from '@rollbook/core/children/schema';
+import { unique } from '@rollbook/core/shared/collections';
+import { faults } from '@rollbook/core/shared/faults';
 import type { Language } from '@rollbook/core/shared/strings';
-import { caseless } from '@rollbook/core/shared/text';
 import { replaceLinks } from '#features/parents/links';
 import type { NewRow, WriteScope } from '#platform/database/scope';
+import { contactBook, keysOf, WAYS, type Person, type Way } from './contact-book';
 import { childrenOfParents } from './queries';
 
-type Details = Pick<ContactInput, 'name' | 'email' | 'phone'>;
-type Row = Required<NewRow<'parents'>>;
-
-const WAYS = ['email', 'phone'] as const;
-
-/** Two contacts are one person when the name matches, and so does the email or the phone. */
-const keysOf = (contact: Details) =>
-  WAYS.flatMap((way) => (contact[way] ? [`${contact[way]} ${caseless(contact.name)}`] : []));
-
-/** The stored parents who may be among these contacts. One with no child left is forgotten. */
-async function findKnown(db: WriteScope, contacts: Details[]) {
-  const rows = new Map<string, Row>();
-  for (const way of WAYS) {
-    for (const values of chunks(unique(contacts.flatMap((contact) => contact[way] ?? [])), 500)) {
-      const matches = await db
-        .from('parents')
-        .selectAll('parents')
-        // Repeats the scope in a form that lets SQLite use the index on institution and address.
-        .where('parents.institutionId', '=', db.institutionId)
-        .where(way, 'in', values)
-        .innerJoin('childParents', 'childParents.parentId', 'parents.id')
-        .execute();
-      for (const row of matches) rows.set(row.id, row);
-    }
-  }
-  const known = new Map([...rows.values()].flatMap((row) => keysOf(row).map((key) => [key, row] as const)));
-  return {
-    known,
-    find: (contact: Details) =>
-      keysOf(contact)
-        .map((key) => known.get(key))
-        .find(Boolean),
-  };
+interface Clash {
+  contact: ContactInput;
+  way: Way;
 }
+type Row = Required<NewRow<'parents'>>;
 
 /**
  * Gives each contact a parent id, so that siblings share their parents. A match takes on an email or phone that it
- * lacked, and keeps those that it had. Phones must be E.164 already.
+ * lacked, and keeps those that it had: `clashes` lists what differed. Phones must be E.164 already.
  */
 export async function resolveContacts(db: WriteScope, contacts: ContactInput[], language: Language) {
-  const { known, find } = await findKnown(db, contacts);
-  const added = new Set<Row>();
-  const completed = new Set<Row>();
+  const book = contactBook(db);
+  await book.load(contacts);
+  const added = new Map<Person, Language>();
+  const completed = new Set<Person>();
   const invited = new Set<string>();
   const idOf = new Map<ContactInput, string>();
+  const clashes: Clash[] = [];
   for (const contact of contacts) {
-    let parent = find(contact);
-    if (!parent) {
-      const { name, email, phone } = contact;
-      const unlinked = { inviteStatus: 'pending', linkHash: null, linkMakerId: null } as const;
-      parent = { id: randomUUID(), name, email, phone, language: contact.language ?? language, ...unlinked };
-      added.add(parent);
-      invited.add(parent.id);
-    }
-    for (const way of WAYS) {
-      if (parent[way] || !contact[way]) continue;
-      parent[way] = contact[way];
-      if (!added.has(parent)) completed.add(parent);
-      if (way === 'email' && !parent.linkHash) invited.add(parent.id);
-    }
-    for (const key of keysOf(parent)) known.set(key, parent);
-    idOf.set(contact, parent.id);
+    const { person, isNew, gained, differing } = book.enter(contact);
+    if (isNew) added.set(person, contact.language ?? language);
+    if (gained.length > 0 && !added.has(person)) completed.add(person);
+    if (isNew || (gained.includes('email') && !person.linkHash)) invited.add(person.id);
+    clashes.push(...differing.map((way) => ({ contact, way })));
+    idOf.set(contact, person.id);
   }
-  await db.insert('parents', [...added]);
+  await db.insert(
+    'parents',
+    [...added].map(([person, language]): Row => ({ ...person, language, inviteStatus: 'pending', linkMakerId: null })),
+  );
   for (const { id, email, phone } of completed)
     await db.update('parents').set({ email, phone }).where('id', '=', id).execute();
-  return { idOf, newParentIds: [...invited], completedIds: [...completed].map((parent) => parent.id) };
+  return { idOf, clashes, newParentIds: [...invited], completedIds: [...completed].map((parent) => parent.id) };
+}
+
+/** Refuses a form whose email or phone would be dropped in favour of the one that the same person already has. */
+export function refuseClashes(contacts: ContactInput[], clashes: Clash[]) {
+  if (clashes.length === 0) return;
+  const fields = clashes.map(({ contact, way }): [string, keyof typeof childFaults] => [
+    `parents.${contacts.indexOf(contact)}.${way}`,
+    way === 'email' ? 'knownByOtherEmail' : 'knownByOtherPhone',
+  ]);
+  throw faults.invalid({ fields: Object.fromEntries(fields) });
 }
 
 /** One row for each distinct parent of a child, in the order given. */
@@ -111,7 +87,8 @@ export async function replaceContacts(
   contacts: ContactInput[],
   language: Language,
 ) {
-  const { find } = await findKnown(db, contacts);
+  const book = contactBook(db);
+  await book.load(contacts);
   const edited = new Map<ContactInput, string>();
   const invited: string[] = [];
   for (const contact of contacts) {
@@ -119,12 +96,13 @@ export async function replaceContacts(
     if (!held) continue;
     // A corrected spelling can show her to be a sibling's contact, whom she then joins.
     const stillHerself = keysOf(contact).some((key) => keysOf(held).includes(key));
-    if (!stillHerself && find(contact)) continue;
+    if (!stillHerself && book.find(contact)) continue;
     edited.set(contact, held.id);
     if (await editParent(db, held, contact)) invited.push(held.id);
   }
   const others = contacts.filter((contact) => !edited.has(contact));
-  const { idOf, newParentIds, completedIds } = await resolveContacts(db, others, language);
+  const { idOf, clashes, newParentIds, completedIds } = await resolveContacts(db, others, language);
+  refuseClashes(contacts, clashes);
 
   await db.delete('childParents').where('childId', '=', child.id).execute();
   await db.insert(

@@ -9,7 +9,7 @@ import { requireActiveClass } from '#features/classes/access';
 import { touchClasses } from '#features/classes/versions';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
-import { contactRows, replaceContacts, resolveContacts } from './contacts';
+import { contactRows, refuseClashes, replaceContacts, resolveContacts } from './contacts';
 import { changeEnrolments } from './enrolments';
 import { enrolmentsOf, loadChild } from './queries';
 
@@ -33,7 +33,7 @@ async function classesOfParents(db: WriteScope, parentIds: string[]) {
 export async function addChildren(db: WriteScope, drafts: (NewChild & { startsOn: LocalDate })[], language: Language) {
   await db.lock('institutions', db.institutionId);
   const contacts = drafts.flatMap((draft) => draft.parents);
-  const { idOf, newParentIds, completedIds } = await resolveContacts(db, contacts, language);
+  const { idOf, clashes, newParentIds, completedIds } = await resolveContacts(db, contacts, language);
   await touchClasses(db, [...drafts.map((draft) => draft.classId), ...(await classesOfParents(db, completedIds))]);
   const children = drafts.map((draft) => ({ ...draft, id: draft.id ?? randomUUID() }));
   await db.insert(
@@ -60,7 +60,7 @@ export async function addChildren(db: WriteScope, drafts: (NewChild & { startsOn
     ),
   );
   db.publish({ type: 'workspace.changed' });
-  return { childIds: children.map((child) => child.id), newParentIds };
+  return { childIds: children.map((child) => child.id), newParentIds, clashes };
 }
 
 /** Answers the ids of the parents to invite. */
@@ -98,5 +98,7 @@ export async function addChild(db: WriteScope, caller: Staff, draft: NewChild & 
     .executeTakeFirst();
   if (stored && stored.institutionId !== db.institutionId) throw faults.forbidden();
   if (stored) return changeChild(db, caller, draft.id, draft, now);
-  return (await addChildren(db, [{ ...draft, startsOn: draft.startsOn ?? today }], caller.language)).newParentIds;
+  const added = await addChildren(db, [{ ...draft, startsOn: draft.startsOn ?? today }], caller.language);
+  refuseClashes(draft.parents, added.clashes);
+  return added.newParentIds;
 }

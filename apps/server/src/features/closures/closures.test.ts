@@ -11,8 +11,8 @@ const server = useTestServer();
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 
 /** A daycare with a request from Friday 12 to Tuesday 16 March. */
-async function withRequest(prepare?) {
-  const oaks = await server.daycare({ children: 1 });
+async function withRequest(prepare?, startsOn?) {
+  const oaks = await server.daycare({ children: 1, startsOn });
   const { manager, location, bees, children } = oaks;
   const helpers = {
     close: (from, to = from) =>
@@ -67,8 +67,23 @@ it('applies new open weekdays from today, so that past closed days stay closed',
   expect(days.map((date) => isOpen(opening, date as never))).toEqual([true, false, false, true]);
 });
 
-it('gives a class the open days of its new location', async () => {
-  const { manager, bees, absentDays } = await withRequest();
+it('refuses another location to a class with past days, whose sheets would change', async () => {
+  const { manager, bees, register } = await withRequest(undefined, '2027-02-28');
+  const before = await register();
+  const athens = await manager.call(institutionApi.addLocation, {
+    body: { name: 'Athens', timeZone: 'Europe/Athens' },
+  });
+  const update = (body) => manager.attempt(classesApi.update, { params: { id: bees.id }, body });
+  expect(await update({ name: 'Ants', locationId: athens.id })).toMatchObject({
+    status: 409,
+    body: { fields: { locationId: 'classHasPast' } },
+  });
+  expect(await register()).toEqual(before);
+  expect((await update({ name: 'Ants', locationId: bees.locationId })).body.name).toBe('Ants');
+});
+
+it('gives a class that starts today the open days of its new location', async () => {
+  const { manager, bees, absentDays } = await withRequest(undefined, MARCH.from);
   const body = { name: 'Athens', timeZone: 'Europe/Athens', openWeekdays: [1, 2] };
   const athens = await manager.call(institutionApi.addLocation, { body });
   const moved = await manager.call(classesApi.update, { params: { id: bees.id }, body: { locationId: athens.id } });

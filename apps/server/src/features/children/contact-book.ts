@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import type { Contact } from '@rollbook/core/children/schema';
+import { chunks, unique } from '@rollbook/core/shared/collections';
+import { caseless } from '@rollbook/core/shared/text';
+import type { Scope } from '#platform/database/scope';
+
+export const WAYS = ['email', 'phone'] as const;
+export type Way = (typeof WAYS)[number];
+type Details = Pick<Contact, 'name'> & Partial<Pick<Contact, Way>>;
+export type Person = Contact & { linkHash: string | null };
+
+/** Two contacts are one person when the name matches, and so does the email or the phone. */
+export const keysOf = (contact: Details) =>
+  WAYS.flatMap((way) => (contact[way] ? [`${contact[way]} ${caseless(contact.name)}`] : []));
+
+/** Works out which contacts are one person, among the stored parents and each other. It stores nothing. */
+export function contactBook(db: Scope) {
+  const byKey = new Map<string, Person>();
+  const loaded = new Set<string>();
+  const remember = (person: Person) => keysOf(person).forEach((key) => byKey.set(key, person));
+  const find = (contact: Details) =>
+    keysOf(contact)
+      .map((key) => byKey.get(key))
+      .find(Boolean);
+
+  /** Reads the stored parents who may be among these contacts. One with no child left is forgotten. */
+  async function load(contacts: Details[]) {
+    for (const way of WAYS) {
+      for (const values of chunks(unique(contacts.flatMap((contact) => contact[way] ?? [])), 500)) {
+        const matches = await db
+          .from('parents')
+          .select(['parents.id', 'name', 'email', 'phone', 'linkHash'])
+          // Repeats the scope in a form that lets SQLite use the index on institution and address.
+          .where('parents.institutionId', '=', db.institutionId)
+          .where(way, 'in', values)
+          .innerJoin('childParents', 'childParents.parentId', 'parents.id')
+          .execute();
+        for (const person of matches) {
+          if (!loaded.has(person.id)) remember(person);
+          loaded.add(person.id);
+        }
+      }
+    }
+  }
+
+  /** The person who this contact is. She has `gained` the ways that she lacked, and keeps her own `differing` ones. */
+  function enter(contact: Details) {
+    const known = find(contact);
+    const person = known ?? { id: randomUUID(), name: contact.name, email: null, phone: null, linkHash: null };
+    const gained = WAYS.filter((way) => contact[way] && !person[way]);
+    for (const way of gained) person[way] = contact[way] ?? null;
+    remember(person);
+    const differing = WAYS.filter((way) => contact[way] && contact[way] !== person[way]);
+    return { person, isNew: !known, gained, differing };
+  }
+
+  return { load, find, enter };
+}
