@@ -1,3 +1,4 @@
 import type { Feature } from '#platform/feature';
+import { billingMigration } from './migration';
 
-export const billing: Feature = {};
+export const billing: Feature = { migrations: { '0270-billing': billingMigration } };

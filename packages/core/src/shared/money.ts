@@ -1,0 +1,64 @@
+import bigInt, { type BigInteger } from 'big-integer';
+import { LOCALES, type Language } from './strings';
+
+/*
+ * An amount travels as a decimal string with a point, and is stored in minor units: hundredths, in every currency.
+ * Quantities and unit prices may have a third decimal.
+ */
+
+const PLAIN = /^(\d*)(?:[.,](\d{0,3}))?$/;
+/** Thousands set apart by spaces, or by a mark that cannot be the decimal one: the other follows, or it repeats. */
+const GROUPED = [
+  /^\d{1,3}(\s)\d{3}(?:\s\d{3})*(?:[.,]\d*)?$/,
+  /^\d{1,3}([.,])\d{3}(?:\1\d{3})*(?:\1\d{3}|(?!\1)[.,]\d+)$/,
+];
+
+/**
+ * A number as people type it, with at least `decimals` decimals. A lone comma or point is the decimal mark.
+ * Null for anything else, which includes a sign and a fourth decimal.
+ */
+export function readDecimal(typed: string, decimals = 0): string | null {
+  const text = typed.trim().replace(/\s/g, ' ');
+  const mark = GROUPED.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
+  const [, whole = '', fraction = ''] = PLAIN.exec(mark ? text.split(mark).join('') : text) ?? [];
+  if (!whole && !fraction) return null;
+  const kept = fraction.replace(/0+$/, '').padEnd(decimals, '0');
+  return `${whole.replace(/^0+/, '') || '0'}${kept && `.${kept}`}`;
+}
+
+function thousandths(decimal: string): BigInteger {
+  const [whole, fraction = ''] = decimal.split('.');
+  return bigInt(`${whole}${fraction.padEnd(3, '0')}`);
+}
+
+/** `33550` is "335.50". */
+export function fromMinor(minor: number | BigInteger): string {
+  const digits = minor.toString().padStart(3, '0');
+  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+export const toMinor = (amount: string): number => thousandths(amount).divide(10).toJSNumber();
+
+/** Quantity times price, rounded half up to two decimals. */
+export const multiplyMoney = (quantity: string, price: string): string =>
+  fromMinor(thousandths(quantity).multiply(thousandths(price)).add(5000).divide(10_000));
+
+export const sumMoney = (amounts: readonly string[]): string =>
+  fromMinor(amounts.reduce((sum, amount) => sum.add(thousandths(amount)), bigInt.zero).divide(10));
+
+const formatters = new Map<string, Intl.NumberFormat>();
+
+/** A double holds 15 digits exactly, which is more than an invoice may have. */
+function format(decimal: string, language: Language, currency?: string) {
+  const key = `${language} ${currency}`;
+  const money = currency ? ({ style: 'currency', currency, minimumFractionDigits: 2 } as const) : {};
+  const formatter =
+    formatters.get(key) ?? new Intl.NumberFormat(LOCALES[language], { ...money, maximumFractionDigits: 3 });
+  formatters.set(key, formatter);
+  return formatter.format(Number(decimal));
+}
+
+/** Two decimals in every currency, and the third of a unit price that has one. */
+export const formatMoney = (amount: string, currency: string, language: Language) => format(amount, language, currency);
+
+export const formatQuantity = (quantity: string, language: Language) => format(quantity, language);
