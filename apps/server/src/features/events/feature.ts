@@ -1,3 +1,24 @@
+import { eventsApi } from '@rollbook/core/events/api';
 import type { Feature } from '#platform/feature';
+import { route } from '#platform/http/route';
+import { answerInvitation, listInvitations } from './invitations';
+import { eventsMigration } from './migration';
+import { listEvents, listRsvps, loadEventDetail } from './queries';
+import { createEvent, deleteEvent, remindNonResponders, updateEvent } from './service';
 
-export const events: Feature = {};
+export const events: Feature = {
+  migrations: { '0220-events': eventsMigration },
+  routes: [
+    route(eventsApi.list, ({ db, caller, query, now }) => listEvents(db, caller, query, now)),
+    route(eventsApi.create, (call) => createEvent(call, call.body)),
+    route(eventsApi.get, ({ db, caller, params }) => loadEventDetail(db, caller, params.id)),
+    route(eventsApi.update, (call) => updateEvent(call, call.params.id, call.body)),
+    route(eventsApi.remove, (call) => deleteEvent(call, call.params.id)),
+    route(eventsApi.rsvps, async ({ db, caller, params }) => ({ items: await listRsvps(db, caller, params.id) })),
+    route(eventsApi.remind, (call) => remindNonResponders(call, call.params.id)),
+    route(eventsApi.parentList, ({ db, caller, query, now }) => listInvitations(db, caller, query, now)),
+    route(eventsApi.parentAnswer, ({ db, caller, params, body, now }) =>
+      answerInvitation(db, caller.parentId, params.id, body.answer, now),
+    ),
+  ],
+};

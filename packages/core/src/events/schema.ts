@@ -1,0 +1,117 @@
+import * as z from 'zod';
+import { defineFaults } from '../shared/faults';
+import { blankable, id, instant, line, localDate, text } from '../shared/fields';
+
+export const ANSWERS = ['yes', 'no'] as const;
+export type Answer = (typeof ANSWERS)[number];
+
+export const MAX_DESCRIPTION_LENGTH = 5000;
+const MAX_CLASSES = 500;
+
+/** `2027-03-05T17:00` is on the location's wall clock. With `Z` or an offset it is that very moment. */
+const dateTime = z.iso
+  .datetime({ local: true, offset: true, error: (issue) => (issue.input ? 'badDateTime' : 'required') })
+  .refine((value) => localDate.safeParse(value.slice(0, 10)).success, 'badDateTime');
+
+export const eventInputSchema = z.object({
+  classIds: z.array(id).min(1).max(MAX_CLASSES),
+  title: line(150),
+  start: dateTime,
+  end: dateTime,
+  place: blankable(line(200)),
+  description: blankable(text(MAX_DESCRIPTION_LENGTH)),
+  rsvpDeadline: blankable(dateTime),
+});
+export type EventInput = z.output<typeof eventInputSchema>;
+
+export const newEventSchema = eventInputSchema.extend({ id: id.optional() });
+
+const wallClock = z.object({ date: localDate, time: z.string() });
+export type WallClock = z.output<typeof wallClock>;
+
+const occasionSchema = z.object({
+  id,
+  title: z.string(),
+  start: instant,
+  end: instant,
+  place: z.string().nullable(),
+  description: z.string().nullable(),
+  rsvpDeadline: instant.nullable(),
+  timeZone: z.string(),
+  /** The three moments as the wall clock of `timeZone` shows them. */
+  local: z.object({ start: wallClock, end: wallClock, rsvpDeadline: wallClock.nullable() }),
+});
+/** What staff and parents alike are told of an event. */
+export type Occasion = z.output<typeof occasionSchema>;
+
+export const eventSchema = occasionSchema.extend({ classIds: z.array(id) });
+export type SchoolEvent = z.output<typeof eventSchema>;
+
+export const eventDetailSchema = eventSchema.extend({
+  counts: z.object({ yes: z.int(), no: z.int(), noAnswer: z.int() }),
+  /** Whether the caller may change it and send reminders: all of its classes are hers. */
+  editable: z.boolean(),
+  remindedAt: instant.nullable(),
+});
+export type EventDetail = z.output<typeof eventDetailSchema>;
+
+export const answerSchema = z.object({ answer: z.enum(ANSWERS) });
+
+export const rsvpSchema = answerSchema.extend({ eventId: id, parentId: id, answeredAt: instant });
+
+/** `emailed` of the `sent` were also handed to the outbox for mail. */
+export const followUpSchema = z.object({ sent: z.int(), emailed: z.int() });
+export type FollowUp = z.output<typeof followUpSchema>;
+
+export const invitationSchema = occasionSchema.extend({
+  answer: z.enum(ANSWERS).nullable(),
+  open: z.boolean(),
+  /** The latest follow-up message, in the parent's language. */
+  reminder: z.object({ body: z.string(), sentAt: instant }).nullable(),
+});
+export type Invitation = z.output<typeof invitationSchema>;
+
+export const eventFaults = defineFaults({
+  badDateTime: {
+    status: 422,
+    en: 'Enter a real date and time',
+    el: 'Γράψτε υπαρκτή ημερομηνία και ώρα',
+    cs: 'Zadejte platné datum a čas',
+    hu: 'Létező dátumot és időpontot adjon meg',
+  },
+  skippedTime: {
+    status: 422,
+    en: 'The clocks skip this time on that day',
+    el: 'Αυτή η ώρα δεν υπάρχει εκείνη την ημέρα, λόγω αλλαγής της ώρας',
+    cs: 'Tento čas v ten den kvůli změně času neexistuje',
+    hu: 'Ez az időpont aznap az óraátállítás miatt kimarad',
+  },
+  deadlineAfterStart: {
+    status: 422,
+    en: 'The deadline is after the event starts',
+    el: 'Η προθεσμία είναι μετά την έναρξη της εκδήλωσης',
+    cs: 'Termín pro odpověď je až po začátku akce',
+    hu: 'A határidő az esemény kezdete utánra esik',
+  },
+  mixedTimeZones: {
+    status: 422,
+    en: 'Choose classes that are in one time zone',
+    el: 'Επιλέξτε τμήματα της ίδιας ζώνης ώρας',
+    cs: 'Vyberte třídy ze stejného časového pásma',
+    hu: 'Azonos időzónában lévő csoportokat válasszon',
+  },
+  answersClosed: {
+    status: 409,
+    en: 'The time for answers is over',
+    el: 'Η προθεσμία για απαντήσεις έληξε',
+    cs: 'Čas na odpovědi už vypršel',
+    hu: 'A válaszadási határidő lejárt',
+  },
+  justReminded: {
+    status: 429,
+    en: 'These parents were already reminded within the last hour',
+    el: 'Αυτοί οι γονείς έλαβαν ήδη υπενθύμιση την τελευταία ώρα',
+    cs: 'Tito rodiče už během poslední hodiny připomínku dostali',
+    hu: 'Ezek a szülők az elmúlt egy órában már kaptak emlékeztetőt',
+  },
+});
