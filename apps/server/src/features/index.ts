@@ -2,7 +2,6 @@ import type { Feature } from '#platform/feature';
 import { accounts } from './accounts/feature';
 import { attendance } from './attendance/feature';
 import { billing } from './billing/feature';
-import { calendar } from './calendar/feature';
 import { chat } from './chat/feature';
 import { children } from './children/feature';
 import { classes } from './classes/feature';
@@ -41,7 +40,6 @@ export const features: Feature[] = [
   gallery,
   timetable,
   events,
-  calendar,
   gradebook,
   chat,
   billing,

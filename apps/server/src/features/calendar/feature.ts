@@ -1,3 +1,0 @@
-import type { Feature } from '#platform/feature';
-
-export const calendar: Feature = {};
