@@ -3,7 +3,7 @@ import { registerSchema } from '@rollbook/core/attendance/schema';
 import { addDays, isWithin, type LocalDate } from '@rollbook/core/shared/dates';
 import { instant } from '@rollbook/core/shared/fields';
 import * as z from 'zod';
-import { idOf, markKey, upsert } from './view';
+import { idOf, markKey, upsert, upsertMarks } from './view';
 
 /** The last that the device heard of a class, as it is stored. */
 export const copySchema = z.object({
@@ -62,7 +62,7 @@ export function withReply(copy: Copy, reply: EditReply, ownClass: boolean, now: 
     register: {
       ...register,
       version,
-      marks: upsert(register.marks, marks, markKey),
+      marks: upsertMarks(register.marks, marks),
       requests: upsert(register.requests, requests, idOf),
     },
   };
@@ -76,5 +76,5 @@ export function withStored(mine: Copy | undefined, stored: Copy): Copy {
   if (stored.whole) return stored;
   const stamps = new Map(stored.register.marks.map((mark) => [markKey(mark), mark.stamp]));
   const later = mine.register.marks.filter((mark) => mark.stamp > (stamps.get(markKey(mark)) ?? -1));
-  return { ...stored, register: { ...stored.register, marks: upsert(stored.register.marks, later, markKey) } };
+  return { ...stored, register: { ...stored.register, marks: upsertMarks(stored.register.marks, later) } };
 }

@@ -14,6 +14,18 @@ export const idOf = (item: { id: string }) => item.id;
 export const upsert = <Item>(items: Item[], newer: Item[], keyOf: (item: Item) => string): Item[] =>
   newer.length === 0 ? items : [...new Map([...items, ...newer].map((item) => [keyOf(item), item])).values()];
 
+/** `upsert` for marks. It builds keys only for the days touched, as a class holds thousands. */
+export function upsertMarks(marks: Mark[], newer: Mark[]): Mark[] {
+  const dates = new Set(newer.map((mark) => mark.date));
+  const touched = upsert(
+    marks.filter((mark) => dates.has(mark.date)),
+    newer,
+    markKey,
+  );
+  let next = 0;
+  return marks.map((mark) => (dates.has(mark.date) ? (touched[next++] ?? mark) : mark)).concat(touched.slice(next));
+}
+
 /** `next`, made of the objects of `previous` wherever they are equal, so that React skips their rows. */
 function share<Item>(previous: Item[] | undefined, next: Item[], keyOf: (item: Item) => string): Item[] {
   if (!previous || previous === next) return next;
@@ -77,5 +89,5 @@ export function replay(register: RegisterView, entries: readonly Entry[], userId
     else continue;
     for (const key of keysOf(entry)) pending.add(key);
   }
-  return { ...register, marks: upsert(marks, written, markKey), requests, pending };
+  return { ...register, marks: upsertMarks(marks, written), requests, pending };
 }
