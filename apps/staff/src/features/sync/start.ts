@@ -1,35 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Workspace } from '@rollbook/core/accounts/schema';
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import { v4 as uuid } from 'uuid';
 import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
-import { CACHE_PREFIX } from '@/src/services/storage';
-import { serverNow } from '@/src/state/clock';
 import { useSession } from '@/src/state/session';
 import { createEngine } from './engine/engine';
 import type { Transport } from './engine/transport';
-import { lock } from './lock';
-import type { Device } from './queue/device';
 import { useEngine } from './store';
-
-const device: Device = {
-  disk: {
-    keys: () => AsyncStorage.getAllKeys(),
-    get: (key) => AsyncStorage.getItem(key),
-    set: (key, value) => AsyncStorage.setItem(key, value),
-    remove: (key) => AsyncStorage.removeItem(key),
-  },
-  cachePrefix: CACHE_PREFIX,
-  lock,
-  now: serverNow,
-  newId: () => uuid(),
-  after(ms, run) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
+import { device } from './this-device';
 
 const transport: Transport = {
   sendEdit: (body) => request(attendanceApi.edit, { body }),
