@@ -1,0 +1,1 @@
+export type PostType = 'text' | 'link' | 'audio' | 'document' | 'video' | 'photo' | 'feedback' | 'event' | 'lessonLive';
