@@ -34,7 +34,10 @@ export interface ListSettings extends Pick<ImportFields, 'dateOrder' | 'nameOrde
   classNames: string[];
 }
 
-export type ReadList = Omit<ImportResult, 'known' | 'newClasses' | 'stored'>;
+/** `places` says where each of the `children` first stands in the file. */
+export type ReadList = Omit<ImportResult, 'known' | 'newClasses' | 'stored'> & {
+  places: Pick<Problem, 'row' | 'sheet'>[];
+};
 
 interface Entry extends TableRow {
   cell: (role: Role) => string;
@@ -121,6 +124,7 @@ function readChild(entry: Entry, reading: Reading): ListedChild | { code: string
 function readChildren(entries: Entry[], reading: Reading) {
   const children = new Map<string, ListedChild>();
   const problems: Problem[] = [];
+  const places: ReadList['places'] = [];
   let last: { entry: Entry; child: ListedChild } | undefined;
   for (const entry of entries) {
     const { row, sheet, cell } = entry;
@@ -146,11 +150,12 @@ function readChildren(entries: Entry[], reading: Reading) {
       note('twoClasses', `${fullName(read)}: ${read.className}`, true);
       continue;
     }
+    if (!children.has(childKey(child))) places.push({ row, sheet });
     children.set(childKey(child), child);
     for (const contact of contactsOf(report)) addContact(child.parents, contact, report);
     last = { entry, child };
   }
-  return { children: [...children.values()], problems };
+  return { children: [...children.values()], places, problems };
 }
 
 /** A row's class is in its own cell, in a line above it, the one chosen, or the name of its sheet among several. */
@@ -185,7 +190,7 @@ export function readList(sheets: Sheet[], settings: ListSettings, readPhone: Rea
   const entries = read.flatMap(entriesOf);
   if (entries.length > LIMITS.rows) throw importFaults.listTooLong();
   if (!lists.every(({ roles }) => canMakeChildren(roles))) {
-    return { ...layout, children: [], problems: [], questions: [{ field: 'mapping' }], answered: [] };
+    return { ...layout, children: [], places: [], problems: [], questions: [{ field: 'mapping' }], answered: [] };
   }
 
   const { today, country } = settings;

@@ -4,7 +4,7 @@ import type { App } from '#platform/app';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import { found } from '#platform/http/route';
 import { canMail } from '#platform/outbox/mail';
-import { mailStates } from '#platform/outbox/mail-state';
+import { dropMail, mailStates } from '#platform/outbox/mail-state';
 import { newSecret } from '#platform/secrets';
 
 export const INVITE_TOPIC = 'parentInvite';
@@ -29,7 +29,7 @@ export async function replaceLinks(
   const cases = links.map(({ id, hash }) => sql`when ${id} then ${hash}`);
   const linkHash = sql<string | null>`case id ${sql.join(cases, sql` `)} end`;
   await db.update('parents').set({ linkHash, linkMakerId: makerId }).where('id', 'in', ids).execute();
-  await db.unscoped.deleteFrom('outbox').where('subjectId', 'in', ids).where('topic', '=', INVITE_TOPIC).execute();
+  await dropMail(db, INVITE_TOPIC, ...ids);
 }
 
 export const requireParent = async (db: Scope, id: string) =>

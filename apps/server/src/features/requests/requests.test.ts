@@ -188,8 +188,15 @@ it('withdraws a waiting request whole, and an approved one from tomorrow', async
   await tablet.decide(approved, 'approved');
   server.setNow('2027-03-02T08:00:00Z');
   expect((await withdraw(approved)).body).toMatchObject({ approval: 'approved', to: march(2), days: days(1, 2) });
-  expect((await withdraw(approved)).body.code).toBe('nothingToWithdraw');
+  expect(await withdraw(approved)).toMatchObject({ status: 200, body: { approval: 'approved', days: days(1, 2) } });
   expect(datesOf(await records(1, 5))).toEqual(days(1, 2));
+});
+
+it('refuses to withdraw an approved request whose days have all come', async () => {
+  const { ask, tablet, withdraw } = await family();
+  const approved = await ask(1, 1);
+  await tablet.decide(approved, 'approved');
+  expect((await withdraw(approved)).body.code).toBe('nothingToWithdraw');
 });
 
 describe('later changes', () => {

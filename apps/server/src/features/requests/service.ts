@@ -76,6 +76,16 @@ export async function recordPhonedRequest(db: WriteScope, app: App, caller: Staf
   return request;
 }
 
+/** Only the withdrawal of its later days is logged with a date after a request's end. */
+const wasShortened = (db: Scope, { id, childId, to }: AbsenceRequest) =>
+  db
+    .from('attendanceHistory')
+    .select('date')
+    .where('childId', '=', childId)
+    .where('date', '>', to)
+    .where('requestId', '=', id)
+    .executeTakeFirst();
+
 /** Any of the child's contacts may withdraw. Asking twice changes nothing more. */
 export async function withdrawRequest(
   db: WriteScope,
@@ -87,6 +97,7 @@ export async function withdrawRequest(
   if (!(await isContactOf(db, parentId, request.childId))) throw faults.forbidden();
   if (request.approval === 'withdrawn') return request;
   const left = afterWithdrawal(request, todayOf(stays, now));
+  if (!left && (await wasShortened(db, request))) return request;
   if (!left) throw requestFaults.nothingToWithdraw();
 
   const changed = { ...request, ...left };

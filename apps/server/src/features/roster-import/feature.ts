@@ -4,6 +4,7 @@ import { unique } from '@rollbook/core/shared/collections';
 import { dateIn } from '@rollbook/core/shared/dates';
 import type { Feature } from '#platform/feature';
 import { found, slowRoute } from '#platform/http/route';
+import { findDifferences } from './differences';
 import { readInWorker } from './reader';
 import { findKnown, loadRoll, openClasses, storeChildren } from './service';
 import { readUpload } from './upload';
@@ -27,6 +28,7 @@ export const rosterImport: Feature = {
       });
       const roll = await loadRoll(db);
       const known = await findKnown(roll, list.children);
+      const differences = await findDifferences(db, list, { childIds: roll.ids, classes, today });
       const [isKnown, existing] = [new Set(known), new Set(classNames.map(nameKey))];
       const newClasses = unique(
         list.children.map(({ className }, index) => (isKnown.has(index) ? '' : className)),
@@ -36,7 +38,8 @@ export const rosterImport: Feature = {
       const target = { institutionId, language, locationId, chosen, startsOn: fields.startsOn ?? today };
       const mayStore = fields.commit && list.questions.length === 0;
       const stored = mayStore ? await storeChildren(app.database, target, roll, list.children) : null;
-      return { ...list, known, newClasses, stored };
+      const { places: _, problems, ...rest } = list;
+      return { ...rest, problems: [...problems, ...differences], known, newClasses, stored };
     }),
   ],
 };

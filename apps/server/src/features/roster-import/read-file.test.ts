@@ -180,3 +180,23 @@ it('takes classes from the names of sheets, and says which sheets it passed over
     skippedSheets: ['Notes', 'Staff'],
   });
 });
+
+it('reads a class or a parent merged over several rows for each of them', async () => {
+  const over = (rowSpan, value) => ({ value, rowSpan });
+  const file = await workbook({
+    Notes: [['Bring slippers']],
+    List: [
+      [null, null, null, null, null, null, null],
+      [null, over(2, 'Class'), over(2, 'First name'), over(2, 'Last name'), over(2, 'Born'), 'Parent', 'Email'],
+      [null, null, null, null, null, null, null],
+      [null, over(3, 'Bees'), 'Anna', 'Adler', '2022-01-01', over(2, 'Eva Adler'), over(2, 'eva@example.com')],
+      [null, null, 'Ben', 'Adler', '2023-01-01', null, null],
+      [null, null, null, null, null, null, null],
+      [null, null, 'Cora', 'Cole', '2023-01-01', null, null],
+    ],
+  });
+  const list = await read(file);
+  const family = { className: 'Bees', parents: [{ name: 'Eva Adler', email: 'eva@example.com' }] };
+  expect(list.children).toMatchObject([family, family]);
+  expect(found(list)).toEqual(['7 noClass']);
+});

@@ -21,7 +21,7 @@ export async function readFile(bytes: Buffer, settings: FileSettings): Promise<R
   const text = decode(bytes, settings.encoding);
   if (text === null) {
     const questions = [encodingQuestion(bytes)];
-    return { children: [], problems: [], questions, answered: [], columns: [], skippedSheets: [] };
+    return { children: [], places: [], problems: [], questions, answered: [], columns: [], skippedSheets: [] };
   }
   const list = readList([readText(text)], settings, readPhone);
   if (settings.encoding) list.answered.unshift(encodingQuestion(bytes));

@@ -65,6 +65,42 @@ it('adds nobody the second time, shares parents between siblings and invites nob
   expect(parents).toEqual([{ linkHash: null }, { linkHash: null }]);
 });
 
+const FAMILIES = 'First name,Last name,Date of birth,Class,Parent name,Parent email,Parent phone\n';
+const listed = ({ problems }) => problems.map(({ row, code, value }) => `${row} ${code} ${value}`);
+
+it("names a sibling's phone or email that gives way to the contact's own, in the preview too", async () => {
+  const { run, roll } = await daycare();
+  const first = `${FAMILIES}Anna,Adler,2022-01-03,Bees,Eva Adler,eva@example.com,601555100
+Ben,Adler,2023-01-03,Bees,Eva Adler,eva@example.com,602555200`;
+  const second = `${FAMILIES}Cora,Adler,2024-01-03,Bees,Eva Adler,work@example.com,601555100`;
+  for (const commit of [false, true])
+    expect(listed(await run(first, { commit }))).toEqual(['3 contactDiffers Eva Adler: +420602555200']);
+  for (const commit of [false, true])
+    expect(listed(await run(second, { commit }))).toEqual(['2 contactDiffers Eva Adler: work@example.com']);
+  const eva = { parents: [{ email: 'eva@example.com', phone: '+420601555100' }] };
+  expect(await roll()).toMatchObject([eva, eva, eva]);
+});
+
+it('names what a later list says differently of children who are already here', async () => {
+  const { run, roll, manager } = await daycare();
+  const file = `${FAMILIES}Anna,Adler,2022-01-03,Bees,Eva Adler,eva@example.com,601555100
+Ben,Baker,2023-01-03,Bees,Mark Baker,mark@example.com,
+Cora,Cole,2023-02-03,Bees,,,`;
+  await run(file, { commit: true, startsOn: '2026-09-01' });
+  expect(listed(await run(file.toUpperCase()))).toEqual([]);
+  const cora = (await roll()).find(({ firstName }) => firstName === 'Cora');
+  await manager.call(childrenApi.move, { body: { childIds: [cora.id], classId: null, from: '2027-02-01' } });
+  const before = await roll();
+
+  const later = file.replace('2022-01-03,Bees', '2022-01-03,Owls').replace('mark@example.com,', '$&602555200');
+  expect(listed(await run(later, { commit: true }))).toEqual([
+    '2 knownInOtherClass Anna Adler: Owls',
+    '3 knownWithoutContact Ben Baker: Mark Baker · mark@example.com · +420602555200',
+    '4 knownButLeft Cora Cole',
+  ]);
+  expect(await roll()).toEqual(before);
+});
+
 it('adds no child or class twice when two imports run at once', async () => {
   const { run, roll, manager } = await daycare();
   const rows = Array.from({ length: 1500 }, (_, n) => `Child,Number ${n},2022-01-${10 + (n % 20)},Room ${n % 3}`);

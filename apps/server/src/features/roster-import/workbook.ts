@@ -5,6 +5,7 @@ import { utcDateOf } from '@rollbook/core/shared/dates';
 import { Fault } from '@rollbook/core/shared/faults';
 import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
+import { fillMergedCells, sheetSources } from './merged-cells';
 
 const FILLED_ROW = /<\/(v|is)><\/c><\/row>/g;
 
@@ -26,11 +27,16 @@ function unpack(bytes: Buffer) {
 
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    const sheets = await readWorkbook(Buffer.from(zipSync(unpack(bytes), { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((cells) => cells.map((cell) => (cell instanceof Date ? utcDateOf(cell) : String(cell ?? '')))),
-    }));
+    const parts = unpack(bytes);
+    const sheets = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 })));
+    const sources = sheetSources(parts);
+    return sheets.map(({ sheet, data }, index) => {
+      const rows = data.map((cells) =>
+        cells.map((cell) => (cell instanceof Date ? utcDateOf(cell) : String(cell ?? ''))),
+      );
+      fillMergedCells(rows, sources[index] ?? '');
+      return { name: sheet, rows };
+    });
   } catch (error) {
     throw error instanceof Fault ? error : importFaults.notAList();
   }

@@ -18,7 +18,7 @@ export async function mailStates(db: Connection, topic: string, subjectIds: stri
   return states;
 }
 
-/** Forgets the mail about a record, so that one which still waits never goes out with a dead link. */
-export async function dropMail(db: Transaction, topic: string, subjectId: string) {
-  await db.unscoped.deleteFrom('outbox').where('subjectId', '=', subjectId).where('topic', '=', topic).execute();
+/** Forgets the mail about these records, so that one which still waits never goes out with a dead link. */
+export async function dropMail(db: Transaction, topic: string, ...subjectIds: string[]) {
+  await db.unscoped.deleteFrom('outbox').where('subjectId', 'in', subjectIds).where('topic', '=', topic).execute();
 }

@@ -121,7 +121,7 @@ it('withdraws a waiting request, twice without harm, and only the future of an a
   await decide(again, 'approved');
   server.setNow('2027-03-09T08:00:00Z');
   expect((await open(url)).source).toContain('Withdraw the days after today?');
-  await withdraw(again);
+  expect([(await withdraw(again)).status, (await withdraw(again)).status]).toEqual([200, 200]);
   expect(await stored()).toContainEqual(
     expect.objectContaining({ approval: 'approved', days: ['2027-03-08', '2027-03-09'] }),
   );

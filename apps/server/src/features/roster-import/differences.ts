@@ -1,0 +1,70 @@
+import { setImmediate } from 'node:timers/promises';
+import { fullName } from '@rollbook/core/children/names';
+import type { Contact } from '@rollbook/core/children/schema';
+import { childKey, nameKey } from '@rollbook/core/roster-import/names';
+import type { ReadList } from '@rollbook/core/roster-import/read-list';
+import type { ListedChild, ListedContact, Problem } from '@rollbook/core/roster-import/schema';
+import { chunks, groupBy } from '@rollbook/core/shared/collections';
+import type { LocalDate } from '@rollbook/core/shared/dates';
+import { contactBook, WAYS } from '#features/children/contact-book';
+import { enrolmentsOf, loadChildren } from '#features/children/queries';
+import type { Scope } from '#platform/database/scope';
+
+const PER_QUERY = 200;
+
+type Difference = [code: string, value: string];
+
+interface Stored {
+  /** By `childKey`. */
+  childIds: ReadonlyMap<string, string>;
+  /** The open classes of the location that the list is for. */
+  classes: { id: string; name: string }[];
+  today: LocalDate;
+}
+
+const describe = ({ name, email, phone }: ListedContact) => [name, email, phone].filter(Boolean).join(' · ');
+
+const holds = (held: Contact, listed: ListedContact) =>
+  nameKey(held.name) === nameKey(listed.name) && WAYS.every((way) => !listed[way] || listed[way] === held[way]);
+
+/** What the list says that storing it will not take over: an import changes no child or contact that is already here. */
+export async function findDifferences(db: Scope, list: ReadList, { childIds, classes, today }: Stored) {
+  const book = contactBook(db);
+  const classKeys = new Map(classes.map(({ id, name }) => [id, nameKey(name)]));
+  const problems: Problem[] = [];
+
+  const ofNewChild = ({ parents }: ListedChild) =>
+    parents.flatMap((contact) =>
+      book.enter(contact).differing.map((way): Difference => ['contactDiffers', `${contact.name}: ${contact[way]}`]),
+    );
+
+  function ofKnownChild(child: ListedChild, contacts: Contact[], stays: { classId: string; to: LocalDate | null }[]) {
+    const name = fullName(child);
+    const ahead = stays.filter(({ to }) => to === null || to >= today);
+    const differences = child.parents
+      .filter((listed) => !contacts.some((held) => holds(held, listed)))
+      .map((listed): Difference => ['knownWithoutContact', `${name}: ${describe(listed)}`]);
+    if (ahead.length === 0) differences.unshift(['knownButLeft', name]);
+    else if (child.className && !ahead.some(({ classId }) => classKeys.get(classId) === nameKey(child.className)))
+      differences.unshift(['knownInOtherClass', `${name}: ${child.className}`]);
+    return differences;
+  }
+
+  for (const part of chunks([...list.children.entries()], PER_QUERY)) {
+    const batch = part.map(([index, child]) => ({
+      child,
+      place: list.places[index],
+      id: childIds.get(childKey(child)),
+    }));
+    const ids = batch.flatMap(({ id }) => id ?? []);
+    const contacts = new Map((await loadChildren(db, ids)).map(({ id, parents }) => [id, parents]));
+    const stays = groupBy(ids.length > 0 ? await enrolmentsOf(db, ids) : [], (stay) => stay.childId);
+    await book.load(batch.flatMap(({ child, id }) => (id ? [] : child.parents)));
+    for (const { child, place, id } of batch) {
+      const differences = id ? ofKnownChild(child, contacts.get(id) ?? [], stays.get(id) ?? []) : ofNewChild(child);
+      if (place) problems.push(...differences.map(([code, value]) => ({ ...place, code, value, skipped: false })));
+    }
+    await setImmediate();
+  }
+  return problems;
+}
