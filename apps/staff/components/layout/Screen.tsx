@@ -62,8 +62,8 @@ export function Screen({ ground = 'gold', header, footer, floating, scroll = tru
             )}
           </View>
           {footer && (
-            <View style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: space.sm + bottom }]}>
-              {footer}
+            <View style={[styles.bar, { paddingBottom: space.sm + bottom }]}>
+              <View style={[content, styles.footer]}>{footer}</View>
             </View>
           )}
         </View>
@@ -86,12 +86,6 @@ const styles = StyleSheet.create({
   },
   content: { width: '100%', alignSelf: 'center', paddingTop: space.xs, paddingBottom: 96, gap: space.md },
   floating: { position: 'absolute' },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingTop: space.sm,
-    backgroundColor: colors.card,
-    boxShadow: shadows.raised,
-  },
+  bar: { backgroundColor: colors.card, boxShadow: shadows.raised },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm, paddingBottom: 0 },
 });

@@ -35,7 +35,7 @@ const closuresSince = prepared((db, args: { locationId: string; from: LocalDate 
 const lessonsOf = prepared((db, args: { classId: string }) =>
   db
     .from('slots')
-    .leftJoin('members', 'members.id', 'slots.teacherId')
+    .leftJoin('members', (join) => join.onRef('members.id', '=', 'slots.teacherId').on('members.status', '=', 'active'))
     .leftJoin('users', 'users.id', 'members.userId')
     .select([
       'slots.id',

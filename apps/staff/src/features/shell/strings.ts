@@ -15,7 +15,7 @@ export const shellStrings = defineStrings('shell', {
   billing: { en: 'Invoices', el: 'Τιμολόγια', cs: 'Faktury', hu: 'Számlák' },
   reports: { en: 'Reports', el: 'Αναφορές', cs: 'Přehledy', hu: 'Kimutatások' },
   settings: { en: 'Settings', el: 'Ρυθμίσεις', cs: 'Nastavení', hu: 'Beállítások' },
-  children: { en: 'Children', el: 'Παιδιά', cs: 'Děti', hu: 'Gyerekek' },
+  children: { en: 'Children', el: 'Παιδιά', cs: 'Děti', hu: 'Gyermekek' },
   timetable: { en: 'Timetable', el: 'Πρόγραμμα', cs: 'Rozvrh', hu: 'Órarend' },
   gradebook: { en: 'Gradebook', el: 'Βαθμολόγιο', cs: 'Hodnocení', hu: 'Értékelés' },
   gallery: { en: 'Gallery', el: 'Συλλογή', cs: 'Galerie', hu: 'Galéria' },
