@@ -1,3 +1,4 @@
 import type { Feature } from '#platform/feature';
+import { galleryMigration } from './migration';
 
-export const gallery: Feature = {};
+export const gallery: Feature = { migrations: { '0250-gallery': galleryMigration } };

@@ -1,3 +1,18 @@
+import { mediaApi } from '@rollbook/core/media/api';
 import type { Feature } from '#platform/feature';
+import { slowRoute } from '#platform/http/route';
+import { downloadRoute } from './download';
+import { mediaMigration } from './migration';
+import { receiveUpload } from './receive';
+import { orphansJob, releasedJob } from './sweep';
 
-export const media: Feature = {};
+export const media: Feature = {
+  migrations: { '0200-media': mediaMigration },
+  jobs: [releasedJob, orphansJob],
+  routes: [
+    ...[mediaApi.upload, mediaApi.parentUpload].map((endpoint) =>
+      slowRoute(endpoint, ({ app, caller, request }) => receiveUpload(app, caller, request, endpoint.multipart)),
+    ),
+    downloadRoute,
+  ],
+};

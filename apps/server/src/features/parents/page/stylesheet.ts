@@ -38,6 +38,11 @@ h3 { font-size: 1rem }
 a { color: ${colors.navy}; font-weight: 700 }
 img, video, audio { display: block; max-width: 100%; border-radius: 15px }
 video, audio { width: 100% }
+video { max-height: 70vh; background: ${colors.night} }
+.photo img { max-height: 70vh }
+.tiles { display: grid; grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr)); gap: 8px }
+.tiles img { width: 100%; aspect-ratio: 1; object-fit: cover }
+.tiles > :not(.photo) { grid-column: 1 / -1 }
 :focus-visible { outline: 3px solid ${colors.bronze}; outline-offset: 2px }
 
 header { padding: 16px 20px; border: 1px solid ${colors.gold}; border-radius: 28px; background: ${colors.navy}; text-align: center }
@@ -69,6 +74,7 @@ legend { margin-bottom: 4px }
 .chip, .button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 46px; padding: 4px 14px;
   border: 1px solid ${colors.gold}; background: ${colors.white}; color: ${colors.navy}; font: inherit; text-decoration: none; cursor: pointer }
 .chip { border-radius: 23px; font-size: .9375rem; font-weight: 700 }
+label.chip { flex: 1 1 40% }
 .chip input { flex: none; width: 18px; height: 18px; margin: 0; accent-color: ${colors.brightGold} }
 .chip[aria-current], .action { ${CHOSEN} }
 .chip:has(:checked) { ${CHOSEN} }

@@ -1,0 +1,9 @@
+import { mediaApi } from '@rollbook/core/media/api';
+import { formOf, samplePdf } from '#testing/media';
+
+const input = () => ({ body: formOf('document', samplePdf()) });
+
+export const access = [
+  { endpoint: mediaApi.upload, own: true, input },
+  { endpoint: mediaApi.parentUpload, own: true, input },
+];

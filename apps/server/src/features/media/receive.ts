@@ -1,0 +1,56 @@
+import { finished } from 'node:stream/promises';
+import { checkLimits, mediaFaults, type Media, type MediaKind } from '@rollbook/core/media/schema';
+import { faults } from '@rollbook/core/shared/faults';
+import { parseInput } from '@rollbook/core/shared/fields';
+import type { FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import type { App } from '#platform/app';
+import { spend, type Limit } from '#platform/rate-limit';
+import { DAY, MINUTE } from '#platform/time';
+import type { Owner } from './attachments';
+import { storeUpload } from './store';
+
+/** Room for the other fields and the multipart framing. */
+const ENVELOPE = 2 ** 16;
+/** A sender that has gone silent for this long is gone, and its half of a file is removed. */
+const SILENCE = 2 * MINUTE;
+
+const BY_STAFF: Limit = { name: 'uploads', most: 5000, per: DAY };
+const BY_PARENTS: Limit = { name: 'uploads', most: 100, per: DAY };
+
+type Fields = z.ZodType<{ kind: MediaKind }>;
+
+async function* piecesOf(request: FastifyRequest, file: AsyncIterable<Buffer>) {
+  request.raw.setTimeout(SILENCE);
+  try {
+    yield* file;
+  } catch {
+    throw mediaFaults.uploadCutOff();
+  } finally {
+    request.raw.setTimeout(0);
+  }
+}
+
+async function readAndStore(app: App, owner: Owner, request: FastifyRequest, schema: Fields) {
+  await ('userId' in owner ? spend(app, BY_STAFF, owner.userId) : spend(app, BY_PARENTS, owner.parentId));
+  const limits = { fileSize: Infinity, fieldSize: 1024, files: 1, fields: 8 };
+  const part = await request.file({ limits }).catch(() => {
+    throw faults.malformed();
+  });
+  if (!part) throw faults.invalid({ fields: { file: 'required' } });
+  const field = part.fields.kind;
+  const { kind } = parseInput(schema, { kind: field && 'value' in field ? field.value : undefined });
+  checkLimits(kind, Number(request.headers['content-length'] ?? 0) - ENVELOPE);
+  return storeUpload(app, owner, kind, piecesOf(request, part.file), part.filename);
+}
+
+/** Stores the `file` of a multipart request. */
+export async function receiveUpload(app: App, owner: Owner, request: FastifyRequest, schema: Fields): Promise<Media> {
+  try {
+    return await readAndStore(app, owner, request, schema);
+  } finally {
+    // The rest is read and thrown away. Closing on a client that is still sending would lose it the answer.
+    request.raw.unpipe().resume();
+    if (request.headers.connection === 'close') await finished(request.raw).catch(() => undefined);
+  }
+}

@@ -1,0 +1,130 @@
+import chevronLeft from '@iconify-icons/mdi/chevron-left';
+import chevronRight from '@iconify-icons/mdi/chevron-right';
+import close from '@iconify-icons/mdi/close';
+import { mediaWords } from '@rollbook/core/media/text';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { colors, space } from '@/src/theme/tokens';
+import type * as Av from './av';
+import { Picture } from './Picture';
+import type { Shown } from './shown';
+import { mediaStrings } from './strings';
+
+function Playing({ uri, onError }: { uri: string; onError: () => void }) {
+  // Both are fixed at the start: a renewed address must not restart the video.
+  const [first] = useState({ uri, onError });
+  const [av, setAv] = useState<typeof Av>();
+  useEffect(() => void import('./av').then(setAv, first.onError), [first]);
+  return av ? <av.VideoPlayer uri={first.uri} onError={onError} /> : <Spinner />;
+}
+
+function Stage({ item }: { item: Shown }) {
+  const t = useT(mediaStrings);
+  const retry = useT(common)('retry');
+  const word = useT(mediaWords)(item.kind);
+  const [failedUri, setFailedUri] = useState<string>();
+
+  function fail() {
+    setFailedUri(item.uri);
+    item.onError?.();
+  }
+
+  if (failedUri === item.uri) {
+    return (
+      <Notice tone="bad" text={t(item.kind === 'video' ? 'cannotPlay' : 'cannotShow')}>
+        <Button kind="secondary" label={retry} onPress={() => setFailedUri(undefined)} />
+      </Notice>
+    );
+  }
+  if (item.kind === 'video') return <Playing uri={item.uri} onError={fail} />;
+  return (
+    <>
+      <Picture uri={item.thumbnailUri} alt="" fit="contain" />
+      <Picture uri={item.uri} alt={word} fit="contain" onError={fail} />
+    </>
+  );
+}
+
+interface Props {
+  items: Shown[];
+  index: number;
+  onMove?: (index: number) => void;
+  onClose: () => void;
+  /** Buttons and notices under the picture. */
+  children?: ReactNode;
+}
+
+/** A photo or a video over the whole screen. Open while it is rendered. */
+export function Viewer({ items, index, onMove, onClose, children }: Props) {
+  const t = useT(mediaStrings);
+  const words = useT(mediaWords);
+  const closeLabel = useT(common)('close');
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const move = (step: number) => items[index + step] && onMove?.(index + step);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const onKey = ({ key, target }: KeyboardEvent) =>
+      !(target instanceof HTMLVideoElement) && key.startsWith('Arrow') && move(/Left|Up/.test(key) ? -1 : 1);
+    document.addEventListener('keydown', onKey);
+    return () => document.removeEventListener('keydown', onKey);
+  });
+
+  const item = items[index];
+  if (!item) return null;
+  const edges = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <Modal statusBarTranslucent aria-label={words(item.kind)} onRequestClose={onClose}>
+      <View style={[styles.viewer, edges]}>
+        <Row style={styles.bar}>
+          <IconButton on="dark" icon={close} label={closeLabel} onPress={onClose} />
+          <Text role="status" variant="row" color="white" style={styles.count}>
+            {items.length > 1 ? `${index + 1} / ${items.length}` : words(item.kind)}
+          </Text>
+          {items.length > 1 && (
+            <>
+              <IconButton
+                on="dark"
+                icon={chevronLeft}
+                label={t('previous')}
+                disabled={index === 0}
+                onPress={() => move(-1)}
+              />
+              <IconButton
+                on="dark"
+                icon={chevronRight}
+                label={t('next')}
+                disabled={index === items.length - 1}
+                onPress={() => move(1)}
+              />
+            </>
+          )}
+        </Row>
+        <View style={styles.stage}>
+          <Stage key={item.id} item={item} />
+        </View>
+        {children && (
+          <Row wrap style={styles.bar}>
+            {children}
+          </Row>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.night },
+  bar: { padding: space.md, justifyContent: 'center' },
+  count: { flex: 1, paddingLeft: space.xs },
+  stage: { flex: 1, justifyContent: 'center' },
+});
