@@ -5,7 +5,7 @@ import { blankable, id, instant, line, localDate, text } from '../shared/fields'
 export const ANSWERS = ['yes', 'no'] as const;
 export type Answer = (typeof ANSWERS)[number];
 
-export const MAX_DESCRIPTION_LENGTH = 5000;
+const MAX_DESCRIPTION_LENGTH = 5000;
 const MAX_CLASSES = 500;
 
 /** `2027-03-05T17:00` is on the location's wall clock. With `Z` or an offset it is that very moment. */
@@ -86,17 +86,17 @@ export const eventFaults = defineFaults({
     cs: 'Tento čas v ten den kvůli změně času neexistuje',
     hu: 'Ez az időpont aznap az óraátállítás miatt kimarad',
   },
-  deadlineAfterStart: {
+  deadlineAfterEnd: {
     status: 422,
-    en: 'The deadline is after the event starts',
-    el: 'Η προθεσμία είναι μετά την έναρξη της εκδήλωσης',
-    cs: 'Termín pro odpověď je až po začátku akce',
-    hu: 'A határidő az esemény kezdete utánra esik',
+    en: 'The deadline is after the event ends',
+    el: 'Η προθεσμία είναι μετά τη λήξη της εκδήλωσης',
+    cs: 'Termín pro odpověď je až po skončení akce',
+    hu: 'A határidő az esemény vége utánra esik',
   },
   mixedTimeZones: {
     status: 422,
     en: 'Choose classes that are in one time zone',
-    el: 'Επιλέξτε τμήματα της ίδιας ζώνης ώρας',
+    el: 'Επιλέξτε τάξεις της ίδιας ζώνης ώρας',
     cs: 'Vyberte třídy ze stejného časového pásma',
     hu: 'Azonos időzónában lévő csoportokat válasszon',
   },

@@ -29,6 +29,8 @@ export const eventWords = defineStrings('eventWords', {
   },
 });
 
+export const ANSWER_TONES = { yes: 'good', no: 'bad' } as const;
+
 const momentText = ({ date, time }: WallClock, language: Language) =>
   `${formatsFor(language).date(date, 'full')}, ${time}`;
 

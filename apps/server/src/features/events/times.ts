@@ -30,6 +30,6 @@ export function storedTimes(input: Pick<EventInput, 'start' | 'end' | 'rsvpDeadl
   const [firstDay, lastDay] = [wallClockOf(start, timeZone).date, wallClockOf(end, timeZone).date];
   if (end < start) throw faults.endBeforeStart({ field: 'end' });
   if (daysBetween(firstDay, lastDay) >= MAX_EVENT_DAYS) throw faults.rangeTooLong({ field: 'end' });
-  if (rsvpDeadline && rsvpDeadline > start) throw eventFaults.deadlineAfterStart({ field: 'rsvpDeadline' });
+  if (rsvpDeadline && rsvpDeadline > end) throw eventFaults.deadlineAfterEnd({ field: 'rsvpDeadline' });
   return { start, end, rsvpDeadline, timeZone, firstDay, lastDay };
 }

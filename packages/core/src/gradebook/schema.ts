@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import { defineFaults } from '../shared/faults';
+import { blankable, id, line, localDate, text } from '../shared/fields';
+
+export const SCALES = ['num10', 'letter', 'qualifier'] as const;
+export type Scale = (typeof SCALES)[number];
+
+export const MAX_TYPED_LENGTH = 60;
+
+export const assessmentInputSchema = z.object({ name: line(), date: localDate, scale: z.enum(SCALES) });
+export type AssessmentInput = z.output<typeof assessmentInputSchema>;
+
+export const newAssessmentSchema = assessmentInputSchema.extend({ id: id.optional(), classId: id });
+
+export const assessmentSchema = assessmentInputSchema.extend({ id, classId: id });
+export type Assessment = z.output<typeof assessmentSchema>;
+
+/** A field that is left out stays as it is. Null or blank clears it. */
+export const gradeInputSchema = z.object({
+  value: blankable(z.string().max(MAX_TYPED_LENGTH)).optional(),
+  comment: blankable(text(1000)).optional(),
+});
+export type GradeInput = z.output<typeof gradeInputSchema>;
+
+export const gradeSchema = z.object({
+  assessmentId: id,
+  childId: id,
+  value: z.string().nullable(),
+  comment: z.string().nullable(),
+});
+export type Grade = z.output<typeof gradeSchema>;
+
+/** Two decimals, as in `8.50`. Null without a grade on the num10 scale. */
+const average = z.string().nullable();
+
+export const gradebookSchema = z.object({
+  items: z.array(assessmentSchema.extend({ grades: z.array(gradeSchema), average })),
+  /** Each average covers all of the class's assessments, on this page or not. */
+  children: z.array(
+    z.object({ id, firstName: z.string(), lastName: z.string(), birthDate: localDate, left: z.boolean(), average }),
+  ),
+  next: z.string().optional(),
+});
+export type Gradebook = z.output<typeof gradebookSchema>;
+export type GradedAssessment = Gradebook['items'][number];
+export type GradedChild = Gradebook['children'][number];
+
+export const gradebookFaults = defineFaults({
+  notOneToTen: {
+    status: 422,
+    en: 'Enter a whole number from 1 to 10',
+    el: 'Γράψτε έναν ακέραιο από 1 έως 10',
+    cs: 'Zadejte celé číslo od 1 do 10',
+    hu: '1 és 10 közötti egész számot adjon meg',
+  },
+  notALetter: {
+    status: 422,
+    en: 'Enter a letter from A to F',
+    el: 'Γράψτε ένα λατινικό γράμμα από A έως F',
+    cs: 'Zadejte písmeno od A do F',
+    hu: 'A és F közötti betűt adjon meg',
+  },
+  notAQualifier: {
+    status: 422,
+    en: 'Enter Excellent, Good, Sufficient or Needs support',
+    el: 'Γράψτε Άριστα, Καλά, Επαρκώς ή Χρειάζεται στήριξη',
+    cs: 'Zadejte Výborně, Dobře, Dostatečně nebo Potřebuje podporu',
+    hu: 'Ezek egyikét adja meg: Kiváló, Jó, Megfelelő, Támogatást igényel',
+  },
+  scaleInUse: {
+    status: 422,
+    en: 'The scale cannot change while the assessment has grades',
+    el: 'Η κλίμακα δεν αλλάζει όσο η αξιολόγηση έχει βαθμούς',
+    cs: 'Stupnici nelze změnit, dokud jsou u hodnocení známky',
+    hu: 'A skála nem módosítható, amíg az értékelésben jegyek vannak',
+  },
+});
