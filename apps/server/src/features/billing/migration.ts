@@ -1,3 +1,4 @@
+import type { InvoiceStatus, LogEntry } from '@rollbook/core/billing/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { index, mentions, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
 import type { Flag, Owned } from '#platform/database/tables';
@@ -31,7 +32,7 @@ declare module '#platform/database/tables' {
       parentId: string | null;
       planId: string | null;
       planMonth: string | null;
-      status: 'draft' | 'sent' | 'paid' | 'overdue' | 'void';
+      status: InvoiceStatus;
       lines: string;
       /** In hundredths. */
       total: number;
@@ -57,7 +58,7 @@ declare module '#platform/database/tables' {
     invoiceLog: Owned & {
       id: string;
       invoiceId: string;
-      kind: 'sent' | 'automatic' | 'manual' | 'corrected';
+      kind: LogEntry['kind'];
       at: string;
       userId: string | null;
       /** JSON, for a correction: what the invoice said until then. */
@@ -89,7 +90,7 @@ export const billingMigration: Migration = async (db) => {
     .addColumn('nextOn', 'text')
     .addColumn('billedMonth', 'text')
     .execute();
-  for (const columns of [['institutionId', 'position'], ['nextOn'], ['childId'], ['parentId']])
+  for (const columns of [['institutionId', 'position'], ['nextOn', 'institutionId'], ['childId'], ['parentId']])
     await index(db, 'billingPlans', columns).execute();
 
   await keptTable('invoices')

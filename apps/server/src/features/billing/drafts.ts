@@ -1,0 +1,70 @@
+import { totalOf, type Line } from '@rollbook/core/billing/lines';
+import { invoiceNumber, nextReminderOn } from '@rollbook/core/billing/rules';
+import { toMinor } from '@rollbook/core/shared/money';
+import type { WriteScope } from '#platform/database/scope';
+import { payerOf, type Family } from './families';
+import { loadSettings, storeSettings } from './settings';
+import { nextPosition, type InvoiceRow } from './store';
+
+export const chargeColumns = (lines: Line[]) => ({ lines: JSON.stringify(lines), total: toMinor(totalOf(lines)) });
+
+export interface Draft {
+  row: InvoiceRow;
+  family: Family;
+}
+
+type Order = Pick<InvoiceRow, 'id' | 'childId' | 'parentId' | 'dueDate'> &
+  Partial<Pick<InvoiceRow, 'planId' | 'planMonth'>> & { lines: Line[]; family: Family };
+
+/** Drafts that are not stored yet. */
+export async function draftsOf(db: WriteScope, orders: Order[]): Promise<Draft[]> {
+  const { currency } = await db.institution();
+  const first = await nextPosition(db, 'invoices');
+  return orders.map(({ family, lines, ...order }, index) => ({
+    family,
+    row: {
+      planId: null,
+      planMonth: null,
+      ...order,
+      ...chargeColumns(lines),
+      institutionId: db.institutionId,
+      position: first + index,
+      locationId: family.locationId,
+      status: 'draft',
+      currency,
+      number: null,
+      issueDate: null,
+      childName: null,
+      payerName: null,
+      seller: null,
+      paidOn: null,
+      paymentRef: null,
+      remindersSent: 0,
+      remindedOn: null,
+      nextReminderOn: null,
+      lastReminderAt: null,
+      lastManualAt: null,
+    },
+  }));
+}
+
+/** Takes the next numbers, and answers these drafts as sent invoices for the caller to store in the same transaction. */
+export async function issue(db: WriteScope, drafts: Draft[]): Promise<InvoiceRow[]> {
+  const { prefix, seller, sequence } = await loadSettings(db);
+  await storeSettings(db, { sequence: sequence + drafts.length });
+  return drafts.map(({ row, family }, index) => {
+    const payer = payerOf(family, row.parentId);
+    return {
+      ...row,
+      status: 'sent',
+      number: invoiceNumber(prefix, sequence + index + 1),
+      issueDate: family.today,
+      locationId: family.locationId,
+      childName: family.childName,
+      parentId: payer?.id ?? null,
+      payerName: payer?.name ?? null,
+      seller,
+      nextReminderOn: nextReminderOn(row),
+    };
+  });
+}

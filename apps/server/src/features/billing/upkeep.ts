@@ -1,0 +1,110 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { nextReminderOn } from '@rollbook/core/billing/rules';
+import { chunks, groupBy } from '@rollbook/core/shared/collections';
+import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
+import { toInstitution } from '#features/institution/workspace';
+import type { App } from '#platform/app';
+import type { Scope, WriteScope } from '#platform/database/scope';
+import type { Job } from '#platform/jobs';
+import { announce } from './notices';
+import { duePlanIds, runPlans } from './plan-runs';
+import { BATCH_SIZE, lockBilling } from './store';
+
+const isBillingOn = async (db: Scope) => toInstitution(await db.institution()).enabledModules.includes('billing');
+
+/** Works through rows that looked due, in short transactions. `work` checks them again, as another process may have been first. */
+async function inBatches(
+  app: App,
+  institutionId: string,
+  ids: string[],
+  work: (db: WriteScope, ids: string[]) => Promise<unknown>,
+) {
+  for (const batch of chunks(ids, BATCH_SIZE)) {
+    await app.database.write(institutionId, async (db) => {
+      await lockBilling(db);
+      await work(db, batch);
+    });
+    await yieldToRequests();
+  }
+}
+
+async function sendReminders(db: WriteScope, app: App, ids: string[], today: LocalDate, now: Date) {
+  if (!(await isBillingOn(db))) return;
+  const rows = await db
+    .from('invoices')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where('nextReminderOn', '<=', today)
+    .execute();
+  const byNext = groupBy(rows, (row) =>
+    nextReminderOn({ ...row, remindersSent: row.remindersSent + 1, remindedOn: today }),
+  );
+  for (const [next, group] of byNext) {
+    await db
+      .update('invoices')
+      .set((eb) => ({
+        remindersSent: eb('remindersSent', '+', 1),
+        remindedOn: today,
+        nextReminderOn: next,
+        lastReminderAt: now.toISOString(),
+      }))
+      .where(
+        'id',
+        'in',
+        group.map((row) => row.id),
+      )
+      .execute();
+  }
+  await announce(db, app, rows, { kind: 'automatic', now, userId: null });
+}
+
+/**
+ * Turns sent invoices overdue and, while Billing is on, sends the reminders that are due.
+ * It opens transactions of its own, and none when there is nothing to do.
+ */
+export async function bringInvoicesUpToDate(app: App, institutionId: string) {
+  const now = app.clock();
+  const reader = app.database.read(institutionId);
+  const reminding = await isBillingOn(reader);
+  for (const location of await reader.from('locations').select(['id', 'timeZone']).execute()) {
+    const today = dateIn(location.timeZone, now);
+    const here = reader.from('invoices').select('id').where('locationId', '=', location.id);
+    const idsOf = async (query: typeof here) => (await query.execute()).map(({ id }) => id);
+
+    const late = await idsOf(here.where('status', '=', 'sent').where('dueDate', '<', today));
+    await inBatches(app, institutionId, late, (db, ids) =>
+      db
+        .update('invoices')
+        .set({ status: 'overdue' })
+        .where('id', 'in', ids)
+        .where('status', '=', 'sent')
+        .where('dueDate', '<', today)
+        .execute(),
+    );
+    const due = reminding ? await idsOf(here.where('nextReminderOn', '<=', today)) : [];
+    await inBatches(app, institutionId, due, (db, ids) => sendReminders(db, app, ids, today, now));
+  }
+}
+
+async function keepUp(app: App, institutionId: string) {
+  const now = app.clock();
+  const reader = app.database.read(institutionId);
+  if (!(await isBillingOn(reader))) return;
+  await inBatches(app, institutionId, await duePlanIds(reader, now), async (db, ids) => {
+    if (await isBillingOn(db)) await runPlans(db, app, ids, now);
+  });
+  await bringInvoicesUpToDate(app, institutionId);
+}
+
+export const billingJob: Job = {
+  name: 'billing',
+  schedule: '* * * * *',
+  async run(app) {
+    const failures: unknown[] = [];
+    for (const { id } of await app.database.unscoped.selectFrom('institutions').select('id').execute()) {
+      await keepUp(app, id).catch((error: unknown) => failures.push(error));
+      await yieldToRequests();
+    }
+    if (failures.length > 0) throw new AggregateError(failures, 'Billing failed for some institutions');
+  },
+};
