@@ -28,5 +28,9 @@ function subscribe(listener: () => void) {
   };
 }
 
+/** A plain value that depends on the time. The screen renders again when it changes. */
+export const useClock = <Value>(read: (now: Date) => Value): Value =>
+  useSyncExternalStore(subscribe, () => read(serverNow()));
+
 /** Today in a zone. It rolls over at midnight on a screen that was left open. */
-export const useToday = (timeZone: string): LocalDate => useSyncExternalStore(subscribe, () => todayIn(timeZone));
+export const useToday = (timeZone: string): LocalDate => useClock((now) => dateIn(timeZone, now));

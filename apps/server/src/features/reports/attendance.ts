@@ -1,15 +1,15 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { countedAs, rateOf, standingOf, type Counts } from '@rollbook/core/attendance/records';
 import { MAX_REPORT_DAYS, type AttendanceReport } from '@rollbook/core/reports/api';
-import { groupBy } from '@rollbook/core/shared/collections';
-import { addDays, dateIn, daysBetween, monthOf, type DateRange } from '@rollbook/core/shared/dates';
+import { chunks, groupBy } from '@rollbook/core/shared/collections';
+import { dateIn, daysBetween, monthOf, type DateRange } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
 import { countGroups, type Group } from './counts';
 
 /** A statement over this many marks holds SQLite's one thread for a few milliseconds. */
-const MARKS_PER_STATEMENT = 15_000;
+const MARKS_PER_STATEMENT = 30_000;
 const SCHOOL_DAYS_A_WEEK = 5;
 
 interface Sums {
@@ -66,12 +66,6 @@ let lastTurn: Promise<void> = Promise.resolve();
 /** One statement per turn of the event loop, however many reports are running. */
 const takeTurn = () => (lastTurn = lastTurn.then(() => letOthersRun()));
 
-function* windowsOf({ from, to }: DateRange, days: number): Generator<DateRange> {
-  for (let start = from; start <= to; start = addDays(start, days)) {
-    yield { from: start, to: daysBetween(start, to) < days ? to : addDays(start, days - 1) };
-  }
-}
-
 export async function attendanceReport(
   db: Scope,
   query: Partial<DateRange> & { locationId?: string },
@@ -81,8 +75,7 @@ export async function attendanceReport(
   const classes = all.filter(({ locationId }) => !query.locationId || locationId === query.locationId);
   const [size] = await sizes(db, {});
   const lessonsADay = (size?.slots ?? 0) / (SCHOOL_DAYS_A_WEEK * all.length);
-  const marksADay = Math.max(1, size?.children ?? 0) * (1 + lessonsADay);
-  const daysAtOnce = Math.min(MAX_REPORT_DAYS, Math.ceil(MARKS_PER_STATEMENT / marksADay));
+  const marksPerClassAndDay = (Math.max(1, size?.children ?? 0) / all.length) * (1 + lessonsADay);
 
   const total = noSums();
   const byClass = new Map(classes.map(({ id }) => [id, noSums()]));
@@ -90,9 +83,16 @@ export async function attendanceReport(
     const from = query.from ?? monthOf(to).from;
     if (daysBetween(from, to) >= MAX_REPORT_DAYS) throw faults.rangeTooLong({ field: 'from' });
     const classIds = new Set(ending.map(({ id }) => id));
-    for (const window of windowsOf({ from, to }, daysAtOnce)) {
+    const classesAtOnce = Math.ceil(
+      MARKS_PER_STATEMENT / (marksPerClassAndDay * Math.max(1, daysBetween(from, to) + 1)),
+    );
+    for (const homeIds of chunks(
+      all.map(({ id }) => id),
+      classesAtOnce,
+    )) {
       await takeTurn();
-      for (const group of await countGroups(db, [...classIds], window, lessonsADay > 0)) {
+      const counted = homeIds.filter((id) => classIds.has(id));
+      for (const group of await countGroups(db, counted, homeIds, { from, to }, lessonsADay > 0)) {
         const sums = group.classId && classIds.has(group.classId) && byClass.get(group.classId);
         if (sums) for (const each of [sums, total]) addGroup(each, group);
       }

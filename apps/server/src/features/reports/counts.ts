@@ -23,7 +23,8 @@ export interface Group {
   unmarked: number;
 }
 
-type Args = DateRange & { classIds: string };
+/** Marks are counted by `classIds`, and requested days by the class that their child is in now, `homeIds`. */
+type Args = DateRange & { classIds: string; homeIds: string };
 
 const wholeDay = sql.lit(WHOLE_DAY);
 const isMarked = sql<boolean>`marks.status is not null`;
@@ -47,10 +48,14 @@ function everyMark(db: Scope, args: Args, inLesson: boolean) {
     .where(sql.ref(classId), 'in', textsOf(db, args.classIds));
 }
 
-const requestedDays = (db: Scope, { from, to }: DateRange) =>
-  db.unscoped
-    .selectFrom('requestDays')
-    .where('requestDays.institutionId', '=', db.institutionId)
+const requestedDays = (db: Scope, { from, to, homeIds }: Args) =>
+  db
+    .from('classes')
+    .crossJoin('children')
+    .crossJoin('requestDays')
+    .where('classes.id', 'in', textsOf(db, homeIds))
+    .whereRef('children.classId', '=', 'classes.id')
+    .whereRef('requestDays.childId', '=', 'children.id')
     .where('requestDays.date', '>=', from)
     .where('requestDays.date', '<=', to);
 
@@ -113,6 +118,16 @@ const ofDaysAndLessons = prepared((db, args: Args) =>
   ]),
 );
 
-/** Requested days come for the whole institution, so the answer may name other classes too. */
-export const countGroups = (db: Scope, classIds: string[], period: DateRange, hasLessons: boolean): Promise<Group[]> =>
-  (hasLessons ? ofDaysAndLessons : ofDays)(db, { ...period, classIds: JSON.stringify(classIds) });
+/** A requested day may belong to a class that its child has left, so the answer may name other classes too. */
+export const countGroups = (
+  db: Scope,
+  classIds: string[],
+  homeIds: string[],
+  period: DateRange,
+  hasLessons: boolean,
+): Promise<Group[]> =>
+  (hasLessons ? ofDaysAndLessons : ofDays)(db, {
+    ...period,
+    classIds: JSON.stringify(classIds),
+    homeIds: JSON.stringify(homeIds),
+  });

@@ -58,6 +58,6 @@ export const requestsMigration: Migration = async (db) => {
     .addColumn('reason', 'text', required)
     .addPrimaryKeyConstraint('requestDays_key', ['childId', 'date'])
     .execute();
-  await index(db, 'requestDays', ['institutionId', 'date', 'childId', 'approval', 'reason']).execute();
+  await index(db, 'requestDays', ['childId', 'date', 'approval', 'reason']).execute();
   await index(db, 'requestDays', ['requestId']).execute();
 };

@@ -114,7 +114,7 @@ async function createFamilies(db: Kysely<unknown>) {
     .addColumn('birthDate', 'text', required)
     .execute();
   await index(db, 'children', ['institutionId', 'birthDate']).execute();
-  await index(db, 'children', ['classId']).execute();
+  await index(db, 'children', ['classId', 'id']).execute();
   await ownedTable(db, 'enrolments')
     .addColumn('childId', 'text', partOf('children'))
     .addColumn('classId', 'text', partOf('classes'))
