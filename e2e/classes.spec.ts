@@ -47,9 +47,12 @@ test('a manager adds a class and a child, edits her, moves several children and 
   await expect(button(page, 'Private link: Jana Malá')).toBeVisible();
   await button(page, 'Done').click();
 
-  await button(page, 'Edit: Ema Mala').click();
+  await button(page, 'Ema Mala').click();
+  await button(page, 'Edit').click();
   await field(page, 'Last name').fill('Malá');
   await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Ema Malá' })).toBeVisible();
+  await button(page, 'Back').click();
   await expect(button(page, 'Ema Malá')).toBeVisible();
   await button(page, 'Back').click();
 

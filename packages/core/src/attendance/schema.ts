@@ -52,14 +52,14 @@ export const attendanceFaults = defineFaults({
     status: 409,
     en: 'The parent withdrew this request',
     el: 'Ο γονέας απέσυρε το αίτημα',
-    cs: 'Rodič žádost stáhl',
+    cs: 'Rodič vzal omluvenku zpět',
     hu: 'A szülő visszavonta a kérelmet',
   },
   requestOverlaps: {
     status: 409,
     en: 'Another request already covers some of these days',
     el: 'Άλλο αίτημα καλύπτει ήδη κάποιες από αυτές τις ημέρες',
-    cs: 'Některé z těchto dnů už pokrývá jiná žádost',
+    cs: 'Některé z těchto dnů už pokrývá jiná omluvenka',
     hu: 'E napok egy részére már van másik kérelem',
   },
 });

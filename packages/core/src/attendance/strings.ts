@@ -13,7 +13,7 @@ export const attendanceWords = defineStrings('attendanceWords', {
   requested: { en: 'Awaiting approval', el: 'Αναμένει έγκριση', cs: 'Čeká na schválení', hu: 'Jóváhagyásra vár' },
   approved: { en: 'Approved', el: 'Εγκρίθηκε', cs: 'Schváleno', hu: 'Jóváhagyva' },
   rejected: { en: 'Rejected', el: 'Απορρίφθηκε', cs: 'Zamítnuto', hu: 'Elutasítva' },
-  withdrawn: { en: 'Withdrawn', el: 'Αποσύρθηκε', cs: 'Staženo', hu: 'Visszavonva' },
+  withdrawn: { en: 'Withdrawn', el: 'Αποσύρθηκε', cs: 'Vzato zpět', hu: 'Visszavonva' },
   rate: { en: 'Rate', el: 'Ποσοστό', cs: 'Účast', hu: 'Arány' },
   closed: { en: 'Closed', el: 'Κλειστά', cs: 'Zavřeno', hu: 'Zárva' },
   days: {

@@ -8,7 +8,7 @@ export const classFaults = defineFaults({
     en: 'This class still has children. Move them, or mark them as left, before you archive it',
     el: 'Η τάξη έχει ακόμη παιδιά. Μεταφέρετέ τα ή δηλώστε την αποχώρησή τους πριν την αρχειοθετήσετε',
     cs: 'Ve třídě jsou ještě děti. Před archivací je přesuňte nebo zapište jejich odchod',
-    hu: 'A csoportban még vannak gyerekek. Archiválás előtt helyezze át őket, vagy rögzítse a távozásukat',
+    hu: 'A csoportban még vannak gyermekek. Archiválás előtt helyezze át őket, vagy rögzítse a távozásukat',
   },
   classHasPast: {
     status: 409,

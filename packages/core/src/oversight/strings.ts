@@ -6,6 +6,8 @@ export const sheetStrings = defineStrings('monthSheet', {
   title: { en: 'Month sheet', el: 'Μηνιαίο φύλλο', cs: 'Měsíční přehled', hu: 'Havi ív' },
   child: { en: 'Child', el: 'Παιδί', cs: 'Dítě', hu: 'Gyermek' },
   birthDate: { en: 'Date of birth', el: 'Ημερομηνία γέννησης', cs: 'Datum narození', hu: 'Születési dátum' },
+  daysPresent: { en: 'Present', el: 'Παρουσίες', cs: 'Přítomnost', hu: 'Jelenlét' },
+  daysAbsent: { en: 'Absent', el: 'Απουσίες', cs: 'Absence', hu: 'Hiányzás' },
   total: { en: 'Total', el: 'Σύνολο', cs: 'Celkem', hu: 'Összesen' },
   excluded: {
     en: 'Approved holiday',

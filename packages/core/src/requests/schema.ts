@@ -11,7 +11,7 @@ export const requestFaults = defineFaults({
     status: 422,
     en: `A request can start at most ${MAX_DAYS_BACK} days ago`,
     el: `Ένα αίτημα μπορεί να ξεκινά το πολύ πριν από ${MAX_DAYS_BACK} ημέρες`,
-    cs: `Žádost může začínat nejvýše ${MAX_DAYS_BACK} dní zpět`,
+    cs: `Omluvenka může začínat nejvýše ${MAX_DAYS_BACK} dní zpět`,
     hu: `A kérelem legfeljebb ${MAX_DAYS_BACK} nappal ezelőtt kezdődhet`,
   },
   noEnrolledDay: {
@@ -32,7 +32,7 @@ export const requestFaults = defineFaults({
     status: 409,
     en: 'This request has no days left to withdraw',
     el: 'Το αίτημα δεν έχει άλλες ημέρες για απόσυρση',
-    cs: 'V této žádosti už nezbývají dny, které lze stáhnout',
+    cs: 'V této omluvence už nezbývají dny, které lze vzít zpět',
     hu: 'Ebben a kérelemben már nincs visszavonható nap',
   },
 });

@@ -13,8 +13,8 @@ export const staffFaults = defineFaults({
   lastManager: {
     status: 409,
     en: 'This is the only manager. Make somebody else a manager first',
-    el: 'Δεν υπάρχει άλλος διαχειριστής. Ορίστε πρώτα κάποιον άλλον',
-    cs: 'Toto je jediný správce. Nejprve jmenujte dalšího',
+    el: 'Είναι το μόνο μέλος της διεύθυνσης. Ορίστε πρώτα κάποιο άλλο',
+    cs: 'Toto je jediný člen vedení. Nejprve jmenujte dalšího',
     hu: 'Ő az egyetlen vezető. Előbb nevezzen ki másik vezetőt',
   },
   alreadyJoined: {

@@ -4,6 +4,7 @@ import { faults } from '@rollbook/core/shared/faults';
 import { staffFaults, type Assignment, type Member } from '@rollbook/core/staff/schema';
 import { dropLinks } from '#features/accounts/links';
 import { endSessionsOf } from '#features/accounts/sessions';
+import { touchClasses } from '#features/classes/versions';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 
@@ -69,6 +70,11 @@ export async function removeMember(db: WriteScope, member: Pick<Member, 'id' | '
   await stepDown(db, member);
   await db.update('members').set({ status: 'removed' }).where('id', '=', member.id).execute();
   await db.delete('classTeachers').where('memberId', '=', member.id).execute();
+  const lessons = await db.from('slots').select('classId').where('teacherId', '=', member.id).execute();
+  await touchClasses(
+    db,
+    lessons.map((lesson) => lesson.classId),
+  );
   await dropLinks(db, 'memberId', member.id);
   if (member.userId) {
     await dropLinks(db, 'userId', member.userId);

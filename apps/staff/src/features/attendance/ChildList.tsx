@@ -12,10 +12,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { childStrings } from '@/src/features/children/strings';
 import { SyncNotices } from '@/src/features/sync/SyncNotices';
 import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { isOffline } from '@/src/services/api-error';
+import { useIsManager } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { OtherButtons } from './Actions';
 import { ChildRow } from './ChildRow';
@@ -63,6 +65,8 @@ function Empty() {
   const t = useT(registerStrings);
   const shared = useT(common);
   const store = useRegisterStore();
+  const ofChildren = useT(childStrings);
+  const isManager = useIsManager();
   const query = useSheet((state) => state.query);
   const anybody = useSheet((state) => state.children.length > 0);
   if (!query.data && isOffline(query.error)) {
@@ -79,7 +83,9 @@ function Empty() {
     </EmptyState>
   ) : (
     <EmptyState icon={accountGroup} text={t('nobody')}>
-      <Button label={t('addChild')} onPress={() => router.push(`/child/new?classId=${store.classId}`)} />
+      {isManager && (
+        <Button label={ofChildren('add')} onPress={() => router.push(`/child/new?classId=${store.classId}`)} />
+      )}
     </EmptyState>
   );
 }

@@ -78,10 +78,12 @@ export function SlotPicker() {
   const store = useRegisterStore();
   const slots = useSheet((state) => state.slots);
   const slotId = useSheet((state) => state.slotId);
-  if (slots.length === 0) return null;
+  const former = useSheet((state) => state.formerSlotIds);
+  if (slots.length + former.length === 0) return null;
   const options = [
     { id: null, label: t('wholeDay') },
     ...slots.map(({ id, startTime, subject }) => ({ id, label: `${startTime} ${subject}` })),
+    ...former.map((id, index) => ({ id, label: `${t('earlierLesson')}${former.length > 1 ? ` ${index + 1}` : ''}` })),
   ];
   return (
     <ChipStrip>

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useEngine } from '@/src/features/sync/store';
 import { setLanguage } from '@/src/locales/language';
 import { setClockOffset } from '@/src/state/clock';
 import { renderSignedIn } from '@/testing/render';
@@ -170,6 +171,30 @@ it('offers lessons on their weekday only, and keeps their marks apart from the d
   expect(row(ANNA).getByText('Not marked')).toBeTruthy();
   await press(screen.getByLabelText('Previous day'));
   expect(screen.queryByText('Whole day')).toBeNull();
+});
+
+it('stays on a lesson that is taken off the timetable, and keeps its marks within reach', async () => {
+  const api = startStandIn();
+  const id = api.tables.memberId;
+  const teacher = { teacherId: null, teacherName: null, remoteUrl: null };
+  api.tables.slots.push({ id, weekday: 4, startTime: '09:00', endTime: '10:00', subject: 'Music', ...teacher });
+  await open(api);
+  await press(screen.getByText('09:00 Music'));
+  api.tables.slots.length = 0;
+  await act(async () => useEngine.getState().engine.refetch([api.tables.classes[0].id]));
+  await screen.findByText('Earlier lesson');
+  await tap(ANNA, 'Present');
+  await waitFor(() => expect(api.tables.marks).toMatchObject([{ slotId: id }]));
+  await press(screen.getByText('Whole day'));
+  expect(row(ANNA).getByText('Not marked')).toBeTruthy();
+  await press(screen.getByText('Earlier lesson'));
+  expect(await row(ANNA).findByText('Saved')).toBeTruthy();
+});
+
+it('offers a teacher no way to add a child to an empty register', async () => {
+  await renderSignedIn(<AttendanceTab />, startStandIn({ names: [] }));
+  await screen.findByText('No children in this class on this day');
+  expect(screen.queryByText('Add child')).toBeNull();
 });
 
 it('holds rows still under a filter, searches without accents and tells namesakes apart', async () => {

@@ -1,7 +1,8 @@
 import { dayList, tallyOf } from '@rollbook/core/attendance/day-list';
 import { isOpen } from '@rollbook/core/attendance/records';
-import type { Pupil } from '@rollbook/core/attendance/schema';
+import type { Pupil, Register } from '@rollbook/core/attendance/schema';
 import { namesakesIn, sortedByName } from '@rollbook/core/children/names';
+import { unique } from '@rollbook/core/shared/collections';
 import { isWithin, weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -13,6 +14,20 @@ import { restoreDrafts } from './drafts';
 import { createRegisterStore, RegisterContext, type Row } from './store';
 
 const NOBODY: Pupil[] = [];
+
+/**
+ * The day's lessons, and those taken off the timetable that have marks on it or are on screen. Falling back to the
+ * whole day from one of those would turn her next tap into a day mark.
+ */
+function lessonsOn(register: Register | undefined, date: LocalDate, chosenSlotId: string | null) {
+  if (!register) return { slots: [], formerSlotIds: [] };
+  const slots = register.slots
+    .filter((slot) => slot.weekday === weekdayOf(date))
+    .sort((a, b) => a.startTime.localeCompare(b.startTime));
+  const marked = register.marks.flatMap((mark) => (mark.date === date && mark.status && mark.slotId) || []);
+  const former = unique([...marked, ...(chosenSlotId ? [chosenSlotId] : [])]).sort();
+  return { slots, formerSlotIds: former.filter((id) => !register.slots.some((slot) => slot.id === id)) };
+}
 
 interface Props {
   group: PlacedClass;
@@ -45,10 +60,9 @@ export function RegisterProvider({ group, children: screen, ...start }: Props) {
   useEffect(() => void restoreDrafts(userId), [userId]);
 
   useLayoutEffect(() => {
-    const slots = (register?.slots ?? [])
-      .filter((slot) => slot.weekday === weekdayOf(date))
-      .sort((a, b) => a.startTime.localeCompare(b.startTime));
-    const slotId = slots.some((slot) => slot.id === chosenSlotId) ? chosenSlotId : null;
+    const { slots, formerSlotIds } = lessonsOn(register, date, chosenSlotId);
+    const offered = [...slots.map((slot) => slot.id), ...formerSlotIds];
+    const slotId = offered.find((id) => id === chosenSlotId) ?? null;
     const list = register ? dayList({ ...register, children: sorted }, date, slotId) : [];
     const before = store.getState().rows;
     const rows: Record<string, Row> = {};
@@ -70,6 +84,7 @@ export function RegisterProvider({ group, children: screen, ...start }: Props) {
         today,
         slotId,
         slots,
+        formerSlotIds,
         rows,
         loaded: register !== undefined,
         closed: register && !isOpen(register, date) ? { name: closure?.name } : null,

@@ -78,7 +78,7 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
         <TextField
           hideLabel
           label={t('note')}
-          placeholder={shared('optional', { label: t('note') })}
+          placeholder={t('note')}
           value={draft.note ?? (mark?.status === 'absent' || !away ? mark?.note : null) ?? ''}
           maxLength={MAX_NOTE_LENGTH}
           returnKeyType="done"

@@ -24,6 +24,7 @@ export interface Sheet {
   slotId: string | null;
   loaded: boolean;
   slots: Lesson[];
+  formerSlotIds: string[];
   /** Null on an open day. A weekday that is never open has no name. */
   closed: { name: string | undefined } | null;
   children: Pupil[];
@@ -66,6 +67,7 @@ export function createRegisterStore(classId: string, start: Pick<State, 'today' 
     slotId: null,
     loaded: false,
     slots: [],
+    formerSlotIds: [],
     closed: null,
     children: [],
     rows: {},

@@ -13,7 +13,7 @@ export const registerStrings = defineStrings('register', {
   futureDay: {
     en: 'A future day shows requests only',
     el: 'Σε μελλοντική ημέρα φαίνονται μόνο τα αιτήματα',
-    cs: 'Budoucí den ukazuje jen žádosti',
+    cs: 'Budoucí den ukazuje jen omluvenky',
     hu: 'Jövőbeli napon csak a kérelmek látszanak',
   },
   closedDay: {
@@ -25,6 +25,7 @@ export const registerStrings = defineStrings('register', {
   closedFor: { en: 'Closed: {{name}}', el: 'Κλειστά: {{name}}', cs: 'Zavřeno: {{name}}', hu: 'Zárva: {{name}}' },
   backToToday: { en: 'Back to today', el: 'Στο σήμερα', cs: 'Zpět na dnešek', hu: 'Vissza mára' },
   wholeDay: { en: 'Whole day', el: 'Όλη η ημέρα', cs: 'Celý den', hu: 'Egész nap' },
+  earlierLesson: { en: 'Earlier lesson', el: 'Παλαιότερο μάθημα', cs: 'Dřívější hodina', hu: 'Korábbi foglalkozás' },
   tally: { en: 'Totals', el: 'Σύνολα', cs: 'Součty', hu: 'Összesítés' },
   present: {
     en: 'present',
@@ -113,7 +114,6 @@ export const registerStrings = defineStrings('register', {
     cs: 'V tento den nejsou ve třídě žádné děti',
     hu: 'Ezen a napon nincs gyermek a csoportban',
   },
-  addChild: { en: 'Add a child', el: 'Προσθήκη παιδιού', cs: 'Přidat dítě', hu: 'Gyermek hozzáadása' },
   keys: {
     en: 'Keyboard: arrows move · P present · A absent · 1–4 reason · Delete clears · Enter opens',
     el: 'Πλήκτρα: βέλη μετακίνηση · P παρόν · A απόν · 1–4 αιτία · Delete καθαρισμός · Enter άνοιγμα',

@@ -4,8 +4,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { EditableRow } from '@/components/ui/EditableRow';
-import { useIsManager } from '@/src/state/workspace';
+import { ListRow } from '@/components/ui/ListRow';
 import { space } from '@/src/theme/tokens';
 
 interface Props {
@@ -17,7 +16,6 @@ interface Props {
 }
 
 export const ChildRow = memo(function ChildRow({ child, detail, chosen, onToggle }: Props) {
-  const isManager = useIsManager();
   const name = fullName(child);
   if (chosen !== undefined) {
     return (
@@ -26,14 +24,7 @@ export const ChildRow = memo(function ChildRow({ child, detail, chosen, onToggle
       </Card>
     );
   }
-  return (
-    <EditableRow
-      title={name}
-      detail={detail}
-      onPress={() => router.push(`/child/${child.id}`)}
-      onEdit={isManager ? () => router.push(`/child/${child.id}/edit`) : undefined}
-    />
-  );
+  return <ListRow title={name} detail={detail} onPress={() => router.push(`/child/${child.id}`)} />;
 });
 
 const styles = StyleSheet.create({ choice: { paddingVertical: space.xs } });

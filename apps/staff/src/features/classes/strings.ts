@@ -26,7 +26,7 @@ export const classStrings = defineStrings('classes', {
     en: { one: '{{count}} child', other: '{{count}} children' },
     el: { one: '{{count}} παιδί', other: '{{count}} παιδιά' },
     cs: { one: '{{count}} dítě', few: '{{count}} děti', other: '{{count}} dětí' },
-    hu: '{{count}} gyerek',
+    hu: '{{count}} gyermek',
   },
   archive: { en: 'Archive class', el: 'Αρχειοθέτηση τάξης', cs: 'Archivovat třídu', hu: 'Csoport archiválása' },
   archiveHint: {

@@ -1,8 +1,9 @@
 import emailIcon from '@iconify-icons/mdi/email-outline';
 import phoneIcon from '@iconify-icons/mdi/phone';
 import type { Contact } from '@rollbook/core/children/schema';
+import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { Row } from '@/components/layout/Flex';
+import { Column, Row } from '@/components/layout/Flex';
 import { Icon, type IconData } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
@@ -13,7 +14,7 @@ import { oversightStrings } from './strings';
 
 interface WayProps {
   icon: IconData;
-  name: string;
+  name?: string;
   address: string;
   url: string;
   label: string;
@@ -26,46 +27,58 @@ function Way({ icon, name, address, url, label }: WayProps) {
     <Touch aria-label={label} onPress={open} style={styles.way}>
       <Icon icon={icon} size={20} color="good" />
       <View style={styles.texts}>
-        <Text color="navy">{name}</Text>
-        <Text variant="small">{address}</Text>
+        <Text color="navy">{name ?? address}</Text>
+        {name !== undefined && <Text variant="small">{address}</Text>}
       </View>
     </Touch>
   );
 }
 
-/** A button to call each contact. An email shows for one with no phone, or for all with `emails`. */
-export function Contacts({ contacts, emails }: { contacts: Contact[]; emails?: boolean }) {
+function useWays() {
   const t = useT(oversightStrings);
-  if (contacts.length === 0) return <Text variant="small">{t('noContacts')}</Text>;
+  return ({ name, phone, email }: Contact): WayProps[] => [
+    ...(phone ? [{ icon: phoneIcon, address: phone, url: `tel:${phone}`, label: t('call', { name, phone }) }] : []),
+    ...(email ? [{ icon: emailIcon, address: email, url: `mailto:${email}`, label: t('write', { name, email }) }] : []),
+  ];
+}
+
+function NoContacts() {
+  return <Text variant="small">{useT(oversightStrings)('noContacts')}</Text>;
+}
+
+/** A button to call each contact, or to write to one who has no phone. */
+export function Contacts({ contacts }: { contacts: Contact[] }) {
+  const waysOf = useWays();
+  if (contacts.length === 0) return <NoContacts />;
   return (
-    <Row wrap>
-      {contacts.flatMap(({ id, name, phone, email }) => [
-        phone && (
-          <Way
-            key={`${id} phone`}
-            icon={phoneIcon}
-            name={name}
-            address={phone}
-            url={`tel:${phone}`}
-            label={t('call', { name, phone })}
-          />
-        ),
-        email && (emails || !phone) && (
-          <Way
-            key={`${id} email`}
-            icon={emailIcon}
-            name={name}
-            address={email}
-            url={`mailto:${email}`}
-            label={t('write', { name, email })}
-          />
-        ),
-      ])}
+    <Row wrap style={styles.ways}>
+      {contacts.map((contact) => {
+        const [way] = waysOf(contact);
+        return way && <Way key={contact.id} {...way} name={contact.name} />;
+      })}
     </Row>
   );
 }
 
+/** Each contact with every way to reach her, and whatever `more` adds to them. */
+export function ContactDetails({ contacts, more }: { contacts: Contact[]; more: (contact: Contact) => ReactNode }) {
+  const waysOf = useWays();
+  if (contacts.length === 0) return <NoContacts />;
+  return contacts.map((contact) => (
+    <Column key={contact.id} gap="xs">
+      <Text variant="row">{contact.name}</Text>
+      <Row wrap>
+        {waysOf(contact).map((way) => (
+          <Way key={way.url} {...way} />
+        ))}
+        {more(contact)}
+      </Row>
+    </Column>
+  ));
+}
+
 const styles = StyleSheet.create({
+  ways: { maxWidth: '100%' },
   way: {
     minHeight: sizes.touch,
     maxWidth: '100%',

@@ -10,11 +10,12 @@ import { useFormats, useLanguage, useT } from '@/src/locales/language';
 import { KIND_TONES } from './kind-tones';
 
 export function TotalTiles({ totals }: { totals: Totals }) {
+  const t = useT(sheetStrings);
   const words = useT(attendanceWords);
   const formats = useFormats();
   const tiles = [
-    { value: totals.present, label: words('present') },
-    { value: totals.absent, label: words('absent') },
+    { value: totals.present, label: t('daysPresent') },
+    { value: totals.absent, label: t('daysAbsent') },
     { value: formats.rate(totals.rate), label: words('rate'), navy: true },
   ];
   return (

@@ -32,19 +32,13 @@ export const oversightStrings = defineStrings('oversight', {
     en: 'Not on this device, and not counted here: {{classes}}. Check those children another way',
     el: 'Δεν υπάρχουν στη συσκευή και δεν μετρώνται εδώ: {{classes}}. Ελέγξτε αυτά τα παιδιά με άλλον τρόπο',
     cs: 'V tomto zařízení chybí a nejsou započítány: {{classes}}. Tyto děti zkontrolujte jinak',
-    hu: 'Nincs ezen az eszközön, ezért nem számoltuk: {{classes}}. Ezeket a gyerekeket más módon ellenőrizze',
+    hu: 'Nincs ezen az eszközön, ezért nem számoltuk: {{classes}}. Ezeket a gyermekeket más módon ellenőrizze',
   },
   stale: {
     en: 'This list has not been synced today. Children whom others marked show as not marked',
     el: 'Η λίστα δεν συγχρονίστηκε σήμερα. Παιδιά που σημείωσαν άλλοι φαίνονται χωρίς καταχώριση',
     cs: 'Seznam dnes nebyl synchronizován. Děti, které označil někdo jiný, jsou tu neoznačené',
-    hu: 'A lista ma még nem szinkronizálódott. A mások által jelölt gyerekek jelöletlenként látszanak',
-  },
-  noClasses: {
-    en: 'There is no class here for you yet',
-    el: 'Δεν έχετε ακόμη τάξη εδώ',
-    cs: 'Zatím tu nemáte žádnou třídu',
-    hu: 'Itt még nincs csoportja',
+    hu: 'A lista ma még nem szinkronizálódott. A mások által jelölt gyermekek jelöletlenként látszanak',
   },
   openClasses: { en: 'Go to Classes', el: 'Μετάβαση στις τάξεις', cs: 'Přejít na třídy', hu: 'Ugrás a csoportokhoz' },
   showMore: {

@@ -1,6 +1,6 @@
 import emailIcon from '@iconify-icons/mdi/email-outline';
 import linkIcon from '@iconify-icons/mdi/link-variant';
-import type { Parent } from '@rollbook/core/children/schema';
+import type { Contact } from '@rollbook/core/children/schema';
 import { parentsApi } from '@rollbook/core/parents/api';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -17,7 +17,7 @@ import { LinkPills, useLinkState } from './ParentLinkStatus';
 import { parentStrings } from './strings';
 
 /** For managers: make, mail or revoke the link to a parent's page. */
-export function ParentLinkDialog({ parent, onClose }: { parent: Parent; onClose: () => void }) {
+export function ParentLinkDialog({ parent, onClose }: { parent: Contact; onClose: () => void }) {
   const t = useT(parentStrings);
   const input = { params: { id: parent.id } };
   const query = useLinkState(parent.id);
@@ -60,7 +60,7 @@ export function ParentLinkDialog({ parent, onClose }: { parent: Parent; onClose:
               <Button kind="secondary" icon={emailIcon} label={t('mail')} disabled={busy} onPress={mail} />
             )}
             {state.active && <Button kind="danger" label={t('revoke')} disabled={busy} onPress={revoke} />}
-            <Text variant="small">{t('replaces')}</Text>
+            {state.active && !url && <Text variant="small">{t('replaces')}</Text>}
           </>
         )}
       </Loaded>

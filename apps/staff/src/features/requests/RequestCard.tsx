@@ -21,6 +21,8 @@ interface Props {
   pending?: boolean;
   /** The capital line on top, such as the class's name. */
   label?: string;
+  /** It spans a wide screen, so its lines run on. */
+  flat?: boolean;
 }
 
 function Decision({ request: { decidedByName, decidedAt, decisionNote } }: { request: AbsenceRequest }) {
@@ -31,13 +33,18 @@ function Decision({ request: { decidedByName, decidedAt, decisionNote } }: { req
   const when = decidedAt && formats.instant(decidedAt, 'dateTime', timeZone);
   return (
     <View style={styles.decision}>
-      <Text variant="small">{[who, when].filter(Boolean).join(' · ')}</Text>
+      {who ? <Text variant="small">{who}</Text> : null}
+      {when ? (
+        <Text variant="small" color="hint">
+          {when}
+        </Text>
+      ) : null}
       {decisionNote ? <Text variant="long">{decisionNote}</Text> : null}
     </View>
   );
 }
 
-export function RequestCard({ request, childName, pending, label }: Props) {
+export function RequestCard({ request, childName, pending, label, flat }: Props) {
   const t = useT(requestStrings);
   const { run, failure } = useAction();
   const [rejecting, setRejecting] = useState<AbsenceRequest>();
@@ -49,14 +56,22 @@ export function RequestCard({ request, childName, pending, label }: Props) {
     <Card role="group" aria-label={`${t('request')}: ${childName}`} style={styles.card}>
       <Row wrap>
         <View style={styles.summary}>
-          <Row wrap spread gap="xs">
+          <Row wrap spread={!flat} gap={flat ? 'md' : 'xs'}>
             <Text variant="label">{label ?? t('request')}</Text>
             <RequestPills request={request} pending={pending} />
           </Row>
-          <Text variant="row">{childName}</Text>
-          <RequestLine request={request} />
-          {note ? <Text variant="long">{note}</Text> : null}
-          {parentName ? <Text variant="small">{t('askedBy', { name: parentName })}</Text> : null}
+          <View style={flat && styles.runOn}>
+            <Text variant="row">{childName}</Text>
+            <RequestLine request={request} />
+          </View>
+          <View style={flat && styles.runOn}>
+            {note ? (
+              <Text variant="long" style={styles.note}>
+                {note}
+              </Text>
+            ) : null}
+            {parentName ? <Text variant="small">{t('askedBy', { name: parentName })}</Text> : null}
+          </View>
         </View>
         {approval === 'requested' && (
           <Row style={styles.actions}>
@@ -86,6 +101,8 @@ const styles = StyleSheet.create({
   // Side by side where the card is wide enough for both, else the buttons fill a line of their own.
   summary: { flexGrow: 20, flexShrink: 1, flexBasis: 380 },
   actions: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
+  runOn: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+  note: { flexShrink: 1 },
   half: { flex: 1, paddingHorizontal: space.sm },
   decision: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

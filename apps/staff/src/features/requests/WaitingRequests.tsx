@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Row } from '@/components/layout/Flex';
+import { Column, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +17,7 @@ import { requestStrings } from './strings';
 export function WaitingRequests({ register }: { register: RegisterView }) {
   const t = useT(requestStrings);
   const [expanded, setExpanded] = useState(false);
+  const wide = useWide();
   const justDecided = useJustDecided();
   const listed = useMemo(() => listRequests([register]), [register]);
   const waiting = listed.filter((each) => isWaiting(each, justDecided));
@@ -26,7 +27,7 @@ export function WaitingRequests({ register }: { register: RegisterView }) {
   return (
     <Column gap="sm">
       {(expanded ? waiting : waiting.slice(0, 1)).map(({ request, childName, pending }) => (
-        <RequestCard key={request.id} request={request} childName={childName} pending={pending} />
+        <RequestCard key={request.id} request={request} childName={childName} pending={pending} flat={wide} />
       ))}
       {waiting.length > 1 && (
         <Button

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { ClassDialog } from '@/src/features/classes/ClassDialog';
+import { classStrings } from '@/src/features/classes/strings';
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { strings } from './strings';
@@ -17,6 +18,7 @@ interface Props {
 
 export function ClassChoice({ locationId, ...select }: Props) {
   const t = useT(strings);
+  const ofClasses = useT(classStrings);
   const formats = useFormats();
   const [adding, setAdding] = useState(false);
   const options = useWorkspace()
@@ -29,7 +31,7 @@ export function ClassChoice({ locationId, ...select }: Props) {
         <Select {...select} options={select.value ? [...options, { value: '', label: t('noFallback') }] : options} />
       )}
       {options.length === 0 && <Text color="navy">{select.label}</Text>}
-      {!select.value && <Button kind="secondary" label={t('addClass')} onPress={() => setAdding(true)} />}
+      {!select.value && <Button kind="secondary" label={ofClasses('add')} onPress={() => setAdding(true)} />}
       {adding && <ClassDialog onClose={() => setAdding(false)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { defineStrings } from '@rollbook/core/shared/strings';
 
 export const strings = defineStrings('rosterImport', {
-  title: { en: 'Import a list', el: 'Εισαγωγή λίστας', cs: 'Import seznamu', hu: 'Névsor importálása' },
+  title: { en: 'Import a class list', el: 'Εισαγωγή λίστας', cs: 'Import seznamu', hu: 'Névsor importálása' },
   yourList: { en: 'Your class list', el: 'Η λίστα σας', cs: 'Váš seznam dětí', hu: 'Az Ön névsora' },
   intro: {
     en: 'Use the list as you keep it: Excel (XLSX), CSV or TSV. It needs names and dates of birth, and may have classes and parents. Nothing is saved until you have checked it.',
@@ -76,7 +76,6 @@ export const strings = defineStrings('rosterImport', {
     hu: 'Csoport, ha a lista nem adja meg',
   },
   noFallback: { en: 'None', el: 'Καμία', cs: 'Žádná', hu: 'Nincs' },
-  addClass: { en: 'Add a class', el: 'Προσθήκη τάξης', cs: 'Přidat třídu', hu: 'Csoport hozzáadása' },
   startsOn: {
     en: 'On the register from',
     el: 'Στο παρουσιολόγιο από',
@@ -150,9 +149,9 @@ export const strings = defineStrings('rosterImport', {
   },
   problemsHint: {
     en: 'Rows left out can be corrected and imported later: nobody is added twice. Once a child is here, contacts are changed on the child’s page.',
-    el: 'Οι γραμμές που παραλείπονται μπορούν να διορθωθούν και να εισαχθούν αργότερα: κανείς δεν προστίθεται δύο φορές. Μετά την εισαγωγή, οι επαφές αλλάζουν στη σελίδα του παιδιού.',
-    cs: 'Vynechané řádky můžete opravit a importovat později: nikdo se nepřidá dvakrát. Po importu se kontakty mění na stránce dítěte.',
-    hu: 'A kimaradt sorok javítva később is importálhatók: senki sem kerül be kétszer. Importálás után a kapcsolattartók a gyermek oldalán módosíthatók.',
+    el: 'Οι γραμμές που παραλείπονται μπορούν να διορθωθούν και να εισαχθούν αργότερα: κανείς δεν προστίθεται δύο φορές. Μετά την εισαγωγή, οι επαφές αλλάζουν στην καρτέλα του παιδιού.',
+    cs: 'Vynechané řádky můžete opravit a importovat později: nikdo se nepřidá dvakrát. Po importu se kontakty mění na kartě dítěte.',
+    hu: 'A kimaradt sorok javítva később is importálhatók: senki sem kerül be kétszer. Importálás után a kapcsolattartók a gyermek adatlapján módosíthatók.',
   },
   showMore: {
     en: 'Show more ({{count}})',
@@ -215,9 +214,9 @@ export const strings = defineStrings('rosterImport', {
     hu: '{{count}} meghívó vár e-mailes küldésre',
   },
   notEmailed: {
-    en: "Not emailed: {{count}}. They have no email address, or this server has no mail set up. Copy their links from each child's contacts.",
-    el: 'Δεν στάλθηκε email: {{count}}. Δεν έχουν διεύθυνση ή ο διακομιστής δεν στέλνει email. Αντιγράψτε τους συνδέσμους από τις επαφές κάθε παιδιού.',
-    cs: 'E-mail neodeslán: {{count}}. Nemají adresu, nebo server nemá nastavenou poštu. Odkazy zkopírujte z kontaktů dítěte.',
-    hu: 'Nem ment e-mail: {{count}}. Nincs e-mail-címük, vagy a kiszolgálón nincs beállítva levelezés. A hivatkozásokat a gyermek kapcsolattartóinál másolhatja ki.',
+    en: 'Not emailed: {{count}}. They have no email address, or this server has no mail set up. Pass on their private links from each child’s page.',
+    el: 'Δεν στάλθηκε email: {{count}}. Δεν έχουν διεύθυνση ή ο διακομιστής δεν στέλνει email. Δώστε τους τον προσωπικό σύνδεσμο από την καρτέλα κάθε παιδιού.',
+    cs: 'E-mail neodeslán: {{count}}. Nemají adresu, nebo server nemá nastavenou poštu. Soukromé odkazy jim předejte z karty dítěte.',
+    hu: 'Nem ment e-mail: {{count}}. Nincs e-mail-címük, vagy a szerveren nincs beállítva levelezés. Személyes hivatkozásukat a gyermek adatlapjáról adhatja át.',
   },
 });

@@ -1,7 +1,7 @@
 import { defineStrings } from '@rollbook/core/shared/strings';
 
 export const staffStrings = defineStrings('staff', {
-  manager: { en: 'Manager', el: 'Διαχειριστής', cs: 'Správce', hu: 'Vezető' },
+  manager: { en: 'Manager', el: 'Διεύθυνση', cs: 'Vedení', hu: 'Vezető' },
   teacher: { en: 'Teacher', el: 'Εκπαιδευτικός', cs: 'Učitel', hu: 'Pedagógus' },
   managerAbout: {
     en: 'Sees every location and class, and manages the staff',
@@ -94,8 +94,8 @@ export const staffStrings = defineStrings('staff', {
   },
   demoteAbout: {
     en: 'Invitations and parent links that this person made as a manager will stop working',
-    el: 'Οι προσκλήσεις και οι σύνδεσμοι γονέων που δημιούργησε ως διαχειριστής θα πάψουν να ισχύουν',
-    cs: 'Pozvánky a odkazy pro rodiče, které tato osoba vytvořila jako správce, přestanou platit',
+    el: 'Οι προσκλήσεις και οι σύνδεσμοι γονέων που δημιούργησε ως μέλος της διεύθυνσης θα πάψουν να ισχύουν',
+    cs: 'Pozvánky a odkazy pro rodiče, které tato osoba vytvořila jako člen vedení, přestanou platit',
     hu: 'A vezetőként készített meghívói és szülői hivatkozásai érvényüket vesztik',
   },
 });

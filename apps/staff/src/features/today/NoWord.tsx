@@ -17,9 +17,8 @@ function ChildToCall({ row }: { row: PlacedRow }) {
       inset
       title={fullName(row.child)}
       detail={`${useClass(row.classId)?.name} · ${standingText(row.standing)}`}
-    >
-      <Contacts contacts={row.child.contacts} />
-    </ListRow>
+      aside={<Contacts contacts={row.child.contacts} />}
+    />
   );
 }
 

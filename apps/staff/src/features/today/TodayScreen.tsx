@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { classStrings } from '@/src/features/classes/strings';
 import { NotCounted } from '@/src/features/oversight/NotCounted';
 import { SideBySide } from '@/src/features/oversight/SideBySide';
 import { oversightStrings } from '@/src/features/oversight/strings';
@@ -25,7 +26,7 @@ import type { RegisterView } from '@/src/features/sync/hooks';
 import { SyncNotices } from '@/src/features/sync/SyncNotices';
 import { useFormats, useT } from '@/src/locales/language';
 import { useOnline } from '@/src/state/connection';
-import { useClasses, useLocation, useWorkspace } from '@/src/state/workspace';
+import { useClasses, useIsManager, useLocation, useWorkspace } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { NoWord } from './NoWord';
 import { Registers, UnfinishedRegisters } from './Registers';
@@ -64,6 +65,8 @@ export function TodayScreen() {
   const t = useT(todayStrings);
   const shared = useT(oversightStrings);
   const shell = useT(shellStrings);
+  const ofClasses = useT(classStrings);
+  const isManager = useIsManager();
   const online = useOnline();
   const classes = useClasses();
   const { query, arriving, registers, rows, missing, today, stale } = useClassesToday(classes, useLocation().timeZone);
@@ -72,8 +75,8 @@ export function TodayScreen() {
   function body() {
     if (classes.length === 0) {
       return (
-        <EmptyState text={shared('noClasses')}>
-          <Button label={shared('openClasses')} onPress={() => goToSection('/classes')} />
+        <EmptyState text={ofClasses(isManager ? 'empty' : 'noneOfYours')}>
+          {isManager && <Button label={shared('openClasses')} onPress={() => goToSection('/classes')} />}
         </EmptyState>
       );
     }

@@ -47,6 +47,7 @@ export function WhoIsHere({ rows, children }: { rows: PlacedRow[]; children: Rea
   const counted = rows.filter((row) => row.expected || row.standing);
   const tally = tallyOf(counted);
   const named = counted.filter((row) => (row.standing?.status ?? 'notMarked') === open);
+  const nameOf = (state: State) => (state === 'notMarked' ? words(state) : t(`tile.${state}`));
 
   function openChild(childId: string) {
     setOpen(undefined);
@@ -58,7 +59,7 @@ export function WhoIsHere({ rows, children }: { rows: PlacedRow[]; children: Rea
       <Row wrap>
         {TILES.map(({ state, icon, color }) => (
           <Touch key={state} onPress={() => setOpen(state)} style={styles.tile}>
-            <StatTile icon={icon} color={color} value={tally[state]} label={words(state)} />
+            <StatTile icon={icon} color={color} value={tally[state]} label={nameOf(state)} />
           </Touch>
         ))}
         <View style={styles.tile}>
@@ -67,7 +68,7 @@ export function WhoIsHere({ rows, children }: { rows: PlacedRow[]; children: Rea
       </Row>
       {children}
       {open && (
-        <Dialog title={`${words(open)} · ${named.length}`} onClose={() => setOpen(undefined)}>
+        <Dialog title={`${nameOf(open)} · ${named.length}`} onClose={() => setOpen(undefined)}>
           {named.length === 0 && <Text>{t('nobody')}</Text>}
           <ShortList items={named} first={50}>
             {(row) => <ChildLine key={row.child.id} row={row} onOpen={() => openChild(row.child.id)} />}

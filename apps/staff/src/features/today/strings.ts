@@ -15,6 +15,8 @@ export const todayStrings = defineStrings('today', {
   },
   allRequests: { en: 'Requests', el: 'Αιτήματα', cs: 'Omluvenky', hu: 'Kérelmek' },
   whoIsHere: { en: 'Who is here', el: 'Ποιοι είναι εδώ', cs: 'Kdo je tady', hu: 'Ki van itt' },
+  'tile.present': { en: 'Present', el: 'Παρόντα', cs: 'Přítomno', hu: 'Jelen' },
+  'tile.absent': { en: 'Absent', el: 'Απόντα', cs: 'Chybí', hu: 'Hiányzik' },
   nobody: { en: 'Nobody', el: 'Κανείς', cs: 'Nikdo', hu: 'Senki' },
   closedToday: { en: 'Closed today', el: 'Σήμερα είναι κλειστά', cs: 'Dnes je zavřeno', hu: 'Ma zárva' },
   registers: { en: 'Registers', el: 'Παρουσιολόγια', cs: 'Docházka tříd', hu: 'Jelenléti ívek' },

@@ -12,6 +12,8 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { childStrings } from '@/src/features/children/strings';
+import { ParentLinkButton } from '@/src/features/parents/ParentLinkButton';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { useRegisters, type RegisterView } from '@/src/features/sync/hooks';
 import { common } from '@/src/locales/common';
@@ -21,7 +23,7 @@ import { useEvent } from '@/src/services/events';
 import { refetch, useApi } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useClass, useClasses, useIsManager, useLocation, useModule, useWorkspace } from '@/src/state/workspace';
-import { Contacts } from '../Contacts';
+import { ContactDetails } from '../Contacts';
 import { SideBySide } from '../SideBySide';
 import { oversightStrings } from '../strings';
 import { ChildCalendar } from './ChildCalendar';
@@ -47,13 +49,15 @@ function cachedProfile(registers: RegisterView[], childId: string): Profile | un
 
 function About({ child }: { child: Profile }) {
   const t = useT(childPageStrings);
+  const ofChildren = useT(childStrings);
   const shared = useT(oversightStrings);
   const formats = useFormats();
   const { classes } = useWorkspace();
+  const isManager = useIsManager();
   return (
     <Card>
       <Column gap="xs">
-        <Text variant="row">{t('born', { date: formats.date(child.birthDate) })}</Text>
+        <Text variant="row">{ofChildren('born', { date: formats.date(child.birthDate) })}</Text>
         {child.enrolments.map(({ classId, from, to }) => {
           const when = to ? formats.range({ from, to }, 'medium') : t('since', { date: formats.date(from) });
           return <Text key={from}>{`${classes.find((each) => each.id === classId)?.name ?? ''} · ${when}`}</Text>;
@@ -62,7 +66,7 @@ function About({ child }: { child: Profile }) {
       <Text variant="label" level={2}>
         {shared('contacts')}
       </Text>
-      <Contacts contacts={child.parents} emails />
+      <ContactDetails contacts={child.parents} more={(parent) => isManager && <ParentLinkButton parent={parent} />} />
     </Card>
   );
 }

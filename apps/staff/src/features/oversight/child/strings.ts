@@ -1,13 +1,12 @@
 import { defineStrings } from '@rollbook/core/shared/strings';
 
 export const childPageStrings = defineStrings('childPage', {
-  born: { en: 'Born {{date}}', el: 'Γέννηση {{date}}', cs: 'Narození {{date}}', hu: 'Született: {{date}}' },
   since: { en: 'from {{date}}', el: 'από {{date}}', cs: 'od {{date}}', hu: 'kezdés: {{date}}' },
   lastYear: {
-    en: 'Last 12 months: {{rate}} (present {{present}}, absent {{absent}})',
-    el: 'Τελευταίοι 12 μήνες: {{rate}} (παρουσίες {{present}}, απουσίες {{absent}})',
-    cs: 'Posledních 12 měsíců: {{rate}} (přítomnost {{present}}, absence {{absent}})',
-    hu: 'Az elmúlt 12 hónap: {{rate}} (jelenlét {{present}}, hiányzás {{absent}})',
+    en: 'Last 12 months: {{rate}} (present\u00a0{{present}}, absent\u00a0{{absent}})',
+    el: 'Τελευταίοι 12 μήνες: {{rate}} (παρουσίες\u00a0{{present}}, απουσίες\u00a0{{absent}})',
+    cs: 'Posledních 12 měsíců: {{rate}} (přítomnost\u00a0{{present}}, absence\u00a0{{absent}})',
+    hu: 'Az elmúlt 12 hónap: {{rate}} (jelenlét\u00a0{{present}}, hiányzás\u00a0{{absent}})',
   },
   requests: { en: 'Absence requests', el: 'Αιτήματα απουσίας', cs: 'Omluvenky', hu: 'Hiányzási kérelmek' },
   noRequests: {
