@@ -1,3 +1,23 @@
+import { timetableApi } from '@rollbook/core/timetable/api';
+import { requireClass } from '#features/classes/access';
+import { requireLocation } from '#features/institution/workspace';
 import type { Feature } from '#platform/feature';
+import { route } from '#platform/http/route';
+import { startLesson } from './live';
+import { listSlots, listTeachers } from './queries';
+import { addSlot, changeSlot, removeSlot } from './service';
 
-export const timetable: Feature = {};
+export const timetable: Feature = {
+  routes: [
+    route(timetableApi.list, async ({ db, caller, query, now }) => {
+      if (query.locationId) await requireLocation(db, caller, query.locationId);
+      if (query.classId) await requireClass(db, caller, query.classId, now);
+      return { items: await listSlots(db, caller, query) };
+    }),
+    route(timetableApi.teachers, async ({ db, caller }) => ({ items: await listTeachers(db, caller) })),
+    route(timetableApi.create, ({ db, caller, body, now }) => addSlot(db, caller, body, now)),
+    route(timetableApi.update, ({ db, caller, params, body, now }) => changeSlot(db, caller, params.id, body, now)),
+    route(timetableApi.remove, ({ db, caller, params, now }) => removeSlot(db, caller, params.id, now)),
+    route(timetableApi.start, ({ db, caller, params, now }) => startLesson(db, caller, params.id, now)),
+  ],
+};

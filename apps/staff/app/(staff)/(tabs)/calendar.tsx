@@ -1,1 +1,10 @@
-export { MoreScreen as default } from '@/src/features/shell/MoreScreen';
+import { CalendarScreen } from '@/src/features/calendar/CalendarScreen';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function CalendarRoute() {
+  return (
+    <Only module="calendar">
+      <CalendarScreen />
+    </Only>
+  );
+}

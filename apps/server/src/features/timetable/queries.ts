@@ -1,0 +1,45 @@
+import type { Slot } from '@rollbook/core/timetable/schema';
+import { visibleClasses } from '#features/classes/access';
+import type { Scope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
+
+/** The slots on a timetable. A removed one is kept only for its attendance records. */
+export const liveSlots = (db: Scope) => db.from('slots').where('slots.removed', '=', 0);
+
+const named = (db: Scope) =>
+  liveSlots(db)
+    .leftJoin('members', (join) => join.onRef('members.id', '=', 'slots.teacherId').on('members.status', '=', 'active'))
+    .leftJoin('users', 'users.id', 'members.userId')
+    .select(['slots.id', 'classId', 'weekday', 'startTime', 'endTime', 'subject', 'teacherId', 'remoteUrl'])
+    .select('users.name as teacherName');
+
+export const findSlot = (db: Scope, id: string): Promise<Slot | undefined> =>
+  named(db).where('slots.id', '=', id).executeTakeFirst();
+
+export function listSlots(
+  db: Scope,
+  caller: Staff,
+  { locationId, classId }: { locationId?: string; classId?: string },
+) {
+  let classes = visibleClasses(db, caller).select('classes.id').where('archived', '=', 0);
+  if (locationId) classes = classes.where('locationId', '=', locationId);
+  if (classId) classes = classes.where('classes.id', '=', classId);
+  return named(db)
+    .where('classId', 'in', classes)
+    .orderBy('weekday')
+    .orderBy('startTime')
+    .orderBy('slots.id')
+    .execute();
+}
+
+/** Names only. An invited member has no name yet, and her address is for managers. */
+export async function listTeachers(db: Scope, caller: Staff) {
+  const rows = await db
+    .from('members')
+    .leftJoin('users', 'users.id', 'members.userId')
+    .select(['members.id', 'members.email', 'users.name'])
+    .where('status', 'in', caller.role === 'manager' ? ['active', 'invited'] : ['active'])
+    .orderBy('members.id')
+    .execute();
+  return rows.map(({ id, name, email }) => ({ id, name: name ?? email }));
+}

@@ -1,0 +1,28 @@
+import { timetableApi } from '@rollbook/core/timetable/api';
+
+let hour = 10;
+
+/** Each at an hour of its own, as they share a teacher. */
+const music = ({ teacher, bees }) => ({
+  classId: bees.id,
+  weekday: 1,
+  startTime: `${++hour}:00`,
+  endTime: `${hour}:45`,
+  subject: 'Music',
+  teacherId: teacher.memberId,
+  remoteUrl: 'https://meet.example.com/bees',
+});
+
+async function existing(world) {
+  const { id } = await world.manager.call(timetableApi.create, { body: music(world) });
+  return { params: { id } };
+}
+
+export const access = [
+  { endpoint: timetableApi.list, own: true, input: async (world) => void (await existing(world)) },
+  { endpoint: timetableApi.teachers, own: true },
+  { endpoint: timetableApi.create, input: (world) => ({ body: music(world) }) },
+  { endpoint: timetableApi.update, input: async (world) => ({ ...(await existing(world)), body: music(world) }) },
+  { endpoint: timetableApi.remove, input: existing },
+  { endpoint: timetableApi.start, input: existing },
+];

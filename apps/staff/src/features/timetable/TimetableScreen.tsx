@@ -1,0 +1,112 @@
+import plus from '@iconify-icons/mdi/plus';
+import video from '@iconify-icons/mdi/video-outline';
+import type { Lesson } from '@rollbook/core/attendance/schema';
+import { weekdayOf } from '@rollbook/core/shared/dates';
+import { timetableApi } from '@rollbook/core/timetable/api';
+import { latestWeekday, timesText } from '@rollbook/core/timetable/times';
+import { useState } from 'react';
+import { Column } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { EditableRow } from '@/components/ui/EditableRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadState } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { ClassScreen } from '@/src/features/shell/ClassScreen';
+import { useRegister } from '@/src/features/sync/hooks';
+import { useFaultText, useFormats, useT } from '@/src/locales/language';
+import { useApi } from '@/src/services/queries';
+import { useToday } from '@/src/state/clock';
+import { useOnline } from '@/src/state/connection';
+import type { PlacedClass } from '@/src/state/workspace';
+import { SlotDetail } from './SlotDetail';
+import { SlotEditor } from './SlotEditor';
+import { timetableStrings } from './strings';
+import { WeekdayChips } from './WeekdayChips';
+
+/** It reads the device's copy of the register, so it works offline. Editing needs a connection. */
+export function TimetableScreen({ group }: { group: PlacedClass }) {
+  const t = useT(timetableStrings);
+  const formats = useFormats();
+  const faultText = useFaultText();
+  const online = useOnline();
+  const today = useToday(group.location.timeZone);
+  const register = useRegister(group.id, { from: today, to: today });
+  const teachers = useApi(timetableApi.teachers).data?.items;
+  const [chosen, setChosen] = useState<number>();
+  const [openId, setOpenId] = useState<string>();
+  const [editing, setEditing] = useState<{ slot?: Lesson }>();
+
+  const { openWeekdays } = group.location;
+  const weekday = chosen ?? openWeekdays.find((each) => each >= weekdayOf(today)) ?? openWeekdays[0] ?? 1;
+  const dayName = formats.weekday(weekday, 'weekday');
+  const all = register.data?.slots;
+  const slots = (all ?? [])
+    .filter((slot) => slot.weekday === weekday)
+    // The copy has no name for somebody who was only invited when it was made.
+    .map((slot) => ({
+      ...slot,
+      teacherName: teachers?.find(({ id }) => id === slot.teacherId)?.name ?? slot.teacherName,
+    }));
+  const open = slots.find((slot) => slot.id === openId);
+  const mayEdit = online && !group.archived;
+  const add = mayEdit && <Button icon={plus} label={t('add')} onPress={() => setEditing({})} />;
+
+  function onChanged(changed: number) {
+    setEditing(undefined);
+    setChosen(changed);
+    register.refetch();
+  }
+
+  return (
+    <ClassScreen narrow group={group} tab="timetable">
+      <LoadState query={register} />
+      {all && (
+        <>
+          {!mayEdit && <Notice tone="neutral" text={faultText(group.archived ? 'classArchived' : 'offline')} />}
+          <WeekdayChips value={weekday} onChange={setChosen} />
+          {slots.length === 0 ? (
+            <EmptyState text={t(all.length === 0 && mayEdit ? 'empty' : 'emptyDay')}>{add}</EmptyState>
+          ) : (
+            <Column gap="sm">
+              <Text variant="label" color="deepBronze" level={2}>
+                {`${dayName} · ${t('lessonCount', { count: slots.length })}`}
+              </Text>
+              {!openWeekdays.includes(weekday) && <Notice text={t('closedWeekday')} />}
+              {slots.map((slot) => (
+                <EditableRow
+                  key={slot.id}
+                  title={slot.subject}
+                  detail={[timesText(slot), slot.teacherName].filter(Boolean).join(' · ')}
+                  aside={slot.remoteUrl && <Pill tone="good" icon={video} label={t('remote')} />}
+                  onPress={() => setOpenId(slot.id)}
+                  onEdit={mayEdit ? () => setEditing({ slot }) : undefined}
+                />
+              ))}
+              {add}
+            </Column>
+          )}
+        </>
+      )}
+      {open && (
+        <SlotDetail
+          group={group}
+          slot={open}
+          day={dayName}
+          date={latestWeekday(weekday, today)}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+      {editing && (
+        <SlotEditor
+          {...editing}
+          group={group}
+          weekday={weekday}
+          onChanged={onChanged}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </ClassScreen>
+  );
+}

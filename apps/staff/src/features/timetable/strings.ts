@@ -1,0 +1,86 @@
+import { defineStrings } from '@rollbook/core/shared/strings';
+
+export const timetableStrings = defineStrings('timetable', {
+  add: { en: 'Add lesson', el: 'Προσθήκη μαθήματος', cs: 'Přidat hodinu', hu: 'Új foglalkozás' },
+  edit: { en: 'Edit lesson', el: 'Επεξεργασία μαθήματος', cs: 'Upravit hodinu', hu: 'Foglalkozás szerkesztése' },
+  empty: {
+    en: 'No lessons yet — add your first lesson',
+    el: 'Δεν υπάρχουν μαθήματα ακόμη — προσθέστε το πρώτο',
+    cs: 'Zatím žádné hodiny — přidejte první',
+    hu: 'Még nincs foglalkozás — vegye fel az elsőt',
+  },
+  emptyDay: {
+    en: 'No lessons on this day',
+    el: 'Κανένα μάθημα αυτή την ημέρα',
+    cs: 'V tento den nejsou žádné hodiny',
+    hu: 'Ezen a napon nincs foglalkozás',
+  },
+  closedWeekday: {
+    en: 'The location is closed on this weekday, so the calendar leaves its lessons out',
+    el: 'Το παράρτημα είναι κλειστό αυτή την ημέρα, οπότε τα μαθήματά της δεν εμφανίζονται στο ημερολόγιο',
+    cs: 'V tento den je zavřeno, proto se jeho hodiny v kalendáři nezobrazí',
+    hu: 'Ezen a napon zárva van a telephely, ezért a foglalkozásai nem jelennek meg a naptárban',
+  },
+  lessonCount: {
+    en: { one: '{{count}} lesson', other: '{{count}} lessons' },
+    el: { one: '{{count}} μάθημα', other: '{{count}} μαθήματα' },
+    cs: { one: '{{count}} hodina', few: '{{count}} hodiny', other: '{{count}} hodin' },
+    hu: '{{count}} foglalkozás',
+  },
+  weekday: { en: 'Weekday', el: 'Ημέρα', cs: 'Den', hu: 'Nap' },
+  start: { en: 'Start', el: 'Έναρξη', cs: 'Začátek', hu: 'Kezdés' },
+  end: { en: 'End', el: 'Λήξη', cs: 'Konec', hu: 'Befejezés' },
+  subject: { en: 'Subject', el: 'Μάθημα', cs: 'Předmět', hu: 'Tárgy' },
+  teacher: { en: 'Teacher', el: 'Εκπαιδευτικός', cs: 'Učitel', hu: 'Pedagógus' },
+  link: {
+    en: 'Remote lesson link',
+    el: 'Σύνδεσμος τηλεμαθήματος',
+    cs: 'Odkaz na online hodinu',
+    hu: 'Online foglalkozás linkje',
+  },
+  remote: { en: 'Remote', el: 'Τηλεμάθημα', cs: 'Online', hu: 'Online' },
+  startLesson: { en: 'Start lesson', el: 'Έναρξη μαθήματος', cs: 'Zahájit hodinu', hu: 'Foglalkozás indítása' },
+  posted: {
+    en: 'The class has been told that the lesson is live',
+    el: 'Η τάξη ενημερώθηκε ότι το μάθημα ξεκίνησε',
+    cs: 'Třída dostala zprávu, že hodina začala',
+    hu: 'A csoport értesült róla, hogy a foglalkozás elkezdődött',
+  },
+  notPosted: {
+    en: 'The class has not been told. {{cause}}',
+    el: 'Η τάξη δεν ενημερώθηκε. {{cause}}',
+    cs: 'Třída zprávu nedostala. {{cause}}',
+    hu: 'A csoport nem kapott értesítést. {{cause}}',
+  },
+  newsfeedOff: {
+    en: 'The newsfeed is off, so nothing was posted',
+    el: 'Τα Νέα είναι ανενεργά, οπότε δεν έγινε ανάρτηση',
+    cs: 'Novinky jsou vypnuté, proto se nic nezveřejnilo',
+    hu: 'A hírfolyam ki van kapcsolva, ezért nem készült bejegyzés',
+  },
+  openAgain: {
+    en: 'Open the link again',
+    el: 'Άνοιγμα του συνδέσμου ξανά',
+    cs: 'Znovu otevřít odkaz',
+    hu: 'A link újbóli megnyitása',
+  },
+  takeAttendance: { en: 'Take attendance', el: 'Καταγραφή παρουσιών', cs: 'Zapsat docházku', hu: 'Jelenlét rögzítése' },
+  attendanceOn: {
+    en: 'Attendance, {{date}}',
+    el: 'Παρουσίες, {{date}}',
+    cs: 'Docházka, {{date}}',
+    hu: 'Jelenlét, {{date}}',
+  },
+  deleteTitle: {
+    en: 'Take “{{subject}}” off the timetable?',
+    el: 'Να αφαιρεθεί το «{{subject}}» από το πρόγραμμα;',
+    cs: 'Odebrat „{{subject}}“ z rozvrhu?',
+    hu: 'Törli az órarendből ezt: „{{subject}}”?',
+  },
+  deleteText: {
+    en: 'Attendance already taken is kept',
+    el: 'Οι παρουσίες που έχουν καταγραφεί διατηρούνται',
+    cs: 'Už zapsaná docházka zůstane zachována',
+    hu: 'A már rögzített jelenlét megmarad',
+  },
+});
