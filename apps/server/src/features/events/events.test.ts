@@ -168,6 +168,17 @@ it('lists by location, period and page, and creates a retried event once', async
   expect(new Set(past.map((event) => event.id)).size).toBe(52);
 });
 
+it("keeps one post in each invited class's newsfeed", async () => {
+  const { manager, institution, bees, params, addClass, edit } = await withPicnic();
+  const posts = () => server.app.database.read(institution.id).from('posts').select(['classId', 'body']).execute();
+  expect(await posts()).toEqual([{ classId: bees.id, body: 'Picnic' }]);
+  const owls = await addClass('Owls');
+  await edit({ title: 'Fair', classIds: [owls.id] });
+  expect(await posts()).toEqual([{ classId: owls.id, body: 'Fair' }]);
+  await manager.call(eventsApi.remove, { params });
+  expect(await posts()).toEqual([]);
+});
+
 it('mails the invitation, a reminder, a new time and a cancellation to parents with an address', async () => {
   const { manager, bees, params, children, addChild, edit, remind } = await withPicnic({ on: mailing, children: 1 });
   await addChild(bees.id, { parents: [{ name: 'Only Phone', phone: '+420601555999' }] });

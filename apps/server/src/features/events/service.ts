@@ -5,6 +5,7 @@ import { eventFaults, type EventInput, type FollowUp, type SchoolEvent } from '@
 import { chunks, unique } from '@rollbook/core/shared/collections';
 import { faults } from '@rollbook/core/shared/faults';
 import { visibleClasses } from '#features/classes/access';
+import { announce } from '#features/newsfeed/announce';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
@@ -44,11 +45,14 @@ async function lockOwnEvent({ db, caller }: Call, id: string): Promise<SchoolEve
   return event;
 }
 
-async function addClasses({ db }: Call, eventId: string, classIds: string[]) {
+/** Makes these the event's classes, each with a post in its newsfeed. */
+async function setClasses({ db, caller, now }: Call, eventId: string, title: string, classIds: string[]) {
+  await db.delete('eventClasses').where('eventId', '=', eventId).execute();
   await db.insert(
     'eventClasses',
     classIds.map((classId) => ({ eventId, classId })),
   );
+  await announce(db, now, { classIds, authorId: caller.userId, type: 'event', body: title, eventId });
 }
 
 export async function createEvent(call: Call, { id = randomUUID(), ...input }: EventInput & { id?: string }) {
@@ -61,7 +65,7 @@ export async function createEvent(call: Call, { id = randomUUID(), ...input }: E
     .executeTakeFirst();
   // A retry whose first answer was lost. The form may have been changed in between.
   if (!created) return updateEvent(call, id, input);
-  await addClasses(call, id, classIds);
+  await setClasses(call, id, row.title, classIds);
   await mailGuests(db, app, 'invitation', toOccasion({ id, ...row }), await loadGuests(db, id), now);
   return loadEventDetail(db, caller, id);
 }
@@ -77,9 +81,7 @@ export async function updateEvent(call: Call, id: string, input: EventInput) {
   const { classIds, row } = await checked(call, input, before.classIds);
   const earlierGuests = await loadGuests(db, id);
   await db.update('events').set(row).where('id', '=', id).execute();
-  await db.delete('eventClasses').where('eventId', '=', id).where('classId', 'not in', classIds).execute();
-  const added = classIds.filter((classId) => !before.classIds.includes(classId));
-  await addClasses(call, id, added);
+  await setClasses(call, id, row.title, classIds);
 
   const event = toOccasion({ id, ...row });
   const guests = await loadGuests(db, id);
@@ -93,8 +95,10 @@ export async function updateEvent(call: Call, id: string, input: EventInput) {
 
 export async function deleteEvent(call: Call, id: string) {
   const { app, db, now } = call;
-  await mailGuests(db, app, 'cancellation', await lockOwnEvent(call, id), await loadGuests(db, id), now);
+  const event = await lockOwnEvent(call, id);
+  await mailGuests(db, app, 'cancellation', event, await loadGuests(db, id), now);
   await db.delete('events').where('id', '=', id).execute();
+  for (const classId of event.classIds) db.publish({ type: 'post.changed', classId });
 }
 
 /** A parent is reminded at most once an hour, so that a double tap or two colleagues send one message. */

@@ -1,1 +1,10 @@
-export { MoreScreen as default } from '@/src/features/shell/MoreScreen';
+import { EventsScreen } from '@/src/features/events/EventsScreen';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function EventsRoute() {
+  return (
+    <Only module="events">
+      <EventsScreen />
+    </Only>
+  );
+}

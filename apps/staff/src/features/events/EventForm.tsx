@@ -1,0 +1,157 @@
+import { eventsApi } from '@rollbook/core/events/api';
+import { eventInputSchema, type SchoolEvent } from '@rollbook/core/events/schema';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import * as z from 'zod';
+import { FormActions } from '@/components/forms/FormActions';
+import { FormField, FormText } from '@/components/forms/FormField';
+import { useForm } from '@/components/forms/useForm';
+import { Column, Row } from '@/components/layout/Flex';
+import { Card } from '@/components/ui/Card';
+import { Choices } from '@/components/ui/Choices';
+import { DateField } from '@/components/ui/DatePicker';
+import { Text } from '@/components/ui/Text';
+import { TimeField } from '@/components/ui/TimeField';
+import { goBack } from '@/src/features/shell/navigation';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { change } from '@/src/services/queries';
+import { useToday } from '@/src/state/clock';
+import { useClasses, useLocation, useWorkspace } from '@/src/state/workspace';
+import { eventStrings } from './strings';
+
+const typedMoment = z.object({ date: z.string().trim(), time: z.string().trim() });
+type Moment = z.input<typeof typedMoment>;
+const BLANK: Moment = { date: '', time: '' };
+
+const joined = ({ date, time }: Moment) => `${date}T${time}`;
+
+/** The endpoint's schema, with each moment typed as a date and a time. */
+const formSchema = eventInputSchema.extend({
+  start: typedMoment.transform(joined).pipe(eventInputSchema.shape.start),
+  end: typedMoment.transform(joined).pipe(eventInputSchema.shape.end),
+  rsvpDeadline: typedMoment
+    .transform(({ date, time }): string | null | undefined =>
+      date || time ? joined({ date, time: time || '23:59' }) : null,
+    )
+    .pipe(eventInputSchema.shape.rsvpDeadline),
+});
+
+interface MomentProps {
+  name: 'start' | 'end' | 'rsvpDeadline';
+  value: Moment;
+  onChange: (value: Moment) => void;
+  error: string | undefined;
+}
+
+function MomentField({ name, value, onChange, error }: MomentProps) {
+  const t = useT(eventStrings);
+  const today = useToday(useLocation().timeZone);
+  return (
+    <Column gap="xs">
+      <Row wrap style={styles.moment}>
+        <View style={styles.date}>
+          <DateField
+            label={t(`${name}Date`)}
+            today={today}
+            value={value.date}
+            onChange={(date) => onChange({ ...value, date })}
+          />
+        </View>
+        <View style={styles.time}>
+          <TimeField label={t(`${name}Time`)} value={value.time} onChange={(time) => onChange({ ...value, time })} />
+        </View>
+      </Row>
+      {error && (
+        <Text role="alert" color="error">
+          {error}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Adds an event for `classIds`, or edits `event`. */
+export function EventForm({ classIds, event }: { classIds: string[]; event?: SchoolEvent }) {
+  const t = useT(eventStrings);
+  const shared = useT(common);
+  const [id] = useState(() => event?.id ?? uuid());
+  const here = useClasses();
+  // An invited class may be archived by now, or at another location.
+  const elsewhere = useWorkspace().classes.filter((each) => classIds.includes(each.id) && !here.includes(each));
+  const options = [...here, ...elsewhere].map((each) => ({ value: each.id, label: each.name }));
+  const optional = (key: 'place' | 'description') => shared('optional', { label: t(key) });
+
+  const form = useForm({
+    schema: formSchema,
+    defaults: {
+      classIds,
+      title: event?.title ?? '',
+      start: event?.local.start ?? BLANK,
+      end: event?.local.end ?? BLANK,
+      place: event?.place ?? '',
+      description: event?.description ?? '',
+      rsvpDeadline: event?.local.rsvpDeadline ?? BLANK,
+    },
+    async onSubmit(body) {
+      if (event) {
+        await change(eventsApi.update, { params: { id }, body });
+        return goBack(`/event/${id}`);
+      }
+      await change(eventsApi.create, { body: { ...body, id } });
+      router.replace(`/event/${id}`);
+    },
+  });
+
+  /** An event of one day needs its date only once. */
+  function followStart(before: Moment, { date }: Moment) {
+    const end = form.getValues('end');
+    if (end.date === before.date)
+      form.setValue('end', { ...end, date }, { shouldValidate: form.formState.isSubmitted });
+  }
+
+  return (
+    <>
+      <Card>
+        <FormText form={form} name="title" label={t('title')} autoComplete="off" />
+        <FormField form={form} name="start">
+          {(field) => (
+            <MomentField
+              {...field}
+              name="start"
+              onChange={(start) => {
+                followStart(field.value, start);
+                field.onChange(start);
+              }}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="end">
+          {(field) => <MomentField {...field} name="end" />}
+        </FormField>
+        <FormText form={form} name="place" label={optional('place')} />
+        <FormText form={form} name="description" label={optional('description')} multiline />
+      </Card>
+      <Card>
+        <FormField form={form} name="classIds">
+          {(field) => <Choices {...field} label={t('classes')} options={options} />}
+        </FormField>
+        <FormField form={form} name="rsvpDeadline">
+          {(field) => <MomentField {...field} name="rsvpDeadline" />}
+        </FormField>
+        <Text variant="small" color="hint">
+          {t('deadlineHint')}
+        </Text>
+        <FormActions form={form} label={event ? undefined : t('invite')} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  moment: { alignItems: 'flex-start' },
+  date: { flexGrow: 3, flexBasis: 176 },
+  time: { flexGrow: 1, flexBasis: 104 },
+});

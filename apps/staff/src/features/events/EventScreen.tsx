@@ -1,0 +1,84 @@
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import clock from '@iconify-icons/mdi/clock-outline';
+import mapMarker from '@iconify-icons/mdi/map-marker-outline';
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import { eventsApi } from '@rollbook/core/events/api';
+import type { EventDetail } from '@rollbook/core/events/schema';
+import { whenText } from '@rollbook/core/events/strings';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { Icon, type IconData } from '@/components/ui/Icon';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { goBack } from '@/src/features/shell/navigation';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { useLanguage, useT } from '@/src/locales/language';
+import { useEvent } from '@/src/services/events';
+import { change, useApi } from '@/src/services/queries';
+import { useWorkspace } from '@/src/state/workspace';
+import { Answers } from './Answers';
+import { eventStrings } from './strings';
+import { useAudience } from './useAudience';
+
+function Fact({ icon, text }: { icon: IconData; text: string }) {
+  return (
+    <Row>
+      <Icon icon={icon} color="bronze" />
+      <Text style={styles.fact}>{text}</Text>
+    </Row>
+  );
+}
+
+function Details({ event }: { event: EventDetail }) {
+  const t = useT(eventStrings);
+  const language = useLanguage();
+  const audience = useAudience();
+  const { id, title, place, description } = event;
+
+  async function remove() {
+    await change(eventsApi.remove, { params: { id } });
+    goBack('/events');
+  }
+
+  return (
+    <>
+      <Card hero title={title}>
+        <Fact icon={clock} text={whenText(event, language)} />
+        {place && <Fact icon={mapMarker} text={place} />}
+        <Fact icon={accountGroup} text={audience(event.classIds)} />
+        {description && <Text variant="long">{description}</Text>}
+      </Card>
+      <Answers event={event} />
+      {event.editable ? (
+        <Card>
+          <Button kind="secondary" icon={pencil} label={t('edit')} onPress={() => router.push(`/event/${id}/edit`)} />
+          <DeleteButton title={t('deleteTitle', { title })} text={t('deleteText')} onDelete={remove} />
+        </Card>
+      ) : (
+        <Notice tone="neutral" text={t('shared')} />
+      )}
+    </>
+  );
+}
+
+export function EventScreen({ id }: { id: string }) {
+  const query = useApi(eventsApi.get, { params: { id } });
+  // An answer is announced for each class of the event, and one of them is enough.
+  const { classes } = useWorkspace();
+  const followed = query.data?.classIds.find((classId) => classes.some((each) => each.id === classId));
+  useEvent('rsvp.changed', ({ eventId, classId }) => {
+    if (eventId === id && classId === (followed ?? classId)) void query.refetch();
+  });
+  return (
+    <StaffScreen narrow title={useT(eventStrings)('event')} parent="/events">
+      <Loaded query={query}>{(event) => <Details event={event} />}</Loaded>
+    </StaffScreen>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { flex: 1 } });

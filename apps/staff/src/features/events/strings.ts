@@ -1,0 +1,108 @@
+import { defineStrings } from '@rollbook/core/shared/strings';
+
+export const eventStrings = defineStrings('events', {
+  event: { en: 'Event', el: 'Εκδήλωση', cs: 'Akce', hu: 'Esemény' },
+  add: { en: 'Add event', el: 'Νέα εκδήλωση', cs: 'Přidat akci', hu: 'Új esemény' },
+  edit: { en: 'Edit event', el: 'Αλλαγή εκδήλωσης', cs: 'Upravit akci', hu: 'Esemény szerkesztése' },
+  noneUpcoming: {
+    en: 'No upcoming events — add one and invite the parents',
+    el: 'Δεν υπάρχουν προσεχείς εκδηλώσεις — προσθέστε μία και καλέστε τους γονείς',
+    cs: 'Žádné nadcházející akce — přidejte akci a pozvěte rodiče',
+    hu: 'Nincs közelgő esemény — vegyen fel egyet, és hívja meg a szülőket',
+  },
+  nonePast: {
+    en: 'No events have taken place yet',
+    el: 'Δεν έχει γίνει ακόμη καμία εκδήλωση',
+    cs: 'Zatím neproběhla žádná akce',
+    hu: 'Még nem volt esemény',
+  },
+  noClasses: {
+    en: 'An event needs a class to invite, and you have none at this location',
+    el: 'Η εκδήλωση χρειάζεται μια τάξη, και δεν έχετε καμία σε αυτή την τοποθεσία',
+    cs: 'Na akci je třeba pozvat třídu a na této pobočce žádnou nemáte',
+    hu: 'Az eseményre csoportot kell meghívni, de ezen a helyszínen nincs csoportja',
+  },
+  title: { en: 'Title', el: 'Τίτλος', cs: 'Název', hu: 'Cím' },
+  startDate: { en: 'Start date', el: 'Ημερομηνία έναρξης', cs: 'Datum začátku', hu: 'Kezdés napja' },
+  startTime: { en: 'Start time', el: 'Ώρα έναρξης', cs: 'Čas začátku', hu: 'Kezdés ideje' },
+  endDate: { en: 'End date', el: 'Ημερομηνία λήξης', cs: 'Datum konce', hu: 'Befejezés napja' },
+  endTime: { en: 'End time', el: 'Ώρα λήξης', cs: 'Čas konce', hu: 'Befejezés ideje' },
+  rsvpDeadlineDate: {
+    en: 'RSVP deadline',
+    el: 'Προθεσμία απάντησης',
+    cs: 'Termín pro odpověď',
+    hu: 'Válaszadási határidő',
+  },
+  rsvpDeadlineTime: { en: 'Deadline time', el: 'Ώρα', cs: 'Do kolika hodin', hu: 'Hány óráig' },
+  deadlineHint: {
+    en: 'Without a deadline, answers close when the event starts. A day without a time lasts until 23:59.',
+    el: 'Χωρίς προθεσμία, οι απαντήσεις κλείνουν με την έναρξη. Ημέρα χωρίς ώρα ισχύει έως τις 23:59.',
+    cs: 'Bez termínu lze odpovídat do začátku akce. Den bez času platí do 23:59.',
+    hu: 'Határidő nélkül a kezdésig lehet válaszolni. Időpont nélkül a nap 23:59-ig tart.',
+  },
+  place: { en: 'Place', el: 'Τόπος', cs: 'Místo', hu: 'Helyszín' },
+  description: { en: 'Description', el: 'Περιγραφή', cs: 'Popis', hu: 'Leírás' },
+  classes: { en: 'Invited classes', el: 'Τάξεις που προσκαλούνται', cs: 'Pozvané třídy', hu: 'Meghívott csoportok' },
+  invite: { en: 'Save and invite', el: 'Αποθήκευση και πρόσκληση', cs: 'Uložit a pozvat', hu: 'Mentés és meghívás' },
+  otherClasses: {
+    en: { one: '{{count}} other class', other: '{{count}} other classes' },
+    el: { one: '{{count}} ακόμη τάξη', other: '{{count}} ακόμη τάξεις' },
+    cs: { one: '{{count}} další třída', few: '{{count}} další třídy', other: '{{count}} dalších tříd' },
+    hu: '{{count}} másik csoport',
+  },
+  invited: {
+    en: { one: '{{count}} parent invited', other: '{{count}} parents invited' },
+    el: { one: 'Προσκλήθηκε {{count}} γονέας', other: 'Προσκλήθηκαν {{count}} γονείς' },
+    cs: { one: '{{count}} pozvaný rodič', few: '{{count}} pozvaní rodiče', other: '{{count}} pozvaných rodičů' },
+    hu: '{{count}} meghívott szülő',
+  },
+  remind: {
+    en: 'Remind non-responders',
+    el: 'Υπενθύμιση σε όσους δεν απάντησαν',
+    cs: 'Připomenout těm, kdo neodpověděli',
+    hu: 'Emlékeztető a nem válaszolóknak',
+  },
+  sent: {
+    en: { one: '{{count}} message sent to a parent’s page.', other: '{{count}} messages sent to parents’ pages.' },
+    el: {
+      one: 'Στάλθηκε {{count}} μήνυμα σε σελίδα γονέα.',
+      other: 'Στάλθηκαν {{count}} μηνύματα στις σελίδες των γονέων.',
+    },
+    cs: {
+      one: 'Na stránku rodiče odešla {{count}} zpráva.',
+      few: 'Na stránky rodičů odešly {{count}} zprávy.',
+      other: 'Na stránky rodičů odešlo {{count}} zpráv.',
+    },
+    hu: '{{count}} üzenet került a szülők oldalára.',
+  },
+  emailed: {
+    en: 'Also queued for email: {{count}}.',
+    el: 'Προς αποστολή και με email: {{count}}.',
+    cs: 'K odeslání také e-mailem: {{count}}.',
+    hu: 'E-mailben is küldésre vár: {{count}}.',
+  },
+  lastReminder: {
+    en: 'Last reminder: {{when}}',
+    el: 'Τελευταία υπενθύμιση: {{when}}',
+    cs: 'Poslední připomínka: {{when}}',
+    hu: 'Utolsó emlékeztető: {{when}}',
+  },
+  shared: {
+    en: 'This event also invites classes that are not yours, so ask a manager to change it or send reminders.',
+    el: 'Η εκδήλωση αφορά και τάξεις που δεν είναι δικές σας. Για αλλαγές ή υπενθυμίσεις απευθυνθείτε στη διεύθυνση.',
+    cs: 'Na akci jsou pozvané i třídy, které nejsou vaše. O změnu nebo připomínku požádejte vedení.',
+    hu: 'Az eseményre más csoportok is hivatalosak, ezért módosítást vagy emlékeztetőt a vezetőtől kérjen.',
+  },
+  deleteTitle: {
+    en: 'Delete “{{title}}”?',
+    el: 'Διαγραφή του «{{title}}»;',
+    cs: 'Smazat akci „{{title}}“?',
+    hu: 'Törli ezt: „{{title}}”?',
+  },
+  deleteText: {
+    en: 'Its invitations, answers and posts go with it.',
+    el: 'Θα διαγραφούν και οι προσκλήσεις, οι απαντήσεις και οι αναρτήσεις της εκδήλωσης.',
+    cs: 'Smažou se i její pozvánky, odpovědi a příspěvky.',
+    hu: 'A meghívók, a válaszok és a bejegyzések is törlődnek.',
+  },
+});

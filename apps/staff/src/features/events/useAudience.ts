@@ -1,0 +1,15 @@
+import { useFormats, useT } from '@/src/locales/language';
+import { useWorkspace } from '@/src/state/workspace';
+import { eventStrings } from './strings';
+
+/** Names the classes that the member knows, and counts the others. */
+export function useAudience() {
+  const t = useT(eventStrings);
+  const formats = useFormats();
+  const { classes } = useWorkspace();
+  return (classIds: string[]) => {
+    const names = classes.flatMap(({ id, name }) => (classIds.includes(id) ? name : [])).sort(formats.compare);
+    const count = classIds.length - names.length;
+    return (count > 0 ? [...names, t('otherClasses', { count })] : names).join(', ');
+  };
+}

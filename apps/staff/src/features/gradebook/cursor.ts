@@ -1,0 +1,34 @@
+import type { Assessment, GradedChild } from '@rollbook/core/gradebook/schema';
+import { Platform, type TextInput } from 'react-native';
+import { createStore } from 'zustand';
+import { keyOf, type Cell } from './drafts';
+
+/** The chosen cell, and the way from one cell to its neighbours. */
+export function createCursor() {
+  const store = createStore<{ key?: string }>(() => ({}));
+  const inputs = new Map<string, TextInput>();
+  let grid: { assessments: Assessment[]; children: GradedChild[] } = { assessments: [], children: [] };
+
+  /** The next key replaces the cell's text. A phone does this itself; the web's `selectTextOnFocus` lags behind fast typing. */
+  function choose(key: string) {
+    store.setState({ key });
+    if (Platform.OS === 'web') (inputs.get(key) as unknown as HTMLInputElement | undefined)?.select();
+  }
+
+  return {
+    store,
+    lay: (shown: typeof grid) => void (grid = shown),
+    register: (key: string, input: TextInput | null) => void (input ? inputs.set(key, input) : inputs.delete(key)),
+    choose,
+    /** At the edge of the grid it stays. */
+    move(from: Cell, columns: number, rows: number) {
+      const { assessments, children } = grid;
+      const assessment = assessments[assessments.findIndex(({ id }) => id === from.assessment.id) + columns];
+      const child = children[children.findIndex(({ id }) => id === from.child.id) + rows];
+      const key = keyOf(assessment && child ? { assessment, child } : from);
+      inputs.get(key)?.focus();
+      choose(key);
+    },
+  };
+}
+export type Cursor = ReturnType<typeof createCursor>;

@@ -1,0 +1,61 @@
+import { defineStrings } from '@rollbook/core/shared/strings';
+
+export const gradebookStrings = defineStrings('gradebook', {
+  add: { en: 'Add assessment', el: 'Νέα αξιολόγηση', cs: 'Přidat hodnocení', hu: 'Új értékelés' },
+  edit: { en: 'Edit assessment', el: 'Αλλαγή αξιολόγησης', cs: 'Upravit hodnocení', hu: 'Értékelés szerkesztése' },
+  empty: {
+    en: 'No assessments yet — add your first one',
+    el: 'Δεν υπάρχουν ακόμη αξιολογήσεις — προσθέστε την πρώτη',
+    cs: 'Zatím žádná hodnocení — přidejte první',
+    hu: 'Még nincs értékelés — vegye fel az elsőt',
+  },
+  noChildren: {
+    en: 'This class has no children to grade yet',
+    el: 'Η τάξη δεν έχει ακόμη παιδιά για βαθμολόγηση',
+    cs: 'Ve třídě zatím nejsou žádné děti k hodnocení',
+    hu: 'Ebben a csoportban még nincs értékelhető gyermek',
+  },
+  name: { en: 'Name', el: 'Όνομα', cs: 'Název', hu: 'Megnevezés' },
+  date: { en: 'Date', el: 'Ημερομηνία', cs: 'Datum', hu: 'Dátum' },
+  scale: { en: 'Scale', el: 'Κλίμακα', cs: 'Stupnice', hu: 'Skála' },
+  num10: { en: '1–10', el: '1–10', cs: '1–10', hu: '1–10' },
+  letter: { en: 'A–F', el: 'A–F', cs: 'A–F', hu: 'A–F' },
+  qualifier: { en: 'Qualifier', el: 'Περιγραφική', cs: 'Slovní', hu: 'Szöveges' },
+  child: { en: 'Child', el: 'Παιδί', cs: 'Dítě', hu: 'Gyermek' },
+  average: { en: 'Average', el: 'Μέσος όρος', cs: 'Průměr', hu: 'Átlag' },
+  left: { en: 'Left the class', el: 'Έφυγε από την τάξη', cs: 'Už není ve třídě', hu: 'Már nem jár ide' },
+  comment: { en: 'Comment', el: 'Σχόλιο', cs: 'Komentář', hu: 'Megjegyzés' },
+  clear: { en: 'Clear grade', el: 'Σβήσιμο βαθμού', cs: 'Smazat známku', hu: 'Jegy törlése' },
+  hint: {
+    en: 'Choose a cell to give a grade or a comment',
+    el: 'Επιλέξτε ένα κελί για βαθμό ή σχόλιο',
+    cs: 'Vyberte políčko a zadejte známku nebo komentář',
+    hu: 'Jegy vagy megjegyzés megadásához válasszon egy cellát',
+  },
+  notSaved: {
+    en: 'Not saved: {{cell}}. {{cause}}',
+    el: 'Δεν αποθηκεύτηκε: {{cell}}. {{cause}}',
+    cs: 'Neuloženo: {{cell}}. {{cause}}',
+    hu: 'Nincs mentve: {{cell}}. {{cause}}',
+  },
+  andMore: {
+    en: '{{cell}} and {{count}} more',
+    el: '{{cell}} και {{count}} ακόμη',
+    cs: '{{cell}} a další ({{count}})',
+    hu: '{{cell}} és még {{count}}',
+  },
+  newer: { en: 'Newer', el: 'Νεότερες', cs: 'Novější', hu: 'Újabbak' },
+  older: { en: 'Older', el: 'Παλαιότερες', cs: 'Starší', hu: 'Régebbiek' },
+  deleteTitle: {
+    en: 'Delete “{{name}}”?',
+    el: 'Διαγραφή του «{{name}}»;',
+    cs: 'Smazat „{{name}}“?',
+    hu: 'Törli ezt: „{{name}}”?',
+  },
+  deleteText: {
+    en: 'Its grades and comments go with it.',
+    el: 'Θα διαγραφούν και οι βαθμοί και τα σχόλια της αξιολόγησης.',
+    cs: 'Smažou se i jeho známky a komentáře.',
+    hu: 'A hozzá tartozó jegyek és megjegyzések is törlődnek.',
+  },
+});
