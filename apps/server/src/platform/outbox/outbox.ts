@@ -16,7 +16,15 @@ export interface Outgoing {
 
 /** How long one process may hold a message before another tries it. */
 const LEASE = 2 * MINUTE;
-const GIVE_UP_AFTER = 72 * HOUR;
+
+/**
+ * An urgent message never waits behind another's failure, is tried at every run of its job, and is not sent at all
+ * once it is too old. Any other gets one more try however old it is.
+ */
+const POLICIES = {
+  mail: { urgent: false, giveUpAfter: 72 * HOUR, longestWait: HOUR },
+  sms: { urgent: true, giveUpAfter: 6 * HOUR, longestWait: MINUTE / 2 },
+} satisfies Record<Channel, object>;
 
 /** Thrown by a sender when trying again cannot help. */
 export class Undeliverable extends Error {}
@@ -47,22 +55,21 @@ export async function enqueue(
   if (rows.length > 0) db.notify({ wake: channel });
 }
 
-async function claimNext({ database, clock }: App, channel: Channel) {
-  const now = clock();
+async function claimNext({ database, clock }: App, channel: Channel, dueBy: Date) {
   for (;;) {
     const due = await database.unscoped
       .selectFrom('outbox')
       .selectAll()
       .where('status', '=', 'queued')
       .where('channel', '=', channel)
-      .where('dueAt', '<=', now.toISOString())
+      .where('dueAt', '<=', dueBy.toISOString())
       .orderBy('dueAt')
       .limit(1)
       .executeTakeFirst();
     if (!due) return undefined;
     const claimed = await database.unscoped
       .updateTable('outbox')
-      .set({ attempts: due.attempts + 1, dueAt: after(now, LEASE) })
+      .set({ attempts: due.attempts + 1, dueAt: after(clock(), LEASE) })
       .where('id', '=', due.id)
       .where('attempts', '=', due.attempts)
       .returningAll()
@@ -71,25 +78,30 @@ async function claimNext({ database, clock }: App, channel: Channel) {
   }
 }
 
-/** Sends what is due, oldest first. A failure that may pass ends the run, and that message waits longer each time. */
+/** Sends what is due at its start, oldest first. Several runs may share the work. */
 export async function deliver<Payload>(
   app: App,
   channel: Channel,
   send: (recipient: string, payload: Payload) => Promise<void>,
 ) {
-  for (let row = await claimNext(app, channel); row; row = await claimNext(app, channel)) {
+  const { urgent, giveUpAfter, longestWait } = POLICIES[channel];
+  const start = app.clock();
+  for (let row = await claimNext(app, channel, start); row; row = await claimNext(app, channel, start)) {
     const update = app.database.unscoped.updateTable('outbox').where('id', '=', row.id);
+    const isOld = after(app.clock(), -giveUpAfter) > row.createdAt;
     try {
+      if (urgent && isOld) throw Object.assign(new Undeliverable(), { code: 'expired' });
       await send(row.recipient, JSON.parse(row.payload ?? '{}') as Payload);
     } catch (error) {
-      const now = app.clock();
       // The error's text may quote the recipient, so only its code is logged.
       app.log.warn({ channel, code: (error as { code?: string }).code }, 'A message was not delivered');
-      if (error instanceof Undeliverable || after(now, -GIVE_UP_AFTER) > row.createdAt) {
+      if (error instanceof Undeliverable || isOld) {
         await update.set({ status: 'failed', payload: null }).execute();
         continue;
       }
-      await update.set({ dueAt: after(now, Math.min(HOUR, MINUTE * 2 ** (row.attempts - 1))) }).execute();
+      const wait = Math.min(longestWait, MINUTE * 2 ** (row.attempts - 1));
+      await update.set({ dueAt: after(app.clock(), wait) }).execute();
+      if (urgent) continue;
       return;
     }
     await update.set({ status: 'sent', payload: null }).execute();

@@ -1,8 +1,151 @@
-import type { Section } from '../section';
+import { randomUUID } from 'node:crypto';
+import { MAX_MESSAGE_LENGTH, newMessageSchema, position, type Message } from '@rollbook/core/chat/schema';
+import { chatWords } from '@rollbook/core/chat/strings';
+import { fullName } from '@rollbook/core/children/names';
+import { id, parseInput } from '@rollbook/core/shared/fields';
+import { formatsFor } from '@rollbook/core/shared/format';
+import { html } from '@rollbook/core/shared/html';
+import { defineStrings, type Language } from '@rollbook/core/shared/strings';
+import { reachable } from '#features/chat/access';
+import { listConversations, listMessages } from '#features/chat/queries';
+import { sendMessage, startThread } from '#features/chat/service';
+import { mediaPart } from '../media';
+import { button, card, fieldsOf, form, hidden, notice, pill, written } from '../parts';
+import type { Refused, Section, Visit } from '../section';
+
+const strings = defineStrings('parentMessages', {
+  title: { en: 'Messages', el: 'Μηνύματα', cs: 'Zprávy', hu: 'Üzenetek' },
+  sent: {
+    en: 'Your message was sent',
+    el: 'Το μήνυμά σας στάλθηκε',
+    cs: 'Vaše zpráva byla odeslána',
+    hu: 'Üzenetét elküldtük',
+  },
+  readers: {
+    en: "The child's other contacts, the teachers and the managers can read this too",
+    el: 'Το διαβάζουν και οι άλλες επαφές του παιδιού, οι παιδαγωγοί και η διεύθυνση',
+    cs: 'Zprávu uvidí i ostatní kontakty dítěte, učitelé a vedení',
+    hu: 'A gyermek többi kapcsolattartója, a pedagógusok és a vezetők is olvashatják',
+  },
+  newest: { en: 'Newest messages', el: 'Νεότερα μηνύματα', cs: 'Nejnovější zprávy', hu: 'Legújabb üzenetek' },
+  others: { en: 'Other conversations', el: 'Άλλες συνομιλίες', cs: 'Další konverzace', hu: 'További beszélgetések' },
+  noChildren: {
+    en: 'No child is linked to you at the moment',
+    el: 'Αυτή τη στιγμή δεν είναι συνδεδεμένο μαζί σας κανένα παιδί',
+    cs: 'Momentálně k vám není přiřazeno žádné dítě',
+    hu: 'Jelenleg egy gyermek sincs Önhöz rendelve',
+  },
+});
+
+/** A thread, or a child's ordinary thread that has no message yet and so no id. */
+interface Topic {
+  id?: string;
+  childId: string;
+  childName: string;
+  timeZone: string;
+  urgent: boolean;
+  lastMessage?: Message | null;
+}
+
+const keyOf = (topic: Topic) => (topic.urgent ? topic.id : topic.childId);
+
+async function topicsOf({ app, db, parent, now }: Visit): Promise<Topic[]> {
+  const topics: Topic[] = [];
+  for (let cursor: number | undefined, more = true; more;) {
+    const { items, next } = await listConversations(db, app, parent, { cursor }, now);
+    topics.push(...items);
+    [cursor, more] = [Number(next), next !== undefined];
+  }
+  const children = await (await reachable(db, parent, now)).children.orderBy('birthDate').execute();
+  const silent = children.filter(({ childId }) => !topics.some((topic) => keyOf(topic) === childId));
+  return [...topics, ...silent.map((child) => ({ ...child, childName: fullName(child), urgent: false }))];
+}
+
+const when = (language: Language, { timeZone }: Topic, message: Message) =>
+  html`<span class="hint">${formatsFor(language).instant(message.createdAt, 'dateTime', timeZone)}</span>`;
+
+const urgency = (language: Language, topic: Topic) => topic.urgent && pill('bad', chatWords.in(language)('urgent'));
+
+/** Newest first, with the form after the newest: a page without scripts cannot open scrolled to its end. */
+async function threadCard({ app, db, parent: { language }, query }: Visit, topic: Topic, refused?: Refused) {
+  const t = strings.in(language);
+  const words = chatWords.in(language);
+  const cursor = position
+    .optional()
+    .catch(undefined)
+    .parse(query.get('before') ?? undefined);
+  const { items = [], next } = topic.id ? await listMessages(db, app, topic.id, { cursor }) : {};
+  const shown = items.map(
+    (message) =>
+      html`<article class="item">
+        <div class="spread">
+          <h3>${message.authorName}</h3>
+          ${when(language, topic, message)}
+        </div>
+        ${written(message.body)} ${message.media && mediaPart(message.media, language)}
+      </article>`,
+  );
+  const reply = form('send', [
+    topic.id ? hidden('conversationId', topic.id) : hidden('childId', topic.childId),
+    hidden('clientId', randomUUID()),
+    fieldsOf('reply', language, refused).text('body', {
+      label: words('message'),
+      hint: t('readers'),
+      most: MAX_MESSAGE_LENGTH,
+    }),
+    button('main', words('send')),
+  ]);
+  const [newest, ...earlier] = shown;
+  const here = `?thread=${keyOf(topic)}`;
+  return card(topic.childName, [
+    topic.urgent && html`<p>${urgency(language, topic)}</p>`,
+    cursor === undefined
+      ? [newest ?? html`<p>${words('noMessages')}</p>`, reply, earlier]
+      : [html`<a class="button secondary" href="${here}">${t('newest')}</a>`, shown],
+    next && html`<a class="button secondary" href="${here}&before=${next}">${words('older')}</a>`,
+  ]);
+}
+
+const topicLink = (language: Language, topic: Topic) =>
+  html`<a class="button secondary spread" href="?thread=${keyOf(topic)}"
+    >${topic.childName} ${urgency(language, topic)} ${topic.lastMessage && when(language, topic, topic.lastMessage)}</a
+  >`;
 
 export const messages: Section = {
   name: 'messages',
   module: 'chat',
-  title: () => 'messages',
-  render: () => Promise.resolve(''),
+  title: (language) => strings.in(language)('title'),
+
+  async render(visit, refused) {
+    const { language } = visit.parent;
+    const t = strings.in(language);
+    const topics = await topicsOf(visit);
+    // A refused text goes back to the thread that it was typed for, even if another has become the newest.
+    const isWanted = (topic: Topic) =>
+      refused
+        ? topic.id === refused.form.get('conversationId') || keyOf(topic) === refused.form.get('childId')
+        : keyOf(topic) === visit.query.get('thread');
+    const open = topics.find(isWanted) ?? topics[0];
+    if (!open) return notice('neutral', t('noChildren'));
+    const links = topics.filter((topic) => topic !== open).map((topic) => topicLink(language, topic));
+    const jump = links.length > 0 && html`<a class="button action" href="#others">${t('others')} (${links.length})</a>`;
+    return [
+      jump,
+      await threadCard(visit, open, refused),
+      jump && html`<div id="others">${card(t('others'), links)}</div>`,
+    ];
+  },
+
+  actions: {
+    send: {
+      done: (language) => strings.in(language)('sent'),
+      async run({ app, db, parent, now }, posted) {
+        const message = parseInput(newMessageSchema, { clientId: posted.get('clientId'), body: posted.get('body') });
+        const conversationId = posted.has('childId')
+          ? (await startThread(db, parent, parseInput(id, posted.get('childId')), now)).id
+          : parseInput(id, posted.get('conversationId'));
+        await sendMessage(db, app, parent, conversationId, message, now);
+      },
+    },
+  },
 };

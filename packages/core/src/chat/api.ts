@@ -1,0 +1,88 @@
+import * as z from 'zod';
+import { endpoint } from '../shared/endpoint';
+import { byId, id, listOf } from '../shared/fields';
+import {
+  conversationSchema,
+  emergencySchema,
+  listedConversationSchema,
+  messageQuerySchema,
+  messageSchema,
+  newMessageSchema,
+  position,
+  threadSchema,
+} from './schema';
+
+const staff = { module: 'chat', access: 'staff' } as const;
+const parent = { module: 'chat', access: 'parent' } as const;
+
+const start = {
+  method: 'POST',
+  summary: "A child's ordinary thread, made if there is none. It is listed once it has a message",
+  body: z.object({ childId: id }),
+  response: conversationSchema,
+} as const;
+
+const messages = {
+  method: 'GET',
+  summary: 'Messages, newest first. With `after`, those since that id, oldest first, and `next` is the next `after`',
+  params: byId,
+  query: messageQuerySchema,
+  response: listOf(messageSchema),
+} as const;
+
+const send = {
+  method: 'POST',
+  summary: 'Send text, an uploaded file or both. The same `clientId` again answers with the stored message',
+  params: byId,
+  body: newMessageSchema,
+  response: messageSchema,
+} as const;
+
+export const chatApi = {
+  list: endpoint({
+    ...staff,
+    method: 'GET',
+    path: '/chat/conversations',
+    summary: "The caller's threads, by their newest message",
+    query: z.object({ locationId: id.optional(), cursor: position.optional() }),
+    response: listOf(listedConversationSchema),
+  }),
+  start: endpoint({ ...staff, ...start, path: '/chat/conversations' }),
+  get: endpoint({
+    ...staff,
+    method: 'GET',
+    path: '/chat/conversations/:id',
+    summary: "A thread with the parents' numbers, and what became of its SMS",
+    params: byId,
+    response: threadSchema,
+  }),
+  messages: endpoint({ ...staff, ...messages, path: '/chat/conversations/:id/messages' }),
+  send: endpoint({ ...staff, ...send, path: '/chat/conversations/:id/messages' }),
+  markRead: endpoint({
+    ...staff,
+    method: 'PUT',
+    path: '/chat/conversations/:id/read',
+    summary: 'The caller has read up to this message',
+    params: byId,
+    body: z.object({ messageId: z.int().min(0) }),
+  }),
+  emergency: endpoint({
+    ...staff,
+    method: 'POST',
+    path: '/chat/emergency',
+    summary: "Open an urgent thread and text the child's parents. A 429 holds the same answer: the rest has gone out",
+    body: emergencySchema,
+    response: threadSchema,
+  }),
+  parentList: endpoint({
+    ...parent,
+    method: 'GET',
+    path: '/parent/conversations',
+    summary: "The threads about the parent's children, by their newest message",
+    query: z.object({ cursor: position.optional() }),
+    response: listOf(conversationSchema),
+  }),
+  parentStart: endpoint({ ...parent, ...start, path: '/parent/conversations' }),
+  parentMessages: endpoint({ ...parent, ...messages, path: '/parent/conversations/:id/messages' }),
+  parentSend: endpoint({ ...parent, ...send, path: '/parent/conversations/:id/messages' }),
+};

@@ -1,0 +1,94 @@
+import * as z from 'zod';
+import { mediaSchema } from '../media/schema';
+import { defineFaults } from '../shared/faults';
+import { id, instant, text } from '../shared/fields';
+
+export const MAX_MESSAGE_LENGTH = 5000;
+export const MAX_EMERGENCY_LENGTH = 500;
+export const SMS_PER_DAY = 5;
+
+export const chatFaults = defineFaults({
+  smsLimit: {
+    status: 429,
+    en: "The thread is open, but a number has had today's five emergency SMS. Call it instead",
+    el: 'Η συνομιλία άνοιξε, αλλά ένας αριθμός έχει ήδη λάβει τα πέντε σημερινά επείγοντα SMS. Καλέστε τον',
+    cs: 'Konverzace je založena, ale jedno z čísel už dnes dostalo pět nouzových SMS. Zavolejte na něj',
+    hu: 'A beszélgetés elindult, de az egyik szám ma már megkapta az öt vészhelyzeti SMS-t. Hívja fel',
+  },
+  clientIdUsed: {
+    status: 409,
+    en: 'Another message was already sent in its place. Send this one again',
+    el: 'Έχει ήδη σταλεί άλλο μήνυμα στη θέση του. Στείλτε το ξανά',
+    cs: 'Místo této zprávy už odešla jiná. Odešlete ji znovu',
+    hu: 'Ehelyett már elment egy másik üzenet. Küldje el újra',
+  },
+});
+
+export const messageSchema = z.object({
+  /** Rises within an institution, in the order in which messages were committed. */
+  id: z.int(),
+  conversationId: id,
+  clientId: id,
+  /** A user's id, or a parent's. */
+  authorId: id,
+  authorName: z.string(),
+  fromParent: z.boolean(),
+  body: z.string(),
+  media: mediaSchema.nullable(),
+  createdAt: instant,
+});
+export type Message = z.output<typeof messageSchema>;
+
+export const conversationSchema = z.object({
+  id,
+  childId: id,
+  childName: z.string(),
+  /** The child's present class, whose channel carries the thread's events. Her last class once she has left. */
+  chatChannelId: id,
+  className: z.string(),
+  timeZone: z.string(),
+  urgent: z.boolean(),
+  /** The parents' ids, and the member ids of the class's teachers and of the managers. */
+  participantIds: z.array(id),
+  lastMessage: messageSchema.nullable(),
+});
+export type Conversation = z.output<typeof conversationSchema>;
+
+export const listedConversationSchema = conversationSchema.extend({ unread: z.boolean() });
+export type ListedConversation = z.output<typeof listedConversationSchema>;
+
+const smsResultSchema = z.object({
+  parentId: id,
+  phone: z.string(),
+  /** `sent` means that the gateway took it, and `queued` that it has not yet. */
+  status: z.enum(['sent', 'queued', 'failed', 'noGateway', 'overLimit']),
+});
+export type SmsResult = z.output<typeof smsResultSchema>;
+
+export const threadSchema = conversationSchema.extend({
+  parents: z.array(z.object({ id, name: z.string(), phone: z.string().nullable() })),
+  /** Of an urgent thread's SMS, one for each phone. */
+  results: z.array(smsResultSchema),
+});
+export type Thread = z.output<typeof threadSchema>;
+
+export const newMessageSchema = z
+  .object({ clientId: id, body: text(MAX_MESSAGE_LENGTH).default(''), mediaId: id.nullable().default(null) })
+  .refine(({ body, mediaId }) => body !== '' || mediaId !== null, { path: ['body'], message: 'required' });
+export type NewMessage = z.output<typeof newMessageSchema>;
+
+export const emergencySchema = z.object({
+  /** Made by the client, so that a retry opens no second thread and sends no second SMS. */
+  id: id.optional(),
+  childId: id,
+  body: text(MAX_EMERGENCY_LENGTH).min(1),
+});
+export type Emergency = z.output<typeof emergencySchema>;
+
+/** A message's id in a query string. */
+export const position = z.coerce.number<string>().int().min(0);
+
+export const messageQuerySchema = z
+  .object({ cursor: position.optional(), after: position.optional() })
+  .refine(({ cursor, after }) => cursor === undefined || after === undefined, { path: ['after'], message: 'badValue' });
+export type MessageQuery = z.output<typeof messageQuerySchema>;
