@@ -1,5 +1,6 @@
 import { reportsApi } from '@rollbook/core/reports/api';
 
-export const access = [
-  { endpoint: reportsApi.attendance, input: ({ location }) => ({ query: { locationId: location.id } }) },
-];
+export const access = Object.values(reportsApi).map((endpoint) => ({
+  endpoint,
+  input: ({ location }) => ({ query: { locationId: location.id } }),
+}));

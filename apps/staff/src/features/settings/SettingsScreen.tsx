@@ -1,3 +1,4 @@
+import { NotificationsCard } from '@/src/features/notifications/NotificationsCard';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
 import { useT } from '@/src/locales/language';
@@ -5,6 +6,7 @@ import { useIsManager } from '@/src/state/workspace';
 import { AccountCard } from './AccountCard';
 import { InstitutionCard } from './InstitutionCard';
 import { LanguageCard } from './LanguageCard';
+import { ModulesCard } from './ModulesCard';
 import { SignOutCard } from './SignOutCard';
 import { SyncCard } from './SyncCard';
 
@@ -15,7 +17,9 @@ export function SettingsScreen() {
     <StaffScreen narrow title={t('settings')}>
       <AccountCard />
       <LanguageCard />
+      <NotificationsCard />
       {isManager && <InstitutionCard />}
+      {isManager && <ModulesCard />}
       <SyncCard />
       <SignOutCard />
     </StaffScreen>

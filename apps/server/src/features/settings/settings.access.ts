@@ -1,0 +1,9 @@
+import { settingsApi } from '@rollbook/core/settings/api';
+
+export const access = [
+  {
+    endpoint: settingsApi.switchModule,
+    input: () => ({ params: { name: 'reports' }, body: { enabled: true } }),
+    own: true,
+  },
+];

@@ -1,0 +1,65 @@
+import type { EventOf } from '@rollbook/core/shared/realtime';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
+import { useT } from '@/src/locales/language';
+import { useEvent } from '@/src/services/events';
+import { chooseLocation, useWorkspace } from '@/src/state/workspace';
+import { wantsNotifications } from './choice';
+import { dismissAll, onTap, readPermission, show } from './device';
+import { placeSchema } from './shape';
+import { notificationStrings } from './strings';
+
+type News = EventOf<'absence.requested' | 'message.new' | 'thread.urgent'>;
+
+const ignore = () => undefined;
+
+/** Raises a local notification for what others send, and opens its place on a tap. It draws nothing. */
+export function Notifier() {
+  const t = useT(notificationStrings);
+  const { user, classes } = useWorkspace();
+  const pathname = usePathname();
+  const classOf = (classId: string) => classes.find(({ id }) => id === classId);
+
+  async function raise(news: News) {
+    const { type, classId } = news;
+    const isRequest = type === 'absence.requested';
+    const href = isRequest ? '/requests' : `/chat/${news.conversationId}`;
+    if ('authorId' in news && news.authorId === user.id) return;
+    // The list of requests shows one location only, so being there does not mean having seen this one.
+    if (!isRequest && pathname === href && AppState.currentState === 'active') return;
+    if (!(await wantsNotifications(user.id)) || (await readPermission()) !== 'granted') return;
+    const id = `${type}/${isRequest ? news.requestId : news.conversationId}`;
+    await show({ id, title: t(type), body: classOf(classId)?.name ?? '', place: { href, classId } });
+  }
+
+  function open(tapped: unknown) {
+    const place = placeSchema.safeParse(tapped).data;
+    const known = place && classOf(place.classId);
+    if (!known) return;
+    chooseLocation(known.locationId);
+    router.navigate(place.href);
+  }
+
+  const hear = (news: News) => void raise(news).catch(ignore);
+  useEvent('absence.requested', hear);
+  // An urgent thread is followed by its first message, which needs no notification of its own.
+  const justOpened = useRef(new Set<string>());
+  useEvent('thread.urgent', (news) => {
+    justOpened.current.add(news.conversationId);
+    hear(news);
+  });
+  useEvent('message.new', (news) => justOpened.current.delete(news.conversationId) || hear(news));
+
+  const latestOpen = useRef(open);
+  useEffect(() => void (latestOpen.current = open));
+  useEffect(() => {
+    const stop = onTap((place) => latestOpen.current(place));
+    return () => {
+      stop();
+      // The next user of a shared tablet must not find them.
+      dismissAll().catch(ignore);
+    };
+  }, []);
+  return null;
+}

@@ -1,0 +1,45 @@
+import { settingsApi } from '@rollbook/core/settings/api';
+import { MODULES, type ModuleName } from '@rollbook/core/shared/modules';
+import { Grid } from '@/components/layout/Flex';
+import { Card } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { changeWorkspace } from '@/src/features/institution/change-workspace';
+import { shellStrings } from '@/src/features/shell/strings';
+import { useT } from '@/src/locales/language';
+import { useModule } from '@/src/state/workspace';
+import { settingsStrings } from './strings';
+
+function ModuleSwitch({ name }: { name: ModuleName }) {
+  const t = useT(settingsStrings);
+  const label = useT(shellStrings)(name);
+  const { run, busy, failure } = useAction();
+  const save = (enabled: boolean) => changeWorkspace(settingsApi.switchModule, { params: { name }, body: { enabled } });
+  return (
+    <>
+      <Checkbox
+        label={label}
+        detail={name === 'billing' ? t('billingPauses') : undefined}
+        value={useModule(name)}
+        disabled={busy}
+        onChange={(enabled) => run(() => save(enabled))}
+      />
+      {failure}
+    </>
+  );
+}
+
+export function ModulesCard() {
+  const t = useT(settingsStrings);
+  return (
+    <Card label={t('modules')}>
+      <Text>{t('modulesHint')}</Text>
+      <Grid>
+        {MODULES.map((name) => (
+          <ModuleSwitch key={name} name={name} />
+        ))}
+      </Grid>
+    </Card>
+  );
+}
