@@ -1,1 +1,116 @@
-export type PostType = 'text' | 'link' | 'audio' | 'document' | 'video' | 'photo' | 'feedback' | 'event' | 'lessonLive';
+import * as z from 'zod';
+import { eventSchema } from '../events/schema';
+import { mediaSchema, type MediaKind } from '../media/schema';
+import { audienceFields, audienceSchema, checkAudience } from '../shared/audience';
+import { defineFaults } from '../shared/faults';
+import { blankable, id, instant, text } from '../shared/fields';
+import { webLink } from '../shared/web-link';
+
+export const MAX_BODY_LENGTH = 5000;
+
+/** What staff write themselves. The other types are posted by their modules. */
+export const WRITTEN_TYPES = ['text', 'link', 'audio', 'document', 'video', 'photo', 'feedback'] as const;
+export type WrittenType = (typeof WRITTEN_TYPES)[number];
+
+const POST_TYPES = [...WRITTEN_TYPES, 'event', 'lessonLive'] as const;
+export type PostType = (typeof POST_TYPES)[number];
+
+export const isWritten = (type: unknown): type is WrittenType => WRITTEN_TYPES.includes(type as WrittenType);
+
+/** The types that consist of files, with the kind and number of those. */
+export const POST_FILES: Partial<Record<PostType, { kind: MediaKind; most: number }>> = {
+  audio: { kind: 'audio', most: 1 },
+  video: { kind: 'video', most: 1 },
+  document: { kind: 'document', most: 10 },
+  photo: { kind: 'image', most: 20 },
+};
+
+export const postFaults = defineFaults({
+  fileMissing: {
+    status: 422,
+    en: 'Attach something first',
+    el: 'Επισυνάψτε πρώτα κάτι',
+    cs: 'Nejdřív něco přiložte',
+    hu: 'Előbb csatoljon valamit',
+  },
+  automaticPost: {
+    status: 409,
+    en: 'This post follows its event or lesson, and cannot be edited here',
+    el: 'Η ανάρτηση προέρχεται από εκδήλωση ή μάθημα και δεν τροποποιείται εδώ',
+    cs: 'Tento příspěvek patří k akci nebo výuce a tady ho upravit nelze',
+    hu: 'Ez a bejegyzés eseményhez vagy órához tartozik, itt nem szerkeszthető',
+  },
+});
+
+const body = text(MAX_BODY_LENGTH);
+
+interface Content {
+  type: PostType;
+  body: string;
+  url: string | null;
+  mediaIds: readonly unknown[];
+}
+
+/** What each type of post must and must not have, as fault codes by field. */
+export function contentFaults({ type, body, url, mediaIds }: Content): Record<string, string> {
+  const most = POST_FILES[type]?.most ?? 0;
+  return {
+    ...(most === 0 && type !== 'link' && !body && { body: 'required' }),
+    ...((type === 'link') !== Boolean(url) && { url: url ? 'badValue' : 'required' }),
+    ...(most > 0 && mediaIds.length === 0 && { mediaIds: 'fileMissing' }),
+    ...(mediaIds.length > most && { mediaIds: 'tooMany' }),
+  };
+}
+
+export const newPostSchema = z
+  .object({
+    /** Made by the client, so that a repeat answers with the first post. */
+    id: id.optional(),
+    classId: id,
+    type: z.enum(WRITTEN_TYPES),
+    body: body.default(''),
+    url: blankable(webLink),
+    mediaIds: z.array(id).default([]),
+    ...audienceFields,
+  })
+  .superRefine((post, context) => {
+    // Feedback is usually about one child, so its audience is never assumed.
+    const unstated = post.type === 'feedback' && post.wholeClass === undefined && !post.childIds;
+    checkAudience(unstated ? { wholeClass: false } : post, context);
+    for (const [field, message] of Object.entries(contentFaults(post)))
+      context.addIssue({ code: 'custom', path: [field], message });
+  });
+export type NewPost = z.output<typeof newPostSchema>;
+
+/** What is left out stays as it is. */
+export const postChangeSchema = z
+  .object({ body: body.optional(), url: webLink.nullish(), ...audienceFields })
+  .superRefine(checkAudience);
+export type PostChange = z.output<typeof postChangeSchema>;
+
+export const postSchema = audienceSchema.extend({
+  id,
+  classId: id,
+  className: z.string(),
+  /** Of the class's location. */
+  timeZone: z.string(),
+  /** A user. */
+  authorId: id,
+  authorName: z.string(),
+  type: z.enum(POST_TYPES),
+  body: z.string(),
+  url: z.string().nullable(),
+  /** In the order of `childIds`. A parent gets both for her own children only. */
+  childNames: z.array(z.string()),
+  mediaIds: z.array(id),
+  media: z.array(mediaSchema),
+  event: eventSchema.omit({ classIds: true }).nullable(),
+  /** A post is pending or failed only on the device that is still sending it. */
+  status: z.literal('published'),
+  createdAt: instant,
+  editedAt: instant.nullable(),
+});
+export type Post = z.output<typeof postSchema>;
+
+export const mayChangePost = (post: Pick<Post, 'authorId'>, member: { userId: string; role: string }) =>
+  member.role === 'manager' || post.authorId === member.userId;

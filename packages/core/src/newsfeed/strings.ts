@@ -1,4 +1,7 @@
-import { defineStrings } from '../shared/strings';
+import { dateIn } from '../shared/dates';
+import { formatsFor } from '../shared/format';
+import { defineStrings, type Language } from '../shared/strings';
+import type { Post } from './schema';
 
 /** The words that the app and the parent's page share. Each post type has its name here. */
 export const postWords = defineStrings('postWords', {
@@ -16,3 +19,13 @@ export const postWords = defineStrings('postWords', {
   edited: { en: 'edited', el: 'τροποποιήθηκε', cs: 'upraveno', hu: 'szerkesztve' },
   onlyFor: { en: 'For {{names}}', el: 'Για: {{names}}', cs: 'Pro: {{names}}', hu: 'Címzett: {{names}}' },
 });
+
+/** When it was posted at its location, with the year in place of the time for an earlier year, and whether it was edited. */
+export function postTime(post: Pick<Post, 'createdAt' | 'editedAt' | 'timeZone'>, language: Language, now: Date) {
+  const { createdAt, editedAt, timeZone } = post;
+  const formats = formatsFor(language);
+  const date = dateIn(timeZone, new Date(createdAt));
+  const thisYear = date.slice(0, 4) === dateIn(timeZone, now).slice(0, 4);
+  const when = thisYear ? formats.instant(createdAt, 'dateTime', timeZone) : formats.date(date);
+  return editedAt ? `${when} · ${postWords.in(language)('edited')}` : when;
+}

@@ -1,5 +1,6 @@
 import type { PostType } from '@rollbook/core/newsfeed/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
+import { createChosenTable, type ChosenChild } from '#features/media/audience';
 import { index, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
 import type { Flag, Owned } from '#platform/database/tables';
 
@@ -21,7 +22,8 @@ declare module '#platform/database/tables' {
       createdAt: string;
       editedAt: string | null;
     };
-    postChildren: Owned & { postId: string; childId: string };
+    postChildren: ChosenChild;
+    postMedia: Owned & { postId: string; mediaId: string; position: number };
   }
 }
 
@@ -43,10 +45,12 @@ export const newsfeedMigration: Migration = async (db) => {
   await index(db, 'posts', ['institutionId', 'createdAt', 'id']).execute();
   await index(db, 'posts', ['authorId']).execute();
   await index(db, 'posts', ['eventId']).execute();
-  await ownedTable(db, 'postChildren')
+  await createChosenTable(db, 'postChildren', 'posts');
+  await ownedTable(db, 'postMedia')
     .addColumn('postId', 'text', partOf('posts'))
-    .addColumn('childId', 'text', partOf('children'))
-    .addPrimaryKeyConstraint('postChildren_key', ['postId', 'childId'])
+    .addColumn('mediaId', 'text', partOf('media'))
+    .addColumn('position', 'integer', required)
+    .addPrimaryKeyConstraint('postMedia_key', ['postId', 'position'])
     .execute();
-  await index(db, 'postChildren', ['childId']).execute();
+  await index(db, 'postMedia', ['mediaId']).execute();
 };

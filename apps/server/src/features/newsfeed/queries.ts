@@ -1,0 +1,124 @@
+import { fullName } from '@rollbook/core/children/names';
+import { POSTS_PER_PAGE } from '@rollbook/core/newsfeed/api';
+import type { Post } from '@rollbook/core/newsfeed/schema';
+import { groupBy } from '@rollbook/core/shared/collections';
+import { visibleClasses } from '#features/classes/access';
+import { selectEvents, toOccasion } from '#features/events/queries';
+import { loadMedia } from '#features/media/attachments';
+import { isForFamily } from '#features/media/audience';
+import type { App } from '#platform/app';
+import { textsOf } from '#platform/database/batches';
+import { prepared } from '#platform/database/prepared';
+import type { Scope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
+import { found } from '#platform/http/route';
+
+type Ids = { ids: string };
+
+const postsById = prepared((db, { ids }: Ids) =>
+  db
+    .from('posts')
+    .innerJoin('classes', 'classes.id', 'posts.classId')
+    .innerJoin('locations', 'locations.id', 'classes.locationId')
+    .innerJoin('users', 'users.id', 'posts.authorId')
+    .select(['posts.id', 'classId', 'classes.name as className', 'timeZone', 'authorId', 'users.name as authorName'])
+    .select(['type', 'body', 'url', 'eventId', 'wholeClass', 'posts.createdAt', 'editedAt'])
+    .where('posts.id', 'in', textsOf(db, ids))
+    .orderBy('posts.createdAt', 'desc')
+    .orderBy('posts.id', 'desc'),
+);
+
+const selectChosen = (db: Scope, ids: string) =>
+  db
+    .from('postChildren')
+    .innerJoin('children', 'children.id', 'postChildren.childId')
+    .select(['itemId', 'children.id', 'firstName', 'lastName'])
+    .where('itemId', 'in', textsOf(db, ids))
+    .orderBy('firstName')
+    .orderBy('children.id');
+
+const allChosen = prepared((db, { ids }: Ids) => selectChosen(db, ids));
+
+const ownChosen = prepared((db, { ids, parentId }: Ids & { parentId: string }) =>
+  selectChosen(db, ids).where(
+    'children.id',
+    'in',
+    db.from('childParents').select('childId').where('parentId', '=', parentId),
+  ),
+);
+
+const attachments = prepared((db, { ids }: Ids) =>
+  db.from('postMedia').select(['postId', 'mediaId']).where('postId', 'in', textsOf(db, ids)).orderBy('position'),
+);
+
+/** Newest first. For a parent, the chosen children are narrowed to her own. */
+async function loadPosts(db: Scope, app: App, postIds: string[], parentId?: string): Promise<Post[]> {
+  const ids = JSON.stringify(postIds);
+  const rows = await postsById(db, { ids });
+  const children = await (parentId ? ownChosen(db, { ids, parentId }) : allChosen(db, { ids }));
+  const attached = await attachments(db, { ids });
+  const files = await loadMedia(
+    db,
+    app,
+    attached.map((each) => each.mediaId),
+  );
+  const eventIds = rows.flatMap((row) => row.eventId ?? []);
+  const events = eventIds.length > 0 ? await selectEvents(db).where('events.id', 'in', eventIds).execute() : [];
+  const [chosenFor, attachedTo] = [groupBy(children, (each) => each.itemId), groupBy(attached, (each) => each.postId)];
+
+  return rows.map(({ eventId, wholeClass, ...post }) => {
+    const chosen = chosenFor.get(post.id) ?? [];
+    const media = (attachedTo.get(post.id) ?? []).flatMap(({ mediaId }) => files.get(mediaId) ?? []);
+    const event = events.find(({ id }) => id === eventId);
+    return {
+      ...post,
+      wholeClass: wholeClass === 1,
+      childIds: chosen.map((child) => child.id),
+      childNames: chosen.map(fullName),
+      mediaIds: media.map((file) => file.id),
+      media,
+      event: event ? toOccasion(event) : null,
+      status: 'published',
+    };
+  });
+}
+
+export const loadPost = async (db: Scope, app: App, id: string) => found((await loadPosts(db, app, [id]))[0]);
+
+/** Reads only what the indexes hold, and one post more than a page, which tells that there is a next. */
+function newestBefore(db: Scope, cursor: string | undefined) {
+  const newest = db
+    .from('posts')
+    .select('posts.id')
+    .orderBy('posts.createdAt', 'desc')
+    .orderBy('posts.id', 'desc')
+    .limit(POSTS_PER_PAGE + 1);
+  if (!cursor) return newest;
+  const [createdAt = '', id = ''] = cursor.split('_');
+  return newest.where((eb) => eb(eb.refTuple('posts.createdAt', 'posts.id'), '<', eb.tuple(createdAt, id)));
+}
+
+async function pageOf(db: Scope, app: App, rows: { id: string }[], parentId?: string) {
+  const items = await loadPosts(
+    db,
+    app,
+    rows.slice(0, POSTS_PER_PAGE).map((row) => row.id),
+    parentId,
+  );
+  const last = rows.length > POSTS_PER_PAGE ? items.at(-1) : undefined;
+  return { items, next: last && `${last.createdAt}_${last.id}` };
+}
+
+type Filter = Partial<Record<'locationId' | 'classId' | 'cursor', string>>;
+
+export async function listPosts(db: Scope, app: App, caller: Staff, { locationId, classId, cursor }: Filter) {
+  let classes = visibleClasses(db, caller).select('classes.id');
+  if (locationId) classes = classes.where('locationId', '=', locationId);
+  if (classId) classes = classes.where('classes.id', '=', classId);
+  return pageOf(db, app, await newestBefore(db, cursor).where('classId', 'in', classes).execute());
+}
+
+export async function listFamilyPosts(db: Scope, app: App, parentId: string, cursor?: string) {
+  const forFamily = isForFamily(db, parentId, { items: 'posts', chosen: 'postChildren', date: 'posts.date' });
+  return pageOf(db, app, await newestBefore(db, cursor).where(forFamily).execute(), parentId);
+}

@@ -1,0 +1,13 @@
+import { isWritten } from '@rollbook/core/newsfeed/schema';
+import { useLocalSearchParams } from 'expo-router';
+import { ComposerScreen } from '@/src/features/newsfeed/ComposerScreen';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function NewPostRoute() {
+  const { type } = useLocalSearchParams<{ type?: string }>();
+  return (
+    <Only module="newsfeed">
+      <ComposerScreen key={type} type={isWritten(type) ? type : 'text'} />
+    </Only>
+  );
+}

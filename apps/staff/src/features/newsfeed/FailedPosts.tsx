@@ -1,0 +1,54 @@
+import { postWords } from '@rollbook/core/newsfeed/strings';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { common } from '@/src/locales/common';
+import { useFaultText, useT } from '@/src/locales/language';
+import type { Unsent } from './queue/entry';
+import { postQueue, usePostQueue } from './queue/store';
+import { feedStrings } from './strings';
+
+/** Why a post did not reach the server, with Retry and Discard. */
+export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) {
+  const t = useT(feedStrings);
+  const shared = useT(common);
+  const cause = useFaultText()(fault);
+  const [confirm, question] = useConfirm();
+  const { run, failure } = useAction();
+
+  async function discard() {
+    if (await confirm({ title: shared('discardTitle'), action: shared('discard'), danger: true }))
+      await postQueue().discard(entry.post.id);
+  }
+
+  return (
+    <>
+      <Notice
+        tone="bad"
+        text={t(entry.deletes ? 'notDeleted' : entry.publishes ? 'notPublished' : 'notChanged', { cause })}
+      >
+        <Button grow label={shared('retry')} onPress={() => run(() => postQueue().retry(entry.post.id))} />
+        <Button grow kind="secondary" label={shared('discard')} onPress={() => run(discard)} />
+      </Notice>
+      {failure}
+      {question}
+    </>
+  );
+}
+
+/** For the sync panel, which is there also while Newsfeed is off. */
+export function FailedPosts() {
+  const word = useT(postWords);
+  const failed = [...usePostQueue((state) => state.unsent).values()].filter((each) => each.fault);
+  return failed.map((unsent) => (
+    <Card key={unsent.entry.id} label={word(unsent.entry.post.type)}>
+      <Text variant="long" numberOfLines={3}>
+        {unsent.entry.post.body || unsent.entry.post.url || unsent.entry.files.map((file) => file.name).join(', ')}
+      </Text>
+      <FailureNotice unsent={unsent} />
+    </Card>
+  ));
+}
