@@ -1,4 +1,53 @@
+import { galleryApi } from '@rollbook/core/gallery/api';
+import { requireClass } from '#features/classes/access';
 import type { Feature } from '#platform/feature';
+import { found, route } from '#platform/http/route';
 import { galleryMigration } from './migration';
+import { describeAlbum, findFamilyAlbum, listAlbums, listFamilyAlbums, withItems } from './queries';
+import { addItems, changeAlbum, createAlbum, lockAlbum, removeAlbum, removeItems, requireAlbum } from './service';
 
-export const gallery: Feature = { migrations: { '0250-gallery': galleryMigration } };
+export const gallery: Feature = {
+  migrations: { '0250-gallery': galleryMigration },
+  routes: [
+    route(galleryApi.list, async ({ app, db, caller, query, now }) => {
+      await requireClass(db, caller, query.classId, now);
+      return listAlbums(db, app, query.classId, query.cursor);
+    }),
+
+    route(galleryApi.get, async ({ app, db, caller, params, now }) =>
+      withItems(db, app, await describeAlbum(db, app, await requireAlbum(db, caller, params.id, now))),
+    ),
+
+    route(galleryApi.create, async ({ app, db, caller, body, now }) =>
+      describeAlbum(db, app, await createAlbum(db, caller, body, now)),
+    ),
+
+    route(galleryApi.update, async ({ app, db, caller, params, body, now }) =>
+      describeAlbum(db, app, await changeAlbum(db, caller, await lockAlbum(db, caller, params.id, now), body)),
+    ),
+
+    route(galleryApi.remove, async ({ db, caller, params, now }) => {
+      await lockAlbum(db, caller, params.id, now);
+      await removeAlbum(db, params.id);
+    }),
+
+    route(galleryApi.addItems, async ({ app, db, caller, params, body, now }) => {
+      const album = await lockAlbum(db, caller, params.id, now);
+      await addItems(db, caller, album, body.mediaIds);
+      return describeAlbum(db, app, album);
+    }),
+
+    route(galleryApi.removeItem, async ({ db, caller, params, now }) => {
+      await lockAlbum(db, caller, params.id, now);
+      await removeItems(db, params.id, params.mediaId);
+    }),
+
+    route(galleryApi.parentList, ({ app, db, caller, query }) =>
+      listFamilyAlbums(db, app, caller.parentId, query.cursor),
+    ),
+
+    route(galleryApi.parentGet, async ({ app, db, caller, params }) =>
+      found(await findFamilyAlbum(db, app, caller.parentId, params.id)),
+    ),
+  ],
+};

@@ -1,3 +1,4 @@
+import type { MediaKind } from '@rollbook/core/media/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { createChosenTable, type ChosenChild } from '#features/media/audience';
 import { index, mentions, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
@@ -16,7 +17,7 @@ declare module '#platform/database/tables' {
     };
     albumChildren: ChosenChild;
     /** `date` is the day it was added, in the class's location. It decides which families are the whole class. */
-    albumItems: Owned & { mediaId: string; albumId: string; position: number; date: LocalDate };
+    albumItems: Owned & { mediaId: string; albumId: string; kind: MediaKind; position: number; date: LocalDate };
   }
 }
 
@@ -35,8 +36,9 @@ export const galleryMigration: Migration = async (db) => {
   await ownedTable(db, 'albumItems')
     .addColumn('mediaId', 'text', (column) => partOf('media')(column).primaryKey())
     .addColumn('albumId', 'text', partOf('albums'))
+    .addColumn('kind', 'text', required)
     .addColumn('position', 'integer', required)
     .addColumn('date', 'text', required)
     .execute();
-  await index(db, 'albumItems', ['albumId', 'position', 'date', 'mediaId', 'institutionId']).execute();
+  await index(db, 'albumItems', ['albumId', 'position', 'date', 'kind', 'mediaId', 'institutionId']).execute();
 };

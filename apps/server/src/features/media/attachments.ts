@@ -36,17 +36,18 @@ export async function claimMedia(
   ids: readonly string[],
   kinds: readonly MediaKind[] = MEDIA_KINDS,
 ) {
-  if (ids.length === 0) return;
+  if (ids.length === 0) return [];
   const claimed = await db
     .update('media')
     .set({ state: 'attached' })
     .where('id', 'in', textsOf(db, JSON.stringify(ids)))
     .where('state', '=', 'uploaded')
     .where((eb) => ('userId' in owner ? eb('userId', '=', owner.userId) : eb('parentId', '=', owner.parentId)))
-    .returning('kind')
+    .returning(['id', 'kind'])
     .execute();
   if (claimed.length < unique(ids).length) throw mediaFaults.fileGone();
   if (claimed.some(({ kind }) => !kinds.includes(kind))) throw mediaFaults.wrongKindOfFile();
+  return claimed;
 }
 
 const byIds = prepared((db, args: { ids: string }) =>

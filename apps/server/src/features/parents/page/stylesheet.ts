@@ -43,6 +43,8 @@ video { max-height: 70vh; background: ${colors.night} }
 .tiles { display: grid; grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr)); gap: 8px }
 .tiles img { width: 100%; aspect-ratio: 1; object-fit: cover }
 .tiles > :not(.photo) { grid-column: 1 / -1 }
+.album { display: flex; flex-direction: column; gap: 4px; padding-bottom: 8px; text-decoration: none }
+.album .blank { aspect-ratio: 1; border-radius: 15px; background: ${colors.navy} }
 :focus-visible { outline: 3px solid ${colors.bronze}; outline-offset: 2px }
 
 header { padding: 16px 20px; border: 1px solid ${colors.gold}; border-radius: 28px; background: ${colors.navy}; text-align: center }

@@ -1,0 +1,23 @@
+import { galleryApi } from '@rollbook/core/gallery/api';
+import { upload } from '#testing/media';
+
+async function existing({ teacher, bees }) {
+  const { id: mediaId } = await upload(teacher);
+  const body = { classId: bees.id, title: 'Autumn', mediaIds: [mediaId] };
+  return { params: { id: (await teacher.call(galleryApi.create, { body })).id, mediaId } };
+}
+
+export const access = [
+  { endpoint: galleryApi.list, input: ({ bees }) => ({ query: { classId: bees.id } }) },
+  { endpoint: galleryApi.get, input: existing },
+  { endpoint: galleryApi.create, input: ({ bees }) => ({ body: { classId: bees.id, title: 'Winter' } }) },
+  { endpoint: galleryApi.update, input: async (world) => ({ ...(await existing(world)), body: { title: 'Spring' } }) },
+  { endpoint: galleryApi.remove, input: existing },
+  {
+    endpoint: galleryApi.addItems,
+    input: async (world) => ({ ...(await existing(world)), body: { mediaIds: [(await upload(world.teacher)).id] } }),
+  },
+  { endpoint: galleryApi.removeItem, input: existing },
+  { endpoint: galleryApi.parentList, own: true, input: async (world) => void (await existing(world)) },
+  { endpoint: galleryApi.parentGet, input: existing },
+];

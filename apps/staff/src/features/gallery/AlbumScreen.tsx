@@ -1,0 +1,186 @@
+import camera from '@iconify-icons/mdi/camera-outline';
+import imageMultiple from '@iconify-icons/mdi/image-multiple-outline';
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import video from '@iconify-icons/mdi/video-outline';
+import { galleryApi } from '@rollbook/core/gallery/api';
+import { ALBUM_KINDS, MAX_ALBUM_ITEMS, type Album } from '@rollbook/core/gallery/schema';
+import type { Media } from '@rollbook/core/media/schema';
+import { mediaWords } from '@rollbook/core/media/text';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, useWide } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadState } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Touch } from '@/components/ui/Touch';
+import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useAudienceText } from '@/src/features/media/AudiencePicker';
+import type { LocalFile } from '@/src/features/media/local-file';
+import { shownOf } from '@/src/features/media/shown';
+import { mediaStrings } from '@/src/features/media/strings';
+import { Thumbnail } from '@/src/features/media/Thumbnail';
+import { usePicker } from '@/src/features/media/usePicker';
+import { WithClass } from '@/src/features/shell/ClassScreen';
+import { goBack } from '@/src/features/shell/navigation';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { shellStrings } from '@/src/features/shell/strings';
+import { useFaultText, useT } from '@/src/locales/language';
+import { request } from '@/src/services/http';
+import { refetch, useApi } from '@/src/services/queries';
+import type { PlacedClass } from '@/src/state/workspace';
+import { colors, radii, sizes } from '@/src/theme/tokens';
+import { AlbumDialog } from './AlbumDialog';
+import { AlbumViewer } from './AlbumViewer';
+import { galleryStrings } from './strings';
+import { Tiles } from './Tiles';
+import { UploadList } from './UploadList';
+import { addUploads, discardUploadsOf, useUploads } from './uploads';
+
+function DeleteAlbum({ album: { id, classId, title }, onDone }: { album: Album; onDone: () => void }) {
+  const t = useT(galleryStrings);
+  const { run, busy, failure } = useAction();
+  const [confirm, question] = useConfirm();
+  async function remove() {
+    const asked = { title: t('deleteTitle', { title }), text: t('deleteText'), action: t('deleteAlbum'), danger: true };
+    if (!(await confirm(asked))) return;
+    await request(galleryApi.remove, { params: { id } });
+    discardUploadsOf(id);
+    void refetch(galleryApi.list);
+    onDone();
+    goBack(`/class/${classId}/gallery`);
+  }
+  return (
+    <>
+      <Button kind="danger" label={t('deleteAlbum')} busy={busy} onPress={() => run(remove)} />
+      {failure}
+      {question}
+    </>
+  );
+}
+
+/** Who sees the album, the ways to add to it, and what is on its way. */
+function Adding({ album, group }: { album: Album; group: PlacedClass }) {
+  const t = useT(galleryStrings);
+  const words = useT(mediaStrings);
+  const videoLabel = useT(mediaWords)('video');
+  const faultText = useFaultText();
+  const audience = useAudienceText()(album);
+  const picker = usePicker();
+  const uploads = useUploads(album.id);
+  const grow = !useWide();
+  const count = album.mediaIds.length;
+  const room = MAX_ALBUM_ITEMS - count - uploads.length;
+  const add = (picking: Promise<LocalFile[]>) => void picking.then((files) => addUploads(album.id, files));
+  return (
+    <>
+      <Card
+        label={group.name}
+        title={t('filled', { held: count, most: MAX_ALBUM_ITEMS })}
+        aside={<Pill label={audience} />}
+      >
+        {room > 0 ? (
+          <Row wrap>
+            <Button
+              grow={grow}
+              kind="secondary"
+              icon={camera}
+              label={words('camera')}
+              onPress={() => add(picker.camera())}
+            />
+            <Button
+              grow={grow}
+              kind="secondary"
+              icon={video}
+              label={videoLabel}
+              onPress={() => add(picker.camera('video'))}
+            />
+            <Button
+              grow={grow}
+              icon={imageMultiple}
+              label={words('library')}
+              onPress={() => add(picker.library(ALBUM_KINDS, room))}
+            />
+          </Row>
+        ) : (
+          <Notice tone="neutral" text={faultText('albumFull')} />
+        )}
+        {picker.notice}
+      </Card>
+      <UploadList uploads={uploads} />
+      {count + uploads.length === 0 && <EmptyState icon={imageMultiple} text={t('noItems')} />}
+    </>
+  );
+}
+
+interface Props {
+  album: Album & { media: Media[] };
+  group: PlacedClass;
+  loadState: ReactNode;
+}
+
+function OpenAlbum({ album, group, loadState }: Props) {
+  const t = useT(galleryStrings);
+  const words = useT(mediaWords);
+  const [editing, setEditing] = useState(false);
+  const [viewing, setViewing] = useState<string>();
+  const edit = <IconButton on="gold" icon={pencil} label={t('editAlbum')} onPress={() => setEditing(true)} />;
+  return (
+    <StaffScreen title={album.title} parent="/classes" action={edit}>
+      {loadState}
+      <Adding album={album} group={group} />
+      <Tiles fewest={3} width={170}>
+        {album.media.map((media, at) => (
+          <Touch
+            key={media.id}
+            aria-label={`${words(media.kind)} ${at + 1}`}
+            onPress={() => setViewing(media.id)}
+            style={styles.item}
+          >
+            <Thumbnail item={shownOf(media)} />
+          </Touch>
+        ))}
+      </Tiles>
+      {viewing && <AlbumViewer key={viewing} album={album} startId={viewing} onClose={() => setViewing(undefined)} />}
+      {editing && (
+        <AlbumDialog group={group} album={album} onClose={() => setEditing(false)}>
+          <DeleteAlbum album={album} onDone={() => setEditing(false)} />
+        </AlbumDialog>
+      )}
+    </StaffScreen>
+  );
+}
+
+export function AlbumScreen({ albumId }: { albumId: string }) {
+  const title = useT(shellStrings)('gallery');
+  const query = useApi(galleryApi.get, { params: { id: albumId } });
+  const album = query.data;
+  const loadState = <LoadState query={query} />;
+  if (!album) {
+    return (
+      <StaffScreen title={title} parent="/classes">
+        {loadState}
+      </StaffScreen>
+    );
+  }
+  return (
+    <WithClass classId={album.classId}>
+      {(group) => <OpenAlbum album={album} group={group} loadState={loadState} />}
+    </WithClass>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: radii.row,
+    borderWidth: sizes.rim,
+    borderColor: colors.white,
+    overflow: 'hidden',
+  },
+});
