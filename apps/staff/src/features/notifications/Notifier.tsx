@@ -35,9 +35,10 @@ export function Notifier() {
 
   function open(tapped: unknown) {
     const place = placeSchema.safeParse(tapped).data;
-    const known = place && classOf(place.classId);
-    if (!known) return;
-    chooseLocation(known.locationId);
+    if (!place) return;
+    // The thread of a child who has left has no class.
+    const locationId = classOf(place.classId)?.locationId;
+    if (locationId) chooseLocation(locationId);
     router.navigate(place.href);
   }
 
