@@ -79,7 +79,7 @@ export function monthSheet(register: Register, month: DateRange, today: LocalDat
   };
 }
 
-const UNFINISHED_DAYS = 14;
+export const UNFINISHED_DAYS = 14;
 
 /** The forgotten days of the last two weeks, as far as this copy of the register reaches. */
 export function unfinishedDays(register: Register, today: LocalDate): SheetDay[] {

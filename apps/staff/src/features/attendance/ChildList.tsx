@@ -21,6 +21,7 @@ import { useIsManager } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { OtherButtons } from './Actions';
 import { ChildRow } from './ChildRow';
+import { HeldWhileMarking } from './HeldWhileMarking';
 import { HAS_KEYBOARD, useRegisterKeys } from './keyboard';
 import { Requests, UnfinishedElsewhere } from './Notices';
 import { useRegisterStore, useSheet } from './store';
@@ -36,11 +37,14 @@ const WINDOW = { initialNumToRender: 30, windowSize: 5 };
 function Top() {
   const { classId } = useRegisterStore();
   return (
-    <Column gap="sm">
-      <SyncNotices classId={classId} />
-      <UnfinishedElsewhere />
-      <Requests />
-    </Column>
+    <HeldWhileMarking>
+      {' '}
+      <Column gap="sm">
+        <SyncNotices classId={classId} />
+        <UnfinishedElsewhere />
+        <Requests />
+      </Column>
+    </HeldWhileMarking>
   );
 }
 

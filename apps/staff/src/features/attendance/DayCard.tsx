@@ -83,13 +83,14 @@ function Tally() {
   const formats = useFormats();
   const { present, absent, notMarked, rate } = useSheet((state) => state.tally);
   const loaded = useSheet((state) => state.loaded);
+  const closed = useSheet((state) => state.closed !== null);
   const future = useIsFuture();
   const figure = (of: Counted, count: number, ink: ColorName) => (
     <Count of={of} count={loaded ? count : null} ink={ink} />
   );
   return (
     <View role="status" aria-label={t('tally')} style={styles.tally}>
-      {future ? figure('expectedCount', notMarked, 'navy') : figure('present', present, 'good')}
+      {future ? figure('expectedCount', closed ? 0 : notMarked, 'navy') : figure('present', present, 'good')}
       {figure('absent', absent, 'bad')}
       {!future && figure('notMarked', notMarked, 'waiting')}
       {!future && <Figure value={formats.rate(rate)} label={t('rate')} ink="navy" />}

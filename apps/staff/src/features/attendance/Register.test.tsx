@@ -151,6 +151,15 @@ it('marks a closed past day, and shows only requests on a future one', async () 
   expect(screen.queryByText(/^(Present|Absent|Mark the rest)/)).toBeNull();
 });
 
+it('expects nobody on a closed day to come', async () => {
+  const api = startStandIn();
+  api.tables.closures.push({ id: api.tables.memberId, from: TOMORROW, to: TOMORROW, name: 'Training' });
+  await open(api);
+  await press(screen.getByLabelText('Next day'));
+  expect(await row(ANNA).findByText('Closed')).toBeTruthy();
+  expect(screen.getByText('0 expected')).toBeTruthy();
+});
+
 it('offers lessons on their weekday only, and keeps their marks apart from the day’s', async () => {
   const api = startStandIn();
   const teacher = { teacherId: null, teacherName: null, remoteUrl: null };

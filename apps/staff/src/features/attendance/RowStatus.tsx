@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { colors, radii, space, type ColorName } from '@/src/theme/tokens';
-import type { Row } from './store';
+import { useSheet, type Row } from './store';
 import { registerStrings } from './strings';
 
 interface Props {
@@ -19,10 +19,12 @@ export function RowStatus({ row: { standing, mark, saving }, unfinished, future,
   const t = useT(registerStrings);
   const shared = useT(common);
   const word = useT(attendanceWords);
+  const closed = useSheet((state) => state.closed !== null);
 
   function describe(): [text: string, ink: ColorName] | undefined {
     if (unfinished) return [t('needsReason'), 'error'];
-    if (!standing) return future ? [t('expected'), 'secondary'] : [word('notMarked'), 'waiting'];
+    if (!standing)
+      return future ? [closed ? word('closed') : t('expected'), 'secondary'] : [word('notMarked'), 'waiting'];
     if (standing.reason) {
       const reason = word(standing.reason);
       return [standing.approval === 'approved' ? `${reason} · ${word('approved')}` : reason, 'secondary'];

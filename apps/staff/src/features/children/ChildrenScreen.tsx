@@ -1,6 +1,7 @@
 import plus from '@iconify-icons/mdi/plus';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Grid, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -44,6 +45,7 @@ export function ChildrenScreen({ group }: { group: PlacedClass }) {
     <Button
       grow={!isEmpty}
       icon={plus}
+      style={styles.add}
       label={t('add')}
       onPress={() => router.push(`/child/new?classId=${group.id}`)}
     />
@@ -139,3 +141,5 @@ export function ChildrenScreen({ group }: { group: PlacedClass }) {
     </ClassScreen>
   );
 }
+
+const styles = StyleSheet.create({ add: { flexShrink: 0 } });

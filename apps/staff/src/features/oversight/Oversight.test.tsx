@@ -37,13 +37,23 @@ it('dials a contact from Today', async () => {
   expect(dial).toHaveBeenCalledWith('tel:+420601555000');
 });
 
+it('lists unfinished registers from before the days that the device keeps', async () => {
+  const api = startStandIn();
+  // So large a class leaves room for today alone.
+  api.tables.classes[0].childCount = 5000;
+  await renderSignedIn(<TodayScreen />, api);
+  expect(await screen.findByText('Wednesday 3 March')).toBeTruthy();
+  expect(screen.getByText('Show more (6)')).toBeTruthy();
+});
+
 it('forgets the ticks of a roll call that was left open for an hour', async () => {
   await renderSignedIn(<RollCallScreen />);
   await press('Anna Adler');
   expect(screen.getByText('1 of 1 counted')).toBeTruthy();
   expect(screen.queryByText('Everyone is counted')).toBeNull();
   act(() => setClockOffset(serverNow().getTime() - Date.now() + TICKS_LAST_MS));
-  expect(await screen.findByText('0 of 0 counted', {}, { timeout: 20_000 })).toBeTruthy();
+  expect(await screen.findByText('3 to check', {}, { timeout: 20_000 })).toBeTruthy();
+  expect(screen.queryByText(/ counted$/)).toBeNull();
 });
 
 it('shares the month sheet as a landscape PDF, and files under names that stay in their folder', async () => {

@@ -58,12 +58,15 @@ interface CountProps {
 /** A child who may be in the building joins the count once ticked. Nothing turns green while one is left to check. */
 function Count({ ticked, toFind, toCheck, complete }: CountProps) {
   const t = useT(rollCallStrings);
+  const total = ticked + toFind;
+  // Before anybody is marked, "0 of 0" would read as an empty building.
+  const onlyUnsure = total === 0 && toCheck > 0;
   return (
     <Column grow gap="xs" role="status">
-      <Text variant="title">{t('counted', { ticked, total: ticked + toFind })}</Text>
+      <Text variant="title">{onlyUnsure ? t('toCheck', { count: toCheck }) : t('counted', { ticked, total })}</Text>
       <Row wrap gap="xs">
         {toFind > 0 && <Pill tone="bad" label={t('toFind', { count: toFind })} />}
-        {toCheck > 0 && <Pill tone="waiting" label={t('toCheck', { count: toCheck })} />}
+        {toCheck > 0 && !onlyUnsure && <Pill tone="waiting" label={t('toCheck', { count: toCheck })} />}
         {!complete && <Pill tone="bad" label={t('incomplete')} />}
         {complete && toFind + toCheck === 0 && <Pill tone="good" label={t('allCounted')} />}
       </Row>

@@ -48,7 +48,7 @@ export const rollCallStrings = defineStrings('rollCall', {
   },
   lastSync: {
     en: 'Last sync {{time}}',
-    el: 'Τελευταίος συγχρονισμός {{time}}',
+    el: 'Συγχρονισμός {{time}}',
     cs: 'Poslední synchronizace {{time}}',
     hu: 'Utolsó szinkronizálás: {{time}}',
   },

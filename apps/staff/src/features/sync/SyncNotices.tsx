@@ -16,9 +16,10 @@ export function SyncNotices({ classId }: { classId?: string }) {
   const belongs = ({ entry }: Pick<NotSaved, 'entry'>) => !classId || (entry?.classId ?? classId) === classId;
   const notices = [...useNotSaved(), ...useConflicts()].filter(belongs);
   if (notices.length === 0) return null;
+  const Cards = notices.length > 1 ? Grid : Column;
   return (
     <Column gap="sm">
-      <Grid>
+      <Cards>
         {notices
           .slice(0, MOST_SHOWN)
           .map((each) =>
@@ -28,7 +29,7 @@ export function SyncNotices({ classId }: { classId?: string }) {
               <NotSavedCard key={each.id} row={each} />
             ),
           )}
-      </Grid>
+      </Cards>
       {notices.length > MOST_SHOWN && (
         <Button kind="secondary" label={t('seeAll', { count: notices.length })} onPress={() => router.push('/sync')} />
       )}

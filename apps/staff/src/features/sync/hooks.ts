@@ -17,7 +17,8 @@ export type { RegisterView } from './engine/view';
 const NONE: never[] = [];
 const OFFLINE = new ApiError(0, { code: 'offline' });
 
-function useViews(classIds: readonly string[], { from, to }: DateRange): Loadable<RegisterView[]> {
+/** Those of the classes that the device holds, or has fetched, for these days. */
+export function useViews(classIds: readonly string[], { from, to }: DateRange): Loadable<RegisterView[]> {
   const ids = useShallow((latest: readonly string[]) => latest)(classIds);
   const range = useMemo(() => ({ from, to }), [from, to]);
   const online = useOnline();

@@ -2,13 +2,13 @@ import { defineStrings } from '@rollbook/core/shared/strings';
 
 export const syncStrings = defineStrings('sync', {
   title: { en: 'Sync', el: 'Συγχρονισμός', cs: 'Synchronizace', hu: 'Szinkronizálás' },
-  allSaved: { en: 'All saved', el: 'Όλα εστάλησαν', cs: 'Vše uloženo', hu: 'Minden mentve' },
+  allSaved: { en: 'All saved', el: 'Αποθηκεύτηκαν', cs: 'Vše uloženo', hu: 'Minden mentve' },
   offline: { en: 'Offline', el: 'Εκτός σύνδεσης', cs: 'Offline', hu: 'Offline' },
   pendingCount: {
     en: '{{count}} Pending',
-    el: { one: '{{count}} εκκρεμεί', other: '{{count}} εκκρεμούν' },
-    cs: '{{count}} neodesláno',
-    hu: '{{count}} függőben',
+    el: { one: '{{count}}\u00a0εκκρεμεί', other: '{{count}}\u00a0εκκρεμούν' },
+    cs: '{{count}}\u00a0neodesláno',
+    hu: '{{count}}\u00a0függőben',
   },
   notSavedCount: {
     en: '{{count}} not saved',
@@ -74,19 +74,19 @@ export const syncStrings = defineStrings('sync', {
   metRequest: {
     en: 'Your mark is saved. A parent had also sent a request',
     el: 'Η καταχώριση αποθηκεύτηκε. Υπήρχε όμως και αίτημα γονέα',
-    cs: 'Váš záznam je uložen. Rodič ale také poslal žádost',
+    cs: 'Váš záznam je uložen. Rodič ale také poslal omluvenku',
     hu: 'A jelölést mentettük. Egy szülő kérelmet is küldött',
   },
   decided: {
     en: 'Someone else decided this request first',
     el: 'Προηγήθηκε άλλη απόφαση για το αίτημα',
-    cs: 'O žádosti už rozhodl někdo jiný',
+    cs: 'O omluvence už rozhodl někdo jiný',
     hu: 'A kérelemről már más döntött',
   },
   yours: { en: 'Yours: {{value}}', el: 'Δικό σας: {{value}}', cs: 'Vaše: {{value}}', hu: 'Az Öné: {{value}}' },
   kept: { en: 'Kept: {{value}}', el: 'Ισχύει: {{value}}', cs: 'Platí: {{value}}', hu: 'Érvényes: {{value}}' },
-  request: { en: 'Request: {{value}}', el: 'Αίτημα: {{value}}', cs: 'Žádost: {{value}}', hu: 'Kérelem: {{value}}' },
-  fromRequest: { en: "A parent's request", el: 'Αίτημα γονέα', cs: 'Žádost rodiče', hu: 'Szülői kérelem' },
+  request: { en: 'Request: {{value}}', el: 'Αίτημα: {{value}}', cs: 'Omluvenka: {{value}}', hu: 'Kérelem: {{value}}' },
+  fromRequest: { en: "A parent's request", el: 'Αίτημα γονέα', cs: 'Omluvenka od rodiče', hu: 'Szülői kérelem' },
   lesson: { en: 'Lesson', el: 'Μάθημα', cs: 'Hodina', hu: 'Foglalkozás' },
   stillHere: { en: 'Still here', el: 'Είναι ακόμη εδώ', cs: 'Stále zde', hu: 'Még itt van' },
   children: {

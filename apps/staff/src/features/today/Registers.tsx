@@ -3,8 +3,8 @@ import { isOpen } from '@rollbook/core/attendance/records';
 import type { Register } from '@rollbook/core/attendance/schema';
 import { attendanceWords } from '@rollbook/core/attendance/strings';
 import type { Class } from '@rollbook/core/classes/schema';
-import { unfinishedDays } from '@rollbook/core/oversight/month-sheet';
-import type { LocalDate } from '@rollbook/core/shared/dates';
+import { UNFINISHED_DAYS, unfinishedDays } from '@rollbook/core/oversight/month-sheet';
+import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { memo, useMemo } from 'react';
 import { Column } from '@/components/layout/Flex';
@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { ShortList } from '@/src/features/oversight/ShortList';
 import { oversightStrings } from '@/src/features/oversight/strings';
+import { useViews } from '@/src/features/sync/hooks';
 import { useFormats, useT } from '@/src/locales/language';
 import { todayStrings } from './strings';
 
@@ -81,15 +82,25 @@ export function UnfinishedRegisters({ classes, registers, today }: Props) {
   const t = useT(todayStrings);
   const shared = useT(oversightStrings);
   const formats = useFormats();
+  // With many classes the device keeps fewer days than this list covers, and the rest are fetched.
+  const from = addDays(today, -UNFINISHED_DAYS);
+  const short = [...registers.values()].filter((register) => register.from > from);
+  const older = useViews(
+    short.map(({ classId }) => classId),
+    { from, to: addDays(today, -1) },
+  ).data;
   const unfinished = useMemo(
     () =>
       classes
         .flatMap((group) => {
           const register = registers.get(group.id);
-          return register ? unfinishedOf(register, today).map((day) => ({ group, ...day })) : [];
+          if (!register) return [];
+          const fetched = older?.find(({ classId }) => classId === group.id);
+          const earlier = fetched ? unfinishedOf(fetched, today).filter(({ date }) => date < register.from) : [];
+          return [...earlier, ...unfinishedOf(register, today)].map((day) => ({ group, ...day }));
         })
         .sort((a, b) => b.date.localeCompare(a.date)),
-    [classes, registers, today],
+    [classes, registers, older, today],
   );
   if (unfinished.length === 0) return null;
   return (
