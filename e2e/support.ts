@@ -23,6 +23,7 @@ export async function startProduct(env = {}) {
   return {
     url,
     dataDir: DATA_DIR,
+    output: () => running.output(),
     daycare: (options?) => daycare(url, options),
     stop: (signal?) => running.stop(signal),
     start: async () => void (running = await spawnServer({ DATA_DIR, ...env, PORT: new URL(url).port })),

@@ -12,7 +12,9 @@ async function writeServiceWorker() {
   await generateSW({
     globDirectory: output,
     globPatterns: ['**/*.{html,js,css,woff2,png,svg,ico,webmanifest}'],
-    globIgnores: [],
+    // Sentry is fetched only where it is switched on.
+    globIgnores: ['**/sentry-*.js', 'notification-tap.js'],
+    importScripts: ['notification-tap.js'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
     navigateFallback: '/index.html',

@@ -6,11 +6,18 @@ bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
 data=$(mktemp -d)
 port=$(node -e 'const s = net.createServer().listen(0, "127.0.0.1", () => { console.log(String(s.address().port)); s.close(); })')
 
-as_owner() { (cd / && if [ "$(id -u)" = 0 ]; then runuser -u postgres -- "$@"; else "$@"; fi); }
-[ "$(id -u)" != 0 ] || chown postgres "$data"
+as_owner=
+if [ "$(id -u)" = 0 ]; then
+  as_owner="runuser -u postgres --"
+  chown postgres "$data"
+fi
+as_owner() { (cd / && $as_owner "$@"); }
 trap 'as_owner "$bin/pg_ctl" -D "$data" -m immediate stop >/dev/null || true; rm -rf "$data"' EXIT
 
 as_owner "$bin/initdb" -D "$data" -U rollbook -A trust -E UTF8 --locale=C.UTF-8 --no-sync >/dev/null
 as_owner "$bin/pg_ctl" -D "$data" -l "$data/log" -o "-p $port -k $data -h 127.0.0.1" -w start >/dev/null
 
-TEST_DATABASE_URL="postgres://rollbook@127.0.0.1:$port/postgres" TEST_POSTGRES_DATA="$data" "$@"
+export TEST_DATABASE_URL="postgres://rollbook@127.0.0.1:$port/postgres"
+# An immediate stop is a crash as far as the data goes: the next start has to recover from the log.
+export TEST_POSTGRES_RESTART="cd / && $as_owner $bin/pg_ctl -D $data -l $data/log -m immediate -w restart"
+"$@"

@@ -19,6 +19,7 @@ import { parents } from './parents/feature';
 import { reports } from './reports/feature';
 import { requests } from './requests/feature';
 import { rosterImport } from './roster-import/feature';
+import { settings } from './settings/feature';
 import { staff } from './staff/feature';
 import { timetable } from './timetable/feature';
 
@@ -44,5 +45,6 @@ export const features: Feature[] = [
   chat,
   billing,
   deletion,
+  settings,
   crashes,
 ];

@@ -5,7 +5,7 @@
 export type RealtimeEvent =
   | { type: 'workspace.changed' }
   | { type: 'attendance.changed'; classId: string; version: number }
-  | { type: 'absence.requested'; classId: string; requestId: string }
+  | { type: 'absence.requested'; classId: string; requestId: string; authorId: string | null }
   | { type: 'post.changed'; classId: string }
   | { type: 'rsvp.changed'; classId: string; eventId: string }
   | { type: 'message.new'; classId: string; conversationId: string; messageId: number; authorId: string | null }

@@ -53,7 +53,9 @@ async function addRequest(db: WriteScope, by: Signature['by'], input: PhonedRequ
   ]);
   await claimDays(db, request);
   await logRequest(db, { by, now, versions }, request, { before: null, after: request.approval });
-  if (!decidedBy) for (const classId of classIds) db.publish({ type: 'absence.requested', classId, requestId: id });
+  if (!decidedBy)
+    for (const classId of classIds)
+      db.publish({ type: 'absence.requested', classId, requestId: id, authorId: 'userId' in by ? by.userId : null });
   return found(await findRequest(db, id));
 }
 

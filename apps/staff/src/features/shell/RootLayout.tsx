@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { ToastHost } from '@/components/ui/Toast';
+import { startCrashReports } from '@/src/features/crashes/start';
 import { restoreLanguage } from '@/src/locales/language';
 import { keepAppOffline } from '@/src/services/offline-app';
 import { queryClient } from '@/src/services/queries';
@@ -26,6 +27,7 @@ export function RootLayout() {
       .then(keepAppOffline);
     return watchReachability();
   }, []);
+  useEffect(() => startCrashReports(), []);
   if (!ready) return null;
   return (
     <QueryClientProvider client={queryClient}>

@@ -2,6 +2,8 @@ import { Redirect, Stack } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWide } from '@/components/layout/Flex';
+import { startPostQueue } from '@/src/features/newsfeed/queue/start';
+import { Notifier } from '@/src/features/notifications/Notifier';
 import { startSync } from '@/src/features/sync/start';
 import { connectRealtime } from '@/src/services/realtime';
 import { useSession } from '@/src/state/session';
@@ -12,9 +14,11 @@ function Signed({ membership }: { membership: Membership }) {
   const wide = useWide();
   const userId = membership.user.id;
   useEffect(() => startSync(userId), [userId]);
+  useEffect(() => startPostQueue(userId), [userId]);
   useEffect(() => connectRealtime(), []);
   return (
     <WorkspaceContext value={membership}>
+      <Notifier />
       <View style={styles.layout}>
         {wide && <Sidebar />}
         <View style={styles.content}>
