@@ -33,6 +33,10 @@ export class Fault extends Error {
     this.fields = details.field ? { [details.field]: code } : details.fields;
   }
 
+  get values() {
+    return this.details.values;
+  }
+
   body(): FaultBody {
     const { extra, values } = this.details;
     return { ...extra, code: this.code, message: this.message, fields: this.fields, values };

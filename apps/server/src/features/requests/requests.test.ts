@@ -36,7 +36,7 @@ describe('asking', () => {
     const request = await ask(2, 2);
     await expect
       .poll(() => events)
-      .toContainEqual({ type: 'absence.requested', classId: bees.id, requestId: request.id });
+      .toContainEqual({ type: 'absence.requested', classId: bees.id, requestId: request.id, authorId: null });
     expect(await records(2)).toMatchObject([{ status: 'absent', reason: 'sick', approval: 'requested', stamp: null }]);
 
     expect((await gabor.decide(request, 'approved')).records).toMatchObject([{ date: march(2), approval: 'approved' }]);

@@ -4,7 +4,8 @@ import { parseInput } from '@rollbook/core/shared/fields';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../app';
 import type { Scope, WriteScope } from '../database/scope';
-import { findAccount, findParent, type Account, type ParentCaller, type Staff } from './callers';
+import { findAccount, type Account, type ParentCaller, type Staff } from './callers';
+import { admitParent } from './parent-gate';
 
 interface Callers {
   public: null;
@@ -41,7 +42,7 @@ async function identify({ access }: Endpoint, { app, now, request }: Call): Prom
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw faults.unauthorized();
   if (access === 'parent') {
-    const parent = await findParent(app.database, token);
+    const parent = await admitParent(app, request, token);
     if (!parent) throw faults.unauthorized();
     return parent;
   }

@@ -5,7 +5,7 @@ import type { Html } from '@rollbook/core/shared/html';
 import { isLanguage, type Language } from '@rollbook/core/shared/strings';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '#platform/app';
-import { findParent } from '#platform/http/callers';
+import { admitParent } from '#platform/http/parent-gate';
 import { faultFor } from '#platform/http/route';
 import { framed, LANGUAGE_ACTION, messagePage, STYLESHEET_PATH } from './frame';
 import { notice } from './parts';
@@ -111,7 +111,7 @@ export async function serveParentPage(server: FastifyInstance, app: App) {
     async handler(request, reply) {
       // Mail and chat apps often take the punctuation after a link along.
       const [, token = '', name] = /^([\w-]*)(?:\/(\w+))?/.exec(request.params['*']) ?? [];
-      const parent = await findParent(app.database, token);
+      const parent = await admitParent(app, request, token);
       if (!parent) {
         const language = browserLanguage(request);
         const t = pageStrings.in(language);
