@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { Icon, type IconData } from './Icon';
@@ -23,9 +23,10 @@ export function Chip({ label, icon, style, ...rest }: Props) {
 }
 
 /** One line of chips that scrolls sideways. */
-export function ChipStrip({ children }: { children: ReactNode }) {
+export function ChipStrip({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

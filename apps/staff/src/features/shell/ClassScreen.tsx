@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFaultText, useT } from '@/src/locales/language';
@@ -32,13 +33,18 @@ interface Props extends Omit<StaffScreenProps, 'title' | 'tabs'> {
 /** Class Detail: the frame that each of its tabs renders. */
 export function ClassScreen({ group, tab, ...screen }: Props) {
   const t = useT(shellStrings);
+  const strip = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const centre = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: layout.x + (layout.width - width) / 2, animated: false });
   const tabs = (
-    <ChipStrip>
+    <ChipStrip ref={strip}>
       {classTabsFor(useWorkspace()).map((each) => (
         <Chip
           key={each}
           label={t(each)}
           selected={each === tab}
+          onLayout={each === tab ? centre : undefined}
           onPress={() => each === tab || router.replace(`/class/${group.id}/${each}`)}
         />
       ))}
