@@ -72,7 +72,7 @@ export const invoiceDetailSchema = invoiceSchema.extend({
 });
 export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
 
-const charges = z.object({
+export const chargesSchema = z.object({
   /** Made by the client, so that saving again after a lost reply adds nothing twice. */
   id: id.optional(),
   childId: id,
@@ -81,7 +81,7 @@ const charges = z.object({
   lines: linesSchema,
 });
 
-export const newInvoiceSchema = charges.extend({ dueDate: localDate });
+export const newInvoiceSchema = chargesSchema.extend({ dueDate: localDate });
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 
 export const invoiceChangeSchema = newInvoiceSchema.omit({ id: true }).partial({ childId: true });
@@ -104,7 +104,7 @@ const whole = (min: number, max: number, fault: string) =>
     .transform((typed) => (/^\d+\.?$/.test(String(typed).trim()) ? Number(typed) : null))
     .pipe(z.int(fault).min(min, fault).max(max, fault));
 
-export const newPlanSchema = charges.extend({
+export const newPlanSchema = chargesSchema.extend({
   dayOfMonth: whole(1, 28, 'badBillingDay'),
   daysUntilDue: whole(0, 365, 'badDaysUntilDue').default(DEFAULT_DAYS_UNTIL_DUE),
   autoSend: z.boolean().default(false),

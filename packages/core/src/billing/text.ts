@@ -12,7 +12,7 @@ export const invoiceWords = defineStrings('invoiceWords', {
   sent: { en: 'Sent', el: 'Απεσταλμένο', cs: 'Odesláno', hu: 'Elküldve' },
   overdue: { en: 'Overdue', el: 'Ληξιπρόθεσμο', cs: 'Po splatnosti', hu: 'Lejárt' },
   paid: { en: 'Paid', el: 'Εξοφλημένο', cs: 'Zaplaceno', hu: 'Kifizetve' },
-  void: { en: 'Void', el: 'Άκυρο', cs: 'Stornováno', hu: 'Érvénytelen' },
+  void: { en: 'Void', el: 'Ακυρωμένο', cs: 'Stornováno', hu: 'Érvénytelen' },
   child: { en: 'Child', el: 'Παιδί', cs: 'Dítě', hu: 'Gyermek' },
   payer: { en: 'Payer', el: 'Υπόχρεος', cs: 'Plátce', hu: 'Fizető' },
   month: { en: 'Month', el: 'Μήνας', cs: 'Měsíc', hu: 'Hónap' },

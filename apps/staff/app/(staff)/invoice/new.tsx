@@ -1,0 +1,10 @@
+import { NewInvoiceScreen } from '@/src/features/billing/InvoiceForm';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function NewInvoiceRoute() {
+  return (
+    <Only module="billing" managerOnly>
+      <NewInvoiceScreen />
+    </Only>
+  );
+}

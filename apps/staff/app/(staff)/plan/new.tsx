@@ -1,0 +1,10 @@
+import { NewPlanScreen } from '@/src/features/billing/PlanForm';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function NewPlanRoute() {
+  return (
+    <Only module="billing" managerOnly>
+      <NewPlanScreen />
+    </Only>
+  );
+}

@@ -1,0 +1,124 @@
+import { invoicesApi } from '@rollbook/core/billing/api';
+import { amountOf, type Line } from '@rollbook/core/billing/lines';
+import type { Invoice, InvoiceDetail, LogEntry, Wording } from '@rollbook/core/billing/schema';
+import { describeFigures, factsOf, invoiceWords } from '@rollbook/core/billing/text';
+import { Column, Row } from '@/components/layout/Flex';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { MailPill } from '@/components/ui/MailPill';
+import { Text } from '@/components/ui/Text';
+import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { useFormats, useLanguage, useT } from '@/src/locales/language';
+import { useApi } from '@/src/services/queries';
+import { useLocation, useWorkspace } from '@/src/state/workspace';
+import { InvoiceActions } from './InvoiceActions';
+import { OfflineNotice, StatusPill, TotalRow, useMoney } from './parts';
+import { invoiceStrings } from './strings';
+
+const MAIL_POLL_MS = 3000;
+
+function LineRow({ line, currency }: { line: Line; currency: string }) {
+  const money = useMoney(currency);
+  const figures = describeFigures(line, currency, useLanguage());
+  return (
+    <ListRow
+      inset
+      title={line.description}
+      detail={figures}
+      aside={<Text variant="row">{money(amountOf(line))}</Text>}
+    />
+  );
+}
+
+function Sheet({ invoice }: { invoice: Invoice }) {
+  const t = useT(invoiceStrings);
+  const { number, currency, paymentRef, seller } = invoice;
+  const money = useMoney(currency);
+  const facts = factsOf(invoice, useLanguage());
+  if (paymentRef) facts.push({ label: t('paymentRef'), value: paymentRef });
+  return (
+    <Card title={number ?? t('unnumbered')} aside={<StatusPill status={invoice.status} />}>
+      <Column gap="xs">
+        {facts.map(({ label, value }) => (
+          <Row key={label} wrap spread>
+            <Text>{label}</Text>
+            <Text color="navy">{value}</Text>
+          </Row>
+        ))}
+      </Column>
+      <Column gap="xs">
+        {invoice.lines.map((line, position) => (
+          <LineRow key={position} line={line} currency={currency} />
+        ))}
+      </Column>
+      <TotalRow text={money(invoice.total)} />
+      {seller ? <Text variant="long">{seller}</Text> : null}
+    </Card>
+  );
+}
+
+function Before({ before, currency }: { before: Wording; currency: string }) {
+  const t = useT(invoiceStrings);
+  const words = useT(invoiceWords);
+  const { date, language } = useFormats();
+  const money = useMoney(currency);
+  const said = [
+    ...before.lines.map((line) => `${line.description}: ${describeFigures(line, currency, language)}`),
+    `${words('total')}: ${money(before.total)}`,
+    `${words('dueDate')}: ${date(before.dueDate)}`,
+    before.payerName && `${words('payer')}: ${before.payerName}`,
+  ];
+  return (
+    <>
+      <Text variant="label">{t('before')}</Text>
+      <Text variant="small">{said.filter(Boolean).join('\n')}</Text>
+    </>
+  );
+}
+
+function Entry({ entry, currency, timeZone }: { entry: LogEntry; currency: string; timeZone: string }) {
+  const t = useT(invoiceStrings);
+  const when = useFormats().instant(entry.at, 'dateTime', timeZone);
+  return (
+    <ListRow inset title={t(entry.kind)} detail={[when, entry.byName].filter(Boolean).join(' · ')}>
+      <Row>
+        <MailPill state={entry.mail} />
+      </Row>
+      {entry.before && <Before before={entry.before} currency={currency} />}
+    </ListRow>
+  );
+}
+
+function Detail({ invoice }: { invoice: InvoiceDetail }) {
+  const t = useT(invoiceStrings);
+  const here = useLocation();
+  const { timeZone } = useWorkspace().locations.find(({ id }) => id === invoice.locationId) ?? here;
+  return (
+    <>
+      <Sheet invoice={invoice} />
+      <InvoiceActions invoice={invoice} timeZone={timeZone} />
+      {invoice.log.length > 0 && (
+        <Card label={t('log')}>
+          {invoice.log.map((entry) => (
+            <Entry key={entry.id} entry={entry} currency={invoice.currency} timeZone={timeZone} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function InvoiceScreen({ id }: { id: string }) {
+  const query = useApi(
+    invoicesApi.get,
+    { params: { id } },
+    { refetchInterval: ({ state }) => Boolean(state.data?.log.some(({ mail }) => mail === 'queued')) && MAIL_POLL_MS },
+  );
+  return (
+    <StaffScreen narrow title={useT(invoiceStrings)('invoice')} parent="/invoices">
+      <OfflineNotice query={query} />
+      <Loaded query={query}>{(invoice) => <Detail invoice={invoice} />}</Loaded>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { billingSettingsApi } from '@rollbook/core/billing/api';
+import { settingsInputSchema, type BillingSettings } from '@rollbook/core/billing/schema';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { FormText } from '@/components/forms/FormField';
+import { useForm } from '@/components/forms/useForm';
+import { Dialog } from '@/components/ui/Dialog';
+import { LoadState } from '@/components/ui/Loaded';
+import { toast } from '@/components/ui/Toast';
+import { common } from '@/src/locales/common';
+import { useT } from '@/src/locales/language';
+import { change, useApi } from '@/src/services/queries';
+import { useFresh } from './parts';
+import { invoiceStrings } from './strings';
+
+function SettingsForm({ settings: { prefix, seller }, onClose }: { settings: BillingSettings; onClose: () => void }) {
+  const t = useT(invoiceStrings);
+  const saved = useT(common)('saved');
+  const form = useForm({
+    schema: settingsInputSchema,
+    defaults: { prefix, seller },
+    async onSubmit(body) {
+      await change(billingSettingsApi.update, { body });
+      toast(saved);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={t('settings')} form={form} onClose={onClose}>
+      <FormText form={form} name="prefix" label={t('prefix')} autoCapitalize="characters" autoCorrect={false} />
+      <FormText form={form} name="seller" label={t('seller')} hint={t('sellerHint')} multiline />
+    </FormDialog>
+  );
+}
+
+export function SettingsDialog({ onClose }: { onClose: () => void }) {
+  const t = useT(invoiceStrings);
+  const query = useFresh(useApi(billingSettingsApi.get));
+  if (query.data) return <SettingsForm settings={query.data} onClose={onClose} />;
+  return (
+    <Dialog title={t('settings')} onClose={onClose}>
+      <LoadState query={query} />
+    </Dialog>
+  );
+}
