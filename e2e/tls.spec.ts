@@ -53,21 +53,20 @@ async function useSecurely(page, url, product, settings) {
   });
   await field(page, 'Your name').fill('Marta Manager');
   await field(page, 'Email').fill('marta@example.com');
-  await field(page, /password/i).fill(PASSWORD);
+  await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
   await button(page, 'Create institution').click();
   await field(page, 'Institution name').fill('Little Oaks');
+  await field(page, 'Currency').fill('EUR');
   await button(page, 'Finish setup').click();
   await expect(shown(page, /No classes yet/)).toBeVisible();
 
   expect(await heard).toMatch(/^wss:/);
   expect(await page.context().cookies()).toMatchObject([{ secure: true, httpOnly: true, sameSite: 'Strict' }]);
   await page.reload();
-  await button(page, /Add (a|your first) class|Add class/)
-    .first()
-    .click();
-  await field(page, /name/i).fill('Bees');
-  await field(page, /name/i).press('Enter');
+  await button(page, 'Add class').first().click();
+  await field(page, 'Class name').fill('Bees');
+  await field(page, 'Class name').press('Enter');
   await expect(shown(page, 'Bees')).toBeVisible();
   expect(product.output()).not.toMatch(/token|marta|Little Oaks/i);
 }
