@@ -1,1 +1,10 @@
-export { MoreScreen as default } from '@/src/features/shell/MoreScreen';
+import { ChatScreen } from '@/src/features/chat/ChatScreen';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function Chat() {
+  return (
+    <Only module="chat">
+      <ChatScreen />
+    </Only>
+  );
+}
