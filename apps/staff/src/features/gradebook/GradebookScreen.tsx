@@ -42,7 +42,7 @@ export function GradebookScreen({ group }: { group: PlacedClass }) {
   };
   const add = <Button icon={plus} label={t('add')} onPress={startAdding} />;
   const footer = assessments.length > 0 && pupils.length > 0 && (
-    <Column grow gap="sm">
+    <Column grow gap="sm" onLayout={cursor.reveal}>
       <Unsaved drafts={drafts} />
       <GradePad {...grid} />
     </Column>

@@ -9,10 +9,13 @@ export function createCursor() {
   const inputs = new Map<string, TextInput>();
   let grid: { assessments: Assessment[]; children: GradedChild[] } = { assessments: [], children: [] };
 
+  const webInput = (key = '') =>
+    Platform.OS === 'web' ? (inputs.get(key) as unknown as HTMLInputElement | undefined) : undefined;
+
   /** The next key replaces the cell's text. A phone does this itself; the web's `selectTextOnFocus` lags behind fast typing. */
   function choose(key: string) {
     store.setState({ key });
-    if (Platform.OS === 'web') (inputs.get(key) as unknown as HTMLInputElement | undefined)?.select();
+    webInput(key)?.select();
   }
 
   return {
@@ -20,6 +23,8 @@ export function createCursor() {
     lay: (shown: typeof grid) => void (grid = shown),
     register: (key: string, input: TextInput | null) => void (input ? inputs.set(key, input) : inputs.delete(key)),
     choose,
+    /** For when the pad has grown over the chosen cell. */
+    reveal: () => webInput(store.getState().key)?.scrollIntoView({ block: 'nearest', inline: 'nearest' }),
     /** At the edge of the grid it stays. */
     move(from: Cell, columns: number, rows: number) {
       const { assessments, children } = grid;
