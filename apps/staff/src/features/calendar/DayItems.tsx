@@ -21,7 +21,7 @@ import { KINDS, type Kind } from './kinds';
 import { calendarStrings } from './strings';
 
 /** A school's day has hundreds of lessons, so they come a few at a time. */
-const [FIRST_LESSONS, MORE_LESSONS] = [8, 40];
+const LESSONS = { brief: 3, first: 8, more: 40 };
 
 interface ItemProps {
   kind: Kind;
@@ -73,15 +73,23 @@ function SlotItem({ slot, date, tight }: { slot: Slot; date: LocalDate; tight: b
 const timesOn = ({ local: { start, end } }: SchoolEvent, date: LocalDate) =>
   timesText({ startTime: start.date === date ? start.time : '00:00', endTime: end.date === date ? end.time : '24:00' });
 
+interface Props {
+  day: CalendarDay;
+  tight?: boolean;
+  /** For days in one list, where a crowded one would push the others out of sight. */
+  brief?: boolean;
+}
+
 /** A day's holidays, events and lessons. Each opens its detail. */
-export function DayItems({ day, tight = false }: { day: CalendarDay; tight?: boolean }) {
+export function DayItems({ day, tight = false, brief }: Props) {
   const t = useT(calendarStrings);
   const words = useT(attendanceWords);
   const formats = useFormats();
   const location = useLocation();
-  const [shown, setShown] = useState(FIRST_LESSONS);
+  const [asked, setAsked] = useState(0);
   const [closureId, setClosureId] = useState<string>();
   const { date, closures, events, slots } = day;
+  const shown = asked + (brief && slots.length > LESSONS.first ? LESSONS.brief : LESSONS.first);
   const closure = closures.find(({ id }) => id === closureId);
   if (closures.length + events.length + slots.length === 0)
     return (
@@ -118,7 +126,7 @@ export function DayItems({ day, tight = false }: { day: CalendarDay; tight?: boo
         <Button
           kind="plain"
           label={t('more', { left: slots.length - shown })}
-          onPress={() => setShown(shown + MORE_LESSONS)}
+          onPress={() => setAsked(asked + LESSONS.more)}
           style={tight && styles.tight}
         />
       )}

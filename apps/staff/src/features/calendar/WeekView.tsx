@@ -47,7 +47,7 @@ export function WeekView({ query, date, today, onChange }: ViewProps) {
             >
               {formats.date(day.date, columns ? 'short' : 'long')}
             </Text>
-            <DayItems day={day} tight={columns} />
+            <DayItems day={day} tight={columns} brief={!columns} />
           </Card>
         ))}
       </View>

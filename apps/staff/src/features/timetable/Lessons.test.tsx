@@ -34,6 +34,7 @@ it.each([
 ] as const)('asks only for the %s while the other module is off', async (module, asked, skipped) => {
   const api = startStandIn();
   api.tables.institution.enabledModules = ['calendar', module];
+  Object.assign(api.tables.locations[0], { earlierWeekdays: [] });
   for (const list of [closuresApi.list, asked]) api.on(list, () => ({ items: [] }));
   await renderSignedIn(<CalendarScreen />, api);
   press('Week');

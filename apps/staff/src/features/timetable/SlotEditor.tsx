@@ -8,39 +8,17 @@ import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
 import { Column, Row } from '@/components/layout/Flex';
-import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Field } from '@/components/ui/Field';
 import { LoadState } from '@/components/ui/Loaded';
 import { Select } from '@/components/ui/Select';
 import { TimeField } from '@/components/ui/TimeField';
-import { useAction } from '@/components/ui/useAction';
-import { useConfirm } from '@/components/ui/useConfirm';
 import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { change, useApi } from '@/src/services/queries';
 import { useWorkspace, type PlacedClass } from '@/src/state/workspace';
 import { timetableStrings } from './strings';
 import { WeekdayChips } from './WeekdayChips';
-
-function DeleteButton({ slot: { id, subject }, onDone }: { slot: Lesson; onDone: () => void }) {
-  const t = useT(timetableStrings);
-  const label = useT(common)('delete');
-  const { run, busy, failure } = useAction();
-  const [confirm, question] = useConfirm();
-  async function remove() {
-    if (!(await confirm({ title: t('deleteTitle', { subject }), text: t('deleteText'), action: label, danger: true })))
-      return;
-    await change(timetableApi.remove, { params: { id } });
-    onDone();
-  }
-  return (
-    <>
-      <Button kind="danger" label={label} busy={busy} onPress={() => run(remove)} />
-      {failure}
-      {question}
-    </>
-  );
-}
 
 interface Props {
   group: PlacedClass;
@@ -110,14 +88,22 @@ export function SlotEditor({ group, slot, weekday, onChanged, onClose }: Props) 
       <FormText
         form={form}
         name="remoteUrl"
-        label={t('link')}
-        hint={tCommon('optional')}
+        label={tCommon('optional', { label: t('link') })}
         placeholder="https://"
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {slot && <DeleteButton slot={slot} onDone={() => onChanged(slot.weekday)} />}
+      {slot && (
+        <DeleteButton
+          title={t('deleteTitle', { subject: slot.subject })}
+          text={t('deleteText')}
+          onDelete={async () => {
+            await change(timetableApi.remove, { params: { id: slot.id } });
+            onChanged(slot.weekday);
+          }}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -8,7 +8,7 @@ export function WeekdayChips({ value, onChange }: { value: number; onChange: (we
   const t = useT(timetableStrings);
   const formats = useFormats();
   return (
-    <Row wrap gap="xs" role="group" aria-label={t('weekday')}>
+    <Row wrap spread style={styles.week} role="group" aria-label={t('weekday')}>
       {[1, 2, 3, 4, 5, 6, 7].map((weekday) => (
         <Chip
           key={weekday}
@@ -23,4 +23,4 @@ export function WeekdayChips({ value, onChange }: { value: number; onChange: (we
 }
 
 /** Narrow enough for a week to fit across a phone. */
-const styles = StyleSheet.create({ chip: { flexGrow: 1, maxWidth: 88, paddingHorizontal: 2 } });
+const styles = StyleSheet.create({ week: { gap: 2 }, chip: { minWidth: '13.5%', paddingHorizontal: 2 } });
