@@ -11,8 +11,9 @@ import { dotted } from './useWording';
 /** The state of sync: its most urgent part as `label`, and all of it as `whole`. "All saved" means that nothing needs her. */
 export function useSyncSummary(): { label: string; whole: string; tone: Tone } {
   const t = useT(syncStrings);
-  const { online, pendingCount, conflicts, notSaved } = useSyncState();
-  const failed = notSaved.length > 0 && t('notSavedCount', { count: notSaved.length });
+  const { online, pendingCount, posts, conflicts, notSaved } = useSyncState();
+  const failures = notSaved.length + posts.failed;
+  const failed = failures > 0 && t('notSavedCount', { count: failures });
   const waiting = dotted(!online && t('offline'), pendingCount > 0 && t('pendingCount', { count: pendingCount }));
   const toCheck = conflicts.length > 0 && t('toCheckCount', { count: conflicts.length });
   const label = failed || waiting || toCheck;

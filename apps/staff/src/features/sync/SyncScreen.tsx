@@ -5,7 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { retryPosts } from '@/src/features/newsfeed/queue/store';
 import { homeFor } from '@/src/features/shell/menu';
+import { goToSection } from '@/src/features/shell/navigation';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
@@ -39,22 +41,36 @@ export function SyncScreen() {
   const t = useT(syncStrings);
   const shared = useT(common);
   const wording = useWording();
-  const { online, lastSyncAt, conflicts, notSaved } = useSyncState();
+  const { online, pendingCount, posts, lastSyncAt, conflicts, notSaved } = useSyncState();
   const unsent = useUnsent();
   const sending = useEngine(({ engine }) => engine?.isSending());
 
   function retry() {
     void probe();
+    retryPosts();
     useEngine.getState().engine?.resume();
   }
 
   return (
     <StaffScreen narrow title={t('title')} parent={homeFor(useWorkspace())}>
       <Card title={useSyncSummary().whole}>
-        <Text variant="long">{t(online && unsent.length === 0 ? 'nothingWaits' : 'keptHere')}</Text>
+        <Text variant="long">{t(online && pendingCount === 0 ? 'nothingWaits' : 'keptHere')}</Text>
         <Text variant="small">{lastSyncAt ? t('lastSync', { when: wording.time(lastSyncAt) }) : t('neverSynced')}</Text>
         <Button label={t('retryNow')} busy={sending && unsent.length > 0} onPress={retry} />
       </Card>
+      {posts.pending + posts.failed > 0 && (
+        <ListRow
+          title={t('posts', { count: posts.pending + posts.failed })}
+          aside={
+            posts.failed > 0 ? (
+              <Pill tone="bad" label={t('notSavedCount', { count: posts.failed })} />
+            ) : (
+              <Pill tone="waiting" label={shared('pending')} />
+            )
+          }
+          onPress={() => goToSection('/newsfeed')}
+        />
+      )}
       <Section label={t('notSaved')} items={notSaved} row={(row) => <NotSavedCard key={row.id} row={row} />} />
       <Section label={t('toCheck')} items={conflicts} row={(each) => <ConflictCard key={each.id} notice={each} />} />
       <Section

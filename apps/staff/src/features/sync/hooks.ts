@@ -3,6 +3,7 @@ import { faults } from '@rollbook/core/shared/faults';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Loadable } from '@/components/ui/Loaded';
+import { useUnsentPosts } from '@/src/features/newsfeed/queue/store';
 import { ApiError, isOffline } from '@/src/services/api-error';
 import { useOnline } from '@/src/state/connection';
 import { keysOf, type EditDraft } from './engine/entry';
@@ -75,15 +76,17 @@ export function useNotSaved(): NotSaved[] {
   );
 }
 
-/** `pendingCount` counts rows, as the register shows them: a reason and then a note for one child are one. */
+/** `pendingCount` counts posts, and rows as the register shows them: a reason and then a note for one child are one. */
 export function useSyncState() {
   const unsent = useUnsent();
-  const pendingCount = useMemo(
+  const posts = useUnsentPosts();
+  const pendingRows = useMemo(
     () => new Set(unsent.flatMap((entry) => (keysOf(entry).length > 0 ? keysOf(entry) : entry.id))).size,
     [unsent],
   );
   const lastSyncAt = useEngine(({ engine }) => engine?.lastSyncAt() ?? null);
-  return { online: useOnline(), pendingCount, lastSyncAt, conflicts: useConflicts(), notSaved: useNotSaved() };
+  const pendingCount = pendingRows + posts.pending;
+  return { online: useOnline(), pendingCount, posts, lastSyncAt, conflicts: useConflicts(), notSaved: useNotSaved() };
 }
 
 /** The children whose presence on that day is the subject of a notice that she has not yet answered. */

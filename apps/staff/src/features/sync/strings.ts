@@ -25,6 +25,16 @@ export const syncStrings = defineStrings('sync', {
   notSaved: { en: 'Not saved', el: 'Δεν αποθηκεύτηκε', cs: 'Neuloženo', hu: 'Nincs mentve' },
   toCheck: { en: 'To check', el: 'Για έλεγχο', cs: 'Ke kontrole', hu: 'Átnézendő' },
   unsent: { en: 'Waiting to be sent', el: 'Αναμένουν αποστολή', cs: 'Čeká na odeslání', hu: 'Küldésre vár' },
+  posts: {
+    en: { one: '{{count}} unsent post', other: '{{count}} unsent posts' },
+    el: { one: '{{count}} ανάρτηση δεν στάλθηκε', other: '{{count}} αναρτήσεις δεν στάλθηκαν' },
+    cs: {
+      one: '{{count}} neodeslaný příspěvek',
+      few: '{{count}} neodeslané příspěvky',
+      other: '{{count}} neodeslaných příspěvků',
+    },
+    hu: '{{count}} el nem küldött bejegyzés',
+  },
   lastSync: {
     en: 'Last sync: {{when}}',
     el: 'Τελευταίος συγχρονισμός: {{when}}',
