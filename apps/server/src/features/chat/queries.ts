@@ -32,15 +32,21 @@ export async function toMessages(db: Scope, app: App, rows: MessageRow[]): Promi
   }));
 }
 
-export async function listMessages(db: Scope, app: App, conversationId: string, { cursor, after }: MessageQuery) {
+export async function listMessages(
+  db: Scope,
+  app: App,
+  conversationId: string,
+  { cursor, after }: MessageQuery,
+  most = MESSAGES_PER_PAGE,
+) {
   let query = messageRows(db).where('conversationId', '=', conversationId);
   if (cursor !== undefined) query = query.where('messages.id', '<', cursor);
   if (after !== undefined) query = query.where('messages.id', '>', after);
   const rows = await query
     .orderBy('messages.id', after === undefined ? 'desc' : 'asc')
-    .limit(MESSAGES_PER_PAGE + 1)
+    .limit(most + 1)
     .execute();
-  const items = await toMessages(db, app, rows.slice(0, MESSAGES_PER_PAGE));
+  const items = await toMessages(db, app, rows.slice(0, most));
   return { items, next: rows.length > items.length ? String(items.at(-1)?.id) : undefined };
 }
 

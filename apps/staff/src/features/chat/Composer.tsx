@@ -5,7 +5,7 @@ import image from '@iconify-icons/mdi/image-outline';
 import paperclip from '@iconify-icons/mdi/paperclip';
 import sendIcon from '@iconify-icons/mdi/send';
 import { chatApi } from '@rollbook/core/chat/api';
-import { newMessageSchema } from '@rollbook/core/chat/schema';
+import { newMessageSchema, type Message } from '@rollbook/core/chat/schema';
 import { chatWords } from '@rollbook/core/chat/strings';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -39,7 +39,7 @@ const LETTERS_PER_LINE = 26;
 const linesOf = (text: string) =>
   text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / LETTERS_PER_LINE)), 0);
 
-export function Composer({ id, onSent }: { id: string; onSent: () => void }) {
+export function Composer({ id, messages, onSent }: { id: string; messages: Message[]; onSent: () => void }) {
   const t = useT(chatStrings);
   const words = useT(chatWords);
   const media = useT(mediaStrings);
@@ -47,11 +47,12 @@ export function Composer({ id, onSent }: { id: string; onSent: () => void }) {
   const faultText = useFaultText();
   const online = useOnline();
   const picker = usePicker();
-  const { draft, setBody, setFile, setUploaded, clear } = useDraft(id);
+  const { draft, setBody, setFile, setUploaded, clear } = useDraft(id, messages);
   const { run, busy, error, failure } = useAction();
   const [choosing, setChoosing] = useState(false);
   const [progress, setProgress] = useState(0);
   const { clientId, body, file } = draft;
+  const isEmpty = !body.trim() && !file;
   const textFault = body.trim() && newMessageSchema.safeParse({ clientId, body }).error?.issues[0]?.message;
 
   async function send() {
@@ -72,7 +73,8 @@ export function Composer({ id, onSent }: { id: string; onSent: () => void }) {
 
   return (
     <Column gap="sm" style={styles.composer}>
-      {online ? !isOffline(error) && failure : <Notice text={faultText('offline')} />}
+      {!online && <Notice text={faultText('offline')} />}
+      {online && !isEmpty && (isOffline(error) ? <Notice text={t('notSent')} /> : failure)}
       {picker.notice}
       {choosing && !busy && (
         <Row wrap>
@@ -109,7 +111,7 @@ export function Composer({ id, onSent }: { id: string; onSent: () => void }) {
           icon={sendIcon}
           color="brightGold"
           label={words('send')}
-          disabled={busy || Boolean(textFault) || !(body.trim() || file)}
+          disabled={busy || Boolean(textFault) || isEmpty}
           onPress={() => run(send)}
           style={styles.send}
         />

@@ -30,9 +30,11 @@ const SMS_POLL_MS = 3000;
 
 const isWaiting = (thread?: Thread) => thread?.results.some(({ status }) => status === 'queued');
 
-function Heading({ thread: { urgent, parents, className } }: { thread: Thread }) {
+function Heading({ thread }: { thread: Thread }) {
+  const { urgent, parents, className } = thread;
   const t = useT(chatStrings);
   if (parents.length === 0) return <Notice tone={urgent ? 'bad' : 'waiting'} text={t('nobody')} />;
+  if (urgent) return <SmsResults thread={thread} />;
   return (
     <Text center color="navy">
       {`${className} · ${parents.map((parent) => parent.name).join(', ')}`}
@@ -86,19 +88,13 @@ export function ThreadScreen({ id }: { id: string }) {
       {held.hasOlder && <Button kind="secondary" label={words('older')} onPress={messages.loadOlder} />}
     </Column>
   );
-  const bottom = (
-    <Column gap="sm">
-      {thread.urgent && thread.parents.length > 0 && <SmsResults thread={thread} />}
-      {!isOffline(state.error) && <LoadState query={state} />}
-    </Column>
-  );
   return (
     <StaffScreen
       title={thread.childName}
       parent="/chat"
       scroll={false}
       action={<IconButton on="gold" color="bad" icon={alert} label={t('emergency')} onPress={raise} />}
-      footer={<Composer id={id} onSent={onSent} />}
+      footer={<Composer id={id} messages={held.items} onSent={onSent} />}
     >
       <FlatList
         inverted
@@ -110,7 +106,7 @@ export function ThreadScreen({ id }: { id: string }) {
         initialNumToRender={20}
         contentContainerStyle={[content, styles.list]}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={bottom}
+        ListHeaderComponent={isOffline(state.error) ? null : <LoadState query={state} />}
         ListFooterComponent={top}
       />
     </StaffScreen>

@@ -23,6 +23,12 @@ export const chatStrings = defineStrings('chat', {
     cs: 'Dítě nemá žádné kontakty, zprávy proto uvidí jen personál',
     hu: 'A gyermeknek nincs kapcsolattartója, ezért ezt csak a munkatársak olvashatják',
   },
+  notSent: {
+    en: 'Not sent. Try again',
+    el: 'Δεν στάλθηκε. Δοκιμάστε ξανά',
+    cs: 'Neodesláno. Zkuste to znovu',
+    hu: 'Nem ment el. Próbálja újra',
+  },
   attach: {
     en: 'Attach a photo or file',
     el: 'Επισύναψη φωτογραφίας ή αρχείου',

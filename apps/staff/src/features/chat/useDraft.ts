@@ -1,3 +1,4 @@
+import type { Message } from '@rollbook/core/chat/schema';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
@@ -14,11 +15,12 @@ type Draft = z.output<typeof storedSchema> & { file?: LocalFile; mediaId?: strin
 const blank = (): Draft => ({ clientId: uuid(), body: '' });
 
 /** What is being written in a thread. Its text outlives the screen and a restart, until its author signs out. */
-export function useDraft(conversationId: string) {
+export function useDraft(conversationId: string, messages: Message[]) {
   const key = `${CACHE_PREFIX}draft/${useWorkspace().user.id}/${conversationId}`;
   const [first] = useState(blank);
   const [draft, setDraft] = useState(first);
   const latest = useRef(first);
+  const cleared = useRef<string>(undefined);
 
   useEffect(() => {
     void readStored(key, storedSchema).then((stored) => {
@@ -43,16 +45,25 @@ export function useDraft(conversationId: string) {
     edit({ file, mediaId: undefined });
   }
 
+  /** Takes out what was sent, and leaves what has been typed meanwhile. */
+  function clear(sent: Draft) {
+    if (cleared.current === sent.clientId) return;
+    cleared.current = sent.clientId;
+    const { body } = latest.current;
+    if (sent.file) setFile(undefined);
+    edit({ body: body.startsWith(sent.body) ? body.slice(sent.body.length).trimStart() : body });
+  }
+
+  // The message may have arrived although its answer did not.
+  useEffect(() => {
+    if (messages.some((message) => message.clientId === draft.clientId)) clear(draft);
+  });
+
   return {
     draft,
     setBody: (body: string) => edit({ body }),
     setFile,
     setUploaded: (mediaId: string | undefined) => update({ mediaId }),
-    /** Takes out what was sent, and leaves what has been typed meanwhile. */
-    clear(sent: Draft) {
-      const { body } = latest.current;
-      if (sent.file) setFile(undefined);
-      edit({ body: body.startsWith(sent.body) ? body.slice(sent.body.length).trimStart() : body });
-    },
+    clear,
   };
 }

@@ -37,6 +37,9 @@ const strings = defineStrings('parentMessages', {
   },
 });
 
+/** Few, since a page without scripts cannot open scrolled to its end. */
+const MOST_SHOWN = 6;
+
 /** A thread, or a child's ordinary thread that has no message yet and so no id. */
 interface Topic {
   id?: string;
@@ -66,7 +69,6 @@ const when = (language: Language, { timeZone }: Topic, message: Message) =>
 
 const urgency = (language: Language, topic: Topic) => topic.urgent && pill('bad', chatWords.in(language)('urgent'));
 
-/** Newest first, with the form after the newest: a page without scripts cannot open scrolled to its end. */
 async function threadCard({ app, db, parent: { language }, query }: Visit, topic: Topic, refused?: Refused) {
   const t = strings.in(language);
   const words = chatWords.in(language);
@@ -74,8 +76,10 @@ async function threadCard({ app, db, parent: { language }, query }: Visit, topic
     .optional()
     .catch(undefined)
     .parse(query.get('before') ?? undefined);
-  const { items = [], next } = topic.id ? await listMessages(db, app, topic.id, { cursor }) : {};
-  const shown = items.map(
+  const { items = [], next } = topic.id
+    ? await listMessages(db, app, topic.id, { cursor }, cursor ? undefined : MOST_SHOWN)
+    : {};
+  const shown = items.reverse().map(
     (message) =>
       html`<article class="item">
         <div class="spread">
@@ -95,14 +99,12 @@ async function threadCard({ app, db, parent: { language }, query }: Visit, topic
     }),
     button('main', words('send')),
   ]);
-  const [newest, ...earlier] = shown;
   const here = `?thread=${keyOf(topic)}`;
   return card(topic.childName, [
     topic.urgent && html`<p>${urgency(language, topic)}</p>`,
-    cursor === undefined
-      ? [newest ?? html`<p>${words('noMessages')}</p>`, reply, earlier]
-      : [html`<a class="button secondary" href="${here}">${t('newest')}</a>`, shown],
     next && html`<a class="button secondary" href="${here}&before=${next}">${words('older')}</a>`,
+    shown.length > 0 ? shown : html`<p>${words('noMessages')}</p>`,
+    cursor ? html`<a class="button secondary" href="${here}">${t('newest')}</a>` : reply,
   ]);
 }
 
