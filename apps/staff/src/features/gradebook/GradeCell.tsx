@@ -85,8 +85,6 @@ const styles = StyleSheet.create({
     width: '100%',
     padding: 0,
     borderWidth: 2,
-    // The chosen cell's border shows the focus.
-    outlineWidth: 0,
     borderColor: colors.clear,
     color: colors.navy,
     fontSize: 16,
