@@ -6,7 +6,6 @@ import { markPresent, openRegister, rows } from './register-page';
 import { appIsKept, button, expect, expectAccessible, field, PHONE, shown, signIn, test as base } from './support';
 
 const test = base.extend<{ gateway: Awaited<ReturnType<typeof startSmsGateway>> }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   gateway: async ({}, provide) => {
     const gateway = await startSmsGateway();
     await provide(gateway);
