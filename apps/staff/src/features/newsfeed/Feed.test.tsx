@@ -47,7 +47,7 @@ test('a link without a scheme is mended, fails after three retries, and goes wit
 
   api.on(postsApi.create, ({ body }) => body as never);
   press('Retry');
-  await waitFor(() => expect(screen.queryByText('example.com')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('example.com').length).toBe(0));
   const sent = api.callsTo(postsApi.create).map(({ body }) => body);
   expect(sent).toEqual(Array(5).fill({ ...sent[0], url: 'https://example.com/songs', wholeClass: true }));
   jest.useRealTimers();

@@ -87,11 +87,11 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
     if (change) await courier.edit(post.id, change);
   }
 
-  async function finish(postId: string, entries: Entry[]): Promise<Delivery> {
+  /** Takes the entries out of the lane, and with them the failures that they replace. */
+  async function finish(entries: Entry[], outdated: { id: string }[]): Promise<Delivery> {
     current = { postId: '', failed: 0, mediaIds: [] };
     for (const entry of entries) await lane.release(entry.id);
-    // Sent or failed, the post now has a later state than any failure before it.
-    for (const { id } of failuresOf(postId)) if (id !== entries.at(-1)?.id) await failures.release(id);
+    for (const { id } of outdated) await failures.release(id);
     return 'done';
   }
 
@@ -103,8 +103,9 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
     if (awaitsNetwork) return 'retry';
     if (courier.mayRetry(error, ++current.failed)) return 'retry';
     const fault = { code: Object.values(fields)[0] ?? code, values };
-    await failures.append({ format: 1, id: entry.id, entry, fault });
-    return finish(entry.post.id, entries);
+    const outdated = failuresOf(entry.post.id);
+    await failures.append({ format: 1, id: device.newId(), entry, fault });
+    return finish(entries, outdated);
   }
 
   /** A post goes in the turn of its first entry and in the state of its last, so a mended audience is never sent. */
@@ -123,7 +124,7 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
       return afterError(error as Partial<ApiError>, entry, entries);
     }
     await courier.showSent();
-    await finish(postId, entries);
+    await finish(entries, failuresOf(postId));
     if (!unsent().has(postId)) await dropFiles(entry);
     return 'done';
   }
