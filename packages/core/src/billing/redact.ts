@@ -36,11 +36,16 @@ export function redactor(people: readonly Person[]) {
     return false;
   }
 
+  // Invoices repeat the same few words, and folding a word's accents is the slow part.
+  const verdicts = new Map<string, boolean>();
+  const isKnownName = (word: string) => verdicts.get(word) ?? verdicts.set(word, isName(word)).get(word);
+
   function redact(text: string, loneNames: boolean) {
     const rest = text
       .replace(EMAIL, (email) => (emails.has(email.toLowerCase()) ? MARK : email))
       .replace(PHONE, (typed) => (phones.some((phone) => typed.replace(/\D/g, '').includes(phone)) ? MARK : typed));
-    const named = (rest.match(WORD) ?? []).map(isName);
+    const named = (rest.match(WORD) ?? []).map(isKnownName);
+    if (!named.includes(true)) return rest;
     let at = -1;
     return rest.replace(WORD, (word) => (named[++at] && (loneNames || named[at - 1] || named[at + 1]) ? MARK : word));
   }

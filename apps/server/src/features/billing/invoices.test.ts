@@ -48,7 +48,8 @@ it('numbers an invoice at Send, once, and shows the same cents in the API, the m
 
 it('gives fifty Sends at once fifty consecutive numbers, and pages the list', async () => {
   const oaks = await open();
-  const drafts = await Promise.all(Array.from({ length: 50 }, () => oaks.draft()));
+  const { id: childId } = await oaks.addChild(oaks.bees.id, { parents: [] });
+  const drafts = await Promise.all(Array.from({ length: 50 }, () => oaks.draft({ childId })));
   const answers = await Promise.all([...drafts, ...drafts.slice(0, 5)].map((draft) => oaks.step('send', draft)));
   const numbers = drafts.map((_, n) => `INV-${String(n + 1).padStart(4, '0')}`);
   expect([...new Set(answers.map(({ body }) => body.number))].sort()).toEqual(numbers);
@@ -59,7 +60,6 @@ it('gives fifty Sends at once fifty consecutive numbers, and pages the list', as
   const listed = [...first.items, ...(await oaks.invoices({ cursor: first.next }))];
   expect(listed.map(({ number }) => number).reverse()).toEqual([...numbers, 'INV-0051']);
   expect(await oaks.invoices({ status: 'void' })).toMatchObject([{ id: drafts[0].id }]);
-  await smtp.mailTo(oaks.children[0].parents[0].email, 51);
 });
 
 it('names the field of a bad line, and refuses a payer from outside the family', async () => {

@@ -39,4 +39,4 @@ export function pageOf<Row extends { position: number }>(rows: Row[]): { rows: R
 }
 
 /** How many plans or invoices the job handles in one transaction. */
-export const BATCH_SIZE = 100;
+export const BATCH_SIZE = 50;
