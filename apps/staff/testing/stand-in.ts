@@ -66,8 +66,9 @@ export function startStandIn(seed?: Seed) {
 
   http.defaults.adapter = async (config) => {
     const { delayMs } = switches;
-    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, config.timeout)));
-    if (delayMs >= config.timeout) throw new AxiosError('timeout', AxiosError.ECONNABORTED, config);
+    const timeout = config.timeout || Infinity;
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, timeout)));
+    if (delayMs >= timeout) throw new AxiosError('timeout', AxiosError.ECONNABORTED, config);
     if (switches.offline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const reply = (status, data) => ({ status, statusText: '', headers: {}, config, data: JSON.stringify(data) });
     try {

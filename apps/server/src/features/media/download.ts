@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { mediaApi } from '@rollbook/core/media/api';
 import { mediaFaults } from '@rollbook/core/media/schema';
 import { faults } from '@rollbook/core/shared/faults';
@@ -36,7 +37,9 @@ export const downloadRoute = route(mediaApi.download, async ({ app, now, params,
   const range = rangeOf(request.headers.range, size);
   if (range === null) return reply.code(416).header('content-range', `bytes */${size}`).send();
 
-  const content = found(await app.files.open(keyOfPart(row.storageKey, part), range));
+  // For HEAD, Fastify would read the whole file and throw it away.
+  const content =
+    request.method === 'HEAD' ? Readable.from([]) : found(await app.files.open(keyOfPart(row.storageKey, part), range));
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   return reply
     .headers({

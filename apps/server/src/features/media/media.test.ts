@@ -243,6 +243,8 @@ describe('signed addresses', () => {
     expect([part.status, part.headers.get('content-range')]).toEqual([206, `bytes 10-19/${sizeBytes}`]);
     expect(Buffer.from(await part.arrayBuffer())).toEqual(sampleVideo().subarray(10, 20));
     expect((await get(url, { range: `bytes=${sizeBytes}-` })).status).toBe(416);
+    const head = await fetch(server.url + url, { method: 'HEAD' });
+    expect(head.headers.get('content-length')).toBe(String(sizeBytes));
     expect(rangeOf('bytes=-4', 10)).toEqual({ start: 6, end: 9 });
   });
 

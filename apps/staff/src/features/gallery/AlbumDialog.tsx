@@ -7,7 +7,7 @@ import { v4 as uuid } from 'uuid';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
-import { Row } from '@/components/layout/Flex';
+import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -54,22 +54,24 @@ function useCover() {
     void picking.then(([file]) => file && setCover({ file, stop: new AbortController() }));
   const field = (
     <Field label={t('cover')} hint={cover ? undefined : t('coverHint')}>
-      {progress === undefined ? (
-        <Row wrap>
-          <Button grow kind="secondary" icon={camera} label={words('camera')} onPress={() => take(picker.camera())} />
-          <Button
-            grow
-            kind="secondary"
-            icon={imageMultiple}
-            label={words('library')}
-            onPress={() => take(picker.library())}
-          />
-        </Row>
-      ) : (
-        <ProgressBar value={progress} label={words('uploading')} />
-      )}
-      {picker.notice}
-      {cover && <FilePreview file={cover.file} />}
+      <Column gap="sm">
+        {progress === undefined ? (
+          <Row wrap>
+            <Button grow kind="secondary" icon={camera} label={words('camera')} onPress={() => take(picker.camera())} />
+            <Button
+              grow
+              kind="secondary"
+              icon={imageMultiple}
+              label={words('library')}
+              onPress={() => take(picker.library())}
+            />
+          </Row>
+        ) : (
+          <ProgressBar value={progress} label={words('uploading')} />
+        )}
+        {picker.notice}
+        {cover && <FilePreview file={cover.file} />}
+      </Column>
     </Field>
   );
   return { field, upload };

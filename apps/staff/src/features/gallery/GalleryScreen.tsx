@@ -49,7 +49,7 @@ function AlbumCard({ album }: { album: Album }) {
         <Text variant="row" numberOfLines={2}>
           {album.title}
         </Text>
-        <Text variant="small">{`${count} · ${audience}`}</Text>
+        <Text variant="small">{`${count}\n${audience}`}</Text>
         {uploads.length > 0 && (
           <Row>
             <Pill tone={failed ? 'bad' : 'waiting'} label={words(failed ? 'failed' : 'uploading')} />

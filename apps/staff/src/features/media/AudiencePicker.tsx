@@ -35,8 +35,7 @@ function Children({ classId, today, value: { childIds }, onChange, error }: Prop
         const leavers = childIds.filter((id) => !listed.some((child) => child.id === id));
         return (
           <Choices
-            label={t('chosenChildren')}
-            hideLabel
+            label={t('whichChildren')}
             hint={listed.length === 0 ? t('noChildren') : undefined}
             error={error}
             options={[...options, ...leavers.map((value) => ({ value, label: t('leaver') }))]}
@@ -54,7 +53,7 @@ export function AudiencePicker(props: Props) {
   const t = useT(mediaStrings);
   const { value, onChange } = props;
   return (
-    <Column gap="sm">
+    <Column>
       <Choice
         label={t('audience')}
         options={[

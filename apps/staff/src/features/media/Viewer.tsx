@@ -2,8 +2,8 @@ import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import close from '@iconify-icons/mdi/close';
 import { mediaWords } from '@rollbook/core/media/text';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +18,25 @@ import type * as Av from './av';
 import { Picture } from './Picture';
 import type { Shown } from './shown';
 import { mediaStrings } from './strings';
+
+const SWIPE_DISTANCE = 60;
+
+/** Touch handlers that answer a one-finger sideways stroke with 1 (leftwards) or -1. */
+function useSwipe(onSwipe: (step: number) => void) {
+  const start = useRef<{ pageX: number; pageY: number }>(undefined);
+  return {
+    onTouchStart({ nativeEvent: { touches } }: GestureResponderEvent) {
+      const [touch] = touches;
+      start.current = touch && touches.length === 1 ? { pageX: touch.pageX, pageY: touch.pageY } : undefined;
+    },
+    onTouchEnd({ nativeEvent: { changedTouches } }: GestureResponderEvent) {
+      const [from, to] = [start.current, changedTouches[0]];
+      if (!from || !to) return;
+      const across = from.pageX - to.pageX;
+      if (Math.abs(across) > Math.max(SWIPE_DISTANCE, Math.abs(from.pageY - to.pageY))) onSwipe(Math.sign(across));
+    },
+  };
+}
 
 function Playing({ uri, onError }: { uri: string; onError: () => void }) {
   // Both are fixed at the start: a renewed address must not restart the video.
@@ -70,6 +89,7 @@ export function Viewer({ items, index, onMove, onClose, children }: Props) {
   const closeLabel = useT(common)('close');
   const { top, bottom, left, right } = useSafeAreaInsets();
   const move = (step: number) => items[index + step] && onMove?.(index + step);
+  const swipe = useSwipe(move);
 
   useEffect(() => {
     if (Platform.OS !== 'web') return;
@@ -109,7 +129,8 @@ export function Viewer({ items, index, onMove, onClose, children }: Props) {
             </>
           )}
         </Row>
-        <View style={styles.stage}>
+        {/* On a video, a sideways stroke seeks. */}
+        <View style={styles.stage} {...(item.kind === 'image' && swipe)}>
           <Stage key={item.id} item={item} />
         </View>
         {children && (

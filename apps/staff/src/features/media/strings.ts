@@ -54,6 +54,7 @@ export const mediaStrings = defineStrings('media', {
   audience: { en: 'Audience', el: 'Παραλήπτες', cs: 'Komu', hu: 'Címzettek' },
   wholeClass: { en: 'Whole class', el: 'Όλη η τάξη', cs: 'Celá třída', hu: 'Az egész csoport' },
   chosenChildren: { en: 'Chosen children', el: 'Επιλεγμένα παιδιά', cs: 'Vybrané děti', hu: 'Kiválasztott gyerekek' },
+  whichChildren: { en: 'Which children?', el: 'Ποια παιδιά;', cs: 'Které děti?', hu: 'Mely gyerekek?' },
   children: {
     en: { one: '{{count}} child', other: '{{count}} children' },
     el: { one: '{{count}} παιδί', other: '{{count}} παιδιά' },
