@@ -1,3 +1,11 @@
+import { addDays as addDaysTo } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
 /** A day on the wall calendar, `YYYY-MM-DD`. It has no zone and sorts as text. */
 export type LocalDate = `${number}-${number}-${number}`;
 
@@ -6,30 +14,31 @@ export interface DateRange {
   to: LocalDate;
 }
 
-const DAY = 86_400_000;
-
-/** Midnight UTC of that day. Day arithmetic runs in UTC so that no device's zone or clock change can shift it. */
+/** For formatting a day in the zone UTC, where no device's zone can shift it. */
 export const atUtcMidnight = (date: LocalDate): Date => new Date(`${date}T00:00:00Z`);
 
 export const utcDateOf = (instant: Date): LocalDate => instant.toISOString().slice(0, 10) as LocalDate;
 
-export const addDays = (date: LocalDate, days: number): LocalDate =>
-  utcDateOf(new Date(atUtcMidnight(date).getTime() + days * DAY));
+// date-fns counts on the device's own calendar. No clock change comes near noon.
+const noonOf = (date: LocalDate) =>
+  new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)), 12);
+const dayOf = (date: Date) => formatISO(date, { representation: 'date' }) as LocalDate;
+
+export const addDays = (date: LocalDate, days: number): LocalDate => dayOf(addDaysTo(noonOf(date), days));
 
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
-  (atUtcMidnight(to).getTime() - atUtcMidnight(from).getTime()) / DAY;
+  differenceInCalendarDays(noonOf(to), noonOf(from));
 
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = (date: LocalDate): number => atUtcMidnight(date).getUTCDay() || 7;
+export const weekdayOf = (date: LocalDate): number => getISODay(noonOf(date));
 
 export const eachDay = ({ from, to }: DateRange): LocalDate[] =>
   Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => addDays(from, index));
 
 /** The month that holds `date`, or the one `offset` months from it. */
 export function monthOf(date: LocalDate, offset = 0): DateRange {
-  const day = atUtcMidnight(date);
-  const [year, month] = [day.getUTCFullYear(), day.getUTCMonth() + offset];
-  return { from: utcDateOf(new Date(Date.UTC(year, month, 1))), to: utcDateOf(new Date(Date.UTC(year, month + 1, 0))) };
+  const day = addMonths(noonOf(date), offset);
+  return { from: dayOf(startOfMonth(day)), to: dayOf(lastDayOfMonth(day)) };
 }
 
 /** A null end is open. */
