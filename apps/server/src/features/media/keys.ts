@@ -6,7 +6,7 @@ import { newSecret } from '#platform/secrets';
 import { MINUTE } from '#platform/time';
 
 export type Keys = Tables['mediaKeys'];
-export type Part = 'file' | 'thumbnail';
+type Part = 'file' | 'thumbnail';
 
 /** An address stays the same for this long, so that pictures stay cached, and works for as long again. */
 const WINDOW = 30 * MINUTE;
