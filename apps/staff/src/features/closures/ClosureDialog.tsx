@@ -4,34 +4,11 @@ import type { LocalDate } from '@rollbook/core/shared/dates';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DatePicker';
-import { useAction } from '@/components/ui/useAction';
-import { useConfirm } from '@/components/ui/useConfirm';
-import { common } from '@/src/locales/common';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { closureStrings } from './strings';
-
-function DeleteButton({ closure: { id, name }, onDone }: { closure: Closure; onDone: () => void }) {
-  const t = useT(closureStrings);
-  const label = useT(common)('delete');
-  const { run, busy, failure } = useAction();
-  const [confirm, question] = useConfirm();
-  async function remove() {
-    if (!(await confirm({ title: t('deleteTitle', { name }), text: t('deleteText'), action: label, danger: true })))
-      return;
-    await change(closuresApi.remove, { params: { id } });
-    onDone();
-  }
-  return (
-    <>
-      <Button kind="danger" label={label} busy={busy} onPress={() => run(remove)} />
-      {failure}
-      {question}
-    </>
-  );
-}
 
 interface Props {
   locationId: string;
@@ -72,7 +49,13 @@ export function ClosureDialog({ locationId, closure, today, onClose }: Props) {
       <FormField form={form} name="to">
         {(field) => <DateField {...field} label={t('lastDay')} today={today} />}
       </FormField>
-      {closure && <DeleteButton closure={closure} onDone={onClose} />}
+      {closure && (
+        <DeleteButton
+          title={t('deleteTitle', { name: closure.name })}
+          text={t('deleteText')}
+          onDelete={() => change(closuresApi.remove, { params: { id: closure.id } }).then(onClose)}
+        />
+      )}
     </FormDialog>
   );
 }
