@@ -89,7 +89,6 @@ export function SlotEditor({ group, slot, weekday, onChanged, onClose }: Props) 
         form={form}
         name="remoteUrl"
         label={tCommon('optional', { label: t('link') })}
-        placeholder="https://"
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
