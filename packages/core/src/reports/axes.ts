@@ -9,11 +9,11 @@ export function axisTop({ series }: Chart): number {
   return Math.ceil(step / unit) * unit * GRID_LINES;
 }
 
-/** The labels that fit side by side, each with the middle of its group of bars as a share of the width. */
+/** The labels that fit side by side within the width, each with the middle of its group of bars as a share of the width. */
 export function axisLabels({ labels }: Chart, width: number, characterWidth: number) {
   const room = (Math.max(...labels.map((label) => label.length)) + 1) * characterWidth;
   const every = Math.ceil((room * labels.length) / width);
   return labels
     .map((label, index) => ({ label, at: (index + 0.5) / labels.length }))
-    .filter((_, index) => index % every === Math.floor((every - 1) / 2));
+    .filter(({ at }, index) => index % every === Math.floor((every - 1) / 2) && (1 - at) * width >= room / 2);
 }

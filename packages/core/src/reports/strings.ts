@@ -6,10 +6,10 @@ export const reportStrings = defineStrings('reports', {
   allLocations: { en: 'All locations', el: 'Όλα τα παραρτήματα', cs: 'Všechny pobočky', hu: 'Minden telephely' },
   exportPdf: { en: 'Export PDF', el: 'Εξαγωγή PDF', cs: 'Exportovat PDF', hu: 'PDF exportálása' },
   nothingOn: {
-    en: 'Nothing to report while these modules are off. Switch them on in Settings',
-    el: 'Δεν υπάρχουν αναφορές όσο οι ενότητες είναι ανενεργές. Ενεργοποιήστε τις στις Ρυθμίσεις',
-    cs: 'Dokud jsou tyto moduly vypnuté, není co zobrazit. Zapněte je v Nastavení',
-    hu: 'Amíg ezek a modulok ki vannak kapcsolva, nincs mit kimutatni. Kapcsolja be őket a Beállításokban',
+    en: 'No activity to report. Switch on Attendance, Newsfeed or Events in Settings',
+    el: 'Δεν υπάρχουν αναφορές. Ενεργοποιήστε τις Παρουσίες, τα Νέα ή τις Εκδηλώσεις στις Ρυθμίσεις',
+    cs: 'Není co zobrazit. Zapněte v Nastavení Docházku, Novinky nebo Akce',
+    hu: 'Nincs mit kimutatni. Kapcsolja be a Beállításokban a Jelenlét, a Hírfolyam vagy az Események modult',
   },
 
   invoices: { en: 'Invoices per month', el: 'Τιμολόγια ανά μήνα', cs: 'Faktury po měsících', hu: 'Számlák havonta' },

@@ -25,7 +25,7 @@ export function Notifier() {
     const { type, classId } = news;
     const isRequest = type === 'absence.requested';
     const href = isRequest ? '/requests' : `/chat/${news.conversationId}`;
-    if ('authorId' in news && news.authorId === user.id) return;
+    if (news.authorId === user.id) return;
     // The list of requests shows one location only, so being there does not mean having seen this one.
     if (!isRequest && pathname === href && AppState.currentState === 'active') return;
     if (!(await wantsNotifications(user.id)) || (await readPermission()) !== 'granted') return;

@@ -32,16 +32,18 @@ export default function Bars({ chart, width, height }: { chart: Chart; width: nu
       spacing: position === series.length - 1 ? gap : 0,
     })),
   );
+  // An empty bar, because the web applies `initialSpacing` twice.
+  const margin = { value: 0, barWidth: gap / 2, spacing: 0 };
   return (
     <>
       <BarChart
-        data={bars}
+        data={[margin, ...bars]}
         width={plotWidth}
         height={height - 44}
         maxValue={top}
         noOfSections={GRID_LINES}
         barWidth={barWidth}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
