@@ -39,7 +39,10 @@ const settings = z.object({
   S3_SECRET_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
   DAILY_BACKUPS: z.coerce.number(backupsError).int(backupsError).min(0, backupsError).max(20, backupsError).default(7),
-  OIDC_ISSUER: url(/^https?$/, 'https://login.example.com'),
+  OIDC_ISSUER: url(/^https?$/, 'https://login.example.com').refine(
+    (value) => !value || !URL.canParse(value) || value.startsWith('https:') || isLoopback(new URL(value).hostname),
+    'must begin with https, unless it is on loopback',
+  ),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_CLIENT_SECRET: z.string().optional(),
   OIDC_NAME: z.string().optional(),

@@ -9,7 +9,7 @@ import { MonthGrid } from '@/components/ui/MonthGrid';
 import { MonthStepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { SideBySide } from '@/src/features/oversight/SideBySide';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { timetableStrings } from '@/src/features/timetable/strings';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';

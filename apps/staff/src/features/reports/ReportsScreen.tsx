@@ -17,7 +17,7 @@ import { DateField } from '@/components/ui/DatePicker';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { useAction } from '@/components/ui/useAction';
-import { SideBySide } from '@/src/features/oversight/SideBySide';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
 import { common } from '@/src/locales/common';

@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { classStrings } from '@/src/features/classes/strings';
 import { NotCounted } from '@/src/features/oversight/NotCounted';
-import { SideBySide } from '@/src/features/oversight/SideBySide';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { oversightStrings } from '@/src/features/oversight/strings';
 import { useClassesToday } from '@/src/features/oversight/useClassesToday';
 import { listRequests } from '@/src/features/requests/listed';

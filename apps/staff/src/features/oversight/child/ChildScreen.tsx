@@ -24,7 +24,7 @@ import { refetch, useApi } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useClass, useClasses, useIsManager, useLocation, useModule, useWorkspace } from '@/src/state/workspace';
 import { ContactDetails } from '../Contacts';
-import { SideBySide } from '../SideBySide';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { oversightStrings } from '../strings';
 import { ChildCalendar } from './ChildCalendar';
 import { ChildHistory } from './ChildHistory';
