@@ -3,6 +3,7 @@ import images from '@iconify-icons/mdi/image-multiple-outline';
 import paperclip from '@iconify-icons/mdi/paperclip';
 import trash from '@iconify-icons/mdi/trash-can-outline';
 import type { MediaKind } from '@rollbook/core/media/schema';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +14,7 @@ import { mediaStrings } from '@/src/features/media/strings';
 import { usePicker } from '@/src/features/media/usePicker';
 import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
+import { colors, space } from '@/src/theme/tokens';
 import { feedStrings } from './strings';
 
 interface Props {
@@ -33,14 +35,23 @@ export function Attachments({ kind, most, files, onAdd, onRemove, onRecording }:
 
   return (
     <Column gap="sm">
-      {files.map((file) => (
-        <Row key={file.id}>
-          <Column grow>
-            <FilePreview file={file} />
-          </Column>
-          <IconButton icon={trash} label={`${shared('remove')}: ${file.name}`} onPress={() => onRemove(file)} />
+      {files.length > 0 && (
+        <Row wrap>
+          {files.map((file) => (
+            <Row key={file.id} style={kind === 'image' ? styles.tile : styles.line}>
+              <Column grow>
+                <FilePreview file={file} />
+              </Column>
+              <IconButton
+                icon={trash}
+                label={`${shared('remove')}: ${file.name}`}
+                style={kind === 'image' && styles.corner}
+                onPress={() => onRemove(file)}
+              />
+            </Row>
+          ))}
         </Row>
-      ))}
+      )}
       {room > 0 && kind === 'audio' && <AudioRecorder onAttach={(file) => onAdd([file])} onUnsaved={onRecording} />}
       {room > 0 && kind === 'document' && (
         <Button
@@ -72,3 +83,9 @@ export function Attachments({ kind, most, files, onAdd, onRemove, onRecording }:
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { width: '100%' },
+  tile: { width: '48%', maxWidth: 180 },
+  corner: { position: 'absolute', top: space.xs, right: space.xs, backgroundColor: colors.card },
+});

@@ -1,4 +1,5 @@
 import { postWords } from '@rollbook/core/newsfeed/strings';
+import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -30,8 +31,10 @@ export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) 
         tone="bad"
         text={t(entry.deletes ? 'notDeleted' : entry.publishes ? 'notPublished' : 'notChanged', { cause })}
       >
-        <Button grow label={shared('retry')} onPress={() => run(() => postQueue().retry(entry.post.id))} />
-        <Button grow kind="secondary" label={shared('discard')} onPress={() => run(discard)} />
+        <Row wrap>
+          <Button grow label={shared('retry')} onPress={() => run(() => postQueue().retry(entry.post.id))} />
+          <Button grow kind="secondary" label={shared('discard')} onPress={() => run(discard)} />
+        </Row>
       </Notice>
       {failure}
       {question}

@@ -36,7 +36,6 @@ test('a link without a scheme is mended, fails after three retries, and goes wit
   });
   await renderSignedIn(<ComposerOverFeed />, api);
   await screen.findByText(/^No posts yet/);
-  jest.useFakeTimers();
 
   press(api.tables.classes[0].name);
   fireEvent.changeText(screen.getByLabelText('Web address'), 'example.com/songs');
@@ -50,5 +49,4 @@ test('a link without a scheme is mended, fails after three retries, and goes wit
   await waitFor(() => expect(screen.queryAllByText('example.com').length).toBe(0));
   const sent = api.callsTo(postsApi.create).map(({ body }) => body);
   expect(sent).toEqual(Array(5).fill({ ...sent[0], url: 'https://example.com/songs', wholeClass: true }));
-  jest.useRealTimers();
 });
