@@ -1,5 +1,3 @@
-/* global self */
-
 // Part of the service worker. A tap on a notification leads the latest tab to its place, or opens one there.
 async function openPlace(place) {
   const tabs = await self.clients.matchAll({ type: 'window' });

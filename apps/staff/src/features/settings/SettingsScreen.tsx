@@ -1,3 +1,4 @@
+import { SignOutButton } from '@/src/features/accounts/SignOutButton';
 import { NotificationsCard } from '@/src/features/notifications/NotificationsCard';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
@@ -7,7 +8,6 @@ import { AccountCard } from './AccountCard';
 import { InstitutionCard } from './InstitutionCard';
 import { LanguageCard } from './LanguageCard';
 import { ModulesCard } from './ModulesCard';
-import { SignOutCard } from './SignOutCard';
 import { SyncCard } from './SyncCard';
 
 export function SettingsScreen() {
@@ -21,7 +21,7 @@ export function SettingsScreen() {
       {isManager && <InstitutionCard />}
       {isManager && <ModulesCard />}
       <SyncCard />
-      <SignOutCard />
+      <SignOutButton />
     </StaffScreen>
   );
 }
