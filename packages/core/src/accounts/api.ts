@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { language } from '../shared/fields';
+import { oidcAttemptSchema, oidcCredentialSchema, oidcStartSchema } from './oidc';
 import {
   credentialSchema,
   forgottenPasswordSchema,
+  identitySchema,
   linkSchema,
   linkTokenSchema,
   passwordResetSchema,
@@ -39,6 +41,34 @@ export const accountsApi = {
     access: 'public',
     body: credentialSchema,
     response: tokensSchema,
+  }),
+  startOidc: endpoint({
+    method: 'POST',
+    path: '/auth/oidc',
+    summary: "Begin a sign-in with the OpenID provider: its page's address, and a secret for the device to keep",
+    access: 'public',
+    body: oidcStartSchema,
+    response: oidcAttemptSchema,
+  }),
+  oidcCallback: endpoint({
+    method: 'GET',
+    path: '/auth/oidc/callback',
+    summary: "The OpenID provider's redirect URI. Redirects to the app with the answer",
+    access: 'public',
+  }),
+  identity: endpoint({
+    method: 'GET',
+    path: '/me/identity',
+    summary: "Whether the OpenID provider is connected to the caller's account",
+    access: 'account',
+    response: identitySchema,
+  }),
+  connectIdentity: endpoint({
+    method: 'PUT',
+    path: '/me/identity',
+    summary: "Connect an identity at the OpenID provider to the caller's account",
+    access: 'account',
+    body: oidcCredentialSchema,
   }),
   refresh: endpoint({
     method: 'POST',

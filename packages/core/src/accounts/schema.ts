@@ -4,6 +4,7 @@ import { institutionSchema, locationSchema } from '../institution/schema';
 import { defineFaults } from '../shared/faults';
 import { email, id, instant, language, line } from '../shared/fields';
 import { role } from '../staff/schema';
+import { oidcCredentialSchema } from './oidc';
 
 export const accountFaults = defineFaults({
   wrongCredentials: {
@@ -72,10 +73,21 @@ export const passwordSignInSchema = z.object({
   language: language.optional(),
 });
 
-/** What any provider hands in for a session. */
-export const credentialSchema = z.discriminatedUnion('provider', [passwordSignInSchema]);
+export const oidcSignInSchema = oidcCredentialSchema.extend({
+  provider: z.literal('oidc'),
+  inviteToken: secret.optional(),
+  language: language.optional(),
+});
 
-export const signInOptionsSchema = z.object({ signUpOpen: z.boolean(), resetByMail: z.boolean() });
+/** What any provider hands in for a session. */
+export const credentialSchema = z.discriminatedUnion('provider', [passwordSignInSchema, oidcSignInSchema]);
+
+/** Null on a server without an OpenID provider. */
+const providerName = z.string().nullable();
+
+export const signInOptionsSchema = z.object({ signUpOpen: z.boolean(), resetByMail: z.boolean(), providerName });
+
+export const identitySchema = z.object({ providerName, connected: z.boolean() });
 
 export const linkTokenSchema = z.object({ token: secret });
 

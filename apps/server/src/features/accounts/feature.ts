@@ -5,27 +5,54 @@ import { acceptInvitation } from '#features/staff/invitations';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { canMail } from '#platform/outbox/mail';
-import { rateLimitsMigration } from '#platform/rate-limit';
+import { addressOf, rateLimitsMigration, spend } from '#platform/rate-limit';
 import { cookieToken, dropCookie, handOver } from './cookie';
+import { LIMITS } from './limits';
 import { describeLink } from './links';
+import { connectIdentity, isConnected, signInWithOidc } from './oidc/identities';
+import { oidcMigration } from './oidc/migration';
+import { providerName, returnAddress, startAttempt } from './oidc/provider';
 import { purgeJob } from './purge';
 import { mailResetLink, resetPassword } from './reset';
 import { isSignUpOpen, signInWithPassword, signUp } from './service';
 import { endSession, refreshSession } from './sessions';
 
 export const accounts: Feature = {
-  migrations: { '0010-rate-limits': rateLimitsMigration },
+  migrations: { '0010-rate-limits': rateLimitsMigration, '0280-sign-in-providers': oidcMigration },
   jobs: [purgeJob],
   routes: [
     route(accountsApi.options, ({ app, request }) =>
-      Promise.resolve({ signUpOpen: isSignUpOpen(app.config, request), resetByMail: canMail(app) }),
+      Promise.resolve({
+        signUpOpen: isSignUpOpen(app.config, request),
+        resetByMail: canMail(app),
+        providerName: providerName(app.config),
+      }),
     ),
 
     route(accountsApi.signUp, async (call) => handOver(call, await signUp(call.app, call.request, call.body))),
 
-    route(accountsApi.signIn, async (call) =>
-      handOver(call, await signInWithPassword(call.app, call.request, call.body)),
-    ),
+    route(accountsApi.signIn, async (call) => {
+      const { app, request, body } = call;
+      const signIn =
+        body.provider === 'oidc' ? signInWithOidc(app, request, body) : signInWithPassword(app, request, body);
+      return handOver(call, await signIn);
+    }),
+
+    route(accountsApi.startOidc, async ({ app, request, body }) => {
+      await spend(app, LIMITS.oidcAttempts, await addressOf(request));
+      return startAttempt(app, body.device);
+    }),
+
+    route(accountsApi.oidcCallback, async ({ app, request, reply }) => {
+      await reply.redirect(returnAddress(app, request.url), 303);
+    }),
+
+    route(accountsApi.identity, async ({ app, caller }) => ({
+      providerName: providerName(app.config),
+      connected: await isConnected(app, caller.userId),
+    })),
+
+    route(accountsApi.connectIdentity, ({ app, caller, body }) => connectIdentity(app, caller.userId, body)),
 
     route(accountsApi.refresh, async (call) => {
       const token = call.body?.refreshToken ?? cookieToken(call.request);

@@ -7,6 +7,7 @@ export const LIMITS = {
   wrongPasswordsFromAddress: { name: 'wrongPasswordsFromAddress', most: 500, per: 15 * MINUTE },
   wrongPasswordsForAccount: { name: 'wrongPasswordsForAccount', most: 100, per: HOUR },
   signUp: { name: 'signUp', most: 300, per: HOUR },
+  oidcAttempts: { name: 'oidcAttempts', most: 500, per: 15 * MINUTE },
   resetMailsFromAddress: { name: 'resetMailsFromAddress', most: 200, per: HOUR },
   resetMailsForAccount: { name: 'resetMailsForAccount', most: 5, per: HOUR },
 } satisfies Record<string, Limit>;

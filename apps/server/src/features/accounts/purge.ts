@@ -8,7 +8,7 @@ export const purgeJob: Job = {
   schedule: '17 * * * *',
   async run({ database: { unscoped }, clock }) {
     const now = clock();
-    for (const table of ['accessTokens', 'sessions', 'links', 'rateLimits'] as const)
+    for (const table of ['accessTokens', 'sessions', 'links', 'oidcAttempts', 'rateLimits'] as const)
       await unscoped.deleteFrom(table).where('expiresAt', '<=', now.toISOString()).execute();
     await unscoped
       .deleteFrom('outbox')

@@ -8,6 +8,7 @@ import { canMail, queueMail } from '#platform/outbox/mail';
 import { addressOf, spend } from '#platform/rate-limit';
 import { LIMITS } from './limits';
 import { dropLinks, makeLink, readLink, RESET_MAIL, spendLink } from './links';
+import { dropIdentity } from './oidc/identities';
 import { hashPassword } from './passwords';
 import { endSessionsOf, startSession } from './sessions';
 import { findUser } from './users';
@@ -59,6 +60,8 @@ export async function resetPassword(app: App, { token, password }: z.output<type
     if (!userId) throw accountFaults.linkDead();
     await db.unscoped.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await dropLinks(db, 'userId', userId);
+    // Whoever had the account before may have connected an identity of her own.
+    await dropIdentity(db, userId);
     await endSessionsOf(db, userId);
     const member = await db.unscoped
       .selectFrom('members')

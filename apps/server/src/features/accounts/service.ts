@@ -5,6 +5,8 @@ import type * as z from 'zod';
 import { acceptInvitation } from '#features/staff/invitations';
 import type { App } from '#platform/app';
 import { isLoopback, type Config } from '#platform/config';
+import type { Transaction } from '#platform/database/scope';
+import type { Tables } from '#platform/database/tables';
 import { addressOf, refund, spend } from '#platform/rate-limit';
 import { LIMITS } from './limits';
 import { readLink, spendLink } from './links';
@@ -32,26 +34,41 @@ const isPurelyLocal = (config: Config, request: FastifyRequest): boolean =>
 export const isSignUpOpen = (config: Config, request: FastifyRequest): boolean =>
   config.OPEN_SIGNUP || isPurelyLocal(config, request);
 
+export async function countSignUp(app: App, request: FastifyRequest) {
+  if (!isPurelyLocal(app.config, request)) await spend(app, LIMITS.signUp, await addressOf(request));
+}
+
+/** Adds an account and uses up its invitation or sign-up link. Gives its id, or nothing when the email is taken. */
+export async function createAccount(
+  db: Transaction,
+  person: Omit<Tables['users'], 'id' | 'createdAt'>,
+  linkToken: string | undefined,
+  now: Date,
+) {
+  const user = await db.unscoped
+    .insertInto('users')
+    .values({ ...person, id: randomUUID(), createdAt: now.toISOString() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (user && linkToken)
+    await ((await readLink(db, linkToken, now)).purpose === 'invite'
+      ? acceptInvitation(db, linkToken, { userId: user.id, email: person.email }, now)
+      : spendLink(db, linkToken, 'signUp', now));
+  return user?.id;
+}
+
 export async function signUp(app: App, request: FastifyRequest, input: z.output<typeof signUpSchema>) {
   const { name, email, language, inviteToken } = input;
   const now = app.clock();
-  if (!inviteToken && !isSignUpOpen(app.config, request)) throw accountFaults.signUpClosed();
-  const link = inviteToken ? await readLink(app.database, inviteToken, now) : undefined;
-  if (!isPurelyLocal(app.config, request)) await spend(app, LIMITS.signUp, await addressOf(request));
+  if (inviteToken) await readLink(app.database, inviteToken, now);
+  else if (!isSignUpOpen(app.config, request)) throw accountFaults.signUpClosed();
+  await countSignUp(app, request);
   const passwordHash = await hashPassword(input.password);
   return app.database.transaction(async (db) => {
-    const user = await db.unscoped
-      .insertInto('users')
-      .values({ id: randomUUID(), name, email, language, passwordHash, createdAt: now.toISOString() })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!user) throw accountFaults.emailTaken({ field: 'email' });
-    if (inviteToken)
-      await (link?.purpose === 'invite'
-        ? acceptInvitation(db, inviteToken, { userId: user.id, email }, now)
-        : spendLink(db, inviteToken, 'signUp', now));
-    return startSession(db, user.id, now);
+    const userId = await createAccount(db, { name, email, language, passwordHash }, inviteToken, now);
+    if (!userId) throw accountFaults.emailTaken({ field: 'email' });
+    return startSession(db, userId, now);
   });
 }
 

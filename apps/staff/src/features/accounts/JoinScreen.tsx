@@ -12,6 +12,7 @@ import { useSession } from '@/src/state/session';
 import { Doorway } from './Doorway';
 import { PasswordSignInForm, SignUpForm } from './forms';
 import { leaveLink, LinkGate } from './LinkGate';
+import { ProviderButton } from './provider/ProviderButton';
 import { SignOutButton } from './SignOutButton';
 import { accountStrings } from './strings';
 
@@ -37,8 +38,6 @@ function WithAccount({ token, invitation, profile: { user, workspace } }: Props 
         <Button kind="secondary" label={t('continue')} onPress={leaveLink} />
       )}
       <SignOutButton />
-      {/* Sync does not run on this screen, so the warning has no count. */}
-      {workspace && !busy && <Text variant="small">{t('unsentAbout')}</Text>}
     </>
   );
 }
@@ -64,6 +63,7 @@ function Join({ token, invitation }: Props) {
               onDone={leaveLink}
             />
           )}
+          <ProviderButton inviteToken={token} onDone={leaveLink} />
           <Button
             kind="plain"
             label={t(hasAccount ? 'createAccount' : 'haveAccount')}

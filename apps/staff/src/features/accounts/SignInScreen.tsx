@@ -10,6 +10,7 @@ import { useOnline } from '@/src/state/connection';
 import { useSession } from '@/src/state/session';
 import { Doorway } from './Doorway';
 import { ForgottenPasswordForm, PasswordSignInForm, SignUpForm } from './forms';
+import { ProviderButton } from './provider/ProviderButton';
 import { accountStrings } from './strings';
 
 function WaysIn() {
@@ -22,6 +23,7 @@ function WaysIn() {
       {view === 'signIn' && (
         <>
           <PasswordSignInForm />
+          <ProviderButton />
           {options?.signUpOpen && (
             <Button kind="secondary" label={t('createAccount')} onPress={() => setView('createAccount')} />
           )}

@@ -3,14 +3,18 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useT } from '@/src/locales/language';
 import { signOut } from '@/src/services/session';
+import { useSession } from '@/src/state/session';
 import { accountStrings } from './strings';
+import { countUnsent } from './unsent';
 
-/** Works offline, and asks first while `unsent` changes wait on the device. */
-export function SignOutButton({ unsent = 0 }: { unsent?: number }) {
+/** Works offline, and asks first while unsent marks or posts wait on the device. */
+export function SignOutButton({ unsent: known = 0 }: { unsent?: number }) {
   const t = useT(accountStrings);
   const [confirm, question] = useConfirm();
 
   async function leave() {
+    const { profile } = useSession.getState();
+    const unsent = profile?.workspace ? await countUnsent(profile.user.id).catch(() => known) : 0;
     const warning = {
       title: t('unsent', { count: unsent }),
       text: t('unsentAbout'),

@@ -14,6 +14,25 @@ export const accountStrings = defineStrings('accounts', {
     cs: 'Přihlásit se e-mailem',
     hu: 'Bejelentkezés e-maillel',
   },
+  continueWith: {
+    en: 'Continue with {{provider}}',
+    el: 'Συνέχεια με {{provider}}',
+    cs: 'Pokračovat přes {{provider}}',
+    hu: 'Folytatás ezzel: {{provider}}',
+  },
+  connect: {
+    en: 'Connect {{provider}}',
+    el: 'Προσθήκη σύνδεσης με {{provider}}',
+    cs: 'Propojit s účtem {{provider}}',
+    hu: 'Összekapcsolás: {{provider}}',
+  },
+  connected: {
+    en: 'You can sign in with {{provider}}',
+    el: 'Μπορείτε να συνδέεστε με {{provider}}',
+    cs: 'Můžete se přihlašovat přes {{provider}}',
+    hu: 'Ezzel is bejelentkezhet: {{provider}}',
+  },
+  goBack: { en: 'Go back', el: 'Επιστροφή', cs: 'Zpět', hu: 'Vissza' },
   toSignIn: {
     en: 'Back to sign-in',
     el: 'Πίσω στη σύνδεση',

@@ -1,6 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { ProviderRow } from '@/src/features/accounts/provider/ProviderRow';
 import { staffStrings } from '@/src/features/staff/strings';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
@@ -13,6 +14,7 @@ export function AccountCard() {
   return (
     <Card label={t('account')} title={user.name} aside={<Pill label={tStaff(role)} />}>
       <Text>{user.email}</Text>
+      <ProviderRow />
     </Card>
   );
 }
