@@ -45,7 +45,6 @@ export function WordingFields({ form, type }: { form: PostForm; type: WrittenTyp
           form={form}
           name="url"
           label={t('address')}
-          placeholder="example.com"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
