@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { RequestDeletionButton } from '@/src/features/deletion/RequestDeletionButton';
 import { Landing } from '@/src/features/shell/Landing';
 import { useT } from '@/src/locales/language';
 import { useSession } from '@/src/state/session';
@@ -17,6 +18,7 @@ export function WelcomeScreen() {
       <Text variant="long">{t('welcomeAbout')}</Text>
       <Button kind="main" label={t('createInstitution')} onPress={() => router.replace('/setup')} />
       <SignOutButton />
+      <RequestDeletionButton />
     </Doorway>
   );
 }

@@ -1,4 +1,5 @@
 import { SignOutButton } from '@/src/features/accounts/SignOutButton';
+import { DeletionCard } from '@/src/features/deletion/DeletionCard';
 import { NotificationsCard } from '@/src/features/notifications/NotificationsCard';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
       {isManager && <InstitutionCard />}
       {isManager && <ModulesCard />}
       <SyncCard />
+      <DeletionCard />
       <SignOutButton />
     </StaffScreen>
   );

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { childStrings } from '@/src/features/children/strings';
+import { RecordDeletionButton } from '@/src/features/deletion/RecordDeletionButton';
 import { ParentLinkButton } from '@/src/features/parents/ParentLinkButton';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { useRegisters, type RegisterView } from '@/src/features/sync/hooks';
@@ -110,6 +111,7 @@ export function ChildScreen({ childId }: { childId: string }) {
           </>
         </SideBySide>
       )}
+      {isManager && child && <RecordDeletionButton child={{ ...child, id: childId }} />}
     </StaffScreen>
   );
 }

@@ -1,0 +1,10 @@
+import { DeletionRequestsScreen } from '@/src/features/deletion/DeletionRequestsScreen';
+import { Only } from '@/src/features/shell/StaffScreen';
+
+export default function DeletionRequestsRoute() {
+  return (
+    <Only managerOnly>
+      <DeletionRequestsScreen />
+    </Only>
+  );
+}
