@@ -26,10 +26,13 @@ export function startJobs(app: App, jobs: Job[]): () => Promise<void> {
         })
         .catch((error: unknown) => app.log.error({ err: error, job: job.name }, 'A job failed'));
     };
-    app.database.notices.on('notice', (notice) => 'wake' in notice && notice.wake === job.name && trigger());
     trigger();
-    return { cron: new Cron(job.schedule, { unref: true }, trigger), idle: () => tail };
+    return { name: job.name, trigger, cron: new Cron(job.schedule, { unref: true }, trigger), idle: () => tail };
   });
+  app.database.notices.on(
+    'notice',
+    (notice) => 'wake' in notice && runners.find(({ name }) => name === notice.wake)?.trigger(),
+  );
   return async () => {
     stopped = true;
     for (const { cron } of runners) cron.stop();

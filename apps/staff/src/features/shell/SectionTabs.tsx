@@ -43,7 +43,11 @@ export function SectionTabs() {
   const wide = useWide();
   return (
     <AboveTabBar value={!wide}>
-      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => (wide ? null : <TabBar />)} />
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.amber } }}
+        tabBar={() => (wide ? null : <TabBar />)}
+      />
     </AboveTabBar>
   );
 }

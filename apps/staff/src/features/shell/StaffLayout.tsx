@@ -8,6 +8,7 @@ import { startSync } from '@/src/features/sync/start';
 import { connectRealtime } from '@/src/services/realtime';
 import { useSession } from '@/src/state/session';
 import { WorkspaceContext, type Membership } from '@/src/state/workspace';
+import { colors } from '@/src/theme/tokens';
 import { Sidebar } from './Sidebar';
 
 function Signed({ membership }: { membership: Membership }) {
@@ -22,7 +23,13 @@ function Signed({ membership }: { membership: Membership }) {
       <View style={styles.layout}>
         {wide && <Sidebar />}
         <View style={styles.content}>
-          <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              animation: 'slide_from_right',
+              contentStyle: { backgroundColor: colors.amber },
+            }}
+          />
         </View>
       </View>
     </WorkspaceContext>
