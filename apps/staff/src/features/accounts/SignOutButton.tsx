@@ -8,13 +8,13 @@ import { accountStrings } from './strings';
 import { countUnsent } from './unsent';
 
 /** Works offline, and asks first while unsent marks or posts wait on the device. */
-export function SignOutButton({ unsent: known = 0 }: { unsent?: number }) {
+export function SignOutButton() {
   const t = useT(accountStrings);
   const [confirm, question] = useConfirm();
 
   async function leave() {
     const { profile } = useSession.getState();
-    const unsent = profile?.workspace ? await countUnsent(profile.user.id).catch(() => known) : 0;
+    const unsent = profile?.workspace ? await countUnsent(profile.user.id).catch(() => 0) : 0;
     const warning = {
       title: t('unsent', { count: unsent }),
       text: t('unsentAbout'),

@@ -201,6 +201,11 @@ describe('the provider', () => {
       expect(log).not.toContain(secret);
   });
 
+  it('may use plain http on loopback only', () => {
+    const settings = { ...provider.settings, OIDC_ISSUER: 'http://login.example.com' };
+    expect(() => readConfig(settings)).toThrow(/OIDC_ISSUER must begin with https/);
+  });
+
   it('is offered only when it is set', async () => {
     expect((await server.anonymous.call(accountsApi.options)).providerName).toBe('School ID');
     configure({ OIDC_ISSUER: undefined });
