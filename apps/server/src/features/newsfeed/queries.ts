@@ -5,7 +5,7 @@ import { groupBy } from '@rollbook/core/shared/collections';
 import { visibleClasses } from '#features/classes/access';
 import { selectEvents, toOccasion } from '#features/events/queries';
 import { loadMedia } from '#features/media/attachments';
-import { isForFamily } from '#features/media/audience';
+import { familyEnrolments, isForFamily } from '#features/media/audience';
 import type { App } from '#platform/app';
 import { textsOf } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
@@ -120,5 +120,13 @@ export async function listPosts(db: Scope, app: App, caller: Staff, { locationId
 
 export async function listFamilyPosts(db: Scope, app: App, parentId: string, cursor?: string) {
   const forFamily = isForFamily(db, parentId, { items: 'posts', chosen: 'postChildren', date: 'posts.date' });
-  return pageOf(db, app, await newestBefore(db, cursor).where(forFamily).execute(), parentId);
+  const classes = await familyEnrolments(db, parentId).select('enrolments.classId').distinct().execute();
+  // Asked for all of them at once, PostgreSQL reads and sorts each class's whole history.
+  const ids: string[] = [];
+  for (const { classId } of classes) {
+    const rows = await newestBefore(db, cursor).where('posts.classId', '=', classId).where(forFamily).execute();
+    ids.push(...rows.map((row) => row.id));
+  }
+  const newest = newestBefore(db, undefined).where('posts.id', 'in', textsOf(db, JSON.stringify(ids)));
+  return pageOf(db, app, await newest.execute(), parentId);
 }
