@@ -1,5 +1,7 @@
 import { signUp, PASSWORD } from '../apps/server/testing/daycare';
-import { button, expect, expectAccessible, field, PHONE, shown, signIn, test } from './support';
+import { button, DESKTOP, expect, expectAccessible, field, PHONE, shown, signIn, test } from './support';
+
+test.use({ viewport: DESKTOP });
 
 const storedOn = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
@@ -13,7 +15,8 @@ async function askForDeletion(page) {
 test("a child and a teacher are erased, and leave the teacher's device", async ({ page, browser, product }) => {
   const oaks = await product.daycare();
   const teacher = await oaks.addTeacher();
-  const phone = await browser.newPage({ baseURL: product.url, viewport: PHONE });
+  const device = await browser.newContext({ baseURL: product.url, viewport: PHONE });
+  const phone = await device.newPage();
   await signIn(phone, teacher);
   await expect.poll(() => storedOn(phone)).toContain('Adler');
 
@@ -31,7 +34,7 @@ test("a child and a teacher are erased, and leave the teacher's device", async (
   await askForDeletion(phone);
   await expect(phone).toHaveURL(/sign-in/);
   await expect.poll(() => storedOn(phone)).not.toContain(teacher.userId);
-  await phone.close();
+  await device.close();
 
   for (const name of ['Tereza Teacher', 'Anna Adler']) {
     await button(page, `Erase now: ${name}`).click();

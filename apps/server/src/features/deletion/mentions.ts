@@ -15,7 +15,7 @@ type Place = {
     owners: OwnedTable | 'staff' | 'queuedMail';
     ownersPerRead: number;
     text?: (keyof Tables[Table] & string)[];
-    /** JSON with typed text in it. Only rows that match `like` are read. */
+    /** JSON with typed text in it. Only rows that match `like`, once the spaces that PostgreSQL adds are gone, are read. */
     json?: { column: keyof Tables[Table] & string; like: string };
   };
 }[keyof Tables];
@@ -94,10 +94,12 @@ export async function removeMentions(database: Database, institutionId: string, 
         const cell = sql.ref(column);
         const written = await sql<{ id: string; value: string }>`
           select distinct ${owner} as id, ${cell} as value from ${rows}
-          where ${owner} in (${sql.join(some.map(({ id }) => id))}) and ${cell} like ${like}`.execute(db.unscoped);
+          where ${owner} in (${sql.join(some.map(({ id }) => id))}) and replace(${cell}, ': ', ':') like ${like}`.execute(
+          db.unscoped,
+        );
         const changes = written.rows
           .map((row) => ({ ...row, redacted: json ? redactJson(row.value) : redact(row.value) }))
-          .filter(({ value, redacted }) => redacted !== value);
+          .filter(({ value, redacted }) => redacted !== (json ? JSON.stringify(JSON.parse(value)) : value));
         if (changes.length > 0)
           await database.transaction(async ({ unscoped }) => {
             for (const { id, value, redacted } of changes)
