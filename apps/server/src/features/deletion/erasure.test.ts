@@ -37,6 +37,7 @@ async function expectErased(words, ask) {
   server.setNow('2027-03-08T08:00:00Z');
   await server.runJob('erasure');
   expect((await rows()).deletionRequests.filter(({ status }) => status === 'open')).toEqual([]);
+  await server.runJob('compaction');
   expect(await tracesOf(server.app, words)).toEqual([]);
 }
 

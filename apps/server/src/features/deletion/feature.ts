@@ -7,6 +7,7 @@ import { requestForAccount } from './hide-account';
 import { requestForChild, requestForParent } from './hide-family';
 import { erasureJob } from './job';
 import { deletionMigration } from './migration';
+import { compactionJob } from './remnants';
 import { listRequests, requestsIn, toRequest } from './store';
 
 const recording = (
@@ -21,7 +22,7 @@ const recording = (
 
 export const deletion: Feature = {
   migrations: { '0290-deletion': deletionMigration },
-  jobs: [erasureJob],
+  jobs: [erasureJob, compactionJob],
   routes: [
     route(deletionApi.list, ({ db, query }) => listRequests(db, query)),
 

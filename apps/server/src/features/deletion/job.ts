@@ -1,24 +1,12 @@
-import { sql } from 'kysely';
 import type { App } from '#platform/app';
-import type { Database } from '#platform/database/database';
 import type { Job } from '#platform/jobs';
 import { after, MINUTE } from '#platform/time';
 import { ERASERS } from './erase';
+import { emptyWriteAheadLog } from './remnants';
 import { allRequests, hiddenOf, type RequestRow } from './store';
 
 /** How long a killed process keeps a request from the others. */
 const LEASE = 30 * MINUTE;
-
-/** Old versions of pages stay in SQLite's log until it is emptied. While a backup reads, that waits for the next run. */
-async function emptyWriteAheadLog({ engine, unscoped }: Database) {
-  if (engine !== 'sqlite') return;
-  await unscoped.connection().execute(async (db) => {
-    const { rows } = await sql<{ timeout: number }>`pragma busy_timeout`.execute(db);
-    const waitFor = (ms = 0) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(db);
-    await waitFor(0);
-    await sql`pragma wal_checkpoint(truncate)`.execute(db).finally(() => waitFor(rows[0]?.timeout));
-  });
-}
 
 async function erase(app: App, request: RequestRow) {
   const { database, clock } = app;

@@ -1,5 +1,6 @@
 import type { DeletionRequest } from '@rollbook/core/deletion/schema';
 import { index, mentions, primary, required, type Migration } from '#platform/database/migrations';
+import type { Flag } from '#platform/database/tables';
 
 declare module '#platform/database/tables' {
   interface Tables {
@@ -15,6 +16,8 @@ declare module '#platform/database/tables' {
       hidden: string | null;
       /** Until then the process that took the request has it to itself. */
       claimedUntil: string;
+      /** SQLite's file has been rewritten since it was done. */
+      compacted: Flag;
     };
   }
 }
@@ -31,6 +34,7 @@ export const deletionMigration: Migration = async (db) => {
     .addColumn('requestedAt', 'text', required)
     .addColumn('eraseAt', 'text', required)
     .addColumn('claimedUntil', 'text', required)
+    .addColumn('compacted', 'integer', required)
     .addColumn('status', 'text', required)
     .execute();
   await index(db, 'deletionRequests', ['institutionId', 'requestedAt', 'id']).execute();

@@ -44,6 +44,7 @@ export async function addRequest(
     requestedAt: now.toISOString(),
     eraseAt: after(now, DAYS_UNTIL_ERASURE * DAY),
     claimedUntil: now.toISOString(),
+    compacted: 0,
     status: 'open',
   };
   await db.unscoped.insertInto('deletionRequests').values(row).execute();
