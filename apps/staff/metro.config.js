@@ -4,11 +4,21 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
 
 // Metro shakes no trees, so what is large and never runs is cut out here.
-const isUnused = (importer, name, platform) =>
-  // zod's error texts for fifty languages. Ours are fault codes.
-  (/[\\/]zod[\\/]/.test(importer) && /locales\/index\.c?js$/.test(name)) ||
+const UNUSED = [
+  // Error texts for fifty languages. Ours are fault codes.
+  { importer: /[\\/]zod[\\/]/, name: /locales\/index\.c?js$/ },
+  // `z.compile`, `z.serialize`, `z.deserialize` and `z.fromJSONSchema`.
+  { importer: /[\\/]zod[\\/]/, name: /\/(compile|serialize|deserialize|from-json-schema)\.c?js$/ },
+  // `Trans` and `IcuTrans`, with their HTML parser.
+  { importer: /[\\/]react-i18next[\\/]/, name: /^\.\/(Icu)?Trans(WithoutContext)?\.js$/ },
+  // Only `SvgUri` needs it, to read a base64 address.
+  { importer: /[\\/]react-native-svg[\\/]/, name: /^buffer$/, only: 'web' },
   // gesture-handler only checks whether this is there.
-  (platform === 'web' && name === 'react-native-reanimated');
+  { importer: /./, name: /^react-native-reanimated$/, only: 'web' },
+];
+
+const isUnused = (from, wanted, platform) =>
+  UNUSED.some(({ importer, name, only = platform }) => only === platform && name.test(wanted) && importer.test(from));
 
 config.resolver.resolveRequest = (context, name, platform) =>
   isUnused(context.originModulePath, name, platform)

@@ -38,7 +38,6 @@ function Top() {
   const { classId } = useRegisterStore();
   return (
     <HeldWhileMarking>
-      {' '}
       <Column gap="sm">
         <SyncNotices classId={classId} />
         <UnfinishedElsewhere />

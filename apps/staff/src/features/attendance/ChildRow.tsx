@@ -18,25 +18,33 @@ import { RowStatus } from './RowStatus';
 import { useIsFuture, useRegisterStore, useSheet } from './store';
 import { registerStrings } from './strings';
 
-const LOOKS = {
-  idle: { ink: 'secondary', icon: undefined },
-  present: { ink: 'brightGold', icon: check },
-  absent: { ink: 'white', icon: close },
-  unfinished: { ink: 'bad', icon: undefined },
-} as const;
+const INKS = { idle: 'secondary', present: 'brightGold', absent: 'white', unfinished: 'bad' } as const;
+const ICONS = { present: check, absent: close };
 
-const Toggle = memo(function Toggle(props: { childId: string; status: Status; look: keyof typeof LOOKS }) {
-  const { childId, status, look } = props;
+interface ToggleProps {
+  childId: string;
+  rowKey: string;
+  status: Status;
+  /** What the row says by what is on disk. */
+  standing: Status | 'unfinished' | undefined;
+}
+
+/** A tap changes only its colours, which needs no other render and no layout. The icon follows with the stored mark. */
+const Toggle = memo(function Toggle({ childId, rowKey, status, standing }: ToggleProps) {
   const store = useRegisterStore();
   const word = useT(attendanceWords);
-  const { ink, icon } = LOOKS[look];
+  const look = useSheet(({ tapped }) => {
+    if (standing === 'unfinished') return status === 'absent' ? standing : 'idle';
+    return ((tapped?.key === rowKey && tapped.status) || standing) === status ? status : 'idle';
+  });
+  const ink = INKS[look];
   return (
     <Touch
       selected={look === status}
       onPress={() => actOn(store, childId)?.[status]()}
       style={[styles.toggle, styles[look]]}
     >
-      {icon && <Icon icon={icon} size={15} color={ink} />}
+      {standing === status && <Icon icon={ICONS[status]} size={15} color={ink} />}
       <Text color={ink} maxFontSizeMultiplier={1.4}>
         {word(status)}
       </Text>
@@ -50,7 +58,6 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const store = useRegisterStore();
   const row = useSheet((state) => state.rows[childId]);
   const draft = useDrafts((state) => row && state.drafts[row.key]);
-  const tapped = useSheet((state) => (state.tapped?.key === row?.key ? state.tapped?.status : undefined));
   const future = useIsFuture();
   const remember = useCallback(
     (view: View | null) => void (view ? store.views.set(childId, view) : store.views.delete(childId)),
@@ -61,7 +68,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const name = fullName(row.child);
   const born = row.namesake && t('born', { date: formats.date(row.child.birthDate) });
   const unfinished = needsReason(row, draft);
-  const status = unfinished ? undefined : (tapped ?? row.standing?.status);
+  const standing = unfinished ? 'unfinished' : row.standing?.status;
   return (
     <View
       ref={remember}
@@ -83,12 +90,8 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
         </Touch>
         {!future && (
           <>
-            <Toggle childId={childId} status="present" look={status === 'present' ? status : 'idle'} />
-            <Toggle
-              childId={childId}
-              status="absent"
-              look={unfinished ? 'unfinished' : status === 'absent' ? status : 'idle'}
-            />
+            <Toggle childId={childId} status="present" rowKey={row.key} standing={standing} />
+            <Toggle childId={childId} status="absent" rowKey={row.key} standing={standing} />
           </>
         )}
       </View>

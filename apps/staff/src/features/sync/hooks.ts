@@ -10,7 +10,7 @@ import { keysOf, type EditDraft } from './engine/entry';
 import type { NotSaved } from './engine/notices';
 import { disputesPresence } from './engine/remedies';
 import type { RegisterView } from './engine/view';
-import { useEngine } from './store';
+import { holdChanges, useEngine } from './store';
 
 export { pendingKey, type EditDraft } from './engine/entry';
 export type { RegisterView } from './engine/view';
@@ -58,9 +58,15 @@ export function useRegister(classId: string, range: DateRange): Loadable<Registe
 export const useRegisters = (classIds: readonly string[], date: LocalDate) =>
   useViews(classIds, { from: date, to: date });
 
-/** Resolves with the edit's id once it is on disk. If it cannot be written it rejects, and is listed as "Not saved". */
+/**
+ * Starts the write at once, and resolves with the edit's id when it is on disk and the screens know of it. If it cannot
+ * be written it rejects, and is listed as "Not saved".
+ */
 export function submitEdit(draft: EditDraft): Promise<string> {
-  return useEngine.getState().engine?.submit(draft) ?? Promise.reject(faults.unauthorized());
+  const { engine } = useEngine.getState();
+  if (!engine) return Promise.reject(faults.unauthorized());
+  const announced = holdChanges();
+  return engine.submit(draft).finally(() => announced);
 }
 
 export const useUnsent = () => useEngine(({ engine }) => engine?.queue().items ?? NONE);

@@ -6,7 +6,7 @@ import { onOtherTabWrite } from '@/src/services/other-tabs';
 import { useSession } from '@/src/state/session';
 import { createEngine } from './engine/engine';
 import type { Transport } from './engine/transport';
-import { useEngine } from './store';
+import { announceChange, useEngine } from './store';
 import { device } from './this-device';
 
 const transport: Transport = {
@@ -23,7 +23,7 @@ const classesOf = ({ classes, locations }: Workspace) =>
 
 /** Runs offline sync for the signed-in member. Returns a function that stops it. */
 export function startSync(userId: string): () => void {
-  const engine = createEngine({ device, transport, userId, onChange: () => useEngine.setState({}) });
+  const engine = createEngine({ device, transport, userId, onChange: announceChange });
   useEngine.setState({ engine });
   let workspace: Workspace | undefined;
 

@@ -1,0 +1,3 @@
+import { StyleSheet } from 'react-native';
+
+export const dimming = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } });
