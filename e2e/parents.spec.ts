@@ -60,6 +60,8 @@ test('a parent asks, the teacher decides on her register, and the parent sees it
   await button(parent, 'Ελληνικά').click();
   await expect(shown(parent, 'Αποσύρθηκε')).toBeVisible();
   expect(await parent.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  const rowsOf = (links) => new Set(links.map((link) => link.offsetTop)).size;
+  expect(await parent.getByRole('navigation').getByRole('link').evaluateAll(rowsOf)).toBe(2);
 });
 
 test('staff record a phoned request, and decide with the server away', async ({ page, product }) => {

@@ -1,5 +1,6 @@
 import type { Endpoint, Input, Output } from '@rollbook/core/shared/endpoint';
 import { QueryClient, useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useState } from 'react';
 import { onEvent } from './events';
 import { request, type CallArguments, type RequestOptions } from './http';
 
@@ -27,6 +28,12 @@ export function useApi<E extends Endpoint>(
   ...[input, options]: CallArguments<E, QueryOptions<Output<E>>>
 ) {
   return useQuery<Output<E>>({ queryKey: [endpoint.path, input], queryFn: () => call(endpoint, input), ...options });
+}
+
+/** A form waits for a fresh copy: one kept from an earlier visit would save old details over newer ones. */
+export function useFresh<Query extends { data: unknown; dataUpdatedAt: number }>(query: Query) {
+  const [keptAt] = useState(query.dataUpdatedAt);
+  return { ...query, data: query.dataUpdatedAt === keptAt ? undefined : (query.data as Query['data']) };
 }
 
 type Page<E extends Endpoint> = Extract<Output<E>, { items: unknown[]; next?: string }>;

@@ -13,7 +13,9 @@ export function axisTop({ series }: Chart): number {
 export function axisLabels({ labels }: Chart, width: number, characterWidth: number) {
   const room = (Math.max(...labels.map((label) => label.length)) + 1) * characterWidth;
   const every = Math.ceil((room * labels.length) / width);
-  return labels
+  const fitting = labels
     .map((label, index) => ({ label, at: (index + 0.5) / labels.length }))
-    .filter(({ at }, index) => index % every === Math.floor((every - 1) / 2) && (1 - at) * width >= room / 2);
+    .filter(({ at }, index) => index >= Math.floor((every - 1) / 2) && (1 - at) * width >= room / 2);
+  // Counted from the end, since the latest bars are the ones that people read.
+  return fitting.filter((_, index) => (fitting.length - 1 - index) % every === 0);
 }

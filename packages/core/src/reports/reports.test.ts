@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, eachDay, weekdayOf } from '../shared/dates';
 import { formatsFor } from '../shared/format';
-import { axisTop, GRID_LINES } from './axes';
+import { axisLabels, axisTop, GRID_LINES } from './axes';
 import { monthsIn, weeksIn } from './periods';
 import { reportHtml } from './report-html';
 import { attendanceSection } from './sections';
@@ -34,6 +34,13 @@ it('tops an axis with whole steps that the tallest bar fits under', () => {
     }),
     seeded,
   );
+});
+
+it('labels the latest bar that has room on a narrow axis, and every bar on a wide one', () => {
+  const labels = Array.from({ length: 10 }, (_, n) => `${n + 10} December`);
+  const shown = (width) => axisLabels({ labels, series: [] }, width, 7).map(({ label }) => label);
+  expect(shown(260)).toEqual(['13 December', '17 December']);
+  expect(shown(900)).toEqual(labels);
 });
 
 it("prints classes in the reader's alphabet, with their names as text", () => {

@@ -136,6 +136,18 @@ it('takes a child off the page of a removed contact, and ends her link with her 
   expect(again.parentIds).not.toEqual(child.parentIds);
 });
 
+it("gives somebody typed over a contact nothing of that contact's other child", async () => {
+  const { jana, child, add, editContact, get } = await family();
+  const sibling = await add([jana]);
+  const link = await mailedLink(jana.email);
+  const granny = { name: 'Růžena Malá', email: newEmail() };
+  await editContact(child, granny);
+  const childrenOf = async (parent) => (await parent.call(requestsApi.parentChildren)).items.map(({ id }) => id);
+  expect(await childrenOf(await mailedLink(granny.email))).toEqual([child.id]);
+  expect(await childrenOf(link)).toEqual([sibling.id]);
+  expect((await get(sibling)).parents).toMatchObject([jana]);
+});
+
 it("joins a contact to a sibling's once her spelling is corrected", async () => {
   const { jana, child, add, editContact } = await family();
   const sibling = await add([{ ...jana, name: 'Jana Novakova' }]);

@@ -2,6 +2,7 @@ import type { childFaults, ContactInput, Parent } from '@rollbook/core/children/
 import { unique } from '@rollbook/core/shared/collections';
 import { faults } from '@rollbook/core/shared/faults';
 import type { Language } from '@rollbook/core/shared/strings';
+import { caseless } from '@rollbook/core/shared/text';
 import { replaceLinks } from '#features/parents/links';
 import type { NewRow, WriteScope } from '#platform/database/scope';
 import { contactBook, keysOf, WAYS, type Person, type Way } from './contact-book';
@@ -80,6 +81,10 @@ async function editParent(
   return readdressed || (email !== held.email && !stored?.linkHash);
 }
 
+/** Somebody typed over a contact is another person, who must not inherit her other children, invoices and messages. */
+const isSomebodyElse = (held: Parent, typed: ContactInput) =>
+  caseless(held.name) !== caseless(typed.name) && !WAYS.some((way) => held[way] && held[way] === typed[way]);
+
 /** Makes `contacts` the child's contacts in place of `held`. Answers whom to invite, and whose details may have changed. */
 export async function replaceContacts(
   db: WriteScope,
@@ -93,7 +98,7 @@ export async function replaceContacts(
   const invited: string[] = [];
   for (const contact of contacts) {
     const held = child.parents.find((parent) => parent.id === contact.id);
-    if (!held) continue;
+    if (!held || isSomebodyElse(held, contact)) continue;
     // A corrected spelling can show her to be a sibling's contact, whom she then joins.
     const stillHerself = keysOf(contact).some((key) => keysOf(held).includes(key));
     if (!stillHerself && book.find(contact)) continue;

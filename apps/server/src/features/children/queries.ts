@@ -4,6 +4,7 @@ import { groupBy } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { visibleClasses } from '#features/classes/access';
 import { enrolledFrom } from '#features/classes/queries';
+import { hiddenIds } from '#features/deletion/store';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
@@ -14,6 +15,7 @@ export async function loadChildren(db: Scope, childIds: string[]): Promise<Child
     .from('children')
     .select(['id', 'classId', 'firstName', 'lastName', 'birthDate'])
     .where('id', 'in', childIds)
+    .where('id', 'not in', hiddenIds(db))
     .orderBy('lastName')
     .orderBy('firstName')
     .execute();
@@ -80,6 +82,7 @@ export const listLeavers = (db: Scope, classId: string, today: LocalDate): Promi
     .leftJoin('enrolments', 'enrolments.childId', 'children.id')
     .select((eb) => ['id', 'firstName', 'lastName', 'birthDate', eb.fn.max('enrolments.to').as('lastDay')])
     .where('children.classId', '=', classId)
+    .where('id', 'not in', hiddenIds(db))
     .where('id', 'not in', enrolledFrom(db, today).select('childId').where('enrolments.classId', '=', classId))
     .groupBy('id')
     .execute();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { childrenApi } from '@rollbook/core/children/api';
+import { classesApi } from '@rollbook/core/classes/api';
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import { expect, it } from 'vitest';
 import { useTestServer } from '#testing/harness';
@@ -76,6 +77,13 @@ it("keeps a moved child's grades with her old class, and grades no child of anot
   expect((await book({ classId: owls.id })).children).toMatchObject([{ id: anna.id, left: false, average: null }]);
   expect((await grade(test, anna, { value: '10' })).status).toBe(200);
   expect((await grade(test, await addChild(owls.id), { value: '10' })).status).toBe(403);
+});
+
+it('adds no assessment to an archived class', async () => {
+  const { manager, add, addClass } = await classroom();
+  const owls = await addClass('Owls');
+  await manager.call(classesApi.update, { params: owls, body: { archived: true } });
+  await expect(add('num10', { classId: owls.id })).rejects.toThrow('classArchived');
 });
 
 it("pages the assessments, while a child's average covers them all", async () => {

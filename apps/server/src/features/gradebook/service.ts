@@ -8,7 +8,7 @@ import {
   type GradeInput,
 } from '@rollbook/core/gradebook/schema';
 import { faults } from '@rollbook/core/shared/faults';
-import { requireClass } from '#features/classes/access';
+import { requireActiveClass, requireClass } from '#features/classes/access';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
@@ -35,7 +35,7 @@ export async function addAssessment(
   { id = randomUUID(), classId, ...input }: AssessmentInput & { id?: string; classId: string },
 ): Promise<Assessment> {
   const { db, caller, now } = call;
-  await requireClass(db, caller, classId, now);
+  await requireActiveClass(db, caller, classId, now);
   const created = await db
     .insertInto('assessments', [{ id, classId, ...input, createdAt: now.toISOString() }])
     .onConflict((conflict) => conflict.column('id').doNothing())

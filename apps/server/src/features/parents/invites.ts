@@ -13,10 +13,10 @@ const strings = defineStrings('parentInvite', {
     hu: 'Az Ön személyes oldala: {{institution}}',
   },
   text: {
-    en: 'Hello {{name}},\n\n{{institution}} uses Rollbook. On your private page you can report an absence and see the answer:\n\n{{url}}\n\nKeep this link to yourself: anyone who has it can act for your family.',
-    el: 'Γεια σας, {{name}},\n\n{{institution}}: χρησιμοποιούμε το Rollbook. Στην προσωπική σας σελίδα μπορείτε να δηλώσετε μια απουσία και να δείτε την απάντηση:\n\n{{url}}\n\nΜην κοινοποιείτε τον σύνδεσμο: όποιος τον έχει μπορεί να ενεργεί για την οικογένειά σας.',
-    cs: 'Dobrý den,\n\n{{institution}} používá Rollbook. Na své soukromé stránce ({{name}}) můžete omluvit dítě a uvidíte tam i odpověď:\n\n{{url}}\n\nOdkaz nikomu nedávejte: kdo ho má, může jednat za vaši rodinu.',
-    hu: 'Kedves {{name}}!\n\n{{institution}} a Rollbookot használja. Személyes oldalán bejelentheti a hiányzást, és ott látja a választ is:\n\n{{url}}\n\nA hivatkozást ne adja tovább: akinél megvan, eljárhat a családja nevében.',
+    en: 'Hello {{name}},\n\n{{institution}} uses Rollbook. On your private page you can read what we send you and get in touch with us, for example about an absence:\n\n{{url}}\n\nKeep this link to yourself: anyone who has it can act for your family.',
+    el: 'Γεια σας, {{name}},\n\n{{institution}}: χρησιμοποιούμε το Rollbook. Στην προσωπική σας σελίδα μπορείτε να διαβάζετε όσα σας στέλνουμε και να επικοινωνείτε μαζί μας, π.χ. για μια απουσία:\n\n{{url}}\n\nΜην κοινοποιείτε τον σύνδεσμο: όποιος τον έχει μπορεί να ενεργεί για την οικογένειά σας.',
+    cs: 'Dobrý den,\n\n{{institution}} používá Rollbook. Na své soukromé stránce ({{name}}) najdete, co vám posíláme, a můžete se nám ozvat, třeba omluvit dítě:\n\n{{url}}\n\nOdkaz nikomu nedávejte: kdo ho má, může jednat za vaši rodinu.',
+    hu: 'Kedves {{name}}!\n\n{{institution}} a Rollbookot használja. Személyes oldalán elolvashatja, amit Önnek küldünk, és üzenhet nekünk, például hiányzás esetén:\n\n{{url}}\n\nA hivatkozást ne adja tovább: akinél megvan, eljárhat a családja nevében.',
   },
 });
 

@@ -40,7 +40,8 @@ function ChildOfClass({ classId, ...field }: Control & { classId: string }) {
 
 function ChildPicker({ ownClassId, ...field }: Control & { ownClassId: string | undefined }) {
   const label = useT(common)('class');
-  const classes = useClasses();
+  // Fixed at the start, so that the chosen child stays on screen if the location changes under the form.
+  const [classes] = useState(useClasses());
   const [chosen, setChosen] = useState<string>();
   const classId = chosen ?? ownClassId ?? (classes.length === 1 ? classes[0]?.id : undefined);
   return (

@@ -12,17 +12,18 @@ import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DatePicker';
 import { LoadState } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Text } from '@/components/ui/Text';
+import { NeedsClass } from '@/src/features/classes/NeedsClass';
 import { goBack } from '@/src/features/shell/navigation';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { useT } from '@/src/locales/language';
-import { change, useApi } from '@/src/services/queries';
+import { change, useApi, useFresh } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useLocation } from '@/src/state/workspace';
 import { BLANK_LINE, chargesOf } from './charges';
 import { FamilyFields } from './FamilyFields';
 import { LineFields, LiveTotal } from './LineFields';
-import { OfflineNotice, useFresh } from './parts';
 import { invoiceStrings } from './strings';
 
 function NextNumber() {
@@ -78,7 +79,9 @@ function InvoiceForm({ invoice }: { invoice?: Invoice }) {
 export function NewInvoiceScreen() {
   return (
     <StaffScreen narrow title={useT(invoiceStrings)('add')} parent="/invoices">
-      <InvoiceForm />
+      <NeedsClass>
+        <InvoiceForm />
+      </NeedsClass>
     </StaffScreen>
   );
 }

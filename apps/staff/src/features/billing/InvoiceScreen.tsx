@@ -7,13 +7,14 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { MailPill } from '@/components/ui/MailPill';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { useFormats, useLanguage, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useLocation, useWorkspace } from '@/src/state/workspace';
 import { InvoiceActions } from './InvoiceActions';
-import { OfflineNotice, StatusPill, TotalRow, useMoney } from './parts';
+import { StatusPill, TotalRow, useMoney } from './parts';
 import { invoiceStrings } from './strings';
 
 const MAIL_POLL_MS = 3000;

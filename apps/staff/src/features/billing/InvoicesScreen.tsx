@@ -15,6 +15,7 @@ import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
@@ -22,7 +23,7 @@ import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
-import { Amount, OfflineNotice, StatusPill, useMoney } from './parts';
+import { Amount, StatusPill, useMoney } from './parts';
 import { SettingsDialog } from './SettingsDialog';
 import { invoiceStrings, planStrings } from './strings';
 

@@ -8,14 +8,15 @@ import { useForm } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { LoadState } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { NeedsClass } from '@/src/features/classes/NeedsClass';
 import { goBack } from '@/src/features/shell/navigation';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { useT } from '@/src/locales/language';
-import { change, useApi } from '@/src/services/queries';
+import { change, useApi, useFresh } from '@/src/services/queries';
 import { BLANK_LINE, chargesOf } from './charges';
 import { FamilyFields } from './FamilyFields';
 import { LineFields, LiveTotal } from './LineFields';
-import { OfflineNotice, useFresh } from './parts';
 import { planStrings } from './strings';
 
 function PlanForm({ plan }: { plan?: Plan }) {
@@ -69,7 +70,9 @@ function PlanForm({ plan }: { plan?: Plan }) {
 export function NewPlanScreen() {
   return (
     <StaffScreen narrow title={useT(planStrings)('add')} parent="/invoices">
-      <PlanForm />
+      <NeedsClass>
+        <PlanForm />
+      </NeedsClass>
     </StaffScreen>
   );
 }

@@ -6,13 +6,14 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
-import { Amount, OfflineNotice, useMoney } from './parts';
+import { Amount, useMoney } from './parts';
 import { planStrings } from './strings';
 
 function PlanRow({ plan: { id, childName, total, nextOn, autoSend, active, childLeft } }: { plan: Plan }) {

@@ -8,8 +8,7 @@ import { LoadState } from '@/components/ui/Loaded';
 import { toast } from '@/components/ui/Toast';
 import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
-import { change, useApi } from '@/src/services/queries';
-import { useFresh } from './parts';
+import { change, useApi, useFresh } from '@/src/services/queries';
 import { invoiceStrings } from './strings';
 
 function SettingsForm({ settings: { prefix, seller }, onClose }: { settings: BillingSettings; onClose: () => void }) {

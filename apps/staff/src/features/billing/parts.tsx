@@ -1,15 +1,12 @@
 import type { InvoiceStatus } from '@rollbook/core/billing/schema';
 import { invoiceWords, STATUS_TONES } from '@rollbook/core/billing/text';
 import { formatMoney } from '@rollbook/core/shared/money';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
-import type { Loadable } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useFaultText, useLanguage, useT } from '@/src/locales/language';
-import { useOnline } from '@/src/state/connection';
+import { useLanguage, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 
 /** Formats an amount, in the institution's currency unless an invoice has its own. */
@@ -40,18 +37,6 @@ export function TotalRow({ text }: { text: string }) {
       <Text variant="title">{text}</Text>
     </Row>
   );
-}
-
-/** Says so as soon as the connection drops. A query that failed says so itself. */
-export function OfflineNotice({ query }: { query?: Loadable<unknown> }) {
-  const faultText = useFaultText();
-  return useOnline() || query?.error ? null : <Notice text={faultText('offline')} />;
-}
-
-/** A form waits for a fresh copy: one kept from an earlier visit would save old details over newer ones. */
-export function useFresh<Data>(query: Loadable<Data> & { dataUpdatedAt: number }): Loadable<Data> {
-  const [keptAt] = useState(query.dataUpdatedAt);
-  return { ...query, data: query.dataUpdatedAt === keptAt ? undefined : query.data };
 }
 
 const styles = StyleSheet.create({ amount: { alignItems: 'flex-end', marginLeft: 'auto' } });

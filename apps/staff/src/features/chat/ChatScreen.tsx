@@ -9,19 +9,18 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { OptionDialog } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
 import { shellStrings } from '@/src/features/shell/strings';
-import { useFaultText, useT } from '@/src/locales/language';
+import { useT } from '@/src/locales/language';
 import { isOffline } from '@/src/services/api-error';
 import { useEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { queryClient, refetch, usePagedApi } from '@/src/services/queries';
-import { useOnline } from '@/src/state/connection';
 import { useLocation } from '@/src/state/workspace';
 import { ConversationRow } from './ConversationRow';
 import { chatStrings } from './strings';
@@ -47,8 +46,6 @@ const reload = () =>
 export function ChatScreen() {
   const t = useT(chatStrings);
   const shell = useT(shellStrings);
-  const faultText = useFaultText();
-  const online = useOnline();
   const query = usePagedApi(chatApi.list, { query: { locationId: useLocation().id } });
   const [choosing, setChoosing] = useState(false);
   const { run, busy, error, failure } = useAction();
@@ -66,7 +63,7 @@ export function ChatScreen() {
         <Button grow kind="danger" icon={alert} label={t('emergency')} onPress={() => router.push('/chat/emergency')} />
       </Row>
       {!isOffline(error) && failure}
-      {!online && !query.error && <Notice text={faultText('offline')} />}
+      <OfflineNotice query={query} />
     </>
   );
   return (

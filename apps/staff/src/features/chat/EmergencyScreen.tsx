@@ -10,26 +10,27 @@ import { useForm } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { Contacts } from '@/src/features/oversight/Contacts';
 import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { useFaultText, useT } from '@/src/locales/language';
+import { useT } from '@/src/locales/language';
 import { ApiError, isOffline } from '@/src/services/api-error';
 import { change } from '@/src/services/queries';
-import { useOnline } from '@/src/state/connection';
 import { chatStrings } from './strings';
 import { useChildOptions } from './useChildOptions';
 
 /** Nothing is sent until a child is chosen and something is written, so a stray tap does no harm. */
 export function EmergencyScreen({ childId = '' }: { childId?: string }) {
   const t = useT(chatStrings);
-  const faultText = useFaultText();
-  const online = useOnline();
   const { options, query } = useChildOptions();
   const attempt = useRef<Required<Emergency>>(undefined);
 
   async function onSubmit({ childId, body }: Emergency) {
+    // The address may name a child who has left or is at another location, and the field then looks empty.
+    if (!options.some((option) => option.value === childId))
+      throw new ApiError(422, { code: 'invalid', fields: { childId: 'required' } });
     const last = attempt.current;
     const sent = last?.childId === childId && last.body === body ? last : { id: uuid(), childId, body };
     attempt.current = sent;
@@ -52,7 +53,7 @@ export function EmergencyScreen({ childId = '' }: { childId?: string }) {
           {(field) => <Select {...field} label={t('child')} options={options} />}
         </FormField>
         <FormText multiline form={form} name="body" label={t('whatHappened')} />
-        {!online && !isOffline(form.failure) && <Notice text={faultText('offline')} />}
+        {!isOffline(form.failure) && <OfflineNotice />}
         <FormActions form={form} label={t('sendEmergency')} />
       </Card>
       {chosen && (

@@ -19,6 +19,7 @@ import { useT } from '@/src/locales/language';
 import { ApiError, isOffline } from '@/src/services/api-error';
 import { useEvent } from '@/src/services/events';
 import { useApi } from '@/src/services/queries';
+import { chooseLocation, useClass } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
@@ -59,6 +60,7 @@ export function ThreadScreen({ id }: { id: string }) {
   useMarkRead(id, held?.items[0]?.id);
 
   const thread = about.data;
+  const locationId = useClass(thread?.chatChannelId)?.locationId;
   const isShutOut = [about.error, messages.error].some((error) => error instanceof ApiError && error.status === 403);
   const state = {
     data: isShutOut ? undefined : thread && held,
@@ -79,7 +81,11 @@ export function ThreadScreen({ id }: { id: string }) {
     list.current?.scrollToOffset({ offset: 0 });
   }
 
-  const raise = () => router.push(`/chat/emergency?childId=${thread.childId}`);
+  const raise = () => {
+    // The emergency form lists the children of the chosen location.
+    if (locationId) chooseLocation(locationId);
+    router.push(`/chat/emergency?childId=${thread.childId}`);
+  };
   // The list is inverted, so its footer is at the top.
   const top = (
     <Column gap="sm">

@@ -2,6 +2,7 @@ import { eventsApi } from '@rollbook/core/events/api';
 import { eventInputSchema, type SchoolEvent } from '@rollbook/core/events/schema';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
@@ -12,6 +13,7 @@ import { Column, Row } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DatePicker';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
 import { goBack } from '@/src/features/shell/navigation';
@@ -78,10 +80,6 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Sch
   const t = useT(eventStrings);
   const shared = useT(common);
   const [id] = useState(() => event?.id ?? uuid());
-  const here = useClasses();
-  // An invited class may be archived by now, or at another location.
-  const elsewhere = useWorkspace().classes.filter((each) => classIds.includes(each.id) && !here.includes(each));
-  const options = [...here, ...elsewhere].map((each) => ({ value: each.id, label: each.name }));
   const optional = (key: 'place' | 'description') => shared('optional', { label: t(key) });
 
   const form = useForm({
@@ -105,6 +103,12 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Sch
     },
   });
 
+  const here = useClasses();
+  // An invited class may be archived by now, or at another location than the switcher shows.
+  const invited = [...classIds, ...useWatch({ control: form.control, name: 'classIds' })];
+  const elsewhere = useWorkspace().classes.filter((each) => invited.includes(each.id) && !here.includes(each));
+  const options = [...here, ...elsewhere].map((each) => ({ value: each.id, label: each.name }));
+
   /** An event of one day needs its date only once. */
   function followStart(before: Moment, { date }: Moment) {
     const end = form.getValues('end');
@@ -114,6 +118,7 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Sch
 
   return (
     <>
+      <OfflineNotice />
       <Card>
         <FormText form={form} name="title" label={t('title')} autoComplete="off" />
         <FormField form={form} name="start">

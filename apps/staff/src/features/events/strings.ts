@@ -16,12 +16,6 @@ export const eventStrings = defineStrings('events', {
     cs: 'Zatím neproběhla žádná akce',
     hu: 'Még nem volt esemény',
   },
-  noClasses: {
-    en: 'An event needs a class to invite, and you have none at this location',
-    el: 'Η εκδήλωση χρειάζεται μια τάξη, και δεν έχετε καμία σε αυτή την τοποθεσία',
-    cs: 'Na akci je třeba pozvat třídu a na této pobočce žádnou nemáte',
-    hu: 'Az eseményre csoportot kell meghívni, de ezen a helyszínen nincs csoportja',
-  },
   title: { en: 'Title', el: 'Τίτλος', cs: 'Název', hu: 'Cím' },
   startDate: { en: 'Start date', el: 'Ημερομηνία έναρξης', cs: 'Datum začátku', hu: 'Kezdés napja' },
   startTime: { en: 'Start time', el: 'Ώρα έναρξης', cs: 'Čas začátku', hu: 'Kezdés ideje' },

@@ -40,7 +40,7 @@ export function GradebookScreen({ group }: { group: PlacedClass }) {
     setPassed([]);
     setEditing({});
   };
-  const add = <Button icon={plus} label={t('add')} onPress={startAdding} />;
+  const add = !group.archived && <Button icon={plus} label={t('add')} onPress={startAdding} />;
   const footer = assessments.length > 0 && pupils.length > 0 && (
     <Column grow gap="sm" onLayout={cursor.reveal}>
       <Unsaved drafts={drafts} />

@@ -40,7 +40,7 @@ img, video, audio { display: block; max-width: 100%; border-radius: 15px }
 video, audio { width: 100% }
 video { max-height: 70vh; background: ${colors.night} }
 .photo img { max-height: 70vh }
-.tiles { display: grid; grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr)); gap: 8px }
+.tiles { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(8.5rem, 45%), 1fr)); gap: 8px }
 .tiles img { width: 100%; aspect-ratio: 1; object-fit: cover }
 .tiles > :not(.photo) { grid-column: 1 / -1 }
 .album { display: flex; flex-direction: column; gap: 4px; padding-bottom: 8px; text-decoration: none }
@@ -73,6 +73,9 @@ legend { margin-bottom: 4px }
 .field > [aria-invalid] { border: 2px solid ${colors.error} }
 
 .chips { display: flex; flex-wrap: wrap; gap: 6px }
+.chips > form { flex: 1 }
+nav .chip { flex: 1 1 30%; padding: 4px 6px; font-size: .875rem; white-space: nowrap }
+@media (min-width: 624px) { nav .chip { flex-basis: auto } }
 .chip, .button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 46px; padding: 4px 14px;
   border: 1px solid ${colors.gold}; background: ${colors.white}; color: ${colors.navy}; font: inherit; text-decoration: none; cursor: pointer }
 .chip { border-radius: 23px; font-size: .9375rem; font-weight: 700 }

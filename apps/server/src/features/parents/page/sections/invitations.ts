@@ -51,7 +51,7 @@ function invitationCard(invitation: Invitation, language: Language) {
     html`<p><strong>${whenText(invitation, language)}</strong><br />${invitation.place}</p>`,
     written(invitation.description),
     html`<div class="spread">${open && html`<h3>${t('question')}</h3>`}${standing}</div>`,
-    open && html`<div class="columns">${choices}</div>`,
+    open && html`<div class="chips">${choices}</div>`,
     html`<p class="hint">${deadlineText(invitation, open, language)}</p>`,
   ]);
 }
