@@ -200,6 +200,16 @@ it('stays on a lesson that is taken off the timetable, and keeps its marks withi
   expect(await row(ANNA).findByText('Saved')).toBeTruthy();
 });
 
+it('offers no lessons while the Timetable module is off', async () => {
+  const api = startStandIn();
+  const music = { id: api.tables.memberId, weekday: 4, startTime: '09:00', endTime: '10:00', subject: 'Music' };
+  api.tables.slots.push({ ...music, teacherId: null, teacherName: null, remoteUrl: null });
+  api.tables.institution.enabledModules = ['attendance'];
+  await open(api);
+  expect(screen.queryByText('09:00 Music')).toBeNull();
+  expect(screen.queryByText('Whole day')).toBeNull();
+});
+
 it('offers a teacher no way to add a child to an empty register', async () => {
   await renderSignedIn(<AttendanceTab />, startStandIn({ names: [] }));
   await screen.findByText('No children in this class on this day');

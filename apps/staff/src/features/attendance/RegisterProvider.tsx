@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { pendingKey, useNotSavedKeys, useRegister } from '@/src/features/sync/hooks';
 import { useFormats } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
-import { useWorkspace, type PlacedClass } from '@/src/state/workspace';
+import { useModule, useWorkspace, type PlacedClass } from '@/src/state/workspace';
 import { restoreDrafts } from './drafts';
 import { createRegisterStore, RegisterContext, type Row } from './store';
 
@@ -17,15 +17,17 @@ const NOBODY: Pupil[] = [];
 
 /**
  * The day's lessons, and those taken off the timetable that have marks on it or are on screen. Falling back to the
- * whole day from one of those would turn her next tap into a day mark.
+ * whole day from one of those would turn her next tap into a day mark. With the Timetable module off, only a lesson
+ * that is already on screen stays.
  */
-function lessonsOn(register: Register | undefined, date: LocalDate, chosenSlotId: string | null) {
+function lessonsOn(register: Register | undefined, date: LocalDate, chosenSlotId: string | null, timetable: boolean) {
   if (!register) return { slots: [], formerSlotIds: [] };
+  const isOffered = (id: string) => timetable || id === chosenSlotId;
   const slots = register.slots
-    .filter((slot) => slot.weekday === weekdayOf(date))
+    .filter((slot) => slot.weekday === weekdayOf(date) && isOffered(slot.id))
     .sort((a, b) => a.startTime.localeCompare(b.startTime));
   const marked = register.marks.flatMap((mark) => (mark.date === date && mark.status && mark.slotId) || []);
-  const former = unique([...marked, ...(chosenSlotId ? [chosenSlotId] : [])]).sort();
+  const former = unique([...marked.filter(isOffered), ...(chosenSlotId ? [chosenSlotId] : [])]).sort();
   return { slots, formerSlotIds: former.filter((id) => !register.slots.some((slot) => slot.id === id)) };
 }
 
@@ -40,6 +42,7 @@ interface Props {
 export function RegisterProvider({ group, children: screen, ...start }: Props) {
   const userId = useWorkspace().user.id;
   const formats = useFormats();
+  const timetable = useModule('timetable');
   const today = useToday(group.location.timeZone);
   const [store] = useState(() =>
     createRegisterStore(group.id, {
@@ -60,7 +63,7 @@ export function RegisterProvider({ group, children: screen, ...start }: Props) {
   useEffect(() => void restoreDrafts(userId), [userId]);
 
   useLayoutEffect(() => {
-    const { slots, formerSlotIds } = lessonsOn(register, date, chosenSlotId);
+    const { slots, formerSlotIds } = lessonsOn(register, date, chosenSlotId, timetable);
     const offered = [...slots.map((slot) => slot.id), ...formerSlotIds];
     const slotId = offered.find((id) => id === chosenSlotId) ?? null;
     const list = register ? dayList({ ...register, children: sorted }, date, slotId) : [];
@@ -94,7 +97,7 @@ export function RegisterProvider({ group, children: screen, ...start }: Props) {
       },
       query,
     );
-  }, [store, query, register, sorted, namesakes, notSaved, date, today, chosenSlotId]);
+  }, [store, query, register, sorted, namesakes, notSaved, date, today, chosenSlotId, timetable]);
 
   return <RegisterContext value={store}>{screen}</RegisterContext>;
 }
