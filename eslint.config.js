@@ -4,7 +4,15 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/*.access.ts', '**/testing/**', 'e2e/**', 'bench/**', 'simulation/**'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  '**/*.access.ts',
+  '**/testing/**',
+  'e2e/**',
+  'bench/**',
+  'simulation/**',
+  'formats/**',
+];
 const SOURCE = ['apps/server/src/**/*.ts', 'packages/*/src/**/*.ts', 'apps/staff/{app,components,src}/**/*.{ts,tsx}'];
 
 export default defineConfig(

@@ -1,7 +1,8 @@
 import '@/src/services/polyfills';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { ToastHost } from '@/components/ui/Toast';
 import { startCrashReports } from '@/src/features/crashes/start';
 import { restoreLanguage } from '@/src/locales/language';
@@ -19,8 +20,12 @@ let restored: Promise<unknown> | undefined;
 const restore = () =>
   (restored ??= Promise.allSettled([loadFonts(), restoreLanguage(), restoreSession(), restoreLocation()]));
 
+/** On the web React holds lazy routes back for 300 ms. Restoring inside that wait spares the routes below a second one. */
+const SUSPENDS = Platform.OS === 'web';
+
 export function RootLayout() {
-  const [ready, setReady] = useState(false);
+  if (SUSPENDS) use(restore());
+  const [ready, setReady] = useState(SUSPENDS);
   useEffect(() => {
     void restore()
       .then(() => setReady(true))

@@ -9,7 +9,7 @@ import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { MENU_GROUPS, menuFor } from './menu';
-import { goToSection } from './navigation';
+import { goToSection, leaveFor } from './navigation';
 import { shellStrings } from './strings';
 
 export function Sidebar() {
@@ -19,7 +19,8 @@ export function Sidebar() {
   const pathname = usePathname();
   // A screen that is not in the menu keeps the section from which it was opened.
   const [section, setSection] = useState<string>();
-  if (pathname !== section && items.some((item) => item.href === pathname)) setSection(pathname);
+  const inMenu = items.some((item) => item.href === pathname);
+  if (inMenu && pathname !== section) setSection(pathname);
 
   return (
     <View role="navigation" aria-label={t('menu')} style={styles.sidebar}>
@@ -40,7 +41,7 @@ export function Sidebar() {
                   <Touch
                     key={href}
                     selected={href === section}
-                    onPress={() => goToSection(href)}
+                    onPress={() => (inMenu ? goToSection(href) : leaveFor(href))}
                     style={[styles.item, styles.inset, href === section && styles.current]}
                   >
                     <Icon icon={icon} color={ink} />

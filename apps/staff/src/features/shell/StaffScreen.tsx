@@ -5,7 +5,7 @@ import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { useWorkspace } from '@/src/state/workspace';
 import { LocationSwitcher } from './LocationSwitcher';
 import { homeFor, mayUse, type Needs } from './menu';
-import { goBack, goToSection } from './navigation';
+import { goBack, leaveFor } from './navigation';
 
 export interface StaffScreenProps extends Omit<ScreenProps, 'header'> {
   title: string;
@@ -18,7 +18,7 @@ export interface StaffScreenProps extends Omit<ScreenProps, 'header'> {
 
 /** The frame of a screen behind sign-in, with the location switcher in its header. */
 export function StaffScreen({ title, parent, action, tabs, ground = 'gold', ...screen }: StaffScreenProps) {
-  const switcher = <LocationSwitcher ground={ground} onSwitch={parent ? () => goToSection(parent) : undefined} />;
+  const switcher = <LocationSwitcher ground={ground} onSwitch={parent ? () => leaveFor(parent) : undefined} />;
   const header = (
     <Header
       title={title}

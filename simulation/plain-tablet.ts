@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { attendanceApi } from '@rollbook/core/attendance/api';
+import { createEngine } from '../apps/staff/src/features/sync/engine/engine';
+import { inTurn } from '../apps/staff/src/features/sync/queue/device';
+
+export function memoryDevice(disk = new Map<string, string>()) {
+  const locks = new Map();
+  return {
+    cachePrefix: 'cache/',
+    now: () => new Date(),
+    newId: randomUUID,
+    lock: (name, work) => (locks.get(name) ?? locks.set(name, inTurn()).get(name))(work),
+    after(ms, run) {
+      const timer = setTimeout(run, ms);
+      return () => clearTimeout(timer);
+    },
+    disk: {
+      keys: async () => [...disk.keys()],
+      get: async (key) => disk.get(key) ?? null,
+      set: async (key, value) => void disk.set(key, value),
+      remove: async (key) => void disk.delete(key),
+    },
+  };
+}
+
+/** The app's own sync engine for one teacher, over real HTTP. */
+export function openTablet(teacher, device, failures = new Map<string, number>()) {
+  async function call(endpoint, input) {
+    const { status, body } = await teacher
+      .attempt(endpoint, input)
+      .catch(() => ({ status: 0, body: { code: 'offline' } }));
+    if (status === 200) return body;
+    failures.set(body.code, (failures.get(body.code) ?? 0) + 1);
+    throw Object.assign(new Error(body.code), { status, body, code: body.code });
+  }
+  const transport = {
+    sendEdit: (body) => call(attendanceApi.edit, { body }),
+    readRegister: (classId, query) => call(attendanceApi.register, { params: { classId }, query }),
+  };
+  return createEngine({ device, transport, userId: teacher.userId, onChange: () => {} });
+}
