@@ -96,6 +96,7 @@ it('takes a child off the register at once, erases him on "Erase now", and spare
   const after = await oaks.register();
   expect(after.children).toMatchObject([{ firstName: 'Jana' }]);
   expect(after.version).toBeGreaterThan(before.version);
+  expect((await manager.attempt(childrenApi.get, { params: { id: jan.id } })).status).toBe(404);
   expect(await list(oaks, { locationId: bees.id })).toEqual([]);
 
   await manager.call(deletionApi.eraseNow, { params: { id } });
