@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { FailedPosts } from '@/src/features/newsfeed/FailedPosts';
 import { retryPosts } from '@/src/features/newsfeed/queue/store';
 import { homeFor } from '@/src/features/shell/menu';
 import { goToSection } from '@/src/features/shell/navigation';
@@ -71,6 +72,7 @@ export function SyncScreen() {
           onPress={() => goToSection('/newsfeed')}
         />
       )}
+      <FailedPosts />
       <Section label={t('notSaved')} items={notSaved} row={(row) => <NotSavedCard key={row.id} row={row} />} />
       <Section label={t('toCheck')} items={conflicts} row={(each) => <ConflictCard key={each.id} notice={each} />} />
       <Section
