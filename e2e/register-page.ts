@@ -22,7 +22,7 @@ export const expectTally = (page: Page, present, absent, notMarked) =>
   expect(tally(page)).toHaveText(new RegExp(`^${present}\\spresent${absent}\\sabsent${notMarked}\\snot marked`));
 
 /** Opens a row for Clear, Went home and the child's page. */
-export const openRow = (page: Page, child) =>
+const openRow = (page: Page, child) =>
   row(page, child)
     .getByRole('button', { name: nameOf(child) })
     .click();

@@ -24,7 +24,7 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-export const useGutter = () => (useWide() ? space.xxl : 14);
+const useGutter = () => (useWide() ? space.xxl : 14);
 
 /** The padding and width of a screen's scrolling content. It ends clear of a floating button and the home bar. */
 export function useContentStyle(narrow = false) {

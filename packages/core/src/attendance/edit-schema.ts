@@ -12,13 +12,13 @@ import {
   status,
 } from './schema';
 
-export const MAX_CHILDREN_PER_EDIT = 1000;
+const MAX_CHILDREN_PER_EDIT = 1000;
 
 const envelope = z.object({ id, deviceId: line(100), userId: id.optional() });
 const onDay = envelope.extend({ classId: id, date: localDate, slotId: id.nullable().default(null) });
 const distinct = (ids: string[]) => new Set(ids).size === ids.length;
 
-export const markInputSchema = z
+const markInputSchema = z
   .object({
     childId: id,
     status: status.nullable(),

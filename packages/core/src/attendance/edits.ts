@@ -39,6 +39,12 @@ const heldBy = (mark: Mark) => ({
   at: new Date(mark.stamp).toISOString(),
 });
 
+/** The children whom an edit names. An Undo names its fill instead. */
+export function childrenNamedBy(edit: Exclude<DayEdit, { kind: 'undoFill' }>): string[] {
+  if (edit.kind === 'mark') return edit.marks.map((mark) => mark.childId);
+  return edit.kind === 'fill' ? edit.childIds : [edit.childId];
+}
+
 /** What an edit does to a day. The server stores the outcome; a device shows it until the server has answered. */
 export function applyDayEdit(day: Day, edit: DayEdit, author: Author): DayOutcome {
   const outcome: DayOutcome = { writes: [], conflicts: [], refused: [] };

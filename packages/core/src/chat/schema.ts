@@ -4,7 +4,7 @@ import { defineFaults } from '../shared/faults';
 import { id, instant, text } from '../shared/fields';
 
 export const MAX_MESSAGE_LENGTH = 5000;
-export const MAX_EMERGENCY_LENGTH = 500;
+const MAX_EMERGENCY_LENGTH = 500;
 export const SMS_PER_DAY = 5;
 
 export const chatFaults = defineFaults({

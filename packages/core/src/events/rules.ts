@@ -3,6 +3,6 @@ import type { Occasion } from './schema';
 type Timed = Pick<Occasion, 'start' | 'rsvpDeadline'>;
 
 /** With no deadline, answers close at the start. */
-export const answersCloseAt = (event: Timed): string => event.rsvpDeadline ?? event.start;
+const answersCloseAt = (event: Timed): string => event.rsvpDeadline ?? event.start;
 
 export const takesAnswers = (event: Timed, now: Date): boolean => now.toISOString() <= answersCloseAt(event);

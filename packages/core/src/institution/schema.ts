@@ -28,7 +28,7 @@ export const institutionFaults = defineFaults({
   },
 });
 
-export const timeZone = line(64).refine((zone) => {
+const timeZone = line(64).refine((zone) => {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: zone }));
   } catch {

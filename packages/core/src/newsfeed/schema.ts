@@ -6,7 +6,7 @@ import { defineFaults } from '../shared/faults';
 import { blankable, id, instant, text } from '../shared/fields';
 import { webLink } from '../shared/web-link';
 
-export const MAX_BODY_LENGTH = 5000;
+const MAX_BODY_LENGTH = 5000;
 
 /** What staff write themselves. The other types are posted by their modules. */
 export const WRITTEN_TYPES = ['text', 'link', 'audio', 'document', 'video', 'photo', 'feedback'] as const;

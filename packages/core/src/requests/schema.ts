@@ -4,7 +4,7 @@ import { defineFaults } from '../shared/faults';
 import { blankable, id, localDate, rangeOfAtMost, text } from '../shared/fields';
 
 export const MAX_DAYS_BACK = 30;
-export const MAX_REQUEST_DAYS = 92;
+const MAX_REQUEST_DAYS = 92;
 
 export const requestFaults = defineFaults({
   tooFarBack: {

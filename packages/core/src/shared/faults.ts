@@ -116,6 +116,13 @@ export const faults = defineFaults({
     cs: 'Požadavek nelze přečíst',
     hu: 'A kérés nem olvasható',
   },
+  wrongContentType: {
+    status: 422,
+    en: 'Send the body as application/json, or a file as multipart/form-data',
+    el: 'Στείλτε το σώμα ως application/json, ή ένα αρχείο ως multipart/form-data',
+    cs: 'Pošlete tělo jako application/json, soubor jako multipart/form-data',
+    hu: 'A törzset application/json, a fájlt multipart/form-data formában küldje',
+  },
   invalid: {
     status: 422,
     en: 'Check the marked fields',

@@ -1,5 +1,12 @@
 import type { DayEdit } from '@rollbook/core/attendance/edit-schema';
-import { applyDayEdit, CLEARED, valueOf, type Day, type DayOutcome } from '@rollbook/core/attendance/edits';
+import {
+  applyDayEdit,
+  childrenNamedBy,
+  CLEARED,
+  valueOf,
+  type Day,
+  type DayOutcome,
+} from '@rollbook/core/attendance/edits';
 import { liveRequestsOn } from '@rollbook/core/attendance/records';
 import { attendanceFaults } from '@rollbook/core/attendance/schema';
 import { unique } from '@rollbook/core/shared/collections';
@@ -20,18 +27,8 @@ const dayOf = ({ date }: DayEdit) => ({ from: date, to: date });
 const marksOfRegister = async (db: Scope, edit: DayEdit) =>
   (await loadClassMarks(db, edit.classId, dayOf(edit))).filter((mark) => mark.slotId === edit.slotId);
 
-async function childrenOf(db: Scope, edit: DayEdit): Promise<string[]> {
-  switch (edit.kind) {
-    case 'mark':
-      return edit.marks.map((mark) => mark.childId);
-    case 'fill':
-      return edit.childIds;
-    case 'wentHome':
-      return [edit.childId];
-    case 'undoFill':
-      return (await marksOfRegister(db, edit)).map((mark) => mark.childId);
-  }
-}
+const childrenOf = async (db: Scope, edit: DayEdit) =>
+  edit.kind === 'undoFill' ? (await marksOfRegister(db, edit)).map((mark) => mark.childId) : childrenNamedBy(edit);
 
 /** Reads only about children whom the class has that day, so that naming another child's id reveals nothing. */
 async function readDay(db: Scope, edit: DayEdit) {

@@ -24,7 +24,7 @@ interface Backend extends Connection {
   stop?: () => Promise<void>;
 }
 
-export const sqliteFile = (config: Config) => join(config.DATA_DIR, 'rollbook.sqlite');
+const sqliteFile = (config: Config) => join(config.DATA_DIR, 'rollbook.sqlite');
 
 async function openSqlite(config: Config, emitter: Database['notices']): Promise<Backend> {
   const { sqliteDialect } = await import('./sqlite');

@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import type { FileStore } from './store';
 
 /** Writes a file's bytes, or a folder's names, through to the disk. */
-export async function syncToDisk(path: string) {
+async function syncToDisk(path: string) {
   const handle = await open(path, 'r');
   await handle.sync().finally(() => handle.close());
 }

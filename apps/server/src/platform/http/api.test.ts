@@ -40,6 +40,14 @@ it.each([
   expect([response.status, (await response.json()).code]).toEqual([status, code]);
 });
 
+it('names the content type that it wants', async () => {
+  const response = await fetch(`${server.url}/api/auth/accounts`, {
+    method: 'POST',
+    body: new URLSearchParams({ a: 'b' }),
+  });
+  expect([response.status, (await response.json()).code]).toEqual([422, 'wrongContentType']);
+});
+
 it('answers an unknown API path with JSON, not with the web app', async () => {
   const response = await fetch(`${server.url}/api/nothing`);
   expect([response.status, (await response.json()).code]).toEqual([404, 'notFound']);

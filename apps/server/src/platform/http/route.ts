@@ -102,6 +102,7 @@ export function faultFor(error: unknown): Fault {
   if (OUT_OF_SPACE.has(code)) return faults.diskFull();
   if (statusCode === 404) return faults.notFound();
   if (statusCode === 413) return faults.tooLarge();
+  if (statusCode === 415) return faults.wrongContentType();
   if (statusCode === 429) return faults.tooManyRequests();
   return statusCode < 500 ? faults.malformed() : faults.serverError();
 }

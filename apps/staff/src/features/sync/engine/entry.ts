@@ -1,4 +1,5 @@
 import { editSchema, type Edit, type EditInput } from '@rollbook/core/attendance/edit-schema';
+import { childrenNamedBy } from '@rollbook/core/attendance/edits';
 import type { Register } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
@@ -31,16 +32,12 @@ export function keysOf({ edit, children }: Entry, childId?: string | null): stri
 
 function childIdsOf(edit: Edit, register: Register | undefined): string[] {
   switch (edit.kind) {
-    case 'mark':
-      return edit.marks.map((mark) => mark.childId);
-    case 'fill':
-      return edit.childIds;
-    case 'wentHome':
-      return [edit.childId];
     case 'undoFill':
       return register?.marks.filter((mark) => mark.fillId === edit.fillId).map((mark) => mark.childId) ?? [];
     case 'decide':
       return register?.requests.filter((each) => each.id === edit.requestId).map((each) => each.childId) ?? [];
+    default:
+      return childrenNamedBy(edit);
   }
 }
 
