@@ -21,12 +21,6 @@ export const expectMarked = (page: Page, child, status: 'Present' | 'Absent') =>
 export const expectTally = (page: Page, present, absent, notMarked) =>
   expect(tally(page)).toHaveText(new RegExp(`^${present}\\spresent${absent}\\sabsent${notMarked}\\snot marked`));
 
-/** Opens a row for Clear, Went home and the child's page. */
-const openRow = (page: Page, child) =>
-  row(page, child)
-    .getByRole('button', { name: nameOf(child) })
-    .click();
-
 export async function markPresent(page: Page, child) {
   await button(row(page, child), 'Present').click();
   await expectMarked(page, child, 'Present');
