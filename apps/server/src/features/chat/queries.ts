@@ -90,7 +90,7 @@ export async function toConversations(db: Scope, app: App, rows: ThreadRow[]): P
     participantIds: unique([
       ...parents.filter((each) => each.childId === row.childId).map((each) => each.parentId),
       ...[...teachers.filter((each) => each.classId === row.presentClassId), ...managers].map((each) => each.id),
-    ]),
+    ]).sort(),
     lastMessage: last.find((each) => each.conversationId === row.id) ?? null,
   }));
 }
