@@ -2,6 +2,8 @@ import { OperatorError, type Config } from '#platform/config';
 import { checkTransport } from '#platform/http/transport';
 import { createServer, type Server } from '../server';
 
+const LONGEST_SHUTDOWN_MS = 20_000;
+
 function explain(error: NodeJS.ErrnoException, { HOST, PORT }: Config) {
   if (error.code === 'EADDRINUSE') return new OperatorError(`Port ${PORT} is in use. Set PORT to another.`);
   if (error.code === 'EACCES')
@@ -14,8 +16,12 @@ export async function serve(config: Config): Promise<Server> {
   checkTransport(config);
   const server = await createServer(config);
   await server.start().catch((error: NodeJS.ErrnoException) => Promise.reject(explain(error, config)));
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void server.close().then(() => process.exit(0)));
+  function shutDown() {
+    // A database or mail server that no longer answers must not keep the process alive.
+    setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS);
+    void server.close().then(() => process.exit(0));
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, shutDown);
   if (config.TRUST_PROXY && !config.PUBLIC_URL)
     console.warn("Set PUBLIC_URL to the proxy's address, or links in mail will not work.");
   console.log(`Data folder: ${config.DATA_DIR}`);

@@ -14,6 +14,7 @@ interface Listener {
   /** Class ids, or `EVERY_CLASS` for a manager. */
   channels: string[];
   answered: boolean;
+  turn: Promise<void>;
 }
 
 /** The open sockets of this process, found by institution and class without a walk over all of them. */
@@ -73,34 +74,42 @@ export async function serveRealtime(server: FastifyInstance, app: App) {
       sessionId: account.sessionId,
       institutionId: account.staff.institutionId,
       answered: true,
+      turn: Promise.resolve(),
     };
     rooms.join(listener);
     socket.on('pong', () => (listener.answered = true)).on('close', () => rooms.leave(listener));
     socket.send(HEARTBEAT.text);
   }
 
-  /** Access may have changed, so the socket hears nothing until it has been looked up again. */
-  async function review(listener: Listener, message: string) {
-    rooms.leave(listener);
+  /** Looks the socket's access up again. False when it has none left. */
+  async function review(listener: Listener): Promise<boolean> {
     const account = await findAccountOfSession(database, listener.sessionId);
     const channels = await channelsOf(account);
     if (!channels || account?.staff?.institutionId !== listener.institutionId)
-      return listener.socket.close(CLOSED_UNAUTHORIZED);
-    if (listener.socket.readyState !== listener.socket.OPEN) return;
+      listener.socket.close(CLOSED_UNAUTHORIZED);
+    if (!channels || listener.socket.readyState !== listener.socket.OPEN) return false;
+    rooms.leave(listener);
     listener.channels = channels;
     rooms.join(listener);
-    listener.socket.send(message);
+    return true;
+  }
+
+  /** A socket hears its events in turn, so those that follow a change of access wait until it has been looked up. */
+  function tell(listener: Listener, event: RealtimeEvent, message: string) {
+    const mayHear = () =>
+      'classId' in event
+        ? listener.channels.some((each) => each === EVERY_CLASS || each === event.classId)
+        : review(listener);
+    listener.turn = listener.turn
+      .then(mayHear)
+      .then((allowed) => void (allowed && listener.socket.send(message)))
+      .catch(() => listener.socket.close(CLOSED_TRY_AGAIN));
   }
 
   function broadcast(institutionId: string, event: RealtimeEvent) {
     const message = JSON.stringify(event);
-    if (event.type === 'workspace.changed') {
-      for (const listener of rooms.in(institutionId))
-        review(listener, message).catch(() => listener.socket.close(CLOSED_TRY_AGAIN));
-      return;
-    }
-    for (const channel of [event.classId, EVERY_CLASS]) {
-      for (const { socket } of rooms.in(institutionId, channel)) socket.send(message);
+    for (const channel of 'classId' in event ? [event.classId, EVERY_CLASS] : [undefined]) {
+      for (const listener of rooms.in(institutionId, channel)) tell(listener, event, message);
     }
   }
 

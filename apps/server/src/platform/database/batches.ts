@@ -5,11 +5,14 @@ import type { Connection } from './scope';
  * A list travels as one JSON parameter, so that a `prepared` statement serves any number of ids or rows in one trip.
  */
 
-/** For `where(column, 'in', …)`: the texts of a JSON array. */
+/**
+ * For `where(column, 'in', …)`: a JSON array of ids or dates. PostgreSQL gets it as an array, whose length its planner
+ * can see. It takes any JSON array for a hundred rows, and then reads whole tables to find one.
+ */
 export const textsOf = (db: Connection, json: string) =>
   db.engine === 'sqlite'
     ? sql<string>`(select value from json_each(${json}))`
-    : sql<string>`(select value from json_array_elements_text(${json}::json))`;
+    : sql<string>`(select value from unnest(translate(${json}, '[]', '{}')::text[]) value)`;
 
 /** For `insert … select`: a row for each inner array of a JSON array. `cell` reads its columns. */
 export const rowsOf = (db: Connection, json: string, columns: Expression<unknown>[]) => {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, sql } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Config } from '../config';
 import { groupCommits } from './group-commit';
 import { Scope, WriteScope, type Connection, type Notice, type Transaction } from './scope';
@@ -38,7 +38,7 @@ async function openSqlite(config: Config, emitter: Database['notices']): Promise
 }
 
 async function openPostgres(url: string, emitter: Database['notices']): Promise<Backend> {
-  const { listen, NOTIFY_CHANNEL, postgresDialect } = await import('./postgres');
+  const { announcer, listen, postgresDialect } = await import('./postgres');
   const onNotice = (payload: string) => emitter.emit('notice', JSON.parse(payload) as Notice);
   const unscoped = new Kysely<Tables>({ dialect: postgresDialect(url) });
   return {
@@ -46,12 +46,7 @@ async function openPostgres(url: string, emitter: Database['notices']): Promise<
     stop: await listen(url, onNotice, () => emitter.emit('gap')),
     unscoped,
     transact: (work) => unscoped.transaction().execute(work),
-    async beforeCommit(transaction, notices) {
-      const payloads = notices.map((notice) => JSON.stringify(notice));
-      await sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
-        transaction,
-      );
-    },
+    ...announcer(unscoped),
   };
 }
 
