@@ -1,6 +1,6 @@
 import type { DateRange } from '@rollbook/core/shared/dates';
 import { sql } from 'kysely';
-import { textsOf } from '#platform/database/batches';
+import { isAmong } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
@@ -25,7 +25,9 @@ const ofClass = prepared((db, args: DateRange & { classId: string }) =>
 );
 
 const ofChildren = prepared((db, args: DateRange & { childIds: string }) =>
-  enrolmentsIn(db, args).select(COLUMNS).where('childId', 'in', textsOf(db, args.childIds)),
+  enrolmentsIn(db, args)
+    .select(COLUMNS)
+    .where(isAmong(db, 'childId', args.childIds)),
 );
 
 export const loadClassEnrolments = (db: Scope, classId: string, { from, to }: DateRange): Promise<Enrolment[]> =>

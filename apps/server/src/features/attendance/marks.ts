@@ -1,7 +1,7 @@
 import type { Mark } from '@rollbook/core/attendance/schema';
 import type { DateRange, LocalDate } from '@rollbook/core/shared/dates';
 import { sql, type ExpressionBuilder } from 'kysely';
-import { cell, rowsOf, textsOf } from '#platform/database/batches';
+import { cell, rowsOf, isAmong } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import { flag, type Tables } from '#platform/database/tables';
@@ -27,14 +27,14 @@ const ofClass = prepared((db, args: DateRange & { classId: string }) => {
 });
 
 const ofChildren = prepared((db, args: DateRange & { childIds: string }) =>
-  marksIn(db, args).where('childId', 'in', textsOf(db, args.childIds)),
+  marksIn(db, args).where(isAmong(db, 'childId', args.childIds)),
 );
 
 const ofChildrenInSlot = prepared((db, args: { childIds: string; date: LocalDate; slotId: string }) =>
   db
     .from('marks')
     .select(COLUMNS)
-    .where('childId', 'in', textsOf(db, args.childIds))
+    .where(isAmong(db, 'childId', args.childIds))
     .where('date', '=', args.date)
     .where('slotId', '=', args.slotId),
 );

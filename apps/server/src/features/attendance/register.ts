@@ -4,7 +4,7 @@ import type { DateRange, LocalDate } from '@rollbook/core/shared/dates';
 import type { ClassAccess } from '#features/classes/access';
 import { weekdaysOf } from '#features/institution/workspace';
 import { loadRegisterRequests } from '#features/requests/queries';
-import { textsOf } from '#platform/database/batches';
+import { isAmong } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
 import { loadClassEnrolments } from './enrolments';
@@ -18,7 +18,7 @@ const childrenWithContacts = prepared((db, args: { childIds: string }) =>
     .leftJoin('childParents', 'childParents.childId', 'children.id')
     .leftJoin('parents', 'parents.id', 'childParents.parentId')
     .select(['children.id', 'firstName', 'lastName', 'birthDate', 'parentId', 'name', 'email', 'phone'])
-    .where('children.id', 'in', textsOf(db, args.childIds))
+    .where(isAmong(db, 'children.id', args.childIds))
     .orderBy('children.id')
     .orderBy('position'),
 );

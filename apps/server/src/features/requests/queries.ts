@@ -3,7 +3,7 @@ import type { OwnChild } from '@rollbook/core/requests/schema';
 import { dateIn, isWithin, type DateRange, type LocalDate } from '@rollbook/core/shared/dates';
 import { sql, type InferResult } from 'kysely';
 import { visibleClasses } from '#features/classes/access';
-import { textsOf } from '#platform/database/batches';
+import { isAmong } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
@@ -57,7 +57,7 @@ export const enrolledRequestIds = (db: Scope) =>
 
 const live = prepared((db, args: DateRange & { childIds: string }) =>
   selectRequests(db)
-    .where('absenceRequests.childId', 'in', textsOf(db, args.childIds))
+    .where(isAmong(db, 'absenceRequests.childId', args.childIds))
     .where('absenceRequests.to', '>=', args.from)
     .where('absenceRequests.from', '<=', args.to)
     .where('approval', 'in', ['requested', 'approved']),

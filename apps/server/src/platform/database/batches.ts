@@ -14,6 +14,12 @@ export const textsOf = (db: Connection, json: string) =>
     ? sql<string>`(select value from json_each(${json}))`
     : sql<string>`(select value from unnest(translate(${json}, '[]', '{}')::text[]) value)`;
 
+/** For the register's queries. PostgreSQL uses the column's index with this even if it planned while the table was empty. */
+export const isAmong = (db: Connection, column: string, json: string) =>
+  db.engine === 'sqlite'
+    ? sql<boolean>`${sql.ref(column)} in ${textsOf(db, json)}`
+    : sql<boolean>`${sql.ref(column)} = any(translate(${json}, '[]', '{}')::text[])`;
+
 /** For `insert … select`: a row for each inner array of a JSON array. `cell` reads its columns. */
 export const rowsOf = (db: Connection, json: string, columns: Expression<unknown>[]) => {
   const rows = db.engine === 'sqlite' ? sql`jsonb_each(${json})` : sql`jsonb_array_elements(${json}::jsonb)`;
