@@ -27,10 +27,8 @@ export function connect(world: World, tab: Tab): Transport {
       const cancelTimeout = time.after(TIMEOUT_MS, () => fail(0, { code: 'timeout' }));
       if (fault === 'dropRequest') return;
 
-      world.travelling += 1;
       time.after(delay(fault === 'lateRequest'), async () => {
         const reply = await serve();
-        world.travelling -= 1;
         if (fault === 'dropReply') return;
         time.after(delay(fault === 'lateReply'), () => {
           cancelTimeout();

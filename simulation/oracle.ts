@@ -60,7 +60,8 @@ export function createOracle(world) {
     if (tap.applied || status !== 200) {
       if (!unchanged(before, after)) fail('applied twice', tap.draft);
       if (status === 200) return;
-      if (tap.applied || !mayBeRefused(tap, before.requests)) fail('wrongly refused', { draft: tap.draft, body });
+      if (tap.applied || !(tap.owed || mayBeRefused(tap, before.requests)))
+        fail('wrongly refused', { draft: tap.draft, body });
       tap.owed = ['refused all'];
       return world.count('refusal');
     }

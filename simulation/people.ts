@@ -94,8 +94,6 @@ export function officeOf(world: World) {
       const teacher = time.pick(school.teachers);
       const held = world.access.get(teacher);
       const gives = held.length < school.classIds.length;
-      // The server does not remember a refusal, so a stray copy of a refused edit must land before the class returns.
-      if (gives && world.travelling > 0) return;
       const classIds = gives ? school.classIds : [time.pick(held)];
       await manage('access', staffApi.update, { params: { id: teacher.memberId }, body: { classIds } });
       world.access.set(teacher, classIds);

@@ -29,8 +29,6 @@ export function createWorld(school: School, seed: number, { broken = {}, killAt 
     /** The classes of each teacher, as the manager last set them. */
     access: new Map<any, string[]>(school.teachers.map((teacher) => [teacher, teacher.classIds])),
     faulty: true,
-    /** Requests that have left a device and not yet reached the server. */
-    travelling: 0,
     count: (name: string) => void (counts[name] = (counts[name] ?? 0) + 1),
     strikes: (kind: keyof typeof rates) => world.faulty && time.chance(rates[kind]),
 

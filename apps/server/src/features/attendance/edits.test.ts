@@ -154,7 +154,7 @@ describe('conflicts and repeats', () => {
 });
 
 describe('refusals', () => {
-  it('name the edit and store nothing', async () => {
+  it('name the edit and store nothing but the refusal', async () => {
     const { colleague, children, addClass, addSlot, register, db } = await registerWorld(server);
     const [gabor, owls] = [await colleague(), await addClass('Owls')];
     const good = present(children[0]);
@@ -184,7 +184,8 @@ describe('refusals', () => {
       });
     }
     expect(await register()).toEqual(before);
-    expect(await db.from('attendanceEdits').select('id').execute()).toEqual([]);
+    const outcomes = await db.from('attendanceEdits').select('outcome').execute();
+    expect(outcomes.filter(({ outcome }) => !JSON.parse(outcome)?.fault)).toEqual([]);
   });
 
   it("of one row keep the rest, and reveal nothing about another class's child", async () => {
@@ -227,4 +228,16 @@ it('keeps every acknowledged mark through kill -9', async () => {
   const { items } = await again.call(attendanceApi.records, { query: { classId: bees.id, from: date, to: date } });
   expect(statusesOf(items, children)).toEqual(['present', 'present', 'present']);
   expect(items).toContainEqual((await again.call(attendanceApi.edit, { body: edits[0] })).records[0]);
+});
+
+it('keeps refusing an edit that it has refused, also once the cause has gone', async () => {
+  const { tablet, children, records } = await registerWorld(server, { children: 1 });
+  const early = tablet.draft({ kind: 'mark', date: march(2), marks: [present(children[0])] });
+  const first = await tablet.attempt(early);
+  server.setNow('2027-03-02T08:00:00Z');
+  await tablet.mark([absent(children[0], 'sick')], { date: march(2) });
+  const again = await tablet.attempt(early);
+  expect([first.status, again.status]).toEqual([422, 422]);
+  expect(again.body).toMatchObject({ id: early.id, code: 'futureDate', fields: { date: 'futureDate' } });
+  expect(await records(2)).toMatchObject([{ status: 'absent' }]);
 });

@@ -1,7 +1,7 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
 import { requireClass } from '#features/classes/access';
 import type { Feature } from '#platform/feature';
-import { route } from '#platform/http/route';
+import { route, slowRoute } from '#platform/http/route';
 import { attendanceMigration } from './migration';
 import { loadClassRecords } from './records';
 import { loadRegister } from './register';
@@ -18,7 +18,7 @@ export const attendance: Feature = {
       return { items: await loadClassRecords(db, query.classId, query) };
     }),
     {
-      ...route(attendanceApi.edit, ({ app, db, caller, body, now }) => applyEdit(db, app, caller, body, now)),
+      ...slowRoute(attendanceApi.edit, ({ app, caller, body, now }) => applyEdit(app, caller, body, now)),
       echo({ body }) {
         const id = (body as { id?: unknown } | null | undefined)?.id;
         return typeof id === 'string' ? { id } : {};
