@@ -56,6 +56,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/server/src/features/**'],
+    ignores: ['apps/server/src/features/accounts/**', '**/unscoped.ts', ...TESTS],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name="unscoped"]',
+          message: 'A query that crosses institutions belongs in the feature’s unscoped.ts.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/staff/{app,components,src}/**/*.tsx'],
     ignores: TESTS,
     plugins: { i18next },
@@ -73,7 +86,7 @@ export default defineConfig(
         {
           selector:
             'JSXAttribute[name.name=/^(label|title|text|detail|hint|placeholder|aria-label)$/] > Literal[value=/[a-z]{2}/]',
-          message: 'Texts come from defineStrings.',
+          message: 'Texts come from the catalogues in core.',
         },
       ],
     },

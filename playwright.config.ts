@@ -7,8 +7,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  // A test that passes only at its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: availableParallelism() >= 4 ? 3 : 2,
   reporter: 'list',
   use: {

@@ -11,6 +11,7 @@ export default defineConfig({
     ].map((project) => ({
       resolve: { alias: { '@': join(import.meta.dirname, 'apps/staff') } },
       test: {
+        setupFiles: 'packages/core/src/locales/load-all.ts',
         testTimeout: 90_000,
         hookTimeout: 90_000,
         expect: { poll: { timeout: 15_000 }, requireAssertions: true },

@@ -2,7 +2,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as plainTest } from '@playwright/test';
-import { requestsApi } from '@rollbook/core/requests/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { addDays } from '@rollbook/core/shared/dates';
 import { spawnServer } from '../apps/server/testing/process';
 import { button, expect, expectAccessible, field, shown, signIn, test, today } from './support';

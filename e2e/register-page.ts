@@ -3,7 +3,7 @@ import { button, expect, field } from './support';
 
 const nameOf = (child) => (typeof child === 'string' ? child : `${child.firstName} ${child.lastName}`);
 
-/** A child's row, by the child or her full name. */
+/** A child's row, by the child or the full name. */
 export const row = (page: Page, child) => page.getByRole('group', { name: nameOf(child), exact: true });
 
 export const rows = (page: Page) => page.getByTestId('child-row').filter({ visible: true });

@@ -1,6 +1,6 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { reportsApi } from '@rollbook/core/reports/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { addDays } from '@rollbook/core/shared/dates';
 import {
   expectMarked,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { invoicesApi } from '@rollbook/core/billing/api';
 import { chatApi } from '@rollbook/core/chat/api';
 import { institutionApi } from '@rollbook/core/institution/api';
 import { postsApi } from '@rollbook/core/newsfeed/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { settingsApi } from '@rollbook/core/settings/api';
 import { addDays } from '@rollbook/core/shared/dates';
 import { withBilling } from '../apps/server/testing/billing';

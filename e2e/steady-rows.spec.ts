@@ -1,4 +1,4 @@
-import { requestsApi } from '@rollbook/core/requests/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { addDays } from '@rollbook/core/shared/dates';
 import { markPresent, row } from './register-page';
 import { button, expect, signIn, test, today } from './support';

@@ -2,31 +2,50 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, test as base, type Page } from '@playwright/test';
 import { dateIn } from '@rollbook/core/shared/dates';
 import { daycare, PASSWORD } from '../apps/server/testing/daycare';
 import { spawnServer } from '../apps/server/testing/process';
+import { offsetTo, shiftClock } from './shift-clock.js';
 
 export { expect };
 
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
-/** Today at the test daycare, which is in Prague. Browser tests run on the real clock, on any day of the week. */
+/** Where the clocks of test, server and page start, unless a test says otherwise: 08:00 on a Wednesday in Prague. */
+const WEDNESDAY_MORNING = '2027-03-03T07:00:00Z';
+
+/** Today at the test daycare, which is in Prague. */
 export const today = () => dateIn('Europe/Prague', new Date());
 
 /** The built product on an empty data folder. `stop` and `start` keep its port and data. */
-export async function startProduct(env = {}) {
+export async function startProduct(settings = {}, startsAt = WEDNESDAY_MORNING) {
+  const offset = offsetTo(startsAt);
+  shiftClock(offset);
+  const env = {
+    NODE_OPTIONS: `--import=${new URL('server-clock.js', import.meta.url)}`,
+    CLOCK_OFFSET: String(offset),
+    ...settings,
+  };
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'rollbook-e2e-'));
   let running = await spawnServer({ DATA_DIR, ...env });
   const { url } = running;
   return {
     url,
+    offset,
     dataDir: DATA_DIR,
     output: () => running.output(),
     daycare: (options?) => daycare(url, options),
     stop: (signal?) => running.stop(signal),
     start: async () => void (running = await spawnServer({ DATA_DIR, ...env, PORT: new URL(url).port })),
+    /** Restarts the server with its clock further on. Move the page's with `page.clock`. */
+    async skipAhead(ms: number) {
+      await running.stop();
+      env.CLOCK_OFFSET = String(Number(env.CLOCK_OFFSET) + ms);
+      shiftClock(Number(env.CLOCK_OFFSET));
+      await this.start();
+    },
     async remove() {
       await running.stop('SIGKILL');
       rmSync(DATA_DIR, { recursive: true, force: true });
@@ -35,15 +54,21 @@ export async function startProduct(env = {}) {
 }
 
 /** Each test has a server of its own, and fails on an uncaught error in any page of its default context. */
-export const test = base.extend<{ product: Awaited<ReturnType<typeof startProduct>>; settings: object }>({
+export const test = base.extend<{
+  product: Awaited<ReturnType<typeof startProduct>>;
+  settings: object;
+  startsAt: string;
+}>({
   settings: [{}, { option: true }],
-  product: async ({ settings }, provide) => {
-    const product = await startProduct(settings);
+  startsAt: [WEDNESDAY_MORNING, { option: true }],
+  product: async ({ settings, startsAt }, provide) => {
+    const product = await startProduct(settings, startsAt);
     await provide(product);
     await product.remove();
   },
   baseURL: ({ product }, provide) => provide(product.url),
-  context: async ({ context }, provide) => {
+  context: async ({ context, product }, provide) => {
+    await context.addInitScript(shiftClock, product.offset);
     const errors = [];
     context.on('weberror', (event) => errors.push(event.error().message));
     await provide(context);

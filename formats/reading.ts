@@ -1,5 +1,5 @@
 import { entrySchema } from '../apps/staff/src/features/newsfeed/queue/entry';
-import { createLane } from '../apps/staff/src/features/sync/queue/lane';
+import { createLane } from '../apps/staff/src/services/queue/lane';
 import { memoryDevice } from '../simulation/plain-tablet';
 
 /** A list as the API gives it, without the signed addresses, which change. */

@@ -27,8 +27,9 @@ export function createLedger(children) {
   function judgeChild({ draft, hand }, childId: string, before): { value?: string; told?: string; home?: boolean } {
     const cell = cellOf({ childId, date: draft.date });
     const [held, last] = [before.marks.get(cell), writes.get(cell)];
-    if (draft.kind === 'undoFill') return last?.editId === draft.fillId && last.untouched ? { value: said(null) } : {};
-    const inClass = placeOn(childId, draft.date) === draft.classId || (held?.status && held.classId === draft.classId);
+    const inClass = placeOn(childId, draft.date) === draft.classId;
+    if (draft.kind === 'undoFill')
+      return inClass && last?.editId === draft.fillId && last.untouched ? { value: said(null) } : {};
     if (!inClass) return { told: 'refused' };
     const request = before.requests.find(
       (each) => each.childId === childId && each.from === draft.date && each.approval !== 'rejected',

@@ -1,5 +1,5 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import type { Transport } from '../apps/staff/src/features/sync/engine/transport';
+import type { Transport } from '../apps/staff/src/features/attendance/sync/engine/transport';
 import { ApiError } from '../apps/staff/src/services/api-error';
 import type { Tab } from './tablet';
 import type { World } from './world';

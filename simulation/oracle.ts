@@ -13,7 +13,7 @@ interface Tap {
   follows: Tap[];
   state: 'writing' | 'pending' | 'unwritten';
   applied?: boolean;
-  /** What the server's last answer obliges the app to tell her. Undefined until there is one. */
+  /** What the server's last answer obliges the app to tell the teacher. Undefined until there is one. */
   owed?: string[];
   dismissed: Set<string>;
 }
@@ -25,6 +25,9 @@ const labelOf = (notice) =>
   notice.conflict ? `${notice.conflict.kind} ${notice.conflict.childId}` : `refused ${notice.childId ?? 'all'}`;
 
 /** Watches the taps, the wire, the database and the screens, and records the first broken promise. */
+const MARKS = `select "childId", "classId", date, "slotId", "markStatus" as status, "markReason" as reason, "markNote" as note,
+  "wentHome", stamp, "userId", "deviceId", "fillId" from "attendanceRecords" where stamp is not null`;
+
 export function createOracle(world) {
   const { school } = world;
   const ledger = createLedger(school.children);
@@ -36,7 +39,10 @@ export function createOracle(world) {
   let violation: Violation | undefined;
 
   const fail = (kind: string, detail: unknown) => void (violation ??= new Violation(kind, detail));
-  const noticesOf = ({ engine }: Tab) => [...engine.notices().conflicts, ...engine.notices().notSaved];
+  const noticesOf = ({ engine }: Tab) => [
+    ...engine.snapshot().notices.conflicts,
+    ...engine.snapshot().notices.notSaved,
+  ];
 
   function memoryOf(tab: Tab) {
     if (!memories.has(tab)) memories.set(tab, { newest: new Map(), replies: [], shown: [] });
@@ -44,7 +50,7 @@ export function createOracle(world) {
   }
 
   const readDatabase = async () => ({
-    marks: new Map((await school.rows('select * from marks')).map((row) => [cellOf(row), row])),
+    marks: new Map((await school.rows(MARKS)).map((row) => [cellOf(row), row])),
     requests: await school.rows('select id, "childId", "from", approval from "absenceRequests"'),
     history: (await school.rows('select count(*) as lines from "attendanceHistory"'))[0].lines,
   });
@@ -78,12 +84,12 @@ export function createOracle(world) {
 
   /** A screen shows only its user's edits, and never goes back to an older mark than it has shown or been sent. */
   function checkScreen(tab: Tab) {
-    const queued = tab.engine.queue().items;
+    const queued = tab.engine.snapshot().queue.items;
     for (const entry of [...queued, ...noticesOf(tab).map((notice) => notice.entry)]) {
       if (taps.get(entry.id).user !== tab.user) fail("another's edit", entry.edit);
     }
     const { newest, replies, shown } = memoryOf(tab);
-    const views = school.classIds.map((classId) => tab.engine.view(classId, dayRange(DAYS.today)));
+    const views = school.classIds.map((classId) => tab.engine.snapshot().view(classId, dayRange(DAYS.today)));
     if (replies.length === 0 && views.every((view, index) => view === shown[index])) return;
     shown.splice(0, shown.length, ...views);
     const raise = (key: string, stamp: number) => newest.set(key, Math.max(stamp, newest.get(key) ?? 0));
@@ -131,7 +137,7 @@ export function createOracle(world) {
       );
     },
 
-    /** She has read the notice, and may now make it go. */
+    /** The teacher has read the notice, and may now make it go. */
     read: (notice) => void taps.get(notice.entry.id).dismissed.add(labelOf(notice)),
 
     sending(tab: Tab, id: string) {
@@ -180,12 +186,12 @@ export function createOracle(world) {
         if (tap.owed && labels.some((label) => !tap.owed.includes(label)))
           fail('false notice', { ...tap.draft, labels });
       }
-      if (tab.engine.queue().items.length > 0) fail('stuck', tab.engine.queue().items[0]);
+      if (tab.engine.snapshot().queue.items.length > 0) fail('stuck', tab.engine.snapshot().queue.items[0]);
 
       const { marks, requests } = await readDatabase();
       for (const classId of school.classIds) {
         for (const date of Object.values(DAYS)) {
-          const view = tab.engine.view(classId, dayRange(date));
+          const view = tab.engine.snapshot().view(classId, dayRange(date));
           if (!world.access.get(tab.user).includes(classId)) {
             if (view) fail('cache left behind', classId);
             continue;

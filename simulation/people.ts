@@ -1,8 +1,8 @@
-import { dayList } from '@rollbook/core/attendance/day-list';
+import { dayList } from '@rollbook/core/attendance/register/day-list';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { childrenApi } from '@rollbook/core/children/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { staffApi } from '@rollbook/core/staff/api';
-import { draftOfMine, draftOfUnsaved } from '../apps/staff/src/features/sync/engine/remedies';
+import { draftOfMine, draftOfUnsaved } from '../apps/staff/src/features/attendance/sync/engine/remedies';
 import { DAYS } from './school';
 import type { Tab } from './tablet';
 import type { World } from './world';
@@ -23,11 +23,11 @@ function submit(world: World, tab: Tab, draft) {
   world.oracle.tapped(tab, draft, id, tab.engine.submit(draft));
 }
 
-/** A teacher does one thing with what her screen shows. */
+/** A teacher does one thing with what the screen shows. */
 export function teach(world: World, tab: Tab) {
   const { time, school, oracle } = world;
-  const { conflicts, notSaved } = tab.engine.notices();
-  // Marking a row again takes its "Not saved" away, and the row says so before she does.
+  const { conflicts, notSaved } = tab.engine.snapshot().notices;
+  // Marking a row again takes its "Not saved" away, and the row says so before the teacher does.
   for (const row of notSaved) oracle.read(row);
 
   const notice = time.chance(0.2) && time.pick([...conflicts, ...notSaved]);
@@ -40,7 +40,7 @@ export function teach(world: World, tab: Tab) {
 
   const classId = time.pick([...school.classIds, school.classIds[1]]);
   const date = time.pick<any>([...Array(6).fill(DAYS.today), tab.tablet.today, DAYS.yesterday, DAYS.longAgo]);
-  const view = tab.engine.view(classId, { from: date, to: date });
+  const view = tab.engine.snapshot().view(classId, { from: date, to: date });
   const rows = view ? dayList(view, date) : [];
   if (rows.length === 0) return;
   const { child, mark, request } = time.pick(rows);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import { createEngine } from '../apps/staff/src/features/sync/engine/engine';
-import { inTurn } from '../apps/staff/src/features/sync/queue/device';
+import pLimit from 'p-limit';
+import { createEngine } from '../apps/staff/src/features/attendance/sync/engine/engine';
 
 export function memoryDevice(disk = new Map<string, string>()) {
   const locks = new Map();
@@ -9,7 +9,7 @@ export function memoryDevice(disk = new Map<string, string>()) {
     cachePrefix: 'cache/',
     now: () => new Date(),
     newId: randomUUID,
-    lock: (name, work) => (locks.get(name) ?? locks.set(name, inTurn()).get(name))(work),
+    lock: (name, work) => (locks.get(name) ?? locks.set(name, pLimit(1)).get(name))(work),
     after(ms, run) {
       const timer = setTimeout(run, ms);
       return () => clearTimeout(timer);

@@ -1,6 +1,6 @@
-import type { Transport } from '../apps/staff/src/features/sync/engine/transport';
-import type { Device, Disk } from '../apps/staff/src/features/sync/queue/device';
+import type { Transport } from '../apps/staff/src/features/attendance/sync/engine/transport';
 import { ApiError } from '../apps/staff/src/services/api-error';
+import type { Device, Disk } from '../apps/staff/src/services/queue/device';
 import type { School } from './school';
 import { CACHE } from './tablet';
 
@@ -122,7 +122,7 @@ export const SAFEGUARDS: Record<string, Breakage & { caughtAs: RegExp }> = {
     caughtAs: /not told/,
     ...onDisk((disk) => ({ set: async (key, text) => (key.startsWith('notices/') ? undefined : disk.set(key, text)) })),
   },
-  'each user has her own queue': {
+  'each user has a separate queue': {
     caughtAs: /another's edit/,
     ...onDisk((disk, userId) => {
       const shared = (key: string) => key.replace(`queue/${userId}`, 'queue/anyone');

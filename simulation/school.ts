@@ -42,11 +42,11 @@ export async function openSchool() {
     teachers,
     rows,
     manager: site.manager,
-    notices: app.database.notices,
+    signals: app.database.signals,
 
     async reset(clock: () => number) {
       elapsed = clock;
-      app.database.notices.removeAllListeners('notice');
+      app.database.signals.removeAllListeners('signal');
       await rows('pragma foreign_keys = off');
       await rows('begin');
       for (const name of tables) {

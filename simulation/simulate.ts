@@ -36,7 +36,7 @@ function mishapsOf(world: World): Record<string, (tablet: Tablet) => unknown> {
 /** Socket events, which arrive late or, while the world is faulty, not at all. */
 function relayEvents(world: World) {
   const { time, school, tablets } = world;
-  school.notices.on('notice', (notice) => {
+  school.signals.on('signal', (notice) => {
     if (!('event' in notice) || notice.event.type !== 'attendance.changed') return;
     const { classId, version } = notice.event;
     for (const tab of tablets.flatMap((tablet) => (tablet.offline ? [] : tablet.tabs))) {
@@ -46,7 +46,7 @@ function relayEvents(world: World) {
   });
 }
 
-/** Runs one seed: a faulty morning on three devices, then calm, in which everybody returns to each device she used. */
+/** Runs one seed: a faulty morning on three devices, then calm, in which everybody returns to each device that they used. */
 export async function simulate(school: School, seed: number, options: Options = {}) {
   const world = createWorld(school, seed, options);
   const { time, oracle, tablets } = world;

@@ -1,5 +1,5 @@
-import { createEngine, type Engine } from '../apps/staff/src/features/sync/engine/engine';
-import type { Device } from '../apps/staff/src/features/sync/queue/device';
+import { createEngine, type Engine } from '../apps/staff/src/features/attendance/sync/engine/engine';
+import type { Device } from '../apps/staff/src/services/queue/device';
 import { connect } from './network';
 import { DAYS, START } from './school';
 import type { World } from './world';

@@ -2,32 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#061B33';
 
+const LOCALES = '../../packages/core/src/locales';
+const LANGUAGES = ['en', 'el', 'cs', 'hu'];
+
 /** What iOS shows when it asks for a permission. Android writes its own texts. */
-const PERMISSIONS = {
-  NSCameraUsageDescription: {
-    en: 'Rollbook uses the camera for photos and videos that you share with parents.',
-    el: 'Το Rollbook χρησιμοποιεί την κάμερα για φωτογραφίες και βίντεο που μοιράζεστε με τους γονείς.',
-    cs: 'Rollbook používá fotoaparát pro fotky a videa, která sdílíte s rodiči.',
-    hu: 'A Rollbook a kamerát a szülőkkel megosztott fényképekhez és videókhoz használja.',
-  },
-  NSMicrophoneUsageDescription: {
-    en: 'Rollbook uses the microphone for recordings and videos that you share with parents.',
-    el: 'Το Rollbook χρησιμοποιεί το μικρόφωνο για ηχογραφήσεις και βίντεο που μοιράζεστε με τους γονείς.',
-    cs: 'Rollbook používá mikrofon pro nahrávky a videa, která sdílíte s rodiči.',
-    hu: 'A Rollbook a mikrofont a szülőkkel megosztott hangfelvételekhez és videókhoz használja.',
-  },
-  NSPhotoLibraryUsageDescription: {
-    en: 'Rollbook opens your library so that you can choose photos and videos to share with parents.',
-    el: 'Το Rollbook ανοίγει τη βιβλιοθήκη σας για να επιλέξετε φωτογραφίες και βίντεο για τους γονείς.',
-    cs: 'Rollbook otevře vaši knihovnu, abyste mohli vybrat fotky a videa pro rodiče.',
-    hu: 'A Rollbook megnyitja a fotótárat, hogy fényképeket és videókat választhasson a szülőknek.',
-  },
-};
-
-const LANGUAGES = ['en', 'el', 'cs', 'hu'] as const;
-
-const permissionsIn = (language: (typeof LANGUAGES)[number]) =>
-  Object.fromEntries(Object.entries(PERMISSIONS).map(([key, texts]) => [key, texts[language]]));
+const permissionsIn = (language: string) =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Expo evaluates this file as CommonJS.
+  require(`${LOCALES}/${language}/phone/permissions.json`) as Record<string, string>;
 
 const serverUrl = process.env.ROLLBOOK_SERVER_URL as string | undefined;
 const appId = (process.env.ROLLBOOK_APP_ID as string | undefined) ?? 'com.example.rollbook';

@@ -1,5 +1,5 @@
 const ES_MODULES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@iconify-icons|uuid|gifted-charts-core';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@iconify-icons|uuid|p-limit|yocto-queue|gifted-charts-core';
 
 module.exports = {
   testTimeout: 60_000,

@@ -5,7 +5,8 @@ import { routes } from './server';
 
 /*
  * Walks every route with every kind of caller who must be kept out. Each feature lists its routes in a `*.access.ts`
- * file, as `{ endpoint, input?, own? }`:
+ * file, as `{ endpoint, role, input?, own? }`:
+ * - `role` is who may call. It is written out there, so that loosening a route's declaration fails this test.
  * - `input(world)` makes a valid request about the class Bees or one of its families, creating what it needs.
  * - `own: true` says that the route names no record and answers anyone with her own data. Such an answer must then
  *   hold no trace of Bees, nor of Little Oaks for an outsider.
@@ -36,7 +37,7 @@ it('has an entry for every route that is not public', () => {
   expect(entries.map(nameOf).sort()).toEqual(guarded.map(nameOf).sort());
 });
 
-describe.each(entries.map((entry) => [nameOf(entry), entry]))('%s', (_, { endpoint, input, own }) => {
+describe.each(entries.map((entry) => [nameOf(entry), entry]))('%s', (_, { endpoint, role, input, own }) => {
   it('admits only those whom it is for', async () => {
     const request = await input?.(world);
     const status = async (caller) => (await caller.attempt(endpoint, request)).status;
@@ -50,21 +51,21 @@ describe.each(entries.map((entry) => [nameOf(entry), entry]))('%s', (_, { endpoi
     const ofOaks = [...ofBees, world.institution.id, world.location.id, world.teacher.memberId];
 
     expect(await status(server.anonymous)).toBe(401);
-    if (endpoint.access === 'parent') {
+    if (role === 'parent') {
       expect(await status(world.manager)).toBe(401);
       await expectKeptOut(strangers.otherParent, ofBees);
       await expectKeptOut(strangers.outsideParent, ofOaks);
     } else {
       expect(await status(world.parent)).toBe(401);
-      if (endpoint.access !== 'account') expect(await status(strangers.newcomer)).toBe(403);
-      if (endpoint.access === 'manager') expect(await status(world.teacher)).toBe(403);
+      if (role !== 'account') expect(await status(strangers.newcomer)).toBe(403);
+      if (role === 'manager') expect(await status(world.teacher)).toBe(403);
       else await expectKeptOut(strangers.otherTeacher, ofBees);
       await expectKeptOut(strangers.outsideManager, ofOaks);
     }
 
     // The same request works for its rightful caller, so the refusals above were about access and nothing else.
-    if (endpoint.access === 'account') return;
-    const rightful = { staff: world.teacher, manager: world.manager, parent: world.parent }[endpoint.access];
+    if (role === 'account') return;
+    const rightful = { staff: world.teacher, manager: world.manager, parent: world.parent }[role];
     await rightful.call(endpoint, request);
   });
 });

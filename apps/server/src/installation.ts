@@ -1,14 +1,10 @@
-import { features } from '#features/index';
+import '@rollbook/core/locales/load-all';
 import { keepBackup } from '#platform/backup/automatic';
 import { OperatorError, type Config } from '#platform/config';
-import { baseMigration } from '#platform/database/base-migration';
 import { openDatabase } from '#platform/database/database';
-import { lockSchema, migrate, missingMigrations, type Migrations } from '#platform/database/migrate';
+import { lockSchema, migrate, missingMigrations } from '#platform/database/migrate';
 import { openFileStore } from '#platform/files/store';
-
-export const migrations = features.reduce<Migrations>((all, feature) => ({ ...all, ...feature.migrations }), {
-  '0001-base': baseMigration,
-});
+import { migrations } from './migrations';
 
 /** Opens the database and the files as they are. `applied` is empty for a new installation. */
 export async function openInstallation(config: Config) {

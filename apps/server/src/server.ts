@@ -23,6 +23,7 @@ export type Server = Awaited<ReturnType<typeof createServer>>;
 export async function createServer(config: Config, clock = () => new Date()) {
   const { http, publicUrl } = createHttp(config);
   const app: App = { ...(await openUpgraded(config, clock())), clock, log: http.log, publicUrl };
+  for (const { on } of features) if (on) app.database.listen(on(app));
 
   await http.register((api) => serveApi(api, app, routes), { prefix: '/api' });
   await http.register((api) => serveRealtime(api, app), { prefix: '/api' });

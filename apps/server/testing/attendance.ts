@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { childrenApi } from '@rollbook/core/children/api';
 import { closuresApi } from '@rollbook/core/closures/api';
 import { reportsApi } from '@rollbook/core/reports/api';
-import { requestsApi } from '@rollbook/core/requests/api';
-import { loadChildHistory } from '#features/attendance/history';
+import { loadChildHistory } from '#features/attendance/history/log';
 
 /** A day of March 2027, whose first is a Monday. */
 export const march = (day: number) => `2027-03-${String(day).padStart(2, '0')}`;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { childrenApi } from '@rollbook/core/children/api';
 import { classesApi } from '@rollbook/core/classes/api';
+import { contactsApi } from '@rollbook/core/contacts/api';
 import { institutionApi } from '@rollbook/core/institution/api';
-import { parentsApi } from '@rollbook/core/parents/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { client } from './client';
 
@@ -54,7 +54,7 @@ export async function daycare(url, { timeZone = 'Europe/Prague', children: count
   /** A client that acts with a parent's private link. */
   async function parentOf(child, position = 0) {
     const parentId = child.parentIds[position];
-    const link = await manager.call(parentsApi.link, { params: { id: parentId } });
+    const link = await manager.call(contactsApi.link, { params: { id: parentId } });
     return { ...client(url, { accessToken: link.token }), parentId, url: link.url };
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { billingSettingsApi } from '@rollbook/core/billing/api';
 import { chatApi } from '@rollbook/core/chat/api';
 import { closuresApi } from '@rollbook/core/closures/api';
@@ -6,7 +7,6 @@ import { eventsApi } from '@rollbook/core/events/api';
 import { galleryApi } from '@rollbook/core/gallery/api';
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import { postsApi } from '@rollbook/core/newsfeed/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { absent, deviceOf, march, present, registerWorld } from './attendance';
@@ -19,7 +19,7 @@ export const FATHER = { name: 'Barnaby Oxenbridge', email: 'bo.private@example.c
 /**
  * A daycare with something in every table. Zebedee has both parents, and his sister Philippa only the mother.
  * Wherever text can be typed, somebody has named the teacher, the mother and Zebedee. The markers `by-…` and `about-…`
- * stand for words and files that must go with a person although they do not name her.
+ * stand for words and files that must go with a person although they do not name that person.
  */
 export async function livedIn(server) {
   const oaks = withBilling(await registerWorld(server, { children: 1 }));

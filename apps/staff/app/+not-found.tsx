@@ -1,1 +1,1 @@
-export { Landing as default } from '@/src/features/shell/Landing';
+export { Landing as default } from '@/src/features/frame/Landing';

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '@/src/features/accounts/JoinScreen';
+export { JoinScreen as default } from '@/src/features/shell/JoinScreen';

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/src/features/accounts/WelcomeScreen';
+export { WelcomeScreen as default } from '@/src/features/shell/WelcomeScreen';

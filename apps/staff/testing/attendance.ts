@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import { dayOf } from '@rollbook/core/attendance/day-list';
 import { editSchema, type DayEdit, type Decision, type Edit } from '@rollbook/core/attendance/edit-schema';
 import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
+import { dayOf } from '@rollbook/core/attendance/register/day-list';
 import { attendanceFaults, type Register } from '@rollbook/core/attendance/schema';
 import { dateIn, isWithin } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
@@ -28,6 +28,7 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
     ...range,
     children: tables.children.filter((child) => child.classId === classId).map(({ classId, ...child }) => child),
     marks: tables.marks.filter((mark) => mark.classId === classId && isWithin(mark.date, range)),
+    keptDays: [],
     requests: tables.requests.filter((request) => classOf(request.childId) === classId),
     openWeekdays: locationOf(classId).openWeekdays,
     earlierWeekdays: [],

@@ -3,8 +3,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { useEffect, useMemo } from 'react';
-import { startSync } from '@/src/features/sync/start';
-import { setLanguage } from '@/src/locales/language';
+import { afterEach } from 'vitest';
+import { startSync } from '@/src/features/attendance/sync/start';
+import { LanguageProvider, setLanguage } from '@/src/locales/language';
 import { queryClient } from '@/src/services/queries';
 import { signInWith, signOut } from '@/src/services/session';
 import { setOnline } from '@/src/state/connection';
@@ -21,7 +22,9 @@ function SignedIn({ children }) {
   return (
     <QueryClientProvider client={queryClient}>
       <NavigationContext value={focusedScreen}>
-        <WorkspaceContext value={membership}>{children}</WorkspaceContext>
+        <WorkspaceContext value={membership}>
+          <LanguageProvider>{children}</LanguageProvider>
+        </WorkspaceContext>
       </NavigationContext>
     </QueryClientProvider>
   );

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { loadLanguage } from '@rollbook/core/locales/translator';
+import { beforeAll } from 'vitest';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -22,3 +24,5 @@ jest.mock('expo-router', () => ({
   router: { push: jest.fn(), replace: jest.fn(), navigate: jest.fn(), back: jest.fn(), canGoBack: () => true },
   Redirect: () => null,
 }));
+
+beforeAll(() => loadLanguage('en'));

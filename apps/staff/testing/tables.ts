@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AbsenceRequest, Lesson, Mark, Pupil, Register } from '@rollbook/core/attendance/schema';
+import type { AbsenceRequest, Mark, Register, RegisterChild, RegisterSlot } from '@rollbook/core/attendance/schema';
 import { MODULES } from '@rollbook/core/shared/modules';
 
 export interface Seed {
@@ -18,7 +18,7 @@ export function seedTables({
 }: Seed = {}) {
   const offset = Date.parse(now) - Date.now();
   const [institutionId, locationId, classId, memberId] = Array.from({ length: 4 }, () => randomUUID());
-  const children: (Pupil & { classId: string })[] = names.map((name, index) => ({
+  const children: (RegisterChild & { classId: string })[] = names.map((name, index) => ({
     id: randomUUID(),
     classId,
     firstName: name.split(' ')[0],
@@ -56,7 +56,7 @@ export function seedTables({
     marks: [] as Mark[],
     requests: [] as AbsenceRequest[],
     closures: [] as Register['closures'],
-    slots: [] as Lesson[],
+    slots: [] as RegisterSlot[],
   };
 }
 

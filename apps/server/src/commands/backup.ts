@@ -1,14 +1,15 @@
+import * as tar from 'tar';
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import * as tar from 'tar';
 import { keepBackup } from '#platform/backup/automatic';
 import { damaged, readManifest, type Manifest } from '#platform/backup/format';
 import { restoreBackup } from '#platform/backup/restore';
 import { writeBackup } from '#platform/backup/write';
 import { OperatorError, type Config } from '#platform/config';
 import { withScratch } from '#platform/files/store';
-import { migrations, openInstallation } from '../installation';
+import { openInstallation } from '../installation';
+import { migrations } from '../migrations';
 
 const contents = ({ tables, files }: Manifest) =>
   `${Object.values(tables).reduce((sum, rows) => sum + rows, 0)} rows and ${files} files`;

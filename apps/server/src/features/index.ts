@@ -6,6 +6,7 @@ import { chat } from './chat/feature';
 import { children } from './children/feature';
 import { classes } from './classes/feature';
 import { closures } from './closures/feature';
+import { contacts } from './contacts/feature';
 import { crashes } from './crashes/feature';
 import { deletion } from './deletion/feature';
 import { events } from './events/feature';
@@ -14,37 +15,38 @@ import { gradebook } from './gradebook/feature';
 import { institution } from './institution/feature';
 import { media } from './media/feature';
 import { newsfeed } from './newsfeed/feature';
-import { oversight } from './oversight/feature';
-import { parents } from './parents/feature';
+import { parentPage } from './parent-page/feature';
 import { reports } from './reports/feature';
-import { requests } from './requests/feature';
 import { rosterImport } from './roster-import/feature';
 import { settings } from './settings/feature';
 import { staff } from './staff/feature';
 import { timetable } from './timetable/feature';
+import { workspace } from './workspace/feature';
 
-export const features: Feature[] = [
+/** Each feature comes after those that it builds on. */
+const layered: Feature[] = [
   accounts,
   institution,
-  staff,
-  classes,
-  children,
-  parents,
-  rosterImport,
-  attendance,
-  requests,
-  reports,
   closures,
-  oversight,
+  settings,
+  classes,
+  staff,
+  contacts,
+  children,
   media,
+  attendance,
+  events,
   newsfeed,
   gallery,
   timetable,
-  events,
   gradebook,
   chat,
   billing,
-  deletion,
-  settings,
+  parentPage,
+  reports,
+  rosterImport,
+  workspace,
   crashes,
 ];
+
+export const features: Feature[] = [...layered, deletion(layered)];

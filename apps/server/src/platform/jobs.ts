@@ -1,4 +1,5 @@
 import { Cron } from 'croner';
+import pLimit from 'p-limit';
 import type { App } from './app';
 
 /** Background work. Every process runs every job, so a job claims its rows in the database and catches up by itself. */
@@ -14,24 +15,18 @@ export interface Job {
 export function startJobs(app: App, jobs: Job[]): () => Promise<void> {
   let stopped = false;
   const runners = jobs.map((job) => {
-    let tail = Promise.resolve();
-    let waiting = false;
-    const trigger = () => {
-      if (waiting) return;
-      waiting = true;
-      tail = tail
-        .then(() => {
-          waiting = false;
-          return stopped ? undefined : job.run(app);
-        })
-        .catch((error: unknown) => app.log.error({ err: error, job: job.name }, 'A job failed'));
-    };
+    const inTurn = pLimit(1);
+    const run = async () => (stopped ? undefined : job.run(app));
+    function trigger() {
+      if (inTurn.pendingCount > 0) return;
+      inTurn(run).catch((error: unknown) => app.log.error({ err: error, job: job.name }, 'A job failed'));
+    }
     trigger();
-    return { name: job.name, trigger, cron: new Cron(job.schedule, { unref: true }, trigger), idle: () => tail };
+    return { name: job.name, trigger, cron: new Cron(job.schedule, { unref: true }, trigger), idle: () => inTurn(run) };
   });
-  app.database.notices.on(
-    'notice',
-    (notice) => 'wake' in notice && runners.find(({ name }) => name === notice.wake)?.trigger(),
+  app.database.signals.on(
+    'signal',
+    (signal) => 'wake' in signal && runners.find(({ name }) => name === signal.wake)?.trigger(),
   );
   return async () => {
     stopped = true;

@@ -1,5 +1,6 @@
 import { faults } from '@rollbook/core/shared/faults';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import type { App } from './app';
 import { primary, required, type Migration } from './database/migrations';
 import { hashOf } from './secrets';
@@ -30,8 +31,10 @@ export interface Limit {
 const keyOf = (limit: Limit, who: string) => hashOf(`${limit.name} ${who}`);
 
 /** The client's network address. One IPv6 subscriber owns a whole /64, which therefore counts as one. */
-export async function addressOf({ ip }: FastifyRequest): Promise<string> {
-  return ip.includes(':') ? (await import('@fastify/rate-limit')).normalizeIP(ip) : ip;
+export function addressOf({ ip }: FastifyRequest): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 /**

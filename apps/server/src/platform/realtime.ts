@@ -1,6 +1,7 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { CLOSED_UNAUTHORIZED, HEARTBEAT, type RealtimeEvent } from '@rollbook/core/shared/realtime';
 import type { FastifyInstance } from 'fastify';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { App } from './app';
 import { findAccount, findAccountOfSession, type Account } from './http/callers';
 
@@ -14,7 +15,7 @@ interface Listener {
   /** Class ids, or `EVERY_CLASS` for a manager. */
   channels: string[];
   answered: boolean;
-  turn: Promise<void>;
+  inTurn: LimitFunction;
 }
 
 /** The open sockets of this process, found by institution and class without a walk over all of them. */
@@ -45,7 +46,7 @@ class Rooms {
   }
 }
 
-/** `GET /realtime?token=<access token>`: a member's socket joins the channels of every class that she may see. */
+/** `GET /realtime?token=<access token>`: a member's socket joins the channels of every class that the member may see. */
 export async function serveRealtime(server: FastifyInstance, app: App) {
   const { database } = app;
   const rooms = new Rooms();
@@ -74,7 +75,7 @@ export async function serveRealtime(server: FastifyInstance, app: App) {
       sessionId: account.sessionId,
       institutionId: account.staff.institutionId,
       answered: true,
-      turn: Promise.resolve(),
+      inTurn: pLimit(1),
     };
     rooms.join(listener);
     socket.on('pong', () => (listener.answered = true)).on('close', () => rooms.leave(listener));
@@ -100,9 +101,8 @@ export async function serveRealtime(server: FastifyInstance, app: App) {
       'classId' in event
         ? listener.channels.some((each) => each === EVERY_CLASS || each === event.classId)
         : review(listener);
-    listener.turn = listener.turn
-      .then(mayHear)
-      .then((allowed) => void (allowed && listener.socket.send(message)))
+    listener
+      .inTurn(async () => (await mayHear()) && listener.socket.send(message))
       .catch(() => listener.socket.close(CLOSED_TRY_AGAIN));
   }
 
@@ -113,8 +113,8 @@ export async function serveRealtime(server: FastifyInstance, app: App) {
     }
   }
 
-  database.notices.on('notice', (notice) => 'event' in notice && broadcast(notice.institutionId, notice.event));
-  database.notices.on('gap', () => rooms.all.forEach(({ socket }) => socket.close(CLOSED_TRY_AGAIN)));
+  database.signals.on('signal', (signal) => 'event' in signal && broadcast(signal.institutionId, signal.event));
+  database.signals.on('gap', () => rooms.all.forEach(({ socket }) => socket.close(CLOSED_TRY_AGAIN)));
 
   const heartbeat = setInterval(() => {
     for (const listener of rooms.all) {

@@ -1,5 +1,5 @@
 import { DeletionRequestsScreen } from '@/src/features/deletion/DeletionRequestsScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function DeletionRequestsRoute() {
   return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { ImportScreen } from '@/src/features/roster-import/ImportScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function Import() {
   const { classId } = useLocalSearchParams<{ classId?: string }>();

@@ -1,5 +1,5 @@
-import { RequestsScreen } from '@/src/features/requests/RequestsScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { RequestsScreen } from '@/src/features/attendance/requests/RequestsScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function Requests() {
   return (

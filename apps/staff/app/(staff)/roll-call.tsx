@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RollCallScreen } from '@/src/features/roll-call/RollCallScreen';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { RollCallScreen } from '@/src/features/attendance/roll-call/RollCallScreen';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function RollCallRoute() {
   const { classId } = useLocalSearchParams<{ classId?: string }>();

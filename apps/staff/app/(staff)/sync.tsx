@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '@/src/features/sync/SyncScreen';
+export { SyncScreen as default } from '@/src/features/shell/SyncScreen';

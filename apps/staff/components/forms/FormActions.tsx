@@ -2,14 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { FormFailure } from './FormField';
 import type { Form } from './useForm';
 
 /** The end of a form that fills a screen: its failure, its main button, and the question before leaving typed text. */
 export function FormActions<Values extends FieldValues>({ form, label }: { form: Form<Values>; label?: string }) {
-  const t = useT(common);
+  const t = useT('common');
   const navigation = useNavigation();
   const [confirm, question] = useConfirm();
 

@@ -4,7 +4,6 @@ import { Column } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { FormFailure } from './FormField';
 import type { Form } from './useForm';
@@ -19,7 +18,7 @@ interface Props<Values extends FieldValues> {
 
 /** A short form in a dialog. It asks before it throws typed text away. */
 export function FormDialog<Values extends FieldValues>({ title, form, onClose, submitLabel, children }: Props<Values>) {
-  const t = useT(common);
+  const t = useT('common');
   const [confirm, question] = useConfirm();
 
   async function close() {

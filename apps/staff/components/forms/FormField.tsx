@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { useFaultText } from '@/src/locales/language';
+import { Callout } from '../ui/Callout';
 import type { Form } from './useForm';
 
 interface Bound<Values extends FieldValues, Name extends Path<Values>> {
@@ -13,7 +13,8 @@ interface Bound<Values extends FieldValues, Name extends Path<Values>> {
 function useField<Values extends FieldValues, Name extends Path<Values>>({ form, name }: Bound<Values, Name>) {
   const faultText = useFaultText();
   const { field, fieldState } = useController({ control: form.control, name });
-  return { ...field, error: fieldState.error?.message && faultText(fieldState.error.message) };
+  const code = fieldState.error?.message;
+  return { ...field, error: code && faultText({ code, values: form.faultValues }) };
 }
 
 interface Control<Value> {
@@ -55,5 +56,5 @@ export function FormText<Values extends FieldValues>({
 export function FormFailure<Values extends FieldValues>({ form }: { form: Form<Values> }) {
   const faultText = useFaultText();
   const mended = form.failure === 'invalid' && Object.keys(form.formState.errors).length === 0;
-  return form.failure && !mended ? <Notice tone="bad" text={faultText(form.failure)} /> : null;
+  return form.failure && !mended ? <Callout tone="bad" text={faultText(form.failure)} /> : null;
 }

@@ -9,12 +9,15 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { ApiError } from '@/src/services/api-error';
+import type { Values as FaultValues } from '@rollbook/core/locales/translator';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
   submit: () => void;
   busy: boolean;
   /** Why the last attempt failed. */
   failure: unknown;
+  /** What the server sent to fill in the texts of its field errors, such as a limit. */
+  faultValues: FaultValues | undefined;
   /** True while closing would lose typed text. */
   isUnsaved: () => boolean;
 }
@@ -34,6 +37,7 @@ export function useForm<Values extends FieldValues, Parsed>({
 }: Options<Values, Parsed>): Form<Values> {
   const form = useHookForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues: defaults });
   const [failure, setFailure] = useState<unknown>();
+  const [faultValues, setFaultValues] = useState<FaultValues>();
   const saving = useRef(false);
   const { isDirty, isSubmitting } = form.formState;
 
@@ -48,6 +52,7 @@ export function useForm<Values extends FieldValues, Parsed>({
       const fields = Object.entries((error instanceof ApiError && error.fields) || {});
       const shown = fields.filter(([path]) => form.getValues(path as Path<Values>) !== undefined);
       for (const [path, code] of shown) form.setError(path as Path<Values>, { message: code });
+      setFaultValues(error instanceof ApiError ? error.values : undefined);
       setFailure(shown.length > 0 ? 'invalid' : error);
     } finally {
       saving.current = false;
@@ -59,6 +64,7 @@ export function useForm<Values extends FieldValues, Parsed>({
     submit: () => void form.handleSubmit(save, () => setFailure('invalid'))(),
     busy: isSubmitting,
     failure,
+    faultValues,
     isUnsaved: () => isDirty && !saving.current,
   };
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { sizes, space } from '@/src/theme/tokens';
 import type { Ground } from './Backdrop';
@@ -21,7 +20,7 @@ interface Props {
 }
 
 export function Header({ title, ground = 'gold', context, onBack, action, tabs }: Props) {
-  const t = useT(common);
+  const t = useT('common');
   const wide = useWide();
   const back = onBack && <IconButton on={ground} icon={chevronLeft} label={t('back')} onPress={onBack} />;
   const heading = (

@@ -1,14 +1,13 @@
 import contentCopy from '@iconify-icons/mdi/content-copy';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { Button } from './Button';
 import { TextField } from './Field';
 
 /** A link to hand on. It is shown too, for a device that does not allow copying. */
 export function CopyLink({ label, url }: { label: string; url: string }) {
-  const t = useT(common);
+  const t = useT('common');
   const [copied, setCopied] = useState<string>();
   const copy = () =>
     void setStringAsync(url).then(

@@ -3,7 +3,6 @@ import type { LocalDate } from '@rollbook/core/shared/dates';
 import { readTypedDate } from '@rollbook/core/shared/typed-date';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes } from '@/src/theme/tokens';
 import { Button } from './Button';
@@ -25,7 +24,7 @@ interface DialogProps {
 }
 
 export function DateDialog({ title, value, today, onChange, onClose }: DialogProps) {
-  const t = useT(common);
+  const t = useT('common');
   const formats = useFormats();
   const [month, setMonth] = useState(value ?? today);
   const choose = (date: LocalDate) => {
@@ -67,7 +66,7 @@ interface Props extends FieldProps {
 
 /** A date to type, day first or year first, or to pick from a calendar. */
 export function DateField({ value, onChange, today, hint, ...field }: Props) {
-  const t = useT(common);
+  const t = useT('common');
   const formats = useFormats();
   const [typed, setTyped] = useState<string>();
   const [open, setOpen] = useState(false);

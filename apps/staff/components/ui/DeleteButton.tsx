@@ -1,4 +1,3 @@
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { Button } from './Button';
 import { useAction } from './useAction';
@@ -14,7 +13,7 @@ export function DeleteButton({
   text: string;
   onDelete: () => Promise<void>;
 }) {
-  const label = useT(common)('delete');
+  const label = useT('common')('delete');
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
   const remove = async () => (await confirm({ title, text, action: label, danger: true })) && onDelete();

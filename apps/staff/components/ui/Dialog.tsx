@@ -2,7 +2,6 @@ import close from '@iconify-icons/mdi/close';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { colors, radii, shadows, space } from '@/src/theme/tokens';
 import { cardStyle } from './Card';
@@ -20,7 +19,7 @@ interface Props {
 
 /** Open while it is rendered. A dialog that opens over another must be rendered inside it, as iOS demands. */
 export function Dialog({ title, onClose, children, footer }: Props) {
-  const t = useT(common);
+  const t = useT('common');
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>

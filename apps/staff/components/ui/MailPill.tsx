@@ -1,4 +1,3 @@
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { Pill } from './Pill';
 
@@ -11,7 +10,7 @@ const PILLS = {
 
 /** What became of a mail. Without a state, none was sent. */
 export function MailPill({ state }: { state: 'queued' | 'sent' | 'failed' | null | undefined }) {
-  const t = useT(common);
+  const t = useT('common');
   const { label, tone } = PILLS[state ?? 'none'];
   return <Pill label={t(label)} tone={tone} />;
 }

@@ -4,7 +4,6 @@ import { searchable } from '@rollbook/core/shared/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Flex';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import type { Option } from './Choices';
@@ -31,7 +30,7 @@ export function OptionDialog<Value>({
   onChange,
   onClose,
 }: Props<Value> & { title: string; onClose: () => void }) {
-  const t = useT(common);
+  const t = useT('common');
   const [search, setSearch] = useState('');
   const matches = options.filter((option) => searchable(option.label).includes(searchable(search)));
   return (
@@ -68,7 +67,7 @@ export function OptionDialog<Value>({
 }
 
 export function Select<Value>({ options, value, onChange, ...field }: Props<Value> & FieldProps) {
-  const t = useT(common);
+  const t = useT('common');
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.label;
   return (

@@ -3,7 +3,6 @@ import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { monthOf, type LocalDate } from '@rollbook/core/shared/dates';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/layout/Flex';
-import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,7 +27,7 @@ export function Stepper({ previousLabel, nextLabel, onStep, children }: Props) {
 
 /** `month` is any day of the month; `onChange` gets the first day of the new one. */
 export function MonthStepper({ month, onChange }: { month: LocalDate; onChange: (month: LocalDate) => void }) {
-  const t = useT(common);
+  const t = useT('common');
   const formats = useFormats();
   return (
     <Stepper

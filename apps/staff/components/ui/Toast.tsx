@@ -9,7 +9,7 @@ const SHOWN_MS = 4000;
 
 const useToast = create<{ message?: { text: string } }>(() => ({}));
 
-/** A passing confirmation. What went wrong belongs in a `Notice`, which stays. */
+/** A passing confirmation. What went wrong belongs in a `Callout`, which stays. */
 export function toast(text: string) {
   useToast.setState({ message: { text } });
   AccessibilityInfo.announceForAccessibility(text);

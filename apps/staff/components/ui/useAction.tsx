@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useFaultText } from '@/src/locales/language';
-import { Notice } from './Notice';
+import { Callout } from './Callout';
 
 /** Runs a button's call once at a time. Render `failure`, which says why the last one failed. */
 export function useAction() {
@@ -20,5 +20,5 @@ export function useAction() {
       .finally(() => (running.current = false));
   }
 
-  return { run, ...state, failure: state.error ? <Notice tone="bad" text={faultText(state.error)} /> : null };
+  return { run, ...state, failure: state.error ? <Callout tone="bad" text={faultText(state.error)} /> : null };
 }

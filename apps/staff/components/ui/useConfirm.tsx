@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -15,7 +14,7 @@ interface Question {
 
 /** Gives a function that asks, and the dialog to render. */
 export function useConfirm() {
-  const t = useT(common);
+  const t = useT('common');
   const [open, setOpen] = useState<Question & { resolve: (yes: boolean) => void }>();
   const ask = useCallback(
     (question: Question) => new Promise<boolean>((resolve) => setOpen({ ...question, resolve })),

@@ -1,9 +1,10 @@
+import { isLanguage, type Language } from '@rollbook/core/locales/languages';
+import { i18n, loadLanguage, translator, type Namespace, type Values } from '@rollbook/core/locales/translator';
 import { faultText } from '@rollbook/core/shared/faults';
 import { language as languageSchema } from '@rollbook/core/shared/fields';
 import { formatsFor } from '@rollbook/core/shared/format';
-import { i18n, isLanguage, type Language, type Strings, type Values } from '@rollbook/core/shared/strings';
 import { getLocales } from 'expo-localization';
-import { useCallback, useMemo } from 'react';
+import { createContext, createElement, use, useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { readStored, writeStored } from '@/src/services/storage';
@@ -13,6 +14,7 @@ const KEY = 'language';
 export const currentLanguage = (): Language => (isLanguage(i18n.language) ? i18n.language : 'en');
 
 async function show(language: Language) {
+  await loadLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;
   await i18n.changeLanguage(language);
 }
@@ -29,14 +31,19 @@ export async function setLanguage(language: Language) {
   await writeStored(KEY, language).catch(() => undefined);
 }
 
-export function useLanguage(): Language {
+const LanguageContext = createContext<Language | null>(null);
+
+/** Follows i18next once for the whole app, since `useTranslation` is too slow to call in every row of a list. */
+export function LanguageProvider({ children }: { children: ReactNode }) {
   useTranslation(undefined, { i18n, useSuspense: false });
-  return currentLanguage();
+  return createElement(LanguageContext, { value: currentLanguage() }, children);
 }
 
-export function useT<Key extends string>(strings: Strings<Key>) {
+export const useLanguage = (): Language => use(LanguageContext) ?? currentLanguage();
+
+export function useT<Name extends Namespace>(namespace: Name) {
   const language = useLanguage();
-  return useMemo(() => strings.in(language), [strings, language]);
+  return useMemo(() => translator(namespace, language), [namespace, language]);
 }
 
 export const useFormats = () => formatsFor(useLanguage());

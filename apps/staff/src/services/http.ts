@@ -70,7 +70,7 @@ function renew(holder: Credentials): Promise<string> {
     try {
       const body = { refreshToken: await refreshToken.read() };
       const tokens = (await send(accountsApi.refresh, { body }, undefined)) as Tokens;
-      // Another tab may have signed somebody else in, and the cookie is hers.
+      // Another tab may have signed somebody else in, and the cookie is that user's.
       if (tokens.userId !== holder.userId) throw unauthorized();
       return (holder.accessToken = tokens.accessToken);
     } catch (error) {

@@ -59,10 +59,10 @@ export function useClasses(): Class[] {
   );
 }
 
-export type PlacedClass = Class & { location: Location };
+export type LocatedClass = Class & { location: Location };
 
 /** Undefined for a class that the member may not see. */
-export function useClass(classId: string | undefined): PlacedClass | undefined {
+export function useClass(classId: string | undefined): LocatedClass | undefined {
   const { classes, locations } = useWorkspace();
   const found = classes.find((each) => each.id === classId);
   const location = locations.find((each) => each.id === found?.locationId);

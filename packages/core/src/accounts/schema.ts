@@ -7,48 +7,12 @@ import { role } from '../staff/schema';
 import { oidcCredentialSchema } from './oidc';
 
 export const accountFaults = defineFaults({
-  wrongCredentials: {
-    status: 401,
-    en: 'The email or password is wrong',
-    el: 'Το email ή ο κωδικός είναι λάθος',
-    cs: 'Nesprávný e-mail nebo heslo',
-    hu: 'Hibás e-mail-cím vagy jelszó',
-  },
-  signUpClosed: {
-    status: 403,
-    en: 'You need an invitation to create an account here',
-    el: 'Χρειάζεστε πρόσκληση για να δημιουργήσετε λογαριασμό',
-    cs: 'K vytvoření účtu potřebujete pozvánku',
-    hu: 'Fiók létrehozásához meghívó szükséges',
-  },
-  emailTaken: {
-    status: 409,
-    en: 'This email already has an account. Sign in instead',
-    el: 'Υπάρχει ήδη λογαριασμός με αυτό το email. Συνδεθείτε',
-    cs: 'Tento e-mail už účet má. Přihlaste se',
-    hu: 'Ehhez az e-mail-címhez már tartozik fiók. Jelentkezzen be',
-  },
-  shortPassword: {
-    status: 422,
-    en: 'Use at least 8 characters',
-    el: 'Χρησιμοποιήστε τουλάχιστον 8 χαρακτήρες',
-    cs: 'Použijte alespoň 8 znaků',
-    hu: 'Legalább 8 karaktert használjon',
-  },
-  noMail: {
-    status: 409,
-    en: 'This server sends no email. Ask your manager, or whoever runs the server, for a reset link',
-    el: 'Αυτός ο διακομιστής δεν στέλνει email. Ζητήστε σύνδεσμο επαναφοράς από τη διεύθυνση ή από όποιον τον συντηρεί',
-    cs: 'Tento server neposílá e-maily. O odkaz pro nové heslo požádejte vedení nebo provozovatele serveru',
-    hu: 'Ez a szerver nem küld e-mailt. Jelszó-visszaállító hivatkozást a vezetőjétől vagy a szerver üzemeltetőjétől kérhet',
-  },
-  linkDead: {
-    status: 403,
-    en: 'This link has expired or was already used. Ask for a new one',
-    el: 'Ο σύνδεσμος έληξε ή έχει ήδη χρησιμοποιηθεί. Ζητήστε νέο',
-    cs: 'Odkaz vypršel nebo už byl použit. Požádejte o nový',
-    hu: 'A hivatkozás lejárt, vagy már felhasználták. Kérjen újat',
-  },
+  wrongCredentials: 401,
+  signUpClosed: 403,
+  emailTaken: 409,
+  shortPassword: 422,
+  noMail: 409,
+  linkDead: 403,
 });
 
 /** With this header the refresh token travels only in an HttpOnly cookie, out of reach of the page's scripts. */

@@ -2,9 +2,11 @@ import type { Conflict, DayEdit, Decision, Refusal } from './edit-schema';
 import { isLive } from './records';
 import type { AbsenceRequest, Mark, MarkValue } from './schema';
 
-/** One class, date and slot, as an edit finds it. All three collections are keyed by child id. */
+/** One class, date and slot, as an edit finds it. The collections are keyed by child id. */
 export interface Day {
   enrolled: ReadonlySet<string>;
+  /** The class that holds a child's record of the whole day, if there is one. */
+  heldBy: (childId: string) => string | undefined;
   marks: ReadonlyMap<string, Mark>;
   liveRequests: ReadonlyMap<string, Pick<AbsenceRequest, 'id' | 'reason' | 'note'>>;
 }
@@ -50,8 +52,8 @@ export function applyDayEdit(day: Day, edit: DayEdit, author: Author): DayOutcom
   const outcome: DayOutcome = { writes: [], conflicts: [], refused: [] };
 
   function admits(childId: string): boolean {
-    const held = day.marks.get(childId);
-    if (day.enrolled.has(childId) || (held?.classId === edit.classId && held.status !== null)) return true;
+    if (day.enrolled.has(childId) || day.heldBy(childId) === edit.classId) return true;
+    if (edit.slotId && day.marks.get(childId)?.status) return true;
     outcome.refused.push({ childId, code: 'notEnrolled' });
     return false;
   }
@@ -63,7 +65,7 @@ export function applyDayEdit(day: Day, edit: DayEdit, author: Author): DayOutcom
       reason: value.reason,
       note: value.note,
       childId,
-      classId: before?.status ? before.classId : edit.classId,
+      classId: edit.slotId ? edit.classId : (day.heldBy(childId) ?? edit.classId),
       date: edit.date,
       slotId: edit.slotId,
       wentHome: value.status === 'present' && (before?.wentHome ?? false),

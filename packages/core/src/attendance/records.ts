@@ -1,7 +1,7 @@
 import type { Weekdays } from '../institution/schema';
 import { openWeekdaysOn } from '../institution/weekdays';
 import { isWithin, weekdayOf, type LocalDate } from '../shared/dates';
-import type { AbsenceRequest, AttendanceRecord, MarkValue, Pupil } from './schema';
+import type { AbsenceRequest, AttendanceRecord, MarkValue, RegisterChild } from './schema';
 
 export type Standing = Pick<AttendanceRecord, 'status' | 'reason' | 'note' | 'approval'>;
 type RequestFacts = Pick<AbsenceRequest, 'approval' | 'reason' | 'note'>;
@@ -9,7 +9,7 @@ type RequestFacts = Pick<AbsenceRequest, 'approval' | 'reason' | 'note'>;
 export const isLive = (request: Pick<AbsenceRequest, 'approval'>): boolean =>
   request.approval === 'requested' || request.approval === 'approved';
 
-export const isEnrolled = (child: Pick<Pupil, 'spans'>, date: LocalDate): boolean =>
+export const isEnrolled = (child: Pick<RegisterChild, 'spans'>, date: LocalDate): boolean =>
   child.spans.some((span) => isWithin(date, span));
 
 export type OpeningDays = Weekdays & { closures: { from: LocalDate; to: LocalDate }[] };
@@ -34,6 +34,32 @@ export function standingOf(mark: MarkValue | undefined, covering: RequestFacts |
   if (approval === 'requested') return { status: 'absent', reason: mark.reason, note: mark.note, approval };
   const reason = mark.reason === 'other' ? request.reason : mark.reason;
   return { status: 'absent', reason, note: mark.note, approval: reason === request.reason ? 'approved' : 'none' };
+}
+
+export interface DayFacts {
+  /** The class in which the child is enrolled on that day. */
+  enrolledIn: string | undefined;
+  /** The class that holds the day's stored record, if there is one. */
+  heldBy: string | undefined;
+  /** A record of today or later follows the child's enrolment. An earlier one stays in its class. */
+  followsEnrolment: boolean;
+  /** Whether the location is open. Only `expected` depends on it. */
+  open?: boolean;
+  mark: MarkValue | undefined;
+  request: RequestFacts | undefined;
+}
+
+/**
+ * The one rule for a child's day: whether the child is expected, which class holds the day, and what its record says.
+ * The server stores the result after every change, and a device uses it to replay its queue.
+ */
+export function resolveDay({ enrolledIn, heldBy, followsEnrolment, open = false, mark, request }: DayFacts) {
+  const standing = standingOf(mark, request);
+  // A child who was marked today and then entered as a leaver may still be in the building, so the mark stays.
+  const classId = followsEnrolment
+    ? (enrolledIn ?? (mark?.status ? heldBy : undefined))
+    : ((standing && heldBy) ?? enrolledIn);
+  return { expected: open && enrolledIn !== undefined, classId, standing: classId ? standing : null };
 }
 
 /** `absent` leaves out the `excluded`, which are approved holidays. */

@@ -52,7 +52,10 @@ describe('edits', () => {
 
   function apply(day, deviceId, fields) {
     const edit = { id: 'edit', deviceId, classId: 'bees', date: '2027-03-01', slotId: null, ...fields };
-    const outcome = applyDayEdit(day, edit, { userId: 'réka', nextStamp: (previous = 0) => previous + 1 });
+    const outcome = applyDayEdit({ ...day, heldBy: () => undefined }, edit, {
+      userId: 'réka',
+      nextStamp: (previous = 0) => previous + 1,
+    });
     for (const { after } of outcome.writes) day.marks.set(after.childId, after);
     return outcome;
   }

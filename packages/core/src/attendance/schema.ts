@@ -5,63 +5,15 @@ import { defineFaults } from '../shared/faults';
 import { id, instant, localDate, localTime, weekday } from '../shared/fields';
 
 export const attendanceFaults = defineFaults({
-  chooseReason: { status: 422, en: 'Choose a reason', el: 'Επιλέξτε αιτία', cs: 'Vyberte důvod', hu: 'Válasszon okot' },
-  futureDate: {
-    status: 422,
-    en: 'A future day cannot be marked',
-    el: 'Δεν γίνεται καταχώριση για μελλοντική ημέρα',
-    cs: 'Budoucí den nelze označit',
-    hu: 'Jövőbeli napot nem lehet jelölni',
-  },
-  childTwice: {
-    status: 422,
-    en: 'A child is listed twice',
-    el: 'Ένα παιδί εμφανίζεται δύο φορές',
-    cs: 'Dítě je uvedeno dvakrát',
-    hu: 'Egy gyermek kétszer szerepel',
-  },
-  notEnrolled: {
-    status: 422,
-    en: 'The child is not in this class on that day',
-    el: 'Το παιδί δεν ανήκει στην τάξη εκείνη την ημέρα',
-    cs: 'Dítě ten den do této třídy nepatří',
-    hu: 'A gyermek azon a napon nem tagja ennek a csoportnak',
-  },
-  notPresent: {
-    status: 422,
-    en: 'The child is not marked present',
-    el: 'Το παιδί δεν έχει σημειωθεί ως παρόν',
-    cs: 'Dítě není označeno jako přítomné',
-    hu: 'A gyermek nincs jelenlévőként jelölve',
-  },
-  unknownSlot: {
-    status: 422,
-    en: 'The class has no such lesson on that day',
-    el: 'Η τάξη δεν έχει αυτό το μάθημα εκείνη την ημέρα',
-    cs: 'Třída ten den takovou hodinu nemá',
-    hu: 'A csoportnak aznap nincs ilyen órája',
-  },
-  notYourEdit: {
-    status: 403,
-    en: 'Somebody else made this change',
-    el: 'Την αλλαγή την έκανε άλλος χρήστης',
-    cs: 'Tuto změnu provedl někdo jiný',
-    hu: 'Ezt a módosítást valaki más végezte',
-  },
-  requestWithdrawn: {
-    status: 409,
-    en: 'The parent withdrew this request',
-    el: 'Ο γονέας απέσυρε το αίτημα',
-    cs: 'Rodič vzal omluvenku zpět',
-    hu: 'A szülő visszavonta a kérelmet',
-  },
-  requestOverlaps: {
-    status: 409,
-    en: 'Another request already covers some of these days',
-    el: 'Άλλο αίτημα καλύπτει ήδη κάποιες από αυτές τις ημέρες',
-    cs: 'Některé z těchto dnů už pokrývá jiná omluvenka',
-    hu: 'E napok egy részére már van másik kérelem',
-  },
+  chooseReason: 422,
+  futureDate: 422,
+  childTwice: 422,
+  notEnrolled: 422,
+  notPresent: 422,
+  unknownSlot: 422,
+  notYourEdit: 403,
+  requestWithdrawn: 409,
+  requestOverlaps: 409,
 });
 
 export const REASONS = ['sick', 'holiday', 'homeDay', 'other'] as const;
@@ -122,7 +74,7 @@ export const absenceRequestSchema = z.object({
 });
 export type AbsenceRequest = z.output<typeof absenceRequestSchema>;
 
-/** A child's attendance on a day or in a slot, derived from the staff mark and the live request. */
+/** A child's attendance on a day or in a slot, as it follows from the staff mark and the live request. */
 export const attendanceRecordSchema = z.object({
   /** The same for one child, date and slot, whatever it is derived from. */
   id,
@@ -140,18 +92,20 @@ export const attendanceRecordSchema = z.object({
 });
 export type AttendanceRecord = z.output<typeof attendanceRecordSchema>;
 
-export const pupilSchema = z.object({
+export const registerChildSchema = z.object({
   id,
   firstName: z.string(),
   lastName: z.string(),
   birthDate: localDate,
   /** When the child is enrolled in this class. A null end is open. */
   spans: z.array(z.object({ from: localDate, to: localDate.nullable() })),
+  /** Set for a child who is leaving the institution, and not for one who only moves to another class. */
+  lastDay: localDate.nullable().default(null),
   contacts: z.array(contactSchema),
 });
-export type Pupil = z.output<typeof pupilSchema>;
+export type RegisterChild = z.output<typeof registerChildSchema>;
 
-export const lessonSchema = z.object({
+export const registerSlotSchema = z.object({
   id,
   weekday,
   startTime: localTime,
@@ -161,7 +115,7 @@ export const lessonSchema = z.object({
   teacherName: z.string().nullable(),
   remoteUrl: z.string().nullable(),
 });
-export type Lesson = z.output<typeof lessonSchema>;
+export type RegisterSlot = z.output<typeof registerSlotSchema>;
 
 /** Everything needed to show and mark a class offline, from `from` to `to`. */
 export const registerSchema = z.object({
@@ -171,14 +125,16 @@ export const registerSchema = z.object({
   from: localDate,
   to: localDate,
   /** Everyone enrolled on or after `from`, and anyone else with a mark or request below. */
-  children: z.array(pupilSchema),
+  children: z.array(registerChildSchema),
   /** This class's marks with their tombstones, and marks that another class holds for days enrolled here. */
   marks: z.array(markSchema),
+  /** Requested days that nobody marked, and that a back-dated move or leaving left with their earlier class. */
+  keptDays: z.array(z.object({ childId: id, date: localDate, classId: id })).default([]),
   /** Every waiting request, and the others that end on or after `from`. */
   requests: z.array(absenceRequestSchema),
   ...weekdaysSchema.shape,
   /** The location's closures that end on or after `from`. */
   closures: z.array(z.object({ id, from: localDate, to: localDate, name: z.string() })),
-  slots: z.array(lessonSchema),
+  slots: z.array(registerSlotSchema),
 });
 export type Register = z.output<typeof registerSchema>;

@@ -85,6 +85,6 @@ export function hasLeftBy(stays: Stays, date: LocalDate): boolean {
   return !last || (last.to !== null && last.to < date);
 }
 
-/** A plan may bill ahead of a child's first day, but not after she left, even if she comes back later. */
+/** A plan may bill ahead of a child's first day, but not after a leaving, even if the child comes back later. */
 export const isBillable = (stays: Stays, date: LocalDate) =>
   stays.some((stay, position) => isWithin(date, stay) || (position === 0 && date < stay.from));

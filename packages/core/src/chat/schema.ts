@@ -4,24 +4,12 @@ import { defineFaults } from '../shared/faults';
 import { id, instant, text } from '../shared/fields';
 
 export const MAX_MESSAGE_LENGTH = 5000;
-const MAX_EMERGENCY_LENGTH = 500;
+export const MAX_EMERGENCY_LENGTH = 500;
 export const SMS_PER_DAY = 5;
 
 export const chatFaults = defineFaults({
-  smsLimit: {
-    status: 429,
-    en: "The thread is open, but a number has had today's five emergency SMS. Call it instead",
-    el: 'Η συνομιλία άνοιξε, αλλά ένας αριθμός έχει ήδη λάβει τα πέντε σημερινά επείγοντα SMS. Καλέστε τον',
-    cs: 'Konverzace je založena, ale jedno z čísel už dnes dostalo pět nouzových SMS. Zavolejte na něj',
-    hu: 'A beszélgetés elindult, de az egyik szám ma már megkapta az öt vészhelyzeti SMS-t. Hívja fel',
-  },
-  clientIdUsed: {
-    status: 409,
-    en: 'Another message was already sent in its place. Send this one again',
-    el: 'Έχει ήδη σταλεί άλλο μήνυμα στη θέση του. Στείλτε το ξανά',
-    cs: 'Místo této zprávy už odešla jiná. Odešlete ji znovu',
-    hu: 'Ehelyett már elment egy másik üzenet. Küldje el újra',
-  },
+  smsLimit: 429,
+  clientIdUsed: 409,
 });
 
 export const messageSchema = z.object({
@@ -43,7 +31,7 @@ export const conversationSchema = z.object({
   id,
   childId: id,
   childName: z.string(),
-  /** The child's present class, whose channel carries the thread's events. Her last class once she has left. */
+  /** The child's present class, whose channel carries the thread's events. After a leaving it is the last class. */
   chatChannelId: id,
   className: z.string(),
   timeZone: z.string(),

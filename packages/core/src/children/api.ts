@@ -40,7 +40,7 @@ export const childrenApi = {
   move: endpoint({
     method: 'POST',
     path: '/children/moves',
-    summary: 'From a day on, children are in a class or have left. It replaces whatever was planned from that day',
+    summary: 'From a day on, children are in a class or have left. A planned leaving stands unless `bringBack` is set',
     access: 'manager',
     body: moveSchema,
     response: listOf(childSchema),

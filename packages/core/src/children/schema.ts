@@ -6,55 +6,13 @@ export const MAX_CONTACTS = 4;
 const MAX_MOVED = 2000;
 
 export const childFaults = defineFaults({
-  emailOrPhone: {
-    status: 422,
-    en: 'Give an email or a phone number',
-    el: 'Δώστε email ή τηλέφωνο',
-    cs: 'Zadejte e-mail nebo telefon',
-    hu: 'Adjon meg e-mail-címet vagy telefonszámot',
-  },
-  badPhone: {
-    status: 422,
-    en: 'This is not a phone number. Start a foreign one with +',
-    el: 'Δεν είναι αριθμός τηλεφώνου. Για το εξωτερικό ξεκινήστε με +',
-    cs: 'Toto není telefonní číslo. Zahraniční začněte znakem +',
-    hu: 'Ez nem telefonszám. A külföldit + jellel kezdje',
-  },
-  knownByOtherEmail: {
-    status: 422,
-    en: 'This person is already a contact, with another email. Leave this empty for now: you can change it once the child is saved',
-    el: 'Το άτομο είναι ήδη επαφή, με άλλο email. Αφήστε το κενό προς το παρόν: θα μπορείτε να το αλλάξετε μετά την αποθήκευση',
-    cs: 'Tato osoba už je mezi kontakty, s jiným e-mailem. Nechte pole zatím prázdné: po uložení dítěte půjde e-mail změnit',
-    hu: 'Ez a személy már kapcsolattartó, másik e-mail-címmel. Egyelőre hagyja üresen: a gyermek mentése után módosíthatja',
-  },
-  knownByOtherPhone: {
-    status: 422,
-    en: 'This person is already a contact, with another number. Leave this empty for now: you can change it once the child is saved',
-    el: 'Το άτομο είναι ήδη επαφή, με άλλο τηλέφωνο. Αφήστε το κενό προς το παρόν: θα μπορείτε να το αλλάξετε μετά την αποθήκευση',
-    cs: 'Tato osoba už je mezi kontakty, s jiným číslem. Nechte pole zatím prázdné: po uložení dítěte půjde číslo změnit',
-    hu: 'Ez a személy már kapcsolattartó, másik telefonszámmal. Egyelőre hagyja üresen: a gyermek mentése után módosíthatja',
-  },
-  bornInFuture: {
-    status: 422,
-    en: 'The date of birth is in the future',
-    el: 'Η ημερομηνία γέννησης είναι στο μέλλον',
-    cs: 'Datum narození je v budoucnosti',
-    hu: 'A születési dátum a jövőben van',
-  },
-  startsAfterEnd: {
-    status: 422,
-    en: 'This is after the child’s last day in the first class',
-    el: 'Είναι μετά την τελευταία ημέρα του παιδιού στην πρώτη του τάξη',
-    cs: 'To je až po posledním dni dítěte v jeho první třídě',
-    hu: 'Ez későbbi, mint a gyermek utolsó napja az első csoportjában',
-  },
-  classChangesByMove: {
-    status: 422,
-    en: 'The child is in another class. Change a class with a dated move',
-    el: 'Το παιδί είναι σε άλλη τάξη. Η τάξη αλλάζει με μεταφορά από συγκεκριμένη ημερομηνία',
-    cs: 'Dítě je v jiné třídě. Třídu změníte přesunem k určitému dni',
-    hu: 'A gyermek másik csoportban van. Csoportot dátumhoz kötött áthelyezéssel válthat',
-  },
+  emailOrPhone: 422,
+  badPhone: 422,
+  knownByOtherEmail: 422,
+  knownByOtherPhone: 422,
+  bornInFuture: 422,
+  startsAfterEnd: 422,
+  classChangesByMove: 422,
 });
 
 export const contactSchema = z.object({
@@ -80,7 +38,7 @@ export const childSchema = z.object({
 });
 export type Child = z.output<typeof childSchema>;
 
-/** A stay in a class. A null end is open. */
+/** A period in a class. A null end is open. */
 const enrolmentSchema = z.object({ classId: id, from: localDate, to: localDate.nullable() });
 export type Enrolment = z.output<typeof enrolmentSchema>;
 
@@ -100,7 +58,7 @@ export type Leaver = z.output<typeof leaverSchema>;
 
 export const contactInputSchema = z
   .object({
-    /** Names one of the child's contacts, to edit her. */
+    /** Names one of the child's contacts, to edit that contact. */
     id: id.optional(),
     name: line(),
     email: blankable(email),
@@ -135,5 +93,7 @@ export const moveSchema = z.object({
   classId: id.nullable(),
   /** The first day of the change. */
   from: localDate,
+  /** Ends a planned leaving, which a move otherwise keeps. */
+  bringBack: z.boolean().optional(),
 });
 export type Move = z.output<typeof moveSchema>;

@@ -6,13 +6,7 @@ import { id, instant } from '../shared/fields';
 export const DAYS_UNTIL_ERASURE = 7;
 
 export const deletionFaults = defineFaults({
-  successorNeeded: {
-    status: 409,
-    en: 'You are the only manager. Name a successor, or confirm erasing the institution',
-    el: 'Είστε το μόνο μέλος της διεύθυνσης. Ορίστε διάδοχο ή επιβεβαιώστε τη διαγραφή της μονάδας',
-    cs: 'Jste jediný člen vedení. Určete nástupce, nebo potvrďte výmaz instituce',
-    hu: 'Ön az egyetlen vezető. Nevezzen meg utódot, vagy erősítse meg az intézmény törlését',
-  },
+  successorNeeded: 409,
 });
 
 export const deletionRequestSchema = z.object({
@@ -29,7 +23,7 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.output<typeof deletionRequestSchema>;
 
-/** What the only manager must add: the member who takes over, or that the institution goes with her. */
+/** What the only manager must add: the member who takes over, or that the institution is erased too. */
 export const ownRequestSchema = z
   .object({ successorId: id.optional(), eraseInstitution: z.boolean().default(false) })
   .refine((body) => !(body.successorId && body.eraseInstitution), { path: ['successorId'], message: 'badValue' });

@@ -88,7 +88,7 @@ export const eventsApi = {
     ...forParents,
     method: 'GET',
     path: '/parent/events',
-    summary: "A parent's invitations, each with her answer and the latest reminder",
+    summary: "A parent's invitations, each with the answer and the latest reminder",
     query: pageSchema,
     response: listOf(invitationSchema),
   }),

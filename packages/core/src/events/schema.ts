@@ -49,7 +49,7 @@ export type SchoolEvent = z.output<typeof eventSchema>;
 
 export const eventDetailSchema = eventSchema.extend({
   counts: z.object({ yes: z.int(), no: z.int(), noAnswer: z.int() }),
-  /** Whether the caller may change it and send reminders: all of its classes are hers. */
+  /** Whether the caller may change it and send reminders: all of its classes are the caller's. */
   editable: z.boolean(),
   remindedAt: instant.nullable(),
 });
@@ -72,46 +72,10 @@ export const invitationSchema = occasionSchema.extend({
 export type Invitation = z.output<typeof invitationSchema>;
 
 export const eventFaults = defineFaults({
-  badDateTime: {
-    status: 422,
-    en: 'Enter a real date and time',
-    el: 'Γράψτε υπαρκτή ημερομηνία και ώρα',
-    cs: 'Zadejte platné datum a čas',
-    hu: 'Létező dátumot és időpontot adjon meg',
-  },
-  skippedTime: {
-    status: 422,
-    en: 'The clocks skip this time on that day',
-    el: 'Αυτή η ώρα δεν υπάρχει εκείνη την ημέρα, λόγω αλλαγής της ώρας',
-    cs: 'Tento čas v ten den kvůli změně času neexistuje',
-    hu: 'Ez az időpont aznap az óraátállítás miatt kimarad',
-  },
-  deadlineAfterEnd: {
-    status: 422,
-    en: 'The deadline is after the event ends',
-    el: 'Η προθεσμία είναι μετά τη λήξη της εκδήλωσης',
-    cs: 'Termín pro odpověď je až po skončení akce',
-    hu: 'A határidő az esemény vége utánra esik',
-  },
-  mixedTimeZones: {
-    status: 422,
-    en: 'Choose classes that are in one time zone',
-    el: 'Επιλέξτε τάξεις της ίδιας ζώνης ώρας',
-    cs: 'Vyberte třídy ze stejného časového pásma',
-    hu: 'Azonos időzónában lévő csoportokat válasszon',
-  },
-  answersClosed: {
-    status: 409,
-    en: 'The time for answers is over',
-    el: 'Η προθεσμία για απαντήσεις έληξε',
-    cs: 'Čas na odpovědi už vypršel',
-    hu: 'A válaszadási határidő lejárt',
-  },
-  justReminded: {
-    status: 429,
-    en: 'These parents were already reminded within the last hour',
-    el: 'Αυτοί οι γονείς έλαβαν ήδη υπενθύμιση την τελευταία ώρα',
-    cs: 'Tito rodiče už během poslední hodiny připomínku dostali',
-    hu: 'Ezek a szülők az elmúlt egy órában már kaptak emlékeztetőt',
-  },
+  badDateTime: 422,
+  skippedTime: 422,
+  deadlineAfterEnd: 422,
+  mixedTimeZones: 422,
+  answersClosed: 409,
+  justReminded: 429,
 });

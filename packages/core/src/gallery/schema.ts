@@ -3,7 +3,6 @@ import { mediaSchema } from '../media/schema';
 import { audienceFields, audienceSchema, checkAudience } from '../shared/audience';
 import { defineFaults } from '../shared/faults';
 import { id, instant, line } from '../shared/fields';
-import { defineStrings } from '../shared/strings';
 
 export const MAX_ALBUM_ITEMS = 100;
 export const ALBUM_KINDS = ['image', 'video'] as const;
@@ -38,21 +37,5 @@ export const newAlbumSchema = fields
 export const albumCursor = z.string().regex(/^[\dT:.Z-]{24}_[\da-f-]{36}$/);
 
 export const galleryFaults = defineFaults({
-  albumFull: {
-    status: 422,
-    en: `An album holds at most ${MAX_ALBUM_ITEMS} items`,
-    el: `Ένα άλμπουμ χωράει έως ${MAX_ALBUM_ITEMS} αρχεία`,
-    cs: `Do alba se vejde nejvýše ${MAX_ALBUM_ITEMS} položek`,
-    hu: `Egy albumba legfeljebb ${MAX_ALBUM_ITEMS} elem fér`,
-  },
-});
-
-export const albumWords = defineStrings('albumWords', {
-  albums: { en: 'Albums', el: 'Άλμπουμ', cs: 'Alba', hu: 'Albumok' },
-  items: {
-    en: { one: '{{count}} item', other: '{{count}} items' },
-    el: { one: '{{count}} αρχείο', other: '{{count}} αρχεία' },
-    cs: { one: '{{count}} položka', few: '{{count}} položky', other: '{{count}} položek' },
-    hu: '{{count}} elem',
-  },
+  albumFull: 422,
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { LANGUAGES } from '../shared/strings';
+import { LANGUAGES } from '../locales/languages';
 import { averageOf, gradeText, readGrade, SCALE_VALUES } from './scales';
 import { SCALES } from './schema';
 

@@ -1,15 +1,9 @@
-import { defineStrings, LANGUAGES, type Language } from '../shared/strings';
+import { LANGUAGE_TABLE, LANGUAGES, type Language } from '../locales/languages';
+import { translator } from '../locales/translator';
 import { searchable } from '../shared/text';
 import type { Scale } from './schema';
 
 const QUALIFIERS = ['excellent', 'good', 'sufficient', 'needsSupport'] as const;
-
-const qualifierNames = defineStrings('qualifiers', {
-  excellent: { en: 'Excellent', el: 'Άριστα', cs: 'Výborně', hu: 'Kiváló' },
-  good: { en: 'Good', el: 'Καλά', cs: 'Dobře', hu: 'Jó' },
-  sufficient: { en: 'Sufficient', el: 'Επαρκώς', cs: 'Dostatečně', hu: 'Megfelelő' },
-  needsSupport: { en: 'Needs support', el: 'Χρειάζεται στήριξη', cs: 'Potřebuje podporu', hu: 'Támogatást igényel' },
-});
 
 /** The values as they are stored. */
 export const SCALE_VALUES: Record<Scale, readonly string[]> = {
@@ -26,7 +20,7 @@ const GREEK_TWINS: Record<string, string> = { A: 'α', B: 'β', E: 'ε' };
 
 export function gradeText(value: string, language: Language): string {
   const qualifier = QUALIFIERS.find((each) => each === value);
-  return qualifier ? qualifierNames.in(language)(qualifier) : value;
+  return qualifier ? translator('qualifiers', language)(qualifier) : value;
 }
 
 function spellingsOf(scale: Scale, value: string): string[] {
@@ -56,4 +50,6 @@ export function averageOf(sum: number, count: number): string | null {
 }
 
 export const averageText = (average: string | null, language: Language): string =>
-  average?.replace('.', language === 'en' ? '.' : ',') ?? '–';
+  average === null
+    ? '–'
+    : Number(average).toLocaleString(LANGUAGE_TABLE[language].locale, { minimumFractionDigits: 2 });

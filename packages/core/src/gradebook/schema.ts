@@ -46,32 +46,8 @@ export type GradedAssessment = Gradebook['items'][number];
 export type GradedChild = Gradebook['children'][number];
 
 export const gradebookFaults = defineFaults({
-  notOneToTen: {
-    status: 422,
-    en: 'Enter a whole number from 1 to 10',
-    el: 'Γράψτε έναν ακέραιο από 1 έως 10',
-    cs: 'Zadejte celé číslo od 1 do 10',
-    hu: '1 és 10 közötti egész számot adjon meg',
-  },
-  notALetter: {
-    status: 422,
-    en: 'Enter a letter from A to F',
-    el: 'Γράψτε ένα λατινικό γράμμα από A έως F',
-    cs: 'Zadejte písmeno od A do F',
-    hu: 'A és F közötti betűt adjon meg',
-  },
-  notAQualifier: {
-    status: 422,
-    en: 'Enter Excellent, Good, Sufficient or Needs support',
-    el: 'Γράψτε Άριστα, Καλά, Επαρκώς ή Χρειάζεται στήριξη',
-    cs: 'Zadejte Výborně, Dobře, Dostatečně nebo Potřebuje podporu',
-    hu: 'Ezek egyikét adja meg: Kiváló, Jó, Megfelelő, Támogatást igényel',
-  },
-  scaleInUse: {
-    status: 422,
-    en: 'The scale cannot change while the assessment has grades',
-    el: 'Η κλίμακα δεν αλλάζει όσο η αξιολόγηση έχει βαθμούς',
-    cs: 'Stupnici nelze změnit, dokud jsou u hodnocení známky',
-    hu: 'A skála nem módosítható, amíg az értékelésben jegyek vannak',
-  },
+  notOneToTen: 422,
+  notALetter: 422,
+  notAQualifier: 422,
+  scaleInUse: 422,
 });

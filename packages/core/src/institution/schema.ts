@@ -5,27 +5,9 @@ import { blankable, id, instant, line, localDate, weekday } from '../shared/fiel
 import { MODULES } from '../shared/modules';
 
 export const institutionFaults = defineFaults({
-  alreadyMember: {
-    status: 409,
-    en: 'This account already belongs to an institution',
-    el: 'Ο λογαριασμός ανήκει ήδη σε μια σχολική μονάδα',
-    cs: 'Tento účet už patří k jiné instituci',
-    hu: 'Ez a fiók már tartozik egy intézményhez',
-  },
-  badCurrency: {
-    status: 422,
-    en: 'Enter a three-letter code such as EUR',
-    el: 'Γράψτε έναν κωδικό τριών γραμμάτων, όπως EUR',
-    cs: 'Zadejte třípísmenný kód, například CZK',
-    hu: 'Hárombetűs kódot adjon meg, például HUF',
-  },
-  badTimeZone: {
-    status: 422,
-    en: 'Choose a time zone such as Europe/Prague',
-    el: 'Επιλέξτε ζώνη ώρας, όπως Europe/Athens',
-    cs: 'Vyberte časové pásmo, například Europe/Prague',
-    hu: 'Válasszon időzónát, például Europe/Budapest',
-  },
+  alreadyMember: 409,
+  badCurrency: 422,
+  badTimeZone: 422,
 });
 
 const timeZone = line(64).refine((zone) => {

@@ -1,11 +1,4 @@
-import { defineStrings, LOCALES, type Language } from '../shared/strings';
-
-export const mediaWords = defineStrings('mediaWords', {
-  image: { en: 'Photo', el: 'Φωτογραφία', cs: 'Fotka', hu: 'Fénykép' },
-  video: { en: 'Video', el: 'Βίντεο', cs: 'Video', hu: 'Videó' },
-  audio: { en: 'Recording', el: 'Ηχογράφηση', cs: 'Nahrávka', hu: 'Hangfelvétel' },
-  document: { en: 'Document', el: 'Έγγραφο', cs: 'Dokument', hu: 'Dokumentum' },
-});
+import { LANGUAGE_TABLE, type Language } from '../locales/languages';
 
 /** 70 seconds read `1:10`. */
 export const clockText = (seconds: number) =>
@@ -13,5 +6,5 @@ export const clockText = (seconds: number) =>
 
 export function sizeText(bytes: number, language: Language) {
   if (bytes < 1000 * 2 ** 10) return `${Math.ceil(bytes / 2 ** 10)} kB`;
-  return `${(bytes / 2 ** 20).toLocaleString(LOCALES[language], { maximumFractionDigits: 1 })} MB`;
+  return `${(bytes / 2 ** 20).toLocaleString(LANGUAGE_TABLE[language].locale, { maximumFractionDigits: 1 })} MB`;
 }

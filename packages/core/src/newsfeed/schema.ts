@@ -26,20 +26,8 @@ export const POST_FILES: Partial<Record<PostType, { kind: MediaKind; most: numbe
 };
 
 export const postFaults = defineFaults({
-  fileMissing: {
-    status: 422,
-    en: 'Attach something first',
-    el: 'Επισυνάψτε πρώτα κάτι',
-    cs: 'Nejdřív něco přiložte',
-    hu: 'Előbb csatoljon valamit',
-  },
-  automaticPost: {
-    status: 409,
-    en: 'This post follows its event or lesson, and cannot be edited here',
-    el: 'Η ανάρτηση προέρχεται από εκδήλωση ή μάθημα και δεν τροποποιείται εδώ',
-    cs: 'Tento příspěvek patří k akci nebo výuce a tady ho upravit nelze',
-    hu: 'Ez a bejegyzés eseményhez vagy órához tartozik, itt nem szerkeszthető',
-  },
+  fileMissing: 422,
+  automaticPost: 409,
 });
 
 const body = text(MAX_BODY_LENGTH);
@@ -100,7 +88,7 @@ export const postSchema = audienceSchema.extend({
   type: z.enum(POST_TYPES),
   body: z.string(),
   url: z.string().nullable(),
-  /** In the order of `childIds`. A parent gets both for her own children only. */
+  /** In the order of `childIds`. A parent gets both for the family's own children only. */
   childNames: z.array(z.string()),
   mediaIds: z.array(id),
   media: z.array(mediaSchema),

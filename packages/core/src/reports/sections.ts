@@ -1,12 +1,9 @@
-import { attendanceWords } from '../attendance/strings';
-import { eventWords } from '../events/strings';
-import { sheetStrings } from '../oversight/strings';
+import { translator } from '../locales/translator';
 import { colors } from '../shared/colors';
 import type { LocalDate } from '../shared/dates';
 import type { Formats } from '../shared/format';
 import { formatMoney } from '../shared/money';
 import type { ActivityReport, AttendanceReport, FinancialReport } from './api';
-import { reportStrings } from './strings';
 
 export interface Chart {
   labels: string[];
@@ -29,10 +26,10 @@ const AMOUNTS = [
   { kind: 'overdue', color: colors.bad },
 ] as const;
 
-const totalLabel = ({ language }: Formats) => sheetStrings.in(language)('total');
+const totalLabel = ({ language }: Formats) => translator('monthSheet', language)('total');
 
 export function invoicesSection({ items, total, currency }: FinancialReport, formats: Formats): Section {
-  const t = reportStrings.in(formats.language);
+  const t = translator('reports', formats.language);
   const title = t('invoices');
   if (Object.values(total).every((amount) => Number(amount) === 0)) return { title, note: t('noInvoices') };
   const money = (amount: string) => formatMoney(amount, currency, formats.language);
@@ -66,7 +63,7 @@ export function attendanceSection(
   formats: Formats,
   locations: readonly { id: string; name: string }[],
 ): Section {
-  const t = reportStrings.in(formats.language);
+  const t = translator('reports', formats.language);
   const title = t('attendance');
   if (items.length === 0) return { title, note: t('noClasses') };
   const withLessons = total.lessons.rate !== null;
@@ -80,7 +77,7 @@ export function attendanceSection(
     [className, locations.find(({ id }) => id === locationId)?.name, archived && t('archived')]
       .filter(Boolean)
       .join(' · ');
-  const rate = attendanceWords.in(formats.language)('rate');
+  const rate = translator('attendanceWords', formats.language)('rate');
   return {
     title,
     table: {
@@ -95,7 +92,7 @@ export function attendanceSection(
 }
 
 export function postsSection({ weeks }: ActivityReport, formats: Formats): Section {
-  const t = reportStrings.in(formats.language);
+  const t = translator('reports', formats.language);
   const title = t('postsPerWeek');
   const values = weeks.map(({ posts }) => posts);
   const total = values.reduce((sum, posts) => sum + posts, 0);
@@ -115,8 +112,8 @@ export function postsSection({ weeks }: ActivityReport, formats: Formats): Secti
 }
 
 export function rsvpSection({ rsvps }: ActivityReport, formats: Formats): Section {
-  const t = reportStrings.in(formats.language);
-  const words = eventWords.in(formats.language);
+  const t = translator('reports', formats.language);
+  const words = translator('eventWords', formats.language);
   const title = t('rsvps');
   if (rsvps.rate === null) return { title, note: t('noInvitations') };
   const counts = (['yes', 'no', 'noAnswer'] as const).map((key) => ({ label: words(key), value: String(rsvps[key]) }));

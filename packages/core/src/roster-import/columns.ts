@@ -5,7 +5,7 @@ import { CONTACT_NUMBERS, contactRole, type ChildField, type ContactField, type 
 
 type Labelled = Label & { at: number };
 
-/** One adult's columns. `key` is how the headers call her, such as `mother1` or `parent2`. */
+/** One adult's columns. `key` is how the headers call that adult, such as `mother1` or `parent2`. */
 interface Adult {
   key: string;
   at: number;
@@ -35,7 +35,7 @@ function childColumns(labels: Labelled[]): Partial<Record<ChildField, Labelled>>
   const isOutranked = fullName?.who && fullName.field !== 'person' && !firstName?.who && !lastName?.who;
   if (isOutranked) return { ...rest, fullName };
   if (firstName && lastName) return { ...rest, firstName, lastName };
-  // `Name` beside `First name` alone may be the family name or the whole: that is for her to say.
+  // `Name` beside `First name` alone may be the family name or the whole: that is for the manager to say.
   return fullName && !(find('firstName') && fullName.field === 'name')
     ? { ...rest, fullName }
     : { ...rest, firstName, lastName };

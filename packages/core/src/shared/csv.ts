@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
-import type { Language } from './strings';
+import type { Language } from '../locales/languages';
 
 export type CsvCell = string | number | null;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { LANGUAGES } from '../locales/languages';
 import { daysBetween, type DateRange, type LocalDate } from './dates';
 import { faults, type Fault } from './faults';
-import { LANGUAGES } from './strings';
 import { tidy } from './text';
 
 // Every issue's message is a fault code, which the form and the server both turn into text.

@@ -1,5 +1,5 @@
+import { LANGUAGE_TABLE, type Language } from '../locales/languages';
 import { addDays, atUtcMidnight, type DateRange, type LocalDate } from './dates';
-import { LOCALES, type Language } from './strings';
 
 const DATE_STYLES = {
   /** 04/03/2027 */
@@ -32,7 +32,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 export type Formats = ReturnType<typeof createFormats>;
 
 function createFormats(language: Language) {
-  const locale = LOCALES[language];
+  const locale = LANGUAGE_TABLE[language].locale;
   const formatters = new Map<string, Intl.DateTimeFormat>();
   const collator = new Intl.Collator(locale, { numeric: true });
   const percent = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 1 });

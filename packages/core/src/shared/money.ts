@@ -1,5 +1,5 @@
 import bigInt, { type BigInteger } from 'big-integer';
-import { LOCALES, type Language } from './strings';
+import { LANGUAGE_TABLE, type Language } from '../locales/languages';
 
 /*
  * An amount travels as a decimal string with a point, and is stored in minor units: hundredths, in every currency.
@@ -53,7 +53,8 @@ function format(decimal: string, language: Language, currency?: string) {
   const key = `${language} ${currency}`;
   const money = currency ? ({ style: 'currency', currency, minimumFractionDigits: 2 } as const) : {};
   const formatter =
-    formatters.get(key) ?? new Intl.NumberFormat(LOCALES[language], { ...money, maximumFractionDigits: 3 });
+    formatters.get(key) ??
+    new Intl.NumberFormat(LANGUAGE_TABLE[language].locale, { ...money, maximumFractionDigits: 3 });
   formatters.set(key, formatter);
   return formatter.format(Number(decimal));
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { LANGUAGE_TABLE } from '../locales/languages';
 import { addDays, atUtcMidnight } from './dates';
-import { LOCALES } from './strings';
 import { readTypedDate } from './typed-date';
 
 it.each([
@@ -34,7 +34,7 @@ it('reads a two-digit year only when told the latest one', () => {
 });
 
 it('reads back whatever the four languages write', () => {
-  const styles = [...Object.values(LOCALES), 'en-US'].flatMap((locale) =>
+  const styles = [...Object.values(LANGUAGE_TABLE).map(({ locale }) => locale), 'en-US'].flatMap((locale) =>
     (['short', 'medium', 'long', 'full'] as const).map((dateStyle) => ({
       format: new Intl.DateTimeFormat(locale, { dateStyle, timeZone: 'UTC' }),
       order: locale === 'en-US' ? ('mdy' as const) : ('dmy' as const),

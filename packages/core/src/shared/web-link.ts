@@ -1,16 +1,5 @@
 import * as z from 'zod';
-import { defineFaults } from './faults';
 import { line } from './fields';
-
-defineFaults({
-  badLink: {
-    status: 422,
-    en: 'Enter a web address like https://example.com',
-    el: 'Γράψτε μια διεύθυνση ιστού όπως https://example.com',
-    cs: 'Zadejte webovou adresu ve tvaru https://example.com',
-    hu: 'Ilyen formájú webcímet adjon meg: https://example.com',
-  },
-});
 
 const BARE_HOST = /^[^\s/:@.]+(\.[^\s/:@.]+)+(:\d+)?([/?#]|$)/;
 

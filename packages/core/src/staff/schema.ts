@@ -3,34 +3,10 @@ import { defineFaults } from '../shared/faults';
 import { email, id, instant } from '../shared/fields';
 
 export const staffFaults = defineFaults({
-  alreadyOnStaff: {
-    status: 409,
-    en: 'This person is already on the staff list',
-    el: 'Το άτομο είναι ήδη στη λίστα προσωπικού',
-    cs: 'Tato osoba už je v seznamu zaměstnanců',
-    hu: 'Ez a személy már szerepel a munkatársak között',
-  },
-  lastManager: {
-    status: 409,
-    en: 'This is the only manager. Make somebody else a manager first',
-    el: 'Είναι το μόνο μέλος της διεύθυνσης. Ορίστε πρώτα κάποιο άλλο',
-    cs: 'Toto je jediný člen vedení. Nejprve jmenujte dalšího',
-    hu: 'Ő az egyetlen vezető. Előbb nevezzen ki másik vezetőt',
-  },
-  alreadyJoined: {
-    status: 409,
-    en: 'This person has already joined',
-    el: 'Το άτομο έχει ήδη αποδεχτεί την πρόσκληση',
-    cs: 'Tato osoba už pozvánku přijala',
-    hu: 'Ez a személy már csatlakozott',
-  },
-  notJoined: {
-    status: 409,
-    en: 'This person has not joined yet',
-    el: 'Το άτομο δεν έχει αποδεχτεί ακόμη την πρόσκληση',
-    cs: 'Tato osoba pozvánku zatím nepřijala',
-    hu: 'Ez a személy még nem csatlakozott',
-  },
+  alreadyOnStaff: 409,
+  lastManager: 409,
+  alreadyJoined: 409,
+  notJoined: 409,
 });
 
 export const role = z.enum(['manager', 'teacher']);

@@ -1,13 +1,14 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 
 export const access = [
-  { endpoint: accountsApi.profile, own: true },
-  { endpoint: accountsApi.update, own: true, input: () => ({ body: { language: 'en' } }) },
-  { endpoint: accountsApi.identity, own: true },
+  { endpoint: accountsApi.profile, role: 'account', own: true },
+  { endpoint: accountsApi.update, role: 'account', own: true, input: () => ({ body: { language: 'en' } }) },
+  { endpoint: accountsApi.identity, role: 'account', own: true },
   {
     endpoint: accountsApi.connectIdentity,
+    role: 'account',
     input: ({ teacher }) => ({ body: { attempt: teacher.userId, answer: 'x' } }),
   },
-  // Knowing a member's id is not knowing her link.
-  { endpoint: accountsApi.join, input: ({ teacher }) => ({ body: { token: teacher.memberId } }) },
+  // Knowing a member's id is not knowing the member's link.
+  { endpoint: accountsApi.join, role: 'account', input: ({ teacher }) => ({ body: { token: teacher.memberId } }) },
 ];

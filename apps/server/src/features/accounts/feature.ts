@@ -1,16 +1,14 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { faults } from '@rollbook/core/shared/faults';
-import { loadWorkspace } from '#features/institution/workspace';
-import { acceptInvitation } from '#features/staff/invitations';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { canMail } from '#platform/outbox/mail';
-import { addressOf, rateLimitsMigration, spend } from '#platform/rate-limit';
+import { addressOf, spend } from '#platform/rate-limit';
 import { cookieToken, dropCookie, handOver } from './cookie';
+import { acceptInvitation } from './join';
 import { LIMITS } from './limits';
 import { describeLink } from './links';
 import { connectIdentity, isConnected, signInWithOidc } from './oidc/identities';
-import { oidcMigration } from './oidc/migration';
 import { providerName, returnAddress, startAttempt } from './oidc/provider';
 import { purgeJob } from './purge';
 import { mailResetLink, resetPassword } from './reset';
@@ -18,7 +16,6 @@ import { isSignUpOpen, signInWithPassword, signUp } from './service';
 import { endSession, refreshSession } from './sessions';
 
 export const accounts: Feature = {
-  migrations: { '0010-rate-limits': rateLimitsMigration, '0280-sign-in-providers': oidcMigration },
   jobs: [purgeJob],
   routes: [
     route(accountsApi.options, ({ app, request }) =>
@@ -39,7 +36,7 @@ export const accounts: Feature = {
     }),
 
     route(accountsApi.startOidc, async ({ app, request, body }) => {
-      await spend(app, LIMITS.oidcAttempts, await addressOf(request));
+      await spend(app, LIMITS.oidcAttempts, addressOf(request));
       return startAttempt(app, body.device);
     }),
 
@@ -79,11 +76,5 @@ export const accounts: Feature = {
     route(accountsApi.update, async ({ app, caller, body }) => {
       await app.database.unscoped.updateTable('users').set(body).where('id', '=', caller.userId).execute();
     }),
-
-    route(accountsApi.profile, async ({ app, now, caller: { userId, name, email, staff } }) => ({
-      user: { id: userId, name, email },
-      workspace: staff && (await loadWorkspace(app.database.read(staff.institutionId), staff, now)),
-      serverTime: now.toISOString(),
-    })),
   ],
 };

@@ -1,18 +1,18 @@
+import type * as z from 'zod';
 import { randomUUID } from 'node:crypto';
 import { accountFaults, type passwordSignInSchema, type signUpSchema } from '@rollbook/core/accounts/schema';
 import type { FastifyRequest } from 'fastify';
-import type * as z from 'zod';
-import { acceptInvitation } from '#features/staff/invitations';
 import type { App } from '#platform/app';
 import { isLoopback, type Config } from '#platform/config';
 import type { Transaction } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 import { addressOf, refund, spend } from '#platform/rate-limit';
+import { acceptInvitation } from './join';
 import { LIMITS } from './limits';
 import { readLink, spendLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
-import { findUser } from './users';
 import { startSession } from './sessions';
+import { findUser } from './users';
 
 const FORWARDING_HEADERS = [
   'forwarded',
@@ -35,7 +35,7 @@ export const isSignUpOpen = (config: Config, request: FastifyRequest): boolean =
   config.OPEN_SIGNUP || isPurelyLocal(config, request);
 
 export async function countSignUp(app: App, request: FastifyRequest) {
-  if (!isPurelyLocal(app.config, request)) await spend(app, LIMITS.signUp, await addressOf(request));
+  if (!isPurelyLocal(app.config, request)) await spend(app, LIMITS.signUp, addressOf(request));
 }
 
 /** Adds an account and uses up its invitation or sign-up link. Gives its id, or nothing when the email is taken. */
@@ -77,7 +77,7 @@ export async function signInWithPassword(
   request: FastifyRequest,
   { email, password, language }: z.output<typeof passwordSignInSchema>,
 ) {
-  const address = await addressOf(request);
+  const address = addressOf(request);
   // Narrowest first: a client that is shut out stops counting against the account's owner elsewhere.
   const counters = [
     [LIMITS.wrongPasswordHere, `${email} ${address}`],

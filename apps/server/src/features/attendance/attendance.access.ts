@@ -4,10 +4,15 @@ import { attendanceApi } from '@rollbook/core/attendance/api';
 const day = { from: '2027-03-01', to: '2027-03-01' };
 
 export const access = [
-  { endpoint: attendanceApi.register, input: ({ bees }) => ({ params: { classId: bees.id }, query: day }) },
-  { endpoint: attendanceApi.records, input: ({ bees }) => ({ query: { classId: bees.id, ...day } }) },
+  {
+    endpoint: attendanceApi.register,
+    role: 'staff',
+    input: ({ bees }) => ({ params: { classId: bees.id }, query: day }),
+  },
+  { endpoint: attendanceApi.records, role: 'staff', input: ({ bees }) => ({ query: { classId: bees.id, ...day } }) },
   {
     endpoint: attendanceApi.edit,
+    role: 'staff',
     input: ({ bees, children }) => ({
       body: {
         id: randomUUID(),

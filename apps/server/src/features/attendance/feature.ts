@@ -1,21 +1,35 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { classFaults } from '@rollbook/core/classes/schema';
 import { requireClass } from '#features/classes/access';
 import type { Feature } from '#platform/feature';
 import { route, slowRoute } from '#platform/http/route';
-import { attendanceMigration } from './migration';
-import { loadClassRecords } from './records';
-import { loadRegister } from './register';
-import { applyEdit } from './service';
+import { attendanceErasure } from './erasure';
+import { historyRoutes } from './history/routes';
+import { hasRecordsBefore, loadClassRows, withRequestNotes } from './records/queries';
+import { loadRegister } from './register/queries';
+import { refitChildren, refitLocation } from './requests/refit';
+import { requestRoutes } from './requests/routes';
+import { applyEdit } from './sync/edits';
 
 export const attendance: Feature = {
-  migrations: { '0100-attendance': attendanceMigration },
+  erasure: attendanceErasure,
+  on: () => ({
+    enrolmentsChanged: (db, { childIds, from, now }) => refitChildren(db, childIds, now, from),
+    calendarChanged: (db, { locationId, now }) => refitLocation(db, locationId, now),
+    // Past sheets show the closures and weekdays of the class's location, so another location would rewrite them.
+    async classRelocating(db, { classId, today }) {
+      if (await hasRecordsBefore(db, classId, today)) throw classFaults.classHasPast({ field: 'locationId' });
+    },
+  }),
   routes: [
+    ...requestRoutes,
+    ...historyRoutes,
     route(attendanceApi.register, async ({ db, caller, params, query, now }) =>
       loadRegister(db, await requireClass(db, caller, params.classId, now), query),
     ),
     route(attendanceApi.records, async ({ db, caller, query, now }) => {
       await requireClass(db, caller, query.classId, now);
-      return { items: await loadClassRecords(db, query.classId, query) };
+      return { items: await withRequestNotes(db, await loadClassRows(db, query.classId, query)) };
     }),
     {
       ...slowRoute(attendanceApi.edit, ({ app, caller, body, now }) => applyEdit(app, caller, body, now)),

@@ -1,29 +1,10 @@
-import type { HistoryEntry } from '@rollbook/core/attendance/history';
-import type { Reason, Status } from '@rollbook/core/attendance/schema';
+import type { HistoryEntry } from '@rollbook/core/attendance/history/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { index, mentions, ownedTable, partOf, required, type Migration } from '#platform/database/migrations';
 import type { Flag, Owned } from '#platform/database/tables';
 
-/** The stored `slotId` of a whole-day mark. A unique index would let nulls repeat. */
-export const WHOLE_DAY = '';
-
 declare module '#platform/database/tables' {
   interface Tables {
-    /** A null status is the tombstone of a cleared mark. */
-    marks: Owned & {
-      childId: string;
-      classId: string;
-      date: LocalDate;
-      slotId: string;
-      status: Status | null;
-      reason: Reason | null;
-      note: string | null;
-      wentHome: Flag;
-      stamp: number;
-      userId: string | null;
-      deviceId: string;
-      fillId: string | null;
-    };
     /** Every edit that was applied. `outcome` is JSON that names people by id, or null when all of it went through. */
     attendanceEdits: Owned & { userId: string; id: string; outcome: string | null; at: string };
     attendanceHistory: Owned & {

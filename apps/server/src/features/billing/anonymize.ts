@@ -7,7 +7,8 @@ import { chunks } from '@rollbook/core/shared/collections';
 import type { Database } from '#platform/database/database';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
-import { recallMail } from './notices';
+import { forgetMessages, rewriteUnsent } from '#platform/outbox/forget';
+import { recallMail } from './mail';
 import { loadSettings, storeSettings } from './settings';
 import { linesOf, lockBilling, type InvoiceRow } from './store';
 
@@ -72,22 +73,13 @@ const entriesOf = (db: Scope, invoiceId: string) =>
 
 /** Mail that still waits to go quotes the lines. */
 async function redactQueuedMail(db: WriteScope, row: InvoiceRow, redact: Redact) {
-  const entries = entriesOf(db, row.id);
-  const mails = db.unscoped.selectFrom('outbox').select(['id', 'payload']).where('subjectId', 'in', entries);
   const quoted = (text: string) => JSON.stringify(text).slice(1, -1);
-  for (const { id, payload } of await mails.execute()) {
-    if (!payload) continue;
-    const redacted = linesOf(row).reduce(
+  await rewriteUnsent(db, entriesOf(db, row.id), (payload) =>
+    linesOf(row).reduce(
       (text, { description }) => text.replaceAll(quoted(description), () => quoted(redact(description))),
       payload,
-    );
-    await db.unscoped
-      .updateTable('outbox')
-      .set({ payload: redacted })
-      .where('id', '=', id)
-      .where('status', '=', 'queued')
-      .execute();
-  }
+    ),
+  );
 }
 
 async function anonymizeRow(db: WriteScope, row: InvoiceRow, people: People, seller: (text: string) => string) {
@@ -96,7 +88,7 @@ async function anonymizeRow(db: WriteScope, row: InvoiceRow, people: People, sel
   if (ofChild && row.number === null) return void (await db.delete('invoices').where('id', '=', row.id).execute());
   if (ofChild) await recallMail(db, row.id);
   if (ofPayer) {
-    await db.unscoped.deleteFrom('outbox').where('subjectId', 'in', entriesOf(db, row.id)).execute();
+    await forgetMessages(db, entriesOf(db, row.id));
     await db
       .delete('invoiceLog')
       .where('invoiceId', '=', row.id)
@@ -115,14 +107,6 @@ async function anonymizeRow(db: WriteScope, row: InvoiceRow, people: People, sel
     await db.update('invoices').set(change).where('id', '=', row.id).execute();
 }
 
-async function forgetEarlierMail(db: WriteScope, invoiceId: string, entryId: string) {
-  const entries = entriesOf(db, invoiceId);
-  await db.unscoped
-    .deleteFrom('outbox')
-    .where('subjectId', 'in', entries.where('id', '<', entryId))
-    .execute();
-}
-
 async function anonymizeCorrections(db: WriteScope, invoiceIds: string[], people: People) {
   const entries = await db
     .from('invoiceLog')
@@ -134,8 +118,8 @@ async function anonymizeCorrections(db: WriteScope, invoiceIds: string[], people
   for (const entry of entries) {
     const said = JSON.parse(entry.before ?? '{}') as Wording;
     const ofPayer = people.isParent(said.parentId);
-    // Until this correction the invoice's mail went to her.
-    if (ofPayer) await forgetEarlierMail(db, entry.invoiceId, entry.id);
+    // Until this correction the invoice's mail went to the erased payer.
+    if (ofPayer) await forgetMessages(db, entriesOf(db, entry.invoiceId).where('id', '<', entry.id));
     const lines = redactLines(said.lines, people.redactFor(ofPayer ? { ...entry, ...said } : entry));
     const before = JSON.stringify({ ...said, lines, ...(ofPayer && { parentId: null, payerName: null }) });
     if (before !== entry.before) await db.update('invoiceLog').set({ before }).where('id', '=', entry.id).execute();
@@ -149,14 +133,7 @@ async function anonymizePlan(db: WriteScope, plan: Tables['billingPlans'], peopl
 
 /** The institution's next rows, by the index on their position. */
 const pageOf = (db: Scope, table: 'invoices' | 'billingPlans', after: number) =>
-  db.unscoped
-    .selectFrom(table)
-    .selectAll()
-    .where('institutionId', '=', db.institutionId)
-    .where('position', '>', after)
-    .orderBy('position')
-    .limit(ROWS_PER_WRITE)
-    .execute();
+  db.scan(table).selectAll().where('position', '>', after).orderBy('position').limit(ROWS_PER_WRITE).execute();
 
 /**
  * Takes people out of the institution's invoices, which keep their numbers, dates and amounts. Call it while the people

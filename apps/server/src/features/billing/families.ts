@@ -1,18 +1,19 @@
+import { requestFaults } from '@rollbook/core/attendance/requests/schema';
 import { fullName } from '@rollbook/core/children/names';
 import type { Enrolment, Parent } from '@rollbook/core/children/schema';
-import { requestFaults } from '@rollbook/core/requests/schema';
 import { groupBy } from '@rollbook/core/shared/collections';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { loadChildren } from '#features/children/queries';
+import { enrolmentsOf } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 
 /** What billing needs to know of a child. */
 export interface Family {
   childName: string;
   parents: Parent[];
-  stays: Pick<Enrolment, 'from' | 'to'>[];
-  /** The location of her class now: her last one after she left, her first before she starts. */
+  enrolments: Pick<Enrolment, 'from' | 'to'>[];
+  /** The location of the child's class: the last one after a leaving, and the first before the start. */
   locationId: string;
   timeZone: string;
   today: LocalDate;
@@ -21,31 +22,21 @@ export interface Family {
 export async function loadFamilies(db: Scope, childIds: string[], now: Date): Promise<Map<string, Family>> {
   const families = new Map<string, Family>();
   if (childIds.length === 0) return families;
+  const children = await loadChildren(db, childIds);
+  const enrolments = groupBy(await enrolmentsOf(db, childIds), (each) => each.childId);
   const rows = await db
-    .from('children')
-    .leftJoin('enrolments', 'enrolments.childId', 'children.id')
-    // A child who never started has a class but no enrolment.
-    .innerJoin('classes', (join) =>
-      join.on((eb) => eb('classes.id', '=', eb.fn.coalesce('enrolments.classId', 'children.classId'))),
-    )
+    .from('classes')
     .innerJoin('locations', 'locations.id', 'classes.locationId')
-    .select(['children.id', 'from', 'to', 'locationId', 'timeZone'])
-    .where('children.id', 'in', childIds)
-    .orderBy('from')
+    .select(['classes.id', 'locationId', 'timeZone'])
     .execute();
-  const byChild = groupBy(rows, (row) => row.id);
-  for (const child of await loadChildren(db, childIds)) {
-    const own = byChild.get(child.id) ?? [];
-    const place = own.filter(({ from, timeZone }) => from && from <= dateIn(timeZone, now)).at(-1) ?? own[0];
-    if (!place) continue;
-    families.set(child.id, {
-      childName: fullName(child),
-      parents: child.parents,
-      stays: own.flatMap(({ from, to }) => (from ? { from, to } : [])),
-      locationId: place.locationId,
-      timeZone: place.timeZone,
-      today: dateIn(place.timeZone, now),
-    });
+  const locations = new Map(rows.map(({ id, ...row }) => [id, { ...row, today: dateIn(row.timeZone, now) }]));
+  for (const child of children) {
+    const own = enrolments.get(child.id) ?? [];
+    const begun = own.filter(({ classId, from }) => from <= (locations.get(classId)?.today ?? from));
+    // A child who never started has a class but no enrolment.
+    const location = locations.get((begun.at(-1) ?? own[0] ?? child).classId);
+    if (location)
+      families.set(child.id, { childName: fullName(child), parents: child.parents, enrolments: own, ...location });
   }
   return families;
 }
@@ -56,7 +47,7 @@ export async function requireFamily(db: Scope, childId: string | null, now: Date
   return family;
 }
 
-/** The chosen payer while she is one of the child's contacts, and otherwise the first of them. */
+/** The chosen payer while that is one of the child's contacts, and otherwise the first of them. */
 export const payerOf = ({ parents }: Family, parentId: string | null | undefined): Parent | undefined =>
   parents.find(({ id }) => id === parentId) ?? parents[0];
 

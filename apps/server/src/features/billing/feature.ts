@@ -1,9 +1,9 @@
 import { billingSettingsApi, invoicesApi, plansApi } from '@rollbook/core/billing/api';
-import { requireLocation } from '#features/institution/workspace';
+import { requireLocation } from '#features/institution/queries';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { billingMigration } from './migration';
-import { addPlan, changePlan, listPlans, loadPlan } from './plans';
+import { billingErasure } from './erasure';
+import { addPlan, billingSwitched, changePlan, listPlans, loadPlan } from './plans';
 import { listInvoices, listOwnInvoices, loadInvoiceDetail } from './queries';
 import {
   addInvoice,
@@ -18,8 +18,13 @@ import { changeSettings, showSettings } from './settings';
 import { billingJob, bringInvoicesUpToDate } from './upkeep';
 
 export const billing: Feature = {
-  migrations: { '0270-billing': billingMigration },
   jobs: [billingJob],
+  erasure: billingErasure,
+  on: (app) => ({
+    async moduleSwitched(db, { name, enabled }) {
+      if (name === 'billing') await billingSwitched(db, app, enabled);
+    },
+  }),
   routes: [
     route(invoicesApi.list, async ({ app, db, caller, query, now }) => {
       if (query.locationId) await requireLocation(db, caller, query.locationId);

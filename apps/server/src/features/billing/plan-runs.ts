@@ -6,20 +6,20 @@ import type { App } from '#platform/app';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import { draftsOf, issue } from './drafts';
 import { loadFamilies, type Family } from './families';
-import { announce } from './notices';
+import { announce } from './mail';
 import { loadSettings } from './settings';
 import { linesOf, type PlanRow } from './store';
 
 /** The days that a plan owes an invoice for, and its schedule after them. Days before `since` are passed over. */
-function catchUp(plan: PlanRow, { stays, today }: Family, since: LocalDate | undefined) {
+function catchUp(plan: PlanRow, { enrolments, today }: Family, since: LocalDate | undefined) {
   const days: LocalDate[] = [];
   let { nextOn, billedMonth } = plan;
   while (nextOn && nextOn <= today) {
-    if (isBillable(stays, nextOn) && nextOn >= (since ?? nextOn)) {
+    if (isBillable(enrolments, nextOn) && nextOn >= (since ?? nextOn)) {
       days.push(nextOn);
       billedMonth = monthKey(nextOn);
     }
-    nextOn = hasLeftBy(stays, nextOn) ? null : billingDayFrom({ ...plan, billedMonth }, addDays(nextOn, 1));
+    nextOn = hasLeftBy(enrolments, nextOn) ? null : billingDayFrom({ ...plan, billedMonth }, addDays(nextOn, 1));
   }
   return { days, schedule: { nextOn, billedMonth } };
 }

@@ -11,7 +11,7 @@ import { found } from '#platform/http/route';
 import { loadFamilies, requireFamily, requirePayer } from './families';
 import { duePlanIds, runPlans } from './plan-runs';
 import { storeSettings } from './settings';
-import { BATCH_SIZE, isStored, linesOf, lockBilling, nextPosition, PAGE_SIZE, pageOf, type PlanRow } from './store';
+import { BATCH_SIZE, linesOf, lockBilling, nextPosition, PAGE_SIZE, pageOf, type PlanRow } from './store';
 import { billingJob } from './upkeep';
 
 async function toPlans(db: Scope, rows: PlanRow[], now: Date): Promise<Plan[]> {
@@ -25,7 +25,7 @@ async function toPlans(db: Scope, rows: PlanRow[], now: Date): Promise<Plan[]> {
     if (!family) return [];
     const { id, childId, parentId, dayOfMonth, daysUntilDue, nextOn } = row;
     const lines = linesOf(row);
-    const childLeft = hasLeftBy(family.stays, family.today);
+    const childLeft = hasLeftBy(family.enrolments, family.today);
     return {
       id,
       childId,
@@ -38,7 +38,7 @@ async function toPlans(db: Scope, rows: PlanRow[], now: Date): Promise<Plan[]> {
       autoSend: row.autoSend === 1,
       active: nextOn !== null && !childLeft,
       childLeft,
-      nextOn: nextOn && !hasLeftBy(family.stays, nextOn) ? nextOn : null,
+      nextOn: nextOn && !hasLeftBy(family.enrolments, nextOn) ? nextOn : null,
     };
   });
 }
@@ -85,7 +85,7 @@ async function columnsOf(db: WriteScope, input: NewPlan, held: PlanRow | undefin
   if (held && childId !== held.childId) throw billingFaults.childIsFixed({ field: 'childId' });
   const family = await requireFamily(db, childId, now);
   requirePayer(family, input.parentId);
-  if (active && hasLeftBy(family.stays, family.today)) throw billingFaults.childHasLeft({ field: 'childId' });
+  if (active && hasLeftBy(family.enrolments, family.today)) throw billingFaults.childHasLeft({ field: 'childId' });
   const billedMonth = held?.billedMonth ?? null;
   return {
     childId,
@@ -112,7 +112,7 @@ export async function changePlan(db: WriteScope, app: App, id: string, input: Ne
 /** An id that is already stored is a repeat, and edits that plan. */
 export async function addPlan(db: WriteScope, app: App, { id = randomUUID(), ...input }: NewPlan, now: Date) {
   await lockBilling(db);
-  if (await isStored(db, 'billingPlans', id)) return changePlan(db, app, id, input, now);
+  if (await db.isStored('billingPlans', id)) return changePlan(db, app, id, input, now);
   const position = await nextPosition(db, 'billingPlans');
   await db.insert('billingPlans', [{ id, position, ...(await columnsOf(db, input, undefined, now)) }]);
   await runPlans(db, app, [id], now);

@@ -10,9 +10,9 @@ import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 import { chargeColumns, draftsOf, issue } from './drafts';
 import { requireFamily, requirePayer } from './families';
-import { announce, recallMail } from './notices';
+import { announce, recallMail } from './mail';
 import { loadInvoice, requireRow, toOwnInvoice } from './queries';
-import { isStored, lockBilling, nextPosition, type InvoiceRow } from './store';
+import { lockBilling, nextPosition, type InvoiceRow } from './store';
 
 interface Call {
   db: WriteScope;
@@ -77,7 +77,7 @@ export const changeInvoice = (call: Call, id: string, input: InvoiceChange) =>
 export async function addInvoice(call: Call, { id = randomUUID(), ...input }: NewInvoice) {
   const { db, now } = call;
   await lockBilling(db);
-  if (await isStored(db, 'invoices', id)) {
+  if (await db.isStored('invoices', id)) {
     const row = await requireRow(db, id);
     if (row.status === 'draft') await editDraft(call, row, input);
   } else {

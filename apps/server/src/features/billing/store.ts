@@ -1,5 +1,4 @@
 import type { Line } from '@rollbook/core/billing/lines';
-import { faults } from '@rollbook/core/shared/faults';
 import type { WriteScope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 
@@ -13,21 +12,8 @@ export const lockBilling = (db: WriteScope) => db.lock('institutions', db.instit
 
 /** The first free position. */
 export async function nextPosition(db: WriteScope, table: 'invoices' | 'billingPlans') {
-  const latest = await db.unscoped
-    .selectFrom(table)
-    .select('position')
-    .where('institutionId', '=', db.institutionId)
-    .orderBy('position', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const latest = await db.scan(table).select('position').orderBy('position', 'desc').limit(1).executeTakeFirst();
   return (latest?.position ?? 0) + 1;
-}
-
-/** Whether a client's id is already stored. It throws when that is in another institution. */
-export async function isStored(db: WriteScope, table: 'invoices' | 'billingPlans', id: string) {
-  const stored = await db.unscoped.selectFrom(table).select('institutionId').where('id', '=', id).executeTakeFirst();
-  if (stored && stored.institutionId !== db.institutionId) throw faults.forbidden();
-  return stored !== undefined;
 }
 
 export const PAGE_SIZE = 50;

@@ -2,11 +2,11 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { nextReminderOn } from '@rollbook/core/billing/rules';
 import { chunks, groupBy } from '@rollbook/core/shared/collections';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
-import { toInstitution } from '#features/institution/workspace';
+import { toInstitution } from '#features/institution/queries';
 import type { App } from '#platform/app';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import type { Job } from '#platform/jobs';
-import { announce } from './notices';
+import { announce } from './mail';
 import { duePlanIds, runPlans } from './plan-runs';
 import { BATCH_SIZE, lockBilling } from './store';
 
@@ -101,7 +101,7 @@ export const billingJob: Job = {
   schedule: '* * * * *',
   async run(app) {
     const failures: unknown[] = [];
-    for (const { id } of await app.database.unscoped.selectFrom('institutions').select('id').execute()) {
+    for (const id of await app.database.institutionIds()) {
       await keepUp(app, id).catch((error: unknown) => failures.push(error));
       await yieldToRequests();
     }

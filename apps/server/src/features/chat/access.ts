@@ -1,23 +1,12 @@
-import { dateIn } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
-import { sql } from 'kysely';
 import { visibleClasses } from '#features/classes/access';
+import { allEnrolments, presentClass } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 import type { ParentCaller, Staff } from '#platform/http/callers';
 
 export type Participant = Staff | ParentCaller;
 
 export const isParent = (who: Participant): who is ParentCaller => 'parentId' in who;
-
-/** For a query on `children`: the class that she is in today, else the one that she will join. Null once she has left. */
-async function presentClass(db: Scope, now: Date) {
-  const locations = await db.from('locations').select(['id', 'timeZone']).execute();
-  const days = locations.map(({ id, timeZone }) => sql`when ${id} then ${dateIn(timeZone, now)}`);
-  return sql<string | null>`(
-    select e."classId" from enrolments e join classes c on c.id = e."classId"
-    where e."childId" = children.id and (e."to" is null or e."to" >= case c."locationId" ${sql.join(days, sql` `)} end)
-    order by e."from" limit 1)`;
-}
 
 /**
  * The children whose threads somebody may use: a parent's own, those in a teacher's classes now, and all for a manager.
@@ -38,7 +27,7 @@ export async function reachable(db: Scope, who: Participant, now: Date) {
     const taught = visibleClasses(db, who).select('classes.id');
     // The first condition only lets an index narrow the search.
     children = children
-      .where('children.id', 'in', db.from('enrolments').select('childId').where('classId', 'in', taught))
+      .where('children.id', 'in', allEnrolments(db).select('childId').where('classId', 'in', taught))
       .where(present, 'in', taught);
   }
   const threads = children

@@ -14,15 +14,15 @@ const message = () => ({ clientId: randomUUID(), body: 'Hello' });
 const withThread = async (world) => void (await inThread()(world));
 
 export const access = [
-  { endpoint: chatApi.list, input: withThread, own: true },
-  { endpoint: chatApi.start, input: aboutChild },
-  { endpoint: chatApi.get, input: inThread() },
-  { endpoint: chatApi.messages, input: inThread() },
-  { endpoint: chatApi.send, input: inThread(message()) },
-  { endpoint: chatApi.markRead, input: inThread({ messageId: 1 }) },
-  { endpoint: chatApi.emergency, input: aboutChild },
-  { endpoint: chatApi.parentList, input: withThread, own: true },
-  { endpoint: chatApi.parentStart, input: aboutChild },
-  { endpoint: chatApi.parentMessages, input: inThread() },
-  { endpoint: chatApi.parentSend, input: inThread(message()) },
+  { endpoint: chatApi.list, role: 'staff', input: withThread, own: true },
+  { endpoint: chatApi.start, role: 'staff', input: aboutChild },
+  { endpoint: chatApi.get, role: 'staff', input: inThread() },
+  { endpoint: chatApi.messages, role: 'staff', input: inThread() },
+  { endpoint: chatApi.send, role: 'staff', input: inThread(message()) },
+  { endpoint: chatApi.markRead, role: 'staff', input: inThread({ messageId: 1 }) },
+  { endpoint: chatApi.emergency, role: 'staff', input: aboutChild },
+  { endpoint: chatApi.parentList, role: 'parent', input: withThread, own: true },
+  { endpoint: chatApi.parentStart, role: 'parent', input: aboutChild },
+  { endpoint: chatApi.parentMessages, role: 'parent', input: inThread() },
+  { endpoint: chatApi.parentSend, role: 'parent', input: inThread(message()) },
 ];

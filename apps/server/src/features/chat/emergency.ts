@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chatFaults, SMS_PER_DAY, type Emergency, type SmsResult, type Thread } from '@rollbook/core/chat/schema';
-import { chatWords } from '@rollbook/core/chat/strings';
 import { fullName } from '@rollbook/core/children/names';
+import { translator } from '@rollbook/core/locales/translator';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
 import { formatsFor } from '@rollbook/core/shared/format';
 import type { App } from '#platform/app';
@@ -47,7 +47,7 @@ async function textParents(db: WriteScope, app: App, conversationId: string, fam
     if (status !== 'queued') continue;
     // With its time, an SMS that was held up does not read as new.
     const at = formatsFor(language).instant(now, 'dateTime', family.timeZone);
-    const text = `${chatWords.in(language)('urgent')}: ${fullName(family)}\n${body}\n${name}, ${at}`;
+    const text = `${translator('chatWords', language)('urgent')}: ${fullName(family)}\n${body}\n${name}, ${at}`;
     await queueSms(db, now, [
       { topic: topicOf(conversationId), subjectId: parentId, recipient: phone, payload: { text } },
     ]);

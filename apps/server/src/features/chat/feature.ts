@@ -4,12 +4,12 @@ import { found, route, slowRoute } from '#platform/http/route';
 import { smsJob } from '#platform/outbox/sms';
 import { requireThread } from './access';
 import { describeThread, raiseEmergency } from './emergency';
-import { chatMigration } from './migration';
+import { chatErasure } from './erasure';
 import { listConversations, listMessages, toConversations, withUnread } from './queries';
 import { markRead, sendMessage, startThread } from './service';
 
 export const chat: Feature = {
-  migrations: { '0260-chat': chatMigration },
+  erasure: chatErasure,
   jobs: [smsJob],
   routes: [
     route(chatApi.list, async ({ app, db, caller, query, now }) => {

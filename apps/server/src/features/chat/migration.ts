@@ -9,7 +9,7 @@ declare module '#platform/database/tables' {
     messageCounters: Owned & { last: number };
     /** `lastMessageId` is 0 until the first message. A child has one ordinary thread, and one for each emergency. */
     conversations: Owned & { id: string; childId: string; urgent: Flag; lastMessageId: number };
-    /** Either `userId` or `parentId` is the author, and the message is erased with her. */
+    /** Either `userId` or `parentId` is the author, and the message is erased with its author. */
     messages: Owned & {
       conversationId: string;
       id: number;

@@ -43,7 +43,7 @@ export function contactBook(db: Scope) {
     }
   }
 
-  /** The person who this contact is. She has `gained` the ways that she lacked, and keeps her own `differing` ones. */
+  /** The person who this contact is. `gained` lists the details that the person lacked, and `differing` those that stay as stored. */
   function enter(contact: Details) {
     const known = find(contact);
     const person = known ?? { id: randomUUID(), name: contact.name, email: null, phone: null, linkHash: null };
@@ -55,4 +55,15 @@ export function contactBook(db: Scope) {
   }
 
   return { load, find, enter };
+}
+
+/** A contact who was taken off a child and entered again has left an earlier record, which no screen leads to. */
+export async function earlierRecordsOf(db: Scope, parent: Contact) {
+  const childless = await db
+    .from('parents')
+    .select(['id', 'name', 'email', 'phone'])
+    .where((eb) => eb('email', '=', parent.email).or('phone', '=', parent.phone))
+    .where('id', 'not in', db.from('childParents').select('parentId'))
+    .execute();
+  return childless.filter((each) => each.id !== parent.id && keysOf(each).some((key) => keysOf(parent).includes(key)));
 }

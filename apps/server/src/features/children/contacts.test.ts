@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { childrenApi } from '@rollbook/core/children/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { afterAll, expect, it } from 'vitest';
 import { client } from '#testing/client';
 import { newEmail } from '#testing/daycare';

@@ -1,9 +1,9 @@
 import type { childFaults, ContactInput, Parent } from '@rollbook/core/children/schema';
+import type { Language } from '@rollbook/core/locales/languages';
 import { unique } from '@rollbook/core/shared/collections';
 import { faults } from '@rollbook/core/shared/faults';
-import type { Language } from '@rollbook/core/shared/strings';
 import { caseless } from '@rollbook/core/shared/text';
-import { replaceLinks } from '#features/parents/links';
+import { replaceLinks } from '#features/contacts/links';
 import type { NewRow, WriteScope } from '#platform/database/scope';
 import { contactBook, keysOf, WAYS, type Person, type Way } from './contact-book';
 import { childrenOfParents } from './queries';
@@ -62,7 +62,7 @@ async function endLink(db: WriteScope, id: string) {
   await db.update('parents').set({ inviteStatus: 'pending' }).where('id', '=', id).execute();
 }
 
-/** Edits a parent for all her children, and answers whether she needs an invite. */
+/** Edits a parent for all of the parent's children, and answers whether an invite is needed. */
 async function editParent(
   db: WriteScope,
   held: Parent,
@@ -75,13 +75,13 @@ async function editParent(
     .where('id', '=', held.id)
     .returning('linkHash')
     .executeTakeFirst();
-  // Her link may have gone to the old address. An address that she did not have before changes nothing.
+  // The link may have gone to the old address. Filling in an empty address changes nothing.
   const readdressed = WAYS.some((way) => held[way] !== null && held[way] !== edited[way]);
   if (readdressed) await endLink(db, held.id);
   return readdressed || (email !== held.email && !stored?.linkHash);
 }
 
-/** Somebody typed over a contact is another person, who must not inherit her other children, invoices and messages. */
+/** Somebody typed over a contact is another person, who must not inherit that contact's other children, invoices and messages. */
 const isSomebodyElse = (held: Parent, typed: ContactInput) =>
   caseless(held.name) !== caseless(typed.name) && !WAYS.some((way) => held[way] && held[way] === typed[way]);
 
@@ -99,7 +99,7 @@ export async function replaceContacts(
   for (const contact of contacts) {
     const held = child.parents.find((parent) => parent.id === contact.id);
     if (!held || isSomebodyElse(held, contact)) continue;
-    // A corrected spelling can show her to be a sibling's contact, whom she then joins.
+    // A corrected spelling can show this to be a sibling's contact, and the two are then joined.
     const stillHerself = keysOf(contact).some((key) => keysOf(held).includes(key));
     if (!stillHerself && book.find(contact)) continue;
     edited.set(contact, held.id);

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { childrenApi } from '@rollbook/core/children/api';
 import { childFaults, type ChildChange } from '@rollbook/core/children/schema';
-import { requireChild, requireClass, type ClassAccess } from '#features/classes/access';
-import { enrolledOn } from '#features/classes/queries';
-import { inviteParents } from '#features/parents/invites';
+import { requireClass, type ClassAccess } from '#features/classes/access';
+import { inviteParents } from '#features/contacts/invites';
+import { enrolledOn } from '#features/enrolments/queries';
 import type { Feature } from '#platform/feature';
 import { route, slowRoute } from '#platform/http/route';
+import { requireChild } from './access';
 import { moveChildren } from './enrolments';
+import { childErasure } from './erasure';
 import { withFullPhones } from './phones';
 import { listLeavers, loadChild, loadChildDetail, loadChildren } from './queries';
 import { addChild, changeChild } from './service';
@@ -18,6 +20,7 @@ async function checked<Input extends ChildChange>(input: Input, { today, country
 }
 
 export const children: Feature = {
+  erasure: childErasure,
   routes: [
     route(childrenApi.list, async ({ db, caller, query, now }) => {
       const { id: classId, today } = await requireClass(db, caller, query.classId, now);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { childrenApi } from '@rollbook/core/children/api';
 import { classesApi } from '@rollbook/core/classes/api';
 import { reportsApi } from '@rollbook/core/reports/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { expect, it } from 'vitest';
 import { useTestServer } from '#testing/harness';
 
@@ -75,10 +75,9 @@ it.each(['a move', 'leaving'])('keeps earlier days and every mark when %s is dat
   server.setNow('2027-03-08T08:00:00Z');
   await mark(bees, '2027-03-04', 'present');
   await move(kind === 'leaving' ? null : owls, '2027-03-03');
-  expect(await recorded(bees)).toEqual(['2027-03-02', '2027-03-04']);
-  expect(await figures(bees)).toMatchObject({ present: 1, absent: 1 });
-  // A day that only a request covers counts where the child was enrolled.
-  expect(await recorded(owls)).toEqual(kind === 'leaving' ? [] : ['2027-03-03']);
+  expect(await recorded(bees)).toEqual(['2027-03-02', '2027-03-03', '2027-03-04']);
+  expect(await figures(bees)).toMatchObject({ present: 1, absent: 2 });
+  expect(await recorded(owls)).toEqual([]);
 });
 
 it('takes future requests along, and drops their days after leaving', async () => {
@@ -93,7 +92,7 @@ it('takes future requests along, and drops their days after leaving', async () =
   await move(null, '2027-03-09');
   expect(await recorded(owls)).toEqual(['2027-03-08']);
   await move(bees, '2027-03-08');
-  expect([await recorded(bees), await recorded(owls)]).toEqual([['2027-03-05', '2027-03-08', '2027-03-09'], []]);
+  expect([await recorded(bees), await recorded(owls)]).toEqual([['2027-03-05', '2027-03-08'], []]);
 });
 
 it('lets several children leave, lists them, and brings one back', async () => {

@@ -3,8 +3,7 @@ import type { Child, ChildDetail, Leaver } from '@rollbook/core/children/schema'
 import { groupBy } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { visibleClasses } from '#features/classes/access';
-import { enrolledFrom } from '#features/classes/queries';
-import { hiddenIds } from '#features/deletion/store';
+import { allEnrolments, enrolledFrom } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
@@ -15,7 +14,7 @@ export async function loadChildren(db: Scope, childIds: string[]): Promise<Child
     .from('children')
     .select(['id', 'classId', 'firstName', 'lastName', 'birthDate'])
     .where('id', 'in', childIds)
-    .where('id', 'not in', hiddenIds(db))
+    .where('hidden', '=', 0)
     .orderBy('lastName')
     .orderBy('firstName')
     .execute();
@@ -35,14 +34,6 @@ export async function loadChildren(db: Scope, childIds: string[]): Promise<Child
 
 export const loadChild = async (db: Scope, id: string): Promise<Child> => found((await loadChildren(db, [id]))[0]);
 
-export const enrolmentsOf = (db: Scope, childIds: string[]) =>
-  db
-    .from('enrolments')
-    .select(['childId', 'classId', 'from', 'to'])
-    .where('childId', 'in', childIds)
-    .orderBy('from')
-    .execute();
-
 /** The children of some parents, once for each parent. */
 export const childrenOfParents = async (db: Scope, parentIds: string[]) =>
   parentIds.length === 0
@@ -59,8 +50,7 @@ export async function loadChildDetail(db: Scope, caller: Staff, id: string): Pro
   const child = await loadChild(db, id);
   const family = caller.role === 'manager' ? await childrenOfParents(db, child.parentIds) : [];
   const siblings = family.filter((each) => each.childId !== id);
-  const enrolments = await db
-    .from('enrolments')
+  const enrolments = await allEnrolments(db)
     .select(['classId', 'from', 'to'])
     .where('childId', '=', id)
     .where('classId', 'in', visibleClasses(db, caller).select('classes.id'))
@@ -82,7 +72,7 @@ export const listLeavers = (db: Scope, classId: string, today: LocalDate): Promi
     .leftJoin('enrolments', 'enrolments.childId', 'children.id')
     .select((eb) => ['id', 'firstName', 'lastName', 'birthDate', eb.fn.max('enrolments.to').as('lastDay')])
     .where('children.classId', '=', classId)
-    .where('id', 'not in', hiddenIds(db))
+    .where('hidden', '=', 0)
     .where('id', 'not in', enrolledFrom(db, today).select('childId').where('enrolments.classId', '=', classId))
     .groupBy('id')
     .execute();

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { withStart } from '@rollbook/core/children/enrolments';
 import { childFaults, type ChildChange, type NewChild } from '@rollbook/core/children/schema';
+import { withStart } from '@rollbook/core/enrolments/rules';
+import type { Language } from '@rollbook/core/locales/languages';
 import { chunks } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import { faults } from '@rollbook/core/shared/faults';
-import type { Language } from '@rollbook/core/shared/strings';
 import { requireActiveClass } from '#features/classes/access';
 import { touchClasses } from '#features/classes/versions';
+import { enrolmentsOf } from '#features/enrolments/queries';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { contactRows, refuseClashes, replaceContacts, resolveContacts } from './contacts';
 import { changeEnrolments } from './enrolments';
-import { enrolmentsOf, loadChild } from './queries';
+import { loadChild } from './queries';
 
 /** The classes whose registers show these parents. */
 async function classesOfParents(db: WriteScope, parentIds: string[]) {
@@ -91,13 +91,7 @@ export async function changeChild(db: WriteScope, caller: Staff, id: string, cha
 export async function addChild(db: WriteScope, caller: Staff, draft: NewChild & { id: string }, now: Date) {
   await db.lock('institutions', db.institutionId);
   const { today } = await requireActiveClass(db, caller, draft.classId, now);
-  const stored = await db.unscoped
-    .selectFrom('children')
-    .select('institutionId')
-    .where('id', '=', draft.id)
-    .executeTakeFirst();
-  if (stored && stored.institutionId !== db.institutionId) throw faults.forbidden();
-  if (stored) return changeChild(db, caller, draft.id, draft, now);
+  if (await db.isStored('children', draft.id)) return changeChild(db, caller, draft.id, draft, now);
   const added = await addChildren(db, [{ ...draft, startsOn: draft.startsOn ?? today }], caller.language);
   refuseClashes(draft.parents, added.clashes);
   return added.newParentIds;

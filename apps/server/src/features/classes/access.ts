@@ -5,9 +5,9 @@ import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 
-type Who = Pick<Staff, 'role' | 'memberId'>;
+export type Who = Pick<Staff, 'role' | 'memberId'>;
 
-/** The classes that a member may see: all for a manager, her own for a teacher. Narrow it, or use it as a subquery. */
+/** The classes that a member may see: all for a manager, those taught for a teacher. Narrow it, or use it as a subquery. */
 export const visibleClasses = (db: Scope, caller: Who) =>
   db
     .from('classes')
@@ -19,7 +19,7 @@ export const visibleClasses = (db: Scope, caller: Who) =>
       ),
     );
 
-const placeOfClass = prepared((db, args: { classId: string; memberId: string }) =>
+const classWithLocation = prepared((db, args: { classId: string; memberId: string }) =>
   db
     .from('classes')
     .innerJoin('locations', 'locations.id', 'classes.locationId')
@@ -41,42 +41,18 @@ const placeOfClass = prepared((db, args: { classId: string; memberId: string }) 
     .where('classes.id', '=', args.classId),
 );
 
-export type ClassAccess = Awaited<ReturnType<typeof placeOfClass>>[number] & { today: LocalDate };
+export type ClassAccess = Awaited<ReturnType<typeof classWithLocation>>[number] & { today: LocalDate };
 
 /** The class with its location's facts, or a 403. A class that does not exist looks like somebody else's. */
 export async function requireClass(db: Scope, caller: Who, classId: string, now: Date): Promise<ClassAccess> {
-  const [place] = await placeOfClass(db, { classId, memberId: caller.memberId });
-  if (!place || (caller.role !== 'manager' && !place.teacherId)) throw faults.forbidden();
-  return { ...place, today: dateIn(place.timeZone, now) };
+  const [group] = await classWithLocation(db, { classId, memberId: caller.memberId });
+  if (!group || (caller.role !== 'manager' && !group.teacherId)) throw faults.forbidden();
+  return { ...group, today: dateIn(group.timeZone, now) };
 }
 
 /** A class that children can join. Lock the institution first, as archiving does. */
 export async function requireActiveClass(db: Scope, caller: Who, classId: string, now: Date): Promise<ClassAccess> {
-  const place = await requireClass(db, caller, classId, now);
-  if (place.archived) throw classFaults.classArchived({ field: 'classId' });
-  return place;
-}
-
-/** The child, if the caller may see one of the classes that the child is, was or will be in. Otherwise a 403. */
-export async function requireChild(db: Scope, caller: Who, childId: string) {
-  const classes = visibleClasses(db, caller).select('classes.id');
-  const child = await db
-    .from('children')
-    .selectAll()
-    .where('id', '=', childId)
-    .where((eb) =>
-      eb.or([
-        eb('children.classId', 'in', classes),
-        eb.exists(
-          db
-            .from('enrolments')
-            .select('childId')
-            .where('childId', '=', childId)
-            .where('enrolments.classId', 'in', classes),
-        ),
-      ]),
-    )
-    .executeTakeFirst();
-  if (!child) throw faults.forbidden();
-  return child;
+  const group = await requireClass(db, caller, classId, now);
+  if (group.archived) throw classFaults.classArchived({ field: 'classId' });
+  return group;
 }

@@ -1,16 +1,11 @@
 import type { Class } from '@rollbook/core/classes/schema';
 import { groupBy } from '@rollbook/core/shared/collections';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
+import { enrolledOn } from '#features/enrolments/queries';
+import { isAmong } from '#platform/database/batches';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { visibleClasses } from './access';
-
-/** The enrolments that hold on a day or begin after it. */
-export const enrolledFrom = (db: Scope, date: LocalDate) =>
-  db.from('enrolments').where((eb) => eb.or([eb('enrolments.to', 'is', null), eb('enrolments.to', '>=', date)]));
-
-/** The enrolments that hold on a day. */
-export const enrolledOn = (db: Scope, date: LocalDate) => enrolledFrom(db, date).where('enrolments.from', '<=', date);
 
 export async function listClasses(db: Scope, caller: Staff, now: Date): Promise<Class[]> {
   const visible = visibleClasses(db, caller);
@@ -44,3 +39,18 @@ export async function listClasses(db: Scope, caller: Staff, now: Date): Promise<
     childCount: counts.get(`${id} ${dateIn(timeZone, now)}`) ?? 0,
   }));
 }
+
+/** Gives the date at each of these classes' locations. For any other class it gives the date in UTC. */
+export async function loadTodays(db: Scope, classIds: string[], now: Date) {
+  const rows = await db
+    .from('classes')
+    .innerJoin('locations', 'locations.id', 'classes.locationId')
+    .select(['classes.id', 'timeZone'])
+    .where(isAmong(db, 'classes.id', JSON.stringify(classIds)))
+    .execute();
+  const zones = new Map<string | undefined, string>(rows.map(({ id, timeZone }) => [id, timeZone]));
+  return (classId: string | undefined): LocalDate => dateIn(zones.get(classId) ?? 'UTC', now);
+}
+
+export const classIdsAt = async (db: Scope, locationId: string) =>
+  (await db.from('classes').select('id').where('locationId', '=', locationId).execute()).map(({ id }) => id);

@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { classFaults, type Class, type ClassChange } from '@rollbook/core/classes/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import { openDaysChanged } from '#features/institution/open-days';
+import { enrolledFrom } from '#features/enrolments/queries';
 import type { WriteScope } from '#platform/database/scope';
 import { flag } from '#platform/database/tables';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 import { requireClass } from './access';
-import { enrolledFrom } from './queries';
 import { touchClasses } from './versions';
+
+declare module '#platform/database/changes' {
+  interface Changes {
+    /** A class is about to move to another location. */
+    classRelocating: { classId: string; today: LocalDate };
+  }
+}
 
 const findLocation = async (db: WriteScope, id: string) =>
   found(await db.from('locations').select('id').where('id', '=', id).executeTakeFirst());
@@ -24,18 +30,12 @@ export async function addClasses(db: WriteScope, locationId: string, names: stri
   return added.map((each) => ({ ...each, archived: false, teacherIds: [], childCount: 0 }));
 }
 
-/** Past sheets show the closures and weekdays of the class's location, so another location would rewrite them. */
-async function refuseWithPast(db: WriteScope, classId: string, today: LocalDate) {
-  const earlier = db.from('enrolments').select('childId').where('classId', '=', classId).where('from', '<', today);
-  if (await earlier.limit(1).executeTakeFirst()) throw classFaults.classHasPast({ field: 'locationId' });
-}
-
 export async function changeClass(db: WriteScope, caller: Staff, id: string, change: ClassChange, now: Date) {
   await db.lock('institutions', db.institutionId);
   const held = await requireClass(db, caller, id, now);
   const { name = held.name, locationId = held.locationId, archived = held.archived === 1 } = change;
   await findLocation(db, locationId);
-  if (locationId !== held.locationId) await refuseWithPast(db, id, held.today);
+  if (locationId !== held.locationId) await db.announce('classRelocating', { classId: id, today: held.today });
   // An archived class is on no roll call, so a child left in it would be missed in a fire.
   if (change.archived) {
     const child = await enrolledFrom(db, held.today).select('childId').where('classId', '=', id).executeTakeFirst();
@@ -47,6 +47,6 @@ export async function changeClass(db: WriteScope, caller: Staff, id: string, cha
     .where('id', '=', id)
     .execute();
   if (locationId === held.locationId) await touchClasses(db, [id]);
-  else await openDaysChanged(db, locationId, now);
+  else await db.announce('calendarChanged', { locationId, now });
   db.publish({ type: 'workspace.changed' });
 }

@@ -11,10 +11,19 @@ export const access = [
   {
     // Every teacher of the location may read its closures. The feature's test covers a teacher of another location.
     endpoint: closuresApi.list,
+    role: 'staff',
     own: true,
     input: ({ location }) => ({ query: { locationId: location.id } }),
   },
-  { endpoint: closuresApi.create, input: ({ location }) => ({ body: { ...easter, locationId: location.id } }) },
-  { endpoint: closuresApi.update, input: async (world) => ({ ...(await existing(world)), body: easter }) },
-  { endpoint: closuresApi.remove, input: existing },
+  {
+    endpoint: closuresApi.create,
+    role: 'manager',
+    input: ({ location }) => ({ body: { ...easter, locationId: location.id } }),
+  },
+  {
+    endpoint: closuresApi.update,
+    role: 'manager',
+    input: async (world) => ({ ...(await existing(world)), body: easter }),
+  },
+  { endpoint: closuresApi.remove, role: 'manager', input: existing },
 ];

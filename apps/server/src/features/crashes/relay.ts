@@ -60,7 +60,7 @@ export function serveRelay(server: FastifyInstance, app: App) {
   });
 
   server.post<{ Body: Buffer }>(RELAY.envelope, { bodyLimit: MOST_BYTES }, async (request) => {
-    await spend(app, PER_ADDRESS, await addressOf(request));
+    await spend(app, PER_ADDRESS, addressOf(request));
     const crash = allowedPartOf(eventIn(request.body, request.headers['content-encoding']));
     if (crash) {
       await spend(app, IN_ALL, '');

@@ -8,13 +8,18 @@ const recorded = async (world) => ({
 });
 
 export const access = [
-  { endpoint: deletionApi.list, own: true },
-  // Anybody may ask for herself. Only a manager of Little Oaks may name its next one.
-  { endpoint: deletionApi.requestOwn, input: ({ teacher }) => ({ body: { successorId: teacher.memberId } }) },
-  { endpoint: deletionApi.recordForChild, input: ofChild },
+  { endpoint: deletionApi.list, role: 'manager', own: true },
+  // Anybody may ask for their own deletion. Only a manager of Little Oaks may name its next one.
+  {
+    endpoint: deletionApi.requestOwn,
+    role: 'account',
+    input: ({ teacher }) => ({ body: { successorId: teacher.memberId } }),
+  },
+  { endpoint: deletionApi.recordForChild, role: 'manager', input: ofChild },
   {
     endpoint: deletionApi.recordForParent,
+    role: 'manager',
     input: async (world) => ({ params: { id: (await newChild(world)).parentIds[0] } }),
   },
-  { endpoint: deletionApi.eraseNow, input: recorded },
+  { endpoint: deletionApi.eraseNow, role: 'manager', input: recorded },
 ];

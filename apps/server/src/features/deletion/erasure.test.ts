@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { accountsApi } from '@rollbook/core/accounts/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { childrenApi } from '@rollbook/core/children/api';
 import { deletionApi } from '@rollbook/core/deletion/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import { afterAll, afterEach, beforeEach, expect, it } from 'vitest';
 import { startTestServer } from '#testing/harness';
 import { FATHER, livedIn, MOTHER } from '#testing/lived-in';
@@ -49,8 +49,16 @@ it('erases a member, and keeps her marks and grades with no author', async () =>
     expect((await rows()).identities).toEqual([]);
   });
   const after = await rows();
-  expect(after.marks.map(({ userId }) => userId).filter(Boolean)).toEqual([oaks.manager.userId]);
-  for (const table of ['marks', 'grades', 'attendanceHistory', 'absenceRequests', 'slots', 'invoices', 'parents'])
+  expect(after.attendanceRecords.map(({ userId }) => userId).filter(Boolean)).toEqual([oaks.manager.userId]);
+  for (const table of [
+    'attendanceRecords',
+    'grades',
+    'attendanceHistory',
+    'absenceRequests',
+    'slots',
+    'invoices',
+    'parents',
+  ])
     expect(after[table], table).toHaveLength(before[table].length);
   expect(await oaks.history(oaks.child)).toContainEqual(expect.objectContaining({ kind: 'mark', byName: null }));
   expect(after.messages.map(({ body }) => body)).toContain(
@@ -81,9 +89,9 @@ it("erases a child with what was for him alone, and keeps his sister and her mot
   await expectErased(words, () => manager.call(deletionApi.recordForChild, { params: { id: child.id } }));
   const after = await rows();
   expect([after.postChildren, after.albumChildren]).toMatchObject([[{ childId: sister.id }], [{ childId: sister.id }]]);
-  expect([after.albums.length, after.grades.length, after.marks.length, after.billingPlans.length]).toEqual([
-    1, 1, 2, 1,
-  ]);
+  expect([after.albums.length, after.grades.length, after.attendanceRecords.length, after.billingPlans.length]).toEqual(
+    [1, 1, 2, 1],
+  );
   expect(await tracesOf(server.app, ['%kept'])).toEqual(['%kept in file store']);
   expect((await mother.call(requestsApi.parentChildren)).items).toMatchObject([{ id: sister.id }]);
   expect(await oaks.invoices()).toMatchObject([

@@ -1,16 +1,20 @@
 import type { App } from '#platform/app';
+import { emptyWriteAheadLog } from '#platform/database/sqlite-upkeep';
+import type { Erasure } from '#platform/erasure';
 import type { Job } from '#platform/jobs';
 import { after, MINUTE } from '#platform/time';
-import { ERASERS } from './erase';
-import { emptyWriteAheadLog } from './remnants';
-import { allRequests, hiddenOf, type RequestRow } from './store';
+import { eraseSubject } from './erase';
+import { hiddenOf, type RequestRow } from './store';
+import { allRequests, updateRequests } from './unscoped';
+
+export const ERASURE_JOB = 'erasure';
 
 /** How long a killed process keeps a request from the others. */
 const LEASE = 30 * MINUTE;
 
-async function erase(app: App, request: RequestRow) {
+async function erase(app: App, erasures: Erasure[], request: RequestRow) {
   const { database, clock } = app;
-  const row = database.unscoped.updateTable('deletionRequests').where('id', '=', request.id);
+  const row = updateRequests(database).where('id', '=', request.id);
   if (request.kind === 'institution') {
     // Its invoices may name the people who are hidden, and only their own requests know those names.
     const open = allRequests(database).where('institutionId', '=', request.subjectId).where('status', '=', 'open');
@@ -25,7 +29,7 @@ async function erase(app: App, request: RequestRow) {
   const hidden = claimed && hiddenOf(claimed);
   if (!hidden) return;
   try {
-    await ERASERS[claimed.kind](app, claimed, hidden);
+    await eraseSubject(app, erasures, claimed, hidden);
     await row.set({ status: 'done', hidden: null }).execute();
   } catch (error) {
     app.log.error({ err: error, request: request.id }, 'An erasure failed and will be tried again');
@@ -34,8 +38,8 @@ async function erase(app: App, request: RequestRow) {
 }
 
 /** Erases whoever is due, however late that is. */
-export const erasureJob: Job = {
-  name: 'erasure',
+export const erasureJob = (erasures: Erasure[]): Job => ({
+  name: ERASURE_JOB,
   schedule: '*/10 * * * *',
   async run(app) {
     const due = await allRequests(app.database)
@@ -44,7 +48,7 @@ export const erasureJob: Job = {
       .orderBy((eb) => eb('kind', '=', 'institution'))
       .orderBy('eraseAt')
       .execute();
-    for (const request of due) await erase(app, request);
+    for (const request of due) await erase(app, erasures, request);
     await emptyWriteAheadLog(app.database);
   },
-};
+});

@@ -5,12 +5,12 @@ import { postsApi } from '@rollbook/core/newsfeed/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
+import { staffErasure } from '#features/staff/erasure';
 import { registerWorld } from '#testing/attendance';
 import { newEmail, PASSWORD, signUp } from '#testing/daycare';
 import { useTestServer } from '#testing/harness';
 import { upload } from '#testing/media';
 import { allRows } from '#testing/traces';
-import { ERASERS } from './erase';
 
 const server = useTestServer({ DAILY_BACKUPS: '0' });
 const list = async ({ manager }, query = {}) => (await manager.call(deletionApi.list, { query })).items;
@@ -32,7 +32,7 @@ it('hides a member and ends her access at once, and erases her on day 7, once', 
 
   await runAt('2027-03-08T07:59:00Z');
   expect(await list(oaks)).toMatchObject([{ status: 'open', name: teacher.name, userId: teacher.userId }]);
-  const eraser = vi.spyOn(ERASERS, 'account');
+  const eraser = vi.spyOn(staffErasure.erase, 'account');
   server.setNow('2027-03-20T08:00:00Z');
   await Promise.all([server.runJob('erasure'), server.runJob('erasure')]);
   expect(eraser).toHaveBeenCalledOnce();

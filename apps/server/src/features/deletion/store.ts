@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Person } from '@rollbook/core/billing/redact';
 import { DAYS_UNTIL_ERASURE, type DeletionRequest } from '@rollbook/core/deletion/schema';
 import type { Connection, Scope, Transaction } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
+import type { Hidden } from '#platform/erasure';
 import { after, DAY } from '#platform/time';
+import { allRequests, insertRequest } from './unscoped';
 
 export type RequestRow = Tables['deletionRequests'];
-
-/** What a request took out of sight. `familyIds` are the children whose invoices may use a first name alone. */
-export type Hidden = Person & { familyIds?: string[] };
 
 const REQUESTS_PER_PAGE = 50;
 
@@ -20,16 +18,10 @@ export function toRequest(row: RequestRow): DeletionRequest {
   return { id, kind, userId, name: hiddenOf(row)?.name ?? null, requestedAt, eraseAt, status };
 }
 
-export const allRequests = (db: Connection) => db.unscoped.selectFrom('deletionRequests').selectAll();
-
 export const requestsIn = (db: Scope) => allRequests(db).where('institutionId', '=', db.institutionId);
 
 export const openRequestFor = (db: Connection, subjectId: string) =>
   allRequests(db).where('subjectId', '=', subjectId).where('status', '=', 'open').executeTakeFirst();
-
-/** For `where(id, 'not in', …)`: whoever waits to be erased. */
-export const hiddenIds = (db: Connection) =>
-  db.unscoped.selectFrom('deletionRequests').select('subjectId').where('status', '=', 'open');
 
 export async function addRequest(
   db: Transaction,
@@ -47,7 +39,7 @@ export async function addRequest(
     compacted: 0,
     status: 'open',
   };
-  await db.unscoped.insertInto('deletionRequests').values(row).execute();
+  await insertRequest(db, row);
   return row;
 }
 

@@ -13,17 +13,22 @@ async function existing(world) {
 }
 
 export const access = [
-  { endpoint: eventsApi.list, own: true, input: (world) => existing(world).then(() => ({ query: {} })) },
-  { endpoint: eventsApi.create, input: (world) => ({ body: picnic(world) }) },
-  { endpoint: eventsApi.get, input: existing },
-  { endpoint: eventsApi.update, input: async (world) => ({ ...(await existing(world)), body: picnic(world) }) },
-  { endpoint: eventsApi.remove, input: existing },
-  { endpoint: eventsApi.rsvps, input: existing },
-  { endpoint: eventsApi.remind, input: existing },
+  { endpoint: eventsApi.list, role: 'staff', own: true, input: (world) => existing(world).then(() => ({ query: {} })) },
+  { endpoint: eventsApi.create, role: 'staff', input: (world) => ({ body: picnic(world) }) },
+  { endpoint: eventsApi.get, role: 'staff', input: existing },
+  {
+    endpoint: eventsApi.update,
+    role: 'staff',
+    input: async (world) => ({ ...(await existing(world)), body: picnic(world) }),
+  },
+  { endpoint: eventsApi.remove, role: 'staff', input: existing },
+  { endpoint: eventsApi.rsvps, role: 'staff', input: existing },
+  { endpoint: eventsApi.remind, role: 'staff', input: existing },
   // An invitation names no class or child. The feature's test shows that each family gets only its own.
-  { endpoint: eventsApi.parentList, own: true, input: () => ({ query: {} }) },
+  { endpoint: eventsApi.parentList, role: 'parent', own: true, input: () => ({ query: {} }) },
   {
     endpoint: eventsApi.parentAnswer,
+    role: 'parent',
     input: async (world) => ({ ...(await existing(world)), body: { answer: 'yes' } }),
   },
 ];

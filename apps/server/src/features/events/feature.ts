@@ -1,13 +1,16 @@
 import { eventsApi } from '@rollbook/core/events/api';
+import { BY_ID, deleteReferring } from '#platform/erasure';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { answerInvitation, listInvitations } from './invitations';
-import { eventsMigration } from './migration';
 import { listEvents, listRsvps, loadEventDetail } from './queries';
 import { createEvent, deleteEvent, remindNonResponders, updateEvent } from './service';
 
 export const events: Feature = {
-  migrations: { '0220-events': eventsMigration },
+  erasure: {
+    erase: { institution: (app, { id }) => deleteReferring(app, ['events', 'institutionId'], id) },
+    texts: [{ ...BY_ID, table: 'events', owners: 'events', text: ['title', 'place', 'description'] }],
+  },
   routes: [
     route(eventsApi.list, ({ db, caller, query, now }) => listEvents(db, caller, query, now)),
     route(eventsApi.create, (call) => createEvent(call, call.body)),

@@ -1,7 +1,7 @@
 import type { EventPage } from '@rollbook/core/events/api';
 import { takesAnswers } from '@rollbook/core/events/rules';
 import { eventFaults, type Answer, type Invitation } from '@rollbook/core/events/schema';
-import { eventWords } from '@rollbook/core/events/strings';
+import { translator } from '@rollbook/core/locales/translator';
 import { faults } from '@rollbook/core/shared/faults';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import type { ParentCaller } from '#platform/http/callers';
@@ -32,7 +32,9 @@ export async function listInvitations(db: Scope, { parentId, language }: ParentC
       ...event,
       answer: answers.find((each) => each.eventId === event.id)?.answer ?? null,
       open: takesAnswers(event, now),
-      reminder: sentAt ? { body: eventWords.in(language)('reminder', { title: event.title }), sentAt } : null,
+      reminder: sentAt
+        ? { body: translator('eventWords', language)('reminder', { title: event.title }), sentAt }
+        : null,
     };
   });
   return { items: invitations, next };

@@ -5,6 +5,7 @@ import { addDays, type DateRange } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { sql, type InferResult } from 'kysely';
 import { visibleClasses } from '#features/classes/access';
+import { isEnrolledOn } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
@@ -37,13 +38,12 @@ export const invitees = (db: Scope) =>
     .innerJoin('events as invitedTo', 'invitedTo.id', 'eventClasses.eventId')
     .innerJoin('enrolments', 'enrolments.classId', 'eventClasses.classId')
     .innerJoin('childParents', 'childParents.childId', 'enrolments.childId')
-    .whereRef('enrolments.from', '<=', 'invitedTo.firstDay')
-    .where((eb) => eb.or([eb('enrolments.to', 'is', null), eb('enrolments.to', '>=', eb.ref('invitedTo.firstDay'))]));
+    .where(isEnrolledOn('invitedTo.firstDay'));
 
 const inviteeIds = (db: Scope, eventId: string) =>
   invitees(db).select('childParents.parentId').where('eventClasses.eventId', '=', eventId);
 
-/** The invited parents, each once, with her answer and when she was last reminded. */
+/** The invited parents, each once, with the answer and the time of the last reminder. */
 export const loadGuests = (db: Scope, eventId: string) =>
   db
     .from('parents')

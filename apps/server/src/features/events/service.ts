@@ -5,7 +5,6 @@ import { eventFaults, type EventInput, type FollowUp, type SchoolEvent } from '@
 import { chunks, unique } from '@rollbook/core/shared/collections';
 import { faults } from '@rollbook/core/shared/faults';
 import { visibleClasses } from '#features/classes/access';
-import { announce } from '#features/newsfeed/announce';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
@@ -13,6 +12,13 @@ import { after, HOUR } from '#platform/time';
 import { mailGuests } from './mail';
 import { loadEventDetail, loadGuests, requireEvent, toOccasion, type Guest } from './queries';
 import { storedTimes } from './times';
+
+declare module '#platform/database/changes' {
+  interface Changes {
+    /** An event was made or edited. `authorId` is a user. */
+    eventSaved: { eventId: string; title: string; classIds: string[]; authorId: string; now: Date };
+  }
+}
 
 interface Call {
   app: App;
@@ -52,7 +58,7 @@ async function setClasses({ db, caller, now }: Call, eventId: string, title: str
     'eventClasses',
     classIds.map((classId) => ({ eventId, classId })),
   );
-  await announce(db, now, { classIds, authorId: caller.userId, type: 'event', body: title, eventId });
+  await db.announce('eventSaved', { eventId, title, classIds, authorId: caller.userId, now });
 }
 
 export async function createEvent(call: Call, { id = randomUUID(), ...input }: EventInput & { id?: string }) {

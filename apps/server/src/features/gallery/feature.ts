@@ -1,13 +1,22 @@
 import { galleryApi } from '@rollbook/core/gallery/api';
 import { requireClass } from '#features/classes/access';
+import { itemsOnlyFor } from '#features/media/audience';
+import { BY_CLASS } from '#platform/erasure';
 import type { Feature } from '#platform/feature';
 import { found, route } from '#platform/http/route';
-import { galleryMigration } from './migration';
 import { describeAlbum, findFamilyAlbum, listAlbums, listFamilyAlbums, withItems } from './queries';
 import { addItems, changeAlbum, createAlbum, lockAlbum, removeAlbum, removeItems, requireAlbum } from './service';
 
 export const gallery: Feature = {
-  migrations: { '0250-gallery': galleryMigration },
+  erasure: {
+    erase: {
+      child: ({ database }, { id, institutionId }) =>
+        database.write(institutionId, async (db) => {
+          for (const { itemId } of await itemsOnlyFor(db, 'albumChildren', id).execute()) await removeAlbum(db, itemId);
+        }),
+    },
+    texts: [{ ...BY_CLASS, table: 'albums', text: ['title'] }],
+  },
   routes: [
     route(galleryApi.list, async ({ app, db, caller, query, now }) => {
       await requireClass(db, caller, query.classId, now);

@@ -8,16 +8,25 @@ async function existing({ teacher, bees }) {
 }
 
 export const access = [
-  { endpoint: galleryApi.list, input: ({ bees }) => ({ query: { classId: bees.id } }) },
-  { endpoint: galleryApi.get, input: existing },
-  { endpoint: galleryApi.create, input: ({ bees }) => ({ body: { classId: bees.id, title: 'Winter' } }) },
-  { endpoint: galleryApi.update, input: async (world) => ({ ...(await existing(world)), body: { title: 'Spring' } }) },
-  { endpoint: galleryApi.remove, input: existing },
+  { endpoint: galleryApi.list, role: 'staff', input: ({ bees }) => ({ query: { classId: bees.id } }) },
+  { endpoint: galleryApi.get, role: 'staff', input: existing },
+  {
+    endpoint: galleryApi.create,
+    role: 'staff',
+    input: ({ bees }) => ({ body: { classId: bees.id, title: 'Winter' } }),
+  },
+  {
+    endpoint: galleryApi.update,
+    role: 'staff',
+    input: async (world) => ({ ...(await existing(world)), body: { title: 'Spring' } }),
+  },
+  { endpoint: galleryApi.remove, role: 'staff', input: existing },
   {
     endpoint: galleryApi.addItems,
+    role: 'staff',
     input: async (world) => ({ ...(await existing(world)), body: { mediaIds: [(await upload(world.teacher)).id] } }),
   },
-  { endpoint: galleryApi.removeItem, input: existing },
-  { endpoint: galleryApi.parentList, own: true, input: async (world) => void (await existing(world)) },
-  { endpoint: galleryApi.parentGet, input: existing },
+  { endpoint: galleryApi.removeItem, role: 'staff', input: existing },
+  { endpoint: galleryApi.parentList, role: 'parent', own: true, input: async (world) => void (await existing(world)) },
+  { endpoint: galleryApi.parentGet, role: 'parent', input: existing },
 ];

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { childrenApi } from '@rollbook/core/children/api';
+import { deletionApi } from '@rollbook/core/deletion/api';
 import { galleryApi } from '@rollbook/core/gallery/api';
 import { expect, it } from 'vitest';
 import { useTestServer } from '#testing/harness';
 import { sampleAudio, sampleVideo, upload } from '#testing/media';
-import { removeAlbumsForNobody } from './service';
 
 const server = useTestServer();
 
@@ -112,11 +112,12 @@ it('shows leavers and newcomers only what was added while their child was in the
 });
 
 it('never widens an album whose last chosen child is erased', async () => {
-  const { institution, children, parentOf, create, open } = await gallery();
+  const { manager, children, parentOf, create, open } = await gallery();
   const [all, hers] = [await create({ title: 'All' }), await create({ childIds: [children[0].id] })];
-  const write = (work) => server.app.database.write(institution.id, work);
-  await write((db) => db.delete('children').where('id', '=', children[0].id).execute());
+  const request = await manager.call(deletionApi.recordForChild, { params: { id: children[0].id } });
+  await manager.call(deletionApi.eraseNow, { params: { id: request.id } });
+  await server.runJob('erasure');
   expect(await titlesOf(await parentOf(children[1]))).toEqual(['All']);
-  await write(removeAlbumsForNobody);
-  expect([await statusOf(hers.cover), await statusOf((await open(all)).cover)]).toEqual([404, 200]);
+  await expect.poll(() => statusOf(hers.cover)).toBe(404);
+  expect(await statusOf((await open(all)).cover)).toBe(200);
 });

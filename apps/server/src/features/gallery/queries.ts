@@ -1,8 +1,9 @@
 import type { Album, FamilyAlbum } from '@rollbook/core/gallery/schema';
 import { groupBy } from '@rollbook/core/shared/collections';
 import { sql } from 'kysely';
+import { familyEnrolments } from '#features/enrolments/queries';
 import { loadMedia } from '#features/media/attachments';
-import { familyEnrolments, isForFamily, loadChosen } from '#features/media/audience';
+import { isForFamily, loadChosen } from '#features/media/audience';
 import type { App } from '#platform/app';
 import type { Scope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
@@ -45,7 +46,7 @@ async function pageOf(albums: ReturnType<typeof allAlbums>, cursor: string | und
   return { rows: rows.slice(0, PAGE_SIZE), next: last && `${last.createdAt}_${last.id}` };
 }
 
-/** With a parent, the items and the cover are taken only from what her family may see. */
+/** With a parent, the items and the cover are taken only from what that family may see. */
 async function describe(db: Scope, app: App, rows: AlbumRow[], parentId?: string): Promise<FamilyAlbum[]> {
   if (rows.length === 0) return [];
   let items = db

@@ -37,7 +37,8 @@ export async function lockAlbum(db: WriteScope, caller: Staff, id: string, now: 
 export async function addItems(db: WriteScope, caller: Staff, album: Opened, mediaIds: string[]) {
   const held = await db.from('albumItems').select(['mediaId', 'position']).where('albumId', '=', album.id).execute();
   const added = unique(mediaIds).filter((id) => !held.some((item) => item.mediaId === id));
-  if (held.length + added.length > MAX_ALBUM_ITEMS) throw galleryFaults.albumFull();
+  if (held.length + added.length > MAX_ALBUM_ITEMS)
+    throw galleryFaults.albumFull({ values: { most: MAX_ALBUM_ITEMS } });
   const claimed = await claimMedia(db, caller, added, ALBUM_KINDS);
   const first = Math.max(0, ...held.map((item) => item.position)) + 1;
   await db.insert(
@@ -95,15 +96,4 @@ export async function removeItems(db: WriteScope, albumId: string, mediaId?: str
 export async function removeAlbum(db: WriteScope, id: string) {
   await removeItems(db, id);
   await db.delete('albums').where('id', '=', id).execute();
-}
-
-/** Removes the albums whose last chosen child has been erased. */
-export async function removeAlbumsForNobody(db: WriteScope) {
-  const albums = await db
-    .from('albums')
-    .select('id')
-    .where('wholeClass', '=', 0)
-    .where('id', 'not in', db.from('albumChildren').select('itemId'))
-    .execute();
-  for (const { id } of albums) await removeAlbum(db, id);
 }

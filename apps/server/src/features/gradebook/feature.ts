@@ -1,13 +1,18 @@
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import { requireClass } from '#features/classes/access';
+import { BY_CHILD, BY_CLASS } from '#platform/erasure';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { gradebookMigration } from './migration';
 import { loadGradebook } from './queries';
 import { addAssessment, deleteAssessment, editAssessment, setGrade } from './service';
 
 export const gradebook: Feature = {
-  migrations: { '0230-gradebook': gradebookMigration },
+  erasure: {
+    texts: [
+      { ...BY_CHILD, table: 'grades', text: ['comment'] },
+      { ...BY_CLASS, table: 'assessments', text: ['name'] },
+    ],
+  },
   routes: [
     route(gradebookApi.list, async ({ db, caller, query, now }) =>
       loadGradebook(db, await requireClass(db, caller, query.classId, now), query.cursor),

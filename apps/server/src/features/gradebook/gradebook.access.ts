@@ -6,15 +6,17 @@ const existing = async ({ manager, bees }) =>
   (await manager.call(gradebookApi.create, { body: { ...counting, classId: bees.id } })).id;
 
 export const access = [
-  { endpoint: gradebookApi.list, input: ({ bees }) => ({ query: { classId: bees.id } }) },
-  { endpoint: gradebookApi.create, input: ({ bees }) => ({ body: { ...counting, classId: bees.id } }) },
+  { endpoint: gradebookApi.list, role: 'staff', input: ({ bees }) => ({ query: { classId: bees.id } }) },
+  { endpoint: gradebookApi.create, role: 'staff', input: ({ bees }) => ({ body: { ...counting, classId: bees.id } }) },
   {
     endpoint: gradebookApi.update,
+    role: 'staff',
     input: async (world) => ({ params: { id: await existing(world) }, body: counting }),
   },
-  { endpoint: gradebookApi.remove, input: async (world) => ({ params: { id: await existing(world) } }) },
+  { endpoint: gradebookApi.remove, role: 'staff', input: async (world) => ({ params: { id: await existing(world) } }) },
   {
     endpoint: gradebookApi.grade,
+    role: 'staff',
     input: async (world) => ({
       params: { assessmentId: await existing(world), childId: world.children[0].id },
       body: { value: '9' },

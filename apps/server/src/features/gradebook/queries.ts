@@ -3,7 +3,7 @@ import type { Assessment, Grade, Gradebook, GradedChild } from '@rollbook/core/g
 import { groupBy, unique } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import type { ClassAccess } from '#features/classes/access';
-import { enrolledFrom } from '#features/classes/queries';
+import { enrolledFrom } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 
 const PAGE_SIZE = 12;
@@ -30,11 +30,11 @@ async function pageOfAssessments(db: Scope, classId: string, cursor: string | un
 }
 
 /** The class as it is, and whoever has been in it since `since` or has one of `grades`. */
-async function loadRows(db: Scope, place: ClassAccess, since: LocalDate, grades: Grade[]): Promise<GradedChild[]> {
-  const enrolments = await enrolledFrom(db, since).select(['childId', 'to']).where('classId', '=', place.id).execute();
+async function loadRows(db: Scope, group: ClassAccess, since: LocalDate, grades: Grade[]): Promise<GradedChild[]> {
+  const enrolments = await enrolledFrom(db, since).select(['childId', 'to']).where('classId', '=', group.id).execute();
   const ids = unique([...enrolments, ...grades].map((each) => each.childId));
   if (ids.length === 0) return [];
-  const staying = new Set(enrolments.filter(({ to }) => to === null || to >= place.today).map((each) => each.childId));
+  const staying = new Set(enrolments.filter(({ to }) => to === null || to >= group.today).map((each) => each.childId));
   const children = await db
     .from('children')
     .select(['id', 'firstName', 'lastName', 'birthDate'])
@@ -46,7 +46,7 @@ async function loadRows(db: Scope, place: ClassAccess, since: LocalDate, grades:
     .from('assessments')
     .innerJoin('grades', 'grades.assessmentId', 'assessments.id')
     .select((eb) => ['childId', eb.fn.sum(eb.cast('value', 'integer')).as('sum'), eb.fn.count('value').as('count')])
-    .where('classId', '=', place.id)
+    .where('classId', '=', group.id)
     .where('scale', '=', 'num10')
     .where('childId', 'in', ids)
     .groupBy('childId')
@@ -55,8 +55,8 @@ async function loadRows(db: Scope, place: ClassAccess, since: LocalDate, grades:
   return children.map((child) => ({ ...child, left: !staying.has(child.id), average: averages.get(child.id) ?? null }));
 }
 
-export async function loadGradebook(db: Scope, place: ClassAccess, cursor: string | undefined): Promise<Gradebook> {
-  const { assessments, next } = await pageOfAssessments(db, place.id, cursor);
+export async function loadGradebook(db: Scope, group: ClassAccess, cursor: string | undefined): Promise<Gradebook> {
+  const { assessments, next } = await pageOfAssessments(db, group.id, cursor);
   const ids = assessments.map((assessment) => assessment.id);
   const selected = db.from('grades').select(['assessmentId', 'childId', 'value', 'comment']);
   const grades = ids.length > 0 ? await selected.where('assessmentId', 'in', ids).execute() : [];
@@ -67,6 +67,6 @@ export async function loadGradebook(db: Scope, place: ClassAccess, cursor: strin
     const sum = numbers.reduce((total, number) => total + number, 0);
     return { ...assessment, grades: given, average: averageOf(sum, numbers.length) };
   });
-  const oldest = assessments.at(-1)?.date ?? place.today;
-  return { items, children: await loadRows(db, place, oldest < place.today ? oldest : place.today, grades), next };
+  const oldest = assessments.at(-1)?.date ?? group.today;
+  return { items, children: await loadRows(db, group, oldest < group.today ? oldest : group.today, grades), next };
 }

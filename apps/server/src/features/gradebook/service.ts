@@ -9,6 +9,7 @@ import {
 } from '@rollbook/core/gradebook/schema';
 import { faults } from '@rollbook/core/shared/faults';
 import { requireActiveClass, requireClass } from '#features/classes/access';
+import { enrolmentsOfClass } from '#features/enrolments/queries';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
@@ -70,7 +71,7 @@ export async function setGrade(call: Call, cell: Pick<Grade, 'assessmentId' | 'c
     .where('childId', '=', childId)
     .returning(['value', 'comment'])
     .executeTakeFirst();
-  const enrolments = db.from('enrolments').select('from').where('childId', '=', childId).where('classId', '=', classId);
+  const enrolments = enrolmentsOfClass(db, classId).select('from').where('childId', '=', childId);
   if (!held && !(await enrolments.executeTakeFirst())) throw faults.forbidden();
 
   const { value: typed = held?.value ?? null, comment = held?.comment ?? null } = input;

@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import { randomUUID } from 'node:crypto';
 import {
   institutionFaults,
@@ -5,17 +6,23 @@ import {
   type Institution,
   type Location,
   type LocationInput,
-  type Weekdays,
   type setupSchema,
+  type Weekdays,
 } from '@rollbook/core/institution/schema';
 import { withWeekdays } from '@rollbook/core/institution/weekdays';
 import { dateIn } from '@rollbook/core/shared/dates';
 import { MODULES } from '@rollbook/core/shared/modules';
-import type * as z from 'zod';
 import { WriteScope, type Transaction } from '#platform/database/scope';
 import type { Account, Staff } from '#platform/http/callers';
-import { openDaysChanged } from './open-days';
-import { requireLocation, toInstitution, toLocation } from './workspace';
+import { requireLocation, toInstitution, toLocation } from './queries';
+import { insertInstitution } from './unscoped';
+
+declare module '#platform/database/changes' {
+  interface Changes {
+    /** A location's closures, weekdays or time zone changed, or a class moved there. */
+    calendarChanged: { locationId: string; now: Date };
+  }
+}
 
 const weekdayColumns = ({ openWeekdays, earlierWeekdays }: Weekdays) => ({
   openWeekdays: JSON.stringify(openWeekdays),
@@ -41,7 +48,7 @@ export async function changeLocation(db: WriteScope, caller: Staff, id: string, 
     .set({ ...input, ...weekdayColumns(weekdays) })
     .where('id', '=', id)
     .execute();
-  await openDaysChanged(db, id, now);
+  await db.announce('calendarChanged', { locationId: id, now });
   db.publish({ type: 'workspace.changed' });
   return { ...held, ...input, ...weekdays };
 }
@@ -59,7 +66,7 @@ export async function createInstitution(
     enabledModules: JSON.stringify(MODULES),
     createdAt: now.toISOString(),
   };
-  await transaction.unscoped.insertInto('institutions').values(row).execute();
+  await insertInstitution(transaction, row);
   const db = new WriteScope(transaction, row.id);
   const location = await addLocation(db, { name: locationName, timeZone, country });
   const { userId, email } = founder;

@@ -2,7 +2,7 @@ import { mediaFaults } from '@rollbook/core/media/schema';
 import type { Audience } from '@rollbook/core/shared/audience';
 import { groupBy } from '@rollbook/core/shared/collections';
 import { sql, type Kysely } from 'kysely';
-import { isEnrolledOn } from '#features/attendance/enrolments';
+import { enrolmentsOfClass, familyEnrolments, isEnrolledOn } from '#features/enrolments/queries';
 import { textsOf } from '#platform/database/batches';
 import { index, ownedTable, partOf } from '#platform/database/migrations';
 import type { Scope, WriteScope } from '#platform/database/scope';
@@ -31,11 +31,9 @@ export async function saveChosen(
 ) {
   await db.delete(table).where('itemId', '=', item.id).execute();
   if (childIds.length === 0) return;
-  const known = await db
-    .from('enrolments')
+  const known = await enrolmentsOfClass(db, item.classId)
     .select('childId')
     .distinct()
-    .where('classId', '=', item.classId)
     .where('childId', 'in', childIds)
     .execute();
   if (known.length < childIds.length) throw mediaFaults.childNotInClass({ field: 'childIds' });
@@ -57,13 +55,6 @@ export async function loadChosen(db: Scope, table: ChosenTable, itemIds: string[
   return (itemId: string) => byItem.get(itemId)?.map((row) => row.childId) ?? [];
 }
 
-/** The enrolments of a parent's children. */
-export const familyEnrolments = (db: Scope, parentId: string) =>
-  db
-    .from('childParents')
-    .innerJoin('enrolments', 'enrolments.childId', 'childParents.childId')
-    .where('childParents.parentId', '=', parentId);
-
 /**
  * For `where`: the item is meant for this parent's family. The whole class means the children who were enrolled on
  * the day in the column `date`, so neither leavers nor next year's families see it.
@@ -80,4 +71,14 @@ export function isForFamily(db: Scope, parentId: string, of: { items: string; ch
     .where('childId', 'in', children);
   return sql<boolean>`(${column('classId')} in ${classes}
     and case when ${column('wholeClass')} = 1 then exists ${enrolled} else exists ${chosen} end)`;
+}
+
+/** The ids of the items whose only chosen child is this one. Without the child, they would be for nobody. */
+export function itemsOnlyFor(db: Scope, table: ChosenTable, childId: string) {
+  const own = db.from(table).select('itemId').where('childId', '=', childId);
+  return own.where(
+    'itemId',
+    'not in',
+    db.from(table).select('itemId').where('itemId', 'in', own).where('childId', '<>', childId),
+  );
 }

@@ -6,6 +6,7 @@ import { prepared } from '#platform/database/prepared';
 import type { Connection } from '#platform/database/scope';
 import { found, route } from '#platform/http/route';
 import { isSigned, keyOfPart, readKeys } from './keys';
+import { allMedia } from './unscoped';
 
 /** The one range asked for. Undefined means the whole file, and null a range that lies outside it. */
 export function rangeOf(header: string | undefined, size: number) {
@@ -21,9 +22,7 @@ function disposition(how: 'inline' | 'attachment', name: string) {
   return `${how}; filename="${name.replace(/[^\w .-]/g, '_')}"; filename*=UTF-8''${encoded}`;
 }
 
-const byId = prepared((db: Connection, args: { id: string }) =>
-  db.unscoped.selectFrom('media').selectAll().where('id', '=', args.id),
-);
+const byId = prepared((db: Connection, args: { id: string }) => allMedia(db).selectAll().where('id', '=', args.id));
 
 export const downloadRoute = route(mediaApi.download, async ({ app, now, params, query, request, reply }) => {
   const { id, part } = params;

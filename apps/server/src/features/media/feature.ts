@@ -2,12 +2,12 @@ import { mediaApi } from '@rollbook/core/media/api';
 import type { Feature } from '#platform/feature';
 import { slowRoute } from '#platform/http/route';
 import { downloadRoute } from './download';
-import { mediaMigration } from './migration';
+import { mediaErasure } from './erasure';
 import { receiveUpload } from './receive';
 import { orphansJob, releasedJob } from './sweep';
 
 export const media: Feature = {
-  migrations: { '0200-media': mediaMigration },
+  erasure: mediaErasure,
   jobs: [releasedJob, orphansJob],
   routes: [
     ...[mediaApi.upload, mediaApi.parentUpload].map((endpoint) =>

@@ -1,23 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { IMAGE_TYPES, mediaFaults } from '@rollbook/core/media/schema';
+import pLimit from 'p-limit';
 import type { Content } from './inspect';
 
 const MAX_MEGAPIXELS = 110;
 const THUMBNAIL_SIDE = 720;
 
 /** A decoded photo is large, so only this many are in memory at once. */
-const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
-
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = (lanes.shift() ?? Promise.resolve()).then(work);
-  lanes.push(
-    result.then(
-      () => undefined,
-      () => undefined,
-    ),
-  );
-  return result;
-}
+const inTurn = pLimit(2);
 
 function unreadable(): never {
   throw mediaFaults.notAnImage();

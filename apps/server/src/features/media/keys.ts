@@ -4,6 +4,7 @@ import type { Connection } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 import { newSecret } from '#platform/secrets';
 import { MINUTE } from '#platform/time';
+import { loadKeys, storeFirstKeys } from './unscoped';
 
 export type Keys = Tables['mediaKeys'];
 type Part = 'file' | 'thumbnail';
@@ -15,7 +16,7 @@ const known = new WeakMap<App['database'], Keys>();
 
 /** Undefined until the first upload. */
 export async function readKeys(db: Connection, { database }: App): Promise<Keys | undefined> {
-  const keys = known.get(database) ?? (await db.unscoped.selectFrom('mediaKeys').selectAll().executeTakeFirst());
+  const keys = known.get(database) ?? (await loadKeys(db));
   if (keys) known.set(database, keys);
   return keys;
 }
@@ -24,11 +25,7 @@ export async function readKeys(db: Connection, { database }: App): Promise<Keys 
 export async function ensureKeys(app: App): Promise<Keys> {
   const keys = await readKeys(app.database, app);
   if (keys) return keys;
-  await app.database.unscoped
-    .insertInto('mediaKeys')
-    .values({ id: 1, secret: newSecret().token, prefix: randomBytes(4).toString('hex') })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await storeFirstKeys(app.database, { id: 1, secret: newSecret().token, prefix: randomBytes(4).toString('hex') });
   return ensureKeys(app);
 }
 

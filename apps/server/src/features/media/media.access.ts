@@ -4,6 +4,6 @@ import { formOf, samplePdf } from '#testing/media';
 const input = () => ({ body: formOf('document', samplePdf()) });
 
 export const access = [
-  { endpoint: mediaApi.upload, own: true, input },
-  { endpoint: mediaApi.parentUpload, own: true, input },
+  { endpoint: mediaApi.upload, role: 'staff', own: true, input },
+  { endpoint: mediaApi.parentUpload, role: 'parent', own: true, input },
 ];

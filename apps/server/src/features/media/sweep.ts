@@ -3,6 +3,7 @@ import type { App } from '#platform/app';
 import type { Job } from '#platform/jobs';
 import { after, DAY } from '#platform/time';
 import { keyOfPart, mediaIdOf, readKeys } from './keys';
+import { allMedia, deleteMediaRow, updateAnyMedia } from './unscoped';
 
 /** A phone may upload a queued post's file on Friday and send the post after a holiday weekend. */
 const UNATTACHED_FOR = 7 * DAY;
@@ -14,7 +15,7 @@ const notAttached = sql<boolean>`state != 'attached'`;
 export async function removeMedia({ files, database }: App, { id, storageKey }: { id: string; storageKey: string }) {
   await files.remove(storageKey);
   await files.remove(keyOfPart(storageKey, 'thumbnail'));
-  await database.unscoped.deleteFrom('media').where('id', '=', id).execute();
+  await deleteMediaRow(database, id);
 }
 
 /** Removes released files, and uploads that were never attached. */
@@ -22,15 +23,12 @@ export const releasedJob: Job = {
   name: 'media',
   schedule: '23 * * * *',
   async run(app) {
-    const db = app.database.unscoped;
-    await db
-      .updateTable('media')
+    await updateAnyMedia(app.database)
       .set({ state: 'released' })
       .where(notAttached)
       .where('createdAt', '<', after(app.clock(), -UNATTACHED_FOR))
       .execute();
-    const released = db
-      .selectFrom('media')
+    const released = allMedia(app.database)
       .select(['id', 'storageKey'])
       .where(notAttached)
       .where('state', '=', 'released');
@@ -52,7 +50,7 @@ export const orphansJob: Job = {
     async function sweep() {
       const files = batch.splice(0);
       const ids = files.map(({ id }) => id);
-      const rows = await app.database.unscoped.selectFrom('media').select('id').where('id', 'in', ids).execute();
+      const rows = await allMedia(app.database).select('id').where('id', 'in', ids).execute();
       const live = new Set(rows.map(({ id }) => id));
       for (const { key, id } of files) if (!live.has(id)) await app.files.remove(key);
     }

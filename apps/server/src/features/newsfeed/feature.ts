@@ -2,12 +2,16 @@ import { postsApi } from '@rollbook/core/newsfeed/api';
 import { requireClass } from '#features/classes/access';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { newsfeedMigration } from './migration';
+import { announce } from './announce';
+import { newsfeedErasure } from './erasure';
 import { listFamilyPosts, listPosts, loadPost } from './queries';
 import { deletePost, editPost, publishPost } from './service';
 
 export const newsfeed: Feature = {
-  migrations: { '0240-newsfeed': newsfeedMigration },
+  erasure: newsfeedErasure,
+  on: () => ({
+    eventSaved: (db, { now, title, ...event }) => announce(db, now, { ...event, type: 'event', body: title }),
+  }),
   routes: [
     route(postsApi.list, async ({ app, db, caller, query, now }) => {
       if (query.classId) await requireClass(db, caller, query.classId, now);

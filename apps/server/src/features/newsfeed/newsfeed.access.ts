@@ -7,10 +7,14 @@ const existing = async (world) => ({ params: { id: (await world.teacher.call(pos
 const afterPosting = (world) => existing(world).then(() => ({}));
 
 export const access = [
-  { endpoint: postsApi.list, own: true, input: afterPosting },
-  { endpoint: postsApi.parentList, own: true, input: afterPosting },
-  { endpoint: postsApi.read, input: existing },
-  { endpoint: postsApi.create, input: draft },
-  { endpoint: postsApi.update, input: async (world) => ({ ...(await existing(world)), body: { body: 'Peas' } }) },
-  { endpoint: postsApi.remove, input: existing },
+  { endpoint: postsApi.list, role: 'staff', own: true, input: afterPosting },
+  { endpoint: postsApi.parentList, role: 'parent', own: true, input: afterPosting },
+  { endpoint: postsApi.read, role: 'staff', input: existing },
+  { endpoint: postsApi.create, role: 'staff', input: draft },
+  {
+    endpoint: postsApi.update,
+    role: 'staff',
+    input: async (world) => ({ ...(await existing(world)), body: { body: 'Peas' } }),
+  },
+  { endpoint: postsApi.remove, role: 'staff', input: existing },
 ];

@@ -3,9 +3,10 @@ import { POSTS_PER_PAGE } from '@rollbook/core/newsfeed/api';
 import type { Post } from '@rollbook/core/newsfeed/schema';
 import { groupBy } from '@rollbook/core/shared/collections';
 import { visibleClasses } from '#features/classes/access';
+import { familyEnrolments } from '#features/enrolments/queries';
 import { selectEvents, toOccasion } from '#features/events/queries';
 import { loadMedia } from '#features/media/attachments';
-import { familyEnrolments, isForFamily } from '#features/media/audience';
+import { isForFamily } from '#features/media/audience';
 import type { App } from '#platform/app';
 import { textsOf } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
@@ -51,7 +52,7 @@ const attachments = prepared((db, { ids }: Ids) =>
   db.from('postMedia').select(['postId', 'mediaId']).where('postId', 'in', textsOf(db, ids)).orderBy('position'),
 );
 
-/** Newest first. For a parent, the chosen children are narrowed to her own. */
+/** Newest first. For a parent, the chosen children are narrowed to the parent's own. */
 async function loadPosts(db: Scope, app: App, postIds: string[], parentId?: string): Promise<Post[]> {
   const ids = JSON.stringify(postIds);
   const rows = await postsById(db, { ids });

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ActivityReport } from '@rollbook/core/reports/api';
 import { monthsIn, weeksIn } from '@rollbook/core/reports/periods';
 import { addDays, eachDay, type LocalDate } from '@rollbook/core/shared/dates';
+import { sql } from 'kysely';
 import { invitees } from '#features/events/queries';
 import type { Scope } from '#platform/database/scope';
 import type { Coverage } from './coverage';
@@ -29,16 +30,13 @@ function countAnswers(db: Scope, coverage: Coverage) {
     .where((eb) => eb.between('start', addDays(coverage.from, -1), addDays(coverage.to, 2)));
   const guests = invitees(db)
     .innerJoin('classes', 'classes.id', 'eventClasses.classId')
-    .select(['eventClasses.eventId', 'childParents.parentId'])
-    .distinct()
     .where('eventClasses.eventId', 'in', events)
     .where('classes.locationId', 'in', coverage.locationIds);
-  return db.unscoped
-    .selectFrom(guests.as('guests'))
+  return guests
     .leftJoin('rsvps', (join) =>
-      join.onRef('rsvps.eventId', '=', 'guests.eventId').onRef('rsvps.parentId', '=', 'guests.parentId'),
+      join.onRef('rsvps.eventId', '=', 'eventClasses.eventId').onRef('rsvps.parentId', '=', 'childParents.parentId'),
     )
-    .select((eb) => ['answer', eb.fn.countAll<number>().as('count')])
+    .select(['answer', sql<number>`count(distinct "eventClasses"."eventId" || "childParents"."parentId")`.as('count')])
     .groupBy('answer')
     .execute();
 }

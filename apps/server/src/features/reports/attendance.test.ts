@@ -1,9 +1,9 @@
-import { dayList, tallyOf } from '@rollbook/core/attendance/day-list';
 import { countsOf } from '@rollbook/core/attendance/records';
+import { dayList, tallyOf } from '@rollbook/core/attendance/register/day-list';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { REASONS } from '@rollbook/core/attendance/schema';
 import { classesApi } from '@rollbook/core/classes/api';
 import { reportsApi } from '@rollbook/core/reports/api';
-import { requestsApi } from '@rollbook/core/requests/api';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { absent, march, present, registerWorld } from '#testing/attendance';

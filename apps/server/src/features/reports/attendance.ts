@@ -1,16 +1,16 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { countedAs, rateOf, standingOf, type Counts } from '@rollbook/core/attendance/records';
+import { rateOf, type Counts } from '@rollbook/core/attendance/records';
 import { MAX_REPORT_DAYS, type AttendanceReport } from '@rollbook/core/reports/api';
 import { chunks, groupBy } from '@rollbook/core/shared/collections';
 import { dateIn, daysBetween, monthOf, type DateRange } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
+import pLimit from 'p-limit';
+import { countRecords } from '#features/attendance/records/queries';
 import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
-import { countGroups, type Group } from './counts';
 
-/** A statement over this many marks holds SQLite's one thread for a few milliseconds. */
-const MARKS_PER_STATEMENT = 30_000;
-const SCHOOL_DAYS_A_WEEK = 5;
+/** A statement over this many days of classes holds SQLite's one thread for a few milliseconds. */
+const CLASS_DAYS_PER_STATEMENT = 1300;
 
 interface Sums {
   days: Counts;
@@ -28,20 +28,6 @@ const figuresOf = ({ days, lessons }: Sums) => ({
   lessons: { ...lessons, rate: rateOf(lessons) },
 });
 
-function addGroup(sums: Sums, group: Group) {
-  const counts = group.inLesson ? sums.lessons : sums.days;
-  const { approval, askedReason } = group;
-  const request = approval && askedReason ? { approval, reason: askedReason, note: null } : undefined;
-  for (const status of ['present', 'absent', null] as const) {
-    const count = group[status ?? 'unmarked'];
-    const mark = { status, reason: group.markReason, note: null };
-    const standing = standingOf(mark, request);
-    if (standing) counts[countedAs(standing)] += count;
-    const countedAlready = request && standingOf(mark, undefined);
-    if (countedAlready) counts[countedAs(countedAlready)] -= count;
-  }
-}
-
 const allClasses = prepared((db) =>
   db
     .from('classes')
@@ -50,51 +36,33 @@ const allClasses = prepared((db) =>
     .orderBy('classes.name'),
 );
 
-const sizes = prepared((db) =>
-  db.unscoped.selectNoFrom((eb) => [
-    db.from('children').select(eb.fn.countAll<number>().as('count')).as('children'),
-    db
-      .from('classes')
-      .innerJoin('slots', 'slots.classId', 'classes.id')
-      .select(eb.fn.countAll<number>().as('count'))
-      .as('slots'),
-  ]),
-);
-
-let lastTurn: Promise<void> = Promise.resolve();
-
 /** One statement per turn of the event loop, however many reports are running. */
-const takeTurn = () => (lastTurn = lastTurn.then(() => letOthersRun()));
+const inTurn = pLimit(1);
 
 export async function attendanceReport(
   db: Scope,
   query: Partial<DateRange> & { locationId?: string },
   now: Date,
 ): Promise<AttendanceReport> {
-  const all = await allClasses(db, {});
-  const classes = all.filter(({ locationId }) => !query.locationId || locationId === query.locationId);
-  const [size] = await sizes(db, {});
-  const lessonsADay = (size?.slots ?? 0) / (SCHOOL_DAYS_A_WEEK * all.length);
-  const marksPerClassAndDay = (Math.max(1, size?.children ?? 0) / all.length) * (1 + lessonsADay);
-
+  const classes = (await allClasses(db, {})).filter(
+    ({ locationId }) => !query.locationId || locationId === query.locationId,
+  );
   const total = noSums();
-  const byClass = new Map(classes.map(({ id }) => [id, noSums()]));
+  const byClass = new Map<string, Sums>();
+
   for (const [to, ending] of groupBy(classes, ({ timeZone }) => query.to ?? dateIn(timeZone, now))) {
     const from = query.from ?? monthOf(to).from;
     if (daysBetween(from, to) >= MAX_REPORT_DAYS) throw faults.rangeTooLong({ field: 'from' });
-    const classIds = new Set(ending.map(({ id }) => id));
-    const classesAtOnce = Math.ceil(
-      MARKS_PER_STATEMENT / (marksPerClassAndDay * Math.max(1, daysBetween(from, to) + 1)),
-    );
-    for (const homeIds of chunks(
-      all.map(({ id }) => id),
+    const classesAtOnce = Math.ceil(CLASS_DAYS_PER_STATEMENT / Math.max(1, daysBetween(from, to) + 1));
+    for (const some of chunks(
+      ending.map(({ id }) => id),
       classesAtOnce,
     )) {
-      await takeTurn();
-      const counted = homeIds.filter((id) => classIds.has(id));
-      for (const group of await countGroups(db, counted, homeIds, { from, to }, lessonsADay > 0)) {
-        const sums = group.classId && classIds.has(group.classId) && byClass.get(group.classId);
-        if (sums) for (const each of [sums, total]) addGroup(each, group);
+      await inTurn(letOthersRun);
+      for (const { classId, ...sums } of await countRecords(db, some, { from, to })) {
+        byClass.set(classId, sums);
+        for (const kind of ['days', 'lessons'] as const)
+          for (const counted of ['present', 'absent', 'excluded'] as const) total[kind][counted] += sums[kind][counted];
       }
     }
   }

@@ -1,7 +1,7 @@
 import { reportQuery, type ReportQuery } from '@rollbook/core/reports/api';
 import { dateIn, monthOf, type DateRange } from '@rollbook/core/shared/dates';
 import { parseInput } from '@rollbook/core/shared/fields';
-import { listLocations, requireLocation } from '#features/institution/workspace';
+import { listLocations, requireLocation } from '#features/institution/queries';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 

@@ -1,7 +1,7 @@
 import { reportsApi } from '@rollbook/core/reports/api';
 import { faults } from '@rollbook/core/shared/faults';
 import { bringInvoicesUpToDate } from '#features/billing/upkeep';
-import { requireLocation } from '#features/institution/workspace';
+import { requireLocation } from '#features/institution/queries';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { activityReport } from './activity';

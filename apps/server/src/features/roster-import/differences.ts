@@ -7,7 +7,8 @@ import type { ListedChild, ListedContact, Problem } from '@rollbook/core/roster-
 import { chunks, groupBy } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { contactBook, WAYS } from '#features/children/contact-book';
-import { enrolmentsOf, loadChildren } from '#features/children/queries';
+import { loadChildren } from '#features/children/queries';
+import { enrolmentsOf } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 
 const PER_QUERY = 200;
@@ -38,9 +39,13 @@ export async function findDifferences(db: Scope, list: ReadList, { childIds, cla
       book.enter(contact).differing.map((way): Difference => ['contactDiffers', `${contact.name}: ${contact[way]}`]),
     );
 
-  function ofKnownChild(child: ListedChild, contacts: Contact[], stays: { classId: string; to: LocalDate | null }[]) {
+  function ofKnownChild(
+    child: ListedChild,
+    contacts: Contact[],
+    enrolments: { classId: string; to: LocalDate | null }[],
+  ) {
     const name = fullName(child);
-    const ahead = stays.filter(({ to }) => to === null || to >= today);
+    const ahead = enrolments.filter(({ to }) => to === null || to >= today);
     const differences = child.parents
       .filter((listed) => !contacts.some((held) => holds(held, listed)))
       .map((listed): Difference => ['knownWithoutContact', `${name}: ${describe(listed)}`]);
@@ -58,10 +63,12 @@ export async function findDifferences(db: Scope, list: ReadList, { childIds, cla
     }));
     const ids = batch.flatMap(({ id }) => id ?? []);
     const contacts = new Map((await loadChildren(db, ids)).map(({ id, parents }) => [id, parents]));
-    const stays = groupBy(ids.length > 0 ? await enrolmentsOf(db, ids) : [], (stay) => stay.childId);
+    const enrolments = groupBy(ids.length > 0 ? await enrolmentsOf(db, ids) : [], (enrolment) => enrolment.childId);
     await book.load(batch.flatMap(({ child, id }) => (id ? [] : child.parents)));
     for (const { child, place, id } of batch) {
-      const differences = id ? ofKnownChild(child, contacts.get(id) ?? [], stays.get(id) ?? []) : ofNewChild(child);
+      const differences = id
+        ? ofKnownChild(child, contacts.get(id) ?? [], enrolments.get(id) ?? [])
+        : ofNewChild(child);
       if (place) problems.push(...differences.map(([code, value]) => ({ ...place, code, value, skipped: false })));
     }
     await setImmediate();

@@ -6,6 +6,7 @@ import { importFaults } from '@rollbook/core/roster-import/faults';
 import type { ReadList } from '@rollbook/core/roster-import/read-list';
 import type { ListedChild, Problem } from '@rollbook/core/roster-import/schema';
 import { Fault } from '@rollbook/core/shared/faults';
+import pLimit from 'p-limit';
 import { DIST } from '#platform/config';
 import type { FileSettings } from './read-file';
 
@@ -48,16 +49,11 @@ async function joined<Item>(pieces: string[]): Promise<Item[]> {
   return items;
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Reads a file off the main thread. Files take turns, which bounds the memory that they can claim. */
 export async function readInWorker(job: Job): Promise<ReadList> {
-  const turn = queue.then(() => work(job));
-  queue = turn.then(
-    () => undefined,
-    () => undefined,
-  );
-  const answer = await turn;
+  const answer = await inTurn(() => work(job));
   if ('fault' in answer) throw new Fault(answer.fault.status, answer.fault.code, answer.fault.details);
   return {
     ...answer.rest,

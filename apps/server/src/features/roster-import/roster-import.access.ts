@@ -3,6 +3,7 @@ import { rosterImportApi } from '@rollbook/core/roster-import/api';
 export const access = [
   {
     endpoint: rosterImportApi.run,
+    role: 'manager',
     input: ({ location }) => {
       const body = new FormData();
       body.set('locationId', location.id);

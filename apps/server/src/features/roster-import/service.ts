@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Language } from '@rollbook/core/locales/languages';
 import { childKey, nameKey } from '@rollbook/core/roster-import/names';
 import type { ListedChild } from '@rollbook/core/roster-import/schema';
 import { chunks, unique } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import type { Language } from '@rollbook/core/shared/strings';
 import { addChildren } from '#features/children/service';
 import { addClasses } from '#features/classes/service';
 import type { Database } from '#platform/database/database';

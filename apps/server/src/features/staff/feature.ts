@@ -3,11 +3,14 @@ import { staffFaults } from '@rollbook/core/staff/schema';
 import { makeResetLink } from '#features/accounts/reset';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { sendInvitation } from './invitations';
+import { staffErasure } from './erasure';
+import { sendInvitation, withdrawSecondInvitation } from './invitations';
 import { getMember, listMembers } from './queries';
 import { addMember, lockStaff, removeMember, updateMember } from './service';
 
 export const staff: Feature = {
+  erasure: staffErasure,
+  on: () => ({ memberJoining: withdrawSecondInvitation }),
   routes: [
     route(staffApi.list, async ({ db, now }) => ({ items: await listMembers(db, now) })),
 

@@ -11,7 +11,7 @@ import type { Staff } from '#platform/http/callers';
 const managers = (db: WriteScope) =>
   db.from('members').select('id').where('role', '=', 'manager').where('status', '=', 'active');
 
-/** Changes to an institution's staff take turns, and a caller who lost her role while she waited is refused. */
+/** Changes to an institution's staff take turns, and a caller who lost the manager's role while waiting is refused. */
 export async function lockStaff(db: WriteScope, caller: Staff) {
   await db.lock('institutions', db.institutionId);
   if (!(await managers(db).where('id', '=', caller.memberId).executeTakeFirst())) throw faults.forbidden();
@@ -40,7 +40,7 @@ async function assign(db: WriteScope, memberId: string, { role, locationIds, cla
   db.publish({ type: 'workspace.changed' });
 }
 
-/** A manager has seen the links that she made, so they end with her role. */
+/** A manager has seen the links that they made, so those end with the role. */
 async function stepDown(db: WriteScope, { id, role }: Pick<Member, 'id' | 'role'>) {
   if (role !== 'manager') return;
   if (!(await managers(db).where('id', '<>', id).executeTakeFirst())) throw staffFaults.lastManager();
@@ -65,7 +65,7 @@ export async function updateMember(db: WriteScope, member: Member, changes: Part
   await assign(db, member.id, { ...member, ...changes });
 }
 
-/** The row stays, as the author of her marks. Ending her sessions also makes her devices wipe their copies. */
+/** The row stays, as the author of the member's marks. Ending the sessions also makes the member's devices wipe their copies. */
 export async function removeMember(db: WriteScope, member: Pick<Member, 'id' | 'role' | 'userId'>) {
   await stepDown(db, member);
   await db.update('members').set({ status: 'removed' }).where('id', '=', member.id).execute();

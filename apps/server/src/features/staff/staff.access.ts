@@ -7,10 +7,14 @@ const someoneInvited = async (world) => ({
 });
 
 export const access = [
-  { endpoint: staffApi.list, own: true },
-  { endpoint: staffApi.invite, input: invitation },
-  { endpoint: staffApi.update, input: async (world) => ({ ...(await someoneInvited(world)), body: { classIds: [] } }) },
-  { endpoint: staffApi.reinvite, input: someoneInvited },
-  { endpoint: staffApi.resetLink, input: ({ teacher }) => ({ params: { id: teacher.memberId } }) },
-  { endpoint: staffApi.remove, input: someoneInvited },
+  { endpoint: staffApi.list, role: 'manager', own: true },
+  { endpoint: staffApi.invite, role: 'manager', input: invitation },
+  {
+    endpoint: staffApi.update,
+    role: 'manager',
+    input: async (world) => ({ ...(await someoneInvited(world)), body: { classIds: [] } }),
+  },
+  { endpoint: staffApi.reinvite, role: 'manager', input: someoneInvited },
+  { endpoint: staffApi.resetLink, role: 'manager', input: ({ teacher }) => ({ params: { id: teacher.memberId } }) },
+  { endpoint: staffApi.remove, role: 'manager', input: someoneInvited },
 ];

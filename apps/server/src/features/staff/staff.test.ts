@@ -1,6 +1,6 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { classesApi } from '@rollbook/core/classes/api';
-import { parentsApi } from '@rollbook/core/parents/api';
+import { contactsApi } from '@rollbook/core/contacts/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { describe, expect, it } from 'vitest';
 import { findParent } from '#platform/http/callers';
@@ -116,7 +116,7 @@ describe('changing the staff', () => {
     const { manager, addManager, children } = await server.daycare({ children: 2 });
     const leaver = await addManager();
     const parentLink = async (maker, child) =>
-      (await maker.call(parentsApi.link, { params: { id: child.parentIds[0] } })).token;
+      (await maker.call(contactsApi.link, { params: { id: child.parentIds[0] } })).token;
     const [hers, others] = [await invite(leaver), await invite(manager)];
     const reset = await leaver.call(staffApi.resetLink, { params: { id: await memberIdOf(manager) } });
     const [copied, kept] = [await parentLink(leaver, children[0]), await parentLink(manager, children[1])];

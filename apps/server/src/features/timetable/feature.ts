@@ -1,6 +1,7 @@
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { requireClass } from '#features/classes/access';
-import { requireLocation } from '#features/institution/workspace';
+import { requireLocation } from '#features/institution/queries';
+import { BY_CLASS } from '#platform/erasure';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { startLesson } from './live';
@@ -8,6 +9,7 @@ import { listSlots, listTeachers } from './queries';
 import { addSlot, changeSlot, removeSlot } from './service';
 
 export const timetable: Feature = {
+  erasure: { texts: [{ ...BY_CLASS, table: 'slots', text: ['subject'] }] },
   routes: [
     route(timetableApi.list, async ({ db, caller, query, now }) => {
       if (query.locationId) await requireLocation(db, caller, query.locationId);

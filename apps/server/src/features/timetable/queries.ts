@@ -32,7 +32,7 @@ export function listSlots(
     .execute();
 }
 
-/** Names only. An invited member has no name yet, and her address is for managers. */
+/** Names only. An invited member has no name yet, and the address is for managers. */
 export async function listTeachers(db: Scope, caller: Staff) {
   const rows = await db
     .from('members')

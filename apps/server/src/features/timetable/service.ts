@@ -16,7 +16,7 @@ const lockTimetables = (db: WriteScope) => db.lock('institutions', db.institutio
 async function checkTeacher(
   db: WriteScope,
   caller: Staff,
-  place: ClassAccess,
+  group: ClassAccess,
   slot: SlotInput & { id: string },
   now: Date,
 ) {
@@ -32,13 +32,13 @@ async function checkTeacher(
     .where('archived', '=', 0)
     .orderBy('startTime')
     .execute();
-  const clash = findOverlap({ ...slot, timeZone: place.timeZone }, others, now);
+  const clash = findOverlap({ ...slot, timeZone: group.timeZone }, others, now);
   if (!clash) return;
 
   const { classId, className, subject, timeZone } = clash;
   const visible = await visibleClasses(db, caller).select('id').where('id', '=', classId).executeTakeFirst();
   if (!visible) throw timetableFaults.slotOverlapsElsewhere();
-  const time = timeZone === place.timeZone ? timesText(clash) : `${timesText(clash)} (${timeZone})`;
+  const time = timeZone === group.timeZone ? timesText(clash) : `${timesText(clash)} (${timeZone})`;
   throw timetableFaults.slotOverlaps({ values: { subject, className, time } });
 }
 
@@ -53,20 +53,20 @@ const retireSlot = (db: WriteScope, id: string) =>
 export async function requireSlot(db: WriteScope, caller: Staff, id: string, now: Date) {
   await lockTimetables(db);
   const slot = found(await findSlot(db, id));
-  return { slot, place: await requireActiveClass(db, caller, slot.classId, now) };
+  return { slot, group: await requireActiveClass(db, caller, slot.classId, now) };
 }
 
 export async function changeSlot(db: WriteScope, caller: Staff, id: string, input: SlotInput, now: Date) {
-  const { slot, place } = await requireSlot(db, caller, id, now);
-  await checkTeacher(db, caller, place, { ...input, id }, now);
+  const { slot, group } = await requireSlot(db, caller, id, now);
+  await checkTeacher(db, caller, group, { ...input, id }, now);
   // A slot keeps its weekday for good, so that marks still waiting on a device fit the day they were made for.
   const nextId = input.weekday === slot.weekday ? id : randomUUID();
   if (nextId === id) await db.update('slots').set(input).where('id', '=', id).execute();
   else {
     await retireSlot(db, id);
-    await insertSlot(db, { ...input, id: nextId, classId: place.id });
+    await insertSlot(db, { ...input, id: nextId, classId: group.id });
   }
-  await touchClasses(db, [place.id]);
+  await touchClasses(db, [group.id]);
   return found(await findSlot(db, nextId));
 }
 
@@ -77,19 +77,19 @@ export async function addSlot(
   now: Date,
 ) {
   await lockTimetables(db);
-  const place = await requireActiveClass(db, caller, classId, now);
+  const group = await requireActiveClass(db, caller, classId, now);
   const held = await liveSlots(db).select('id').where('classId', '=', classId).execute();
   // Sent again after a lost answer, perhaps with a correction.
   if (held.some((slot) => slot.id === id)) return changeSlot(db, caller, id, input, now);
   if (held.length >= MAX_SLOTS_PER_CLASS) throw timetableFaults.tooManySlots({ values: { most: MAX_SLOTS_PER_CLASS } });
-  await checkTeacher(db, caller, place, { ...input, id }, now);
+  await checkTeacher(db, caller, group, { ...input, id }, now);
   await insertSlot(db, { ...input, id, classId });
   await touchClasses(db, [classId]);
   return found(await findSlot(db, id));
 }
 
 export async function removeSlot(db: WriteScope, caller: Staff, id: string, now: Date) {
-  const { place } = await requireSlot(db, caller, id, now);
+  const { group } = await requireSlot(db, caller, id, now);
   await retireSlot(db, id);
-  await touchClasses(db, [place.id]);
+  await touchClasses(db, [group.id]);
 }

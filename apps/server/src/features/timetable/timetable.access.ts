@@ -19,10 +19,14 @@ async function existing(world) {
 }
 
 export const access = [
-  { endpoint: timetableApi.list, own: true, input: async (world) => void (await existing(world)) },
-  { endpoint: timetableApi.teachers, own: true },
-  { endpoint: timetableApi.create, input: (world) => ({ body: music(world) }) },
-  { endpoint: timetableApi.update, input: async (world) => ({ ...(await existing(world)), body: music(world) }) },
-  { endpoint: timetableApi.remove, input: existing },
-  { endpoint: timetableApi.start, input: existing },
+  { endpoint: timetableApi.list, role: 'staff', own: true, input: async (world) => void (await existing(world)) },
+  { endpoint: timetableApi.teachers, role: 'staff', own: true },
+  { endpoint: timetableApi.create, role: 'staff', input: (world) => ({ body: music(world) }) },
+  {
+    endpoint: timetableApi.update,
+    role: 'staff',
+    input: async (world) => ({ ...(await existing(world)), body: music(world) }),
+  },
+  { endpoint: timetableApi.remove, role: 'staff', input: existing },
+  { endpoint: timetableApi.start, role: 'staff', input: existing },
 ];

@@ -41,7 +41,7 @@ async function loadTable({ unscoped }: Connection, folder: string, table: string
 }
 
 /** Devices ignore a register whose version is below the one that they hold, so restored classes leap past any such. */
-const outrunDevices = ({ unscoped }: Connection, secondsSinceBackup: number) =>
+const raiseClassVersions = ({ unscoped }: Connection, secondsSinceBackup: number) =>
   unscoped
     .updateTable('classes')
     .set((eb) => ({ version: eb('version', '+', 10_000 + Math.max(0, secondsSinceBackup)) }))
@@ -72,7 +72,7 @@ export async function restoreBackup(
       if (count !== manifest.tables[table]) throw damaged();
     }
     await migrate(db, known);
-    await outrunDevices(db, Math.round((now.getTime() - Date.parse(manifest.madeAt)) / 1000));
+    await raiseClassVersions(db, Math.round((now.getTime() - Date.parse(manifest.madeAt)) / 1000));
     for (const key of keys) {
       await withScratch(config, (path) =>
         linkOrCopy(join(filesPath(folder), key), path).then(() => files.put(key, path)),

@@ -5,6 +5,8 @@ import type { Connection } from './scope';
  * A list travels as one JSON parameter, so that a `prepared` statement serves any number of ids or rows in one trip.
  */
 
+const arrayOf = (json: string) => sql`translate(${json}, '[]', '{}')::text[]`;
+
 /**
  * For `where(column, 'in', …)`: a JSON array of ids or dates. PostgreSQL gets it as an array, whose length its planner
  * can see. It takes any JSON array for a hundred rows, and then reads whole tables to find one.
@@ -12,13 +14,13 @@ import type { Connection } from './scope';
 export const textsOf = (db: Connection, json: string) =>
   db.engine === 'sqlite'
     ? sql<string>`(select value from json_each(${json}))`
-    : sql<string>`(select value from unnest(translate(${json}, '[]', '{}')::text[]) value)`;
+    : sql<string>`(select value from unnest(${arrayOf(json)}) value)`;
 
 /** For the register's queries. PostgreSQL uses the column's index with this even if it planned while the table was empty. */
 export const isAmong = (db: Connection, column: string, json: string) =>
   db.engine === 'sqlite'
     ? sql<boolean>`${sql.ref(column)} in ${textsOf(db, json)}`
-    : sql<boolean>`${sql.ref(column)} = any(translate(${json}, '[]', '{}')::text[])`;
+    : sql<boolean>`${sql.ref(column)} = any(${arrayOf(json)})`;
 
 /** For `insert … select`: a row for each inner array of a JSON array. `cell` reads its columns. */
 export const rowsOf = (db: Connection, json: string, columns: Expression<unknown>[]) => {

@@ -7,7 +7,7 @@ it('keeps transactions that arrive together apart: one that fails leaves nothing
   const { institution, location } = await server.daycare({ children: 0 });
   const { database } = server.app;
   const heard = [];
-  database.notices.on('notice', (notice) => 'wake' in notice && heard.push(notice.wake));
+  database.signals.on('signal', (signal) => 'wake' in signal && heard.push(signal.wake));
   const names = Array.from({ length: 30 }, (_, n) => `Closure ${n}`);
   const fails = (name) => name.endsWith('3');
 

@@ -3,47 +3,51 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Config } from '../config';
+import type { Listeners } from './changes';
 import { groupCommits } from './group-commit';
-import { Scope, WriteScope, type Connection, type Notice, type Transaction } from './scope';
+import { Scope, WriteScope, type Connection, type Signal, type Transaction } from './scope';
 import type { Tables } from './tables';
 
 export interface Database extends Connection {
-  /** `notice` carries what committed transactions of any process announced. `gap` means that some may be lost. */
-  notices: EventEmitter<{ notice: [Notice]; gap: [] }>;
+  /** `signal` carries what committed transactions of any process announced. `gap` means that some may be lost. */
+  signals: EventEmitter<{ signal: [Signal]; gap: [] }>;
   read: (institutionId: string) => Scope;
   write: <Result>(institutionId: string, work: (db: WriteScope) => Promise<Result>) => Promise<Result>;
   transaction: <Result>(work: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  listen: (listeners: Listeners) => void;
+  /** For a job that visits every institution in turn. */
+  institutionIds: () => Promise<string[]>;
   close: () => Promise<void>;
 }
 
-/** What differs between the engines: the connection, and how notices reach the other processes. */
+/** What differs between the engines: the connection, and how signals reach the other processes. */
 interface Backend extends Connection {
   transact: <Result>(work: (transaction: Kysely<Tables>) => Promise<Result>) => Promise<Result>;
-  beforeCommit?: (transaction: Kysely<Tables>, notices: Notice[]) => Promise<void>;
-  afterCommit?: (notices: Notice[]) => void;
+  beforeCommit?: (transaction: Kysely<Tables>, signals: Signal[]) => Promise<void>;
+  afterCommit?: (signals: Signal[]) => void;
   stop?: () => Promise<void>;
 }
 
 const sqliteFile = (config: Config) => join(config.DATA_DIR, 'rollbook.sqlite');
 
-async function openSqlite(config: Config, emitter: Database['notices']): Promise<Backend> {
+async function openSqlite(config: Config, emitter: Database['signals']): Promise<Backend> {
   const { sqliteDialect } = await import('./sqlite');
   const unscoped = new Kysely<Tables>({ dialect: sqliteDialect(sqliteFile(config)) });
   return {
     engine: 'sqlite',
     unscoped,
     transact: groupCommits(unscoped),
-    afterCommit: (notices) => notices.forEach((notice) => emitter.emit('notice', notice)),
+    afterCommit: (signals) => signals.forEach((signal) => emitter.emit('signal', signal)),
   };
 }
 
-async function openPostgres(url: string, emitter: Database['notices']): Promise<Backend> {
+async function openPostgres(url: string, emitter: Database['signals']): Promise<Backend> {
   const { announcer, listen, postgresDialect } = await import('./postgres');
-  const onNotice = (payload: string) => emitter.emit('notice', JSON.parse(payload) as Notice);
+  const onSignal = (payload: string) => emitter.emit('signal', JSON.parse(payload) as Signal);
   const unscoped = new Kysely<Tables>({ dialect: postgresDialect(url) });
   return {
     engine: 'postgres',
-    stop: await listen(url, onNotice, () => emitter.emit('gap')),
+    stop: await listen(url, onSignal, () => emitter.emit('gap')),
     unscoped,
     transact: (work) => unscoped.transaction().execute(work),
     ...announcer(unscoped),
@@ -52,16 +56,17 @@ async function openPostgres(url: string, emitter: Database['notices']): Promise<
 
 export async function openDatabase(config: Config): Promise<Database> {
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
-  const notices: Database['notices'] = new EventEmitter();
+  const signals: Database['signals'] = new EventEmitter();
   const backend = await (config.DATABASE_URL
-    ? openPostgres(config.DATABASE_URL, notices)
-    : openSqlite(config, notices));
+    ? openPostgres(config.DATABASE_URL, signals)
+    : openSqlite(config, signals));
   const { engine, unscoped } = backend;
+  const listeners: Listeners[] = [];
 
   const transaction: Database['transaction'] = async (work) => {
-    const raised: Notice[] = [];
+    const raised: Signal[] = [];
     const result = await backend.transact(async (inner) => {
-      const value = await work({ engine, unscoped: inner, notify: (notice) => void raised.push(notice) });
+      const value = await work({ engine, unscoped: inner, listeners, notify: (signal) => void raised.push(signal) });
       if (raised.length > 0) await backend.beforeCommit?.(inner, raised);
       return value;
     });
@@ -72,10 +77,12 @@ export async function openDatabase(config: Config): Promise<Database> {
   return {
     engine,
     unscoped,
-    notices,
+    signals,
     transaction,
+    listen: (added) => void listeners.push(added),
     read: (institutionId) => new Scope(backend, institutionId),
     write: (institutionId, work) => transaction((inner) => work(new WriteScope(inner, institutionId))),
+    institutionIds: async () => (await unscoped.selectFrom('institutions').select('id').execute()).map(({ id }) => id),
     async close() {
       await backend.stop?.();
       await unscoped.destroy();

@@ -32,9 +32,7 @@ export function missingMigrations(known: Migrations, applied: string[]): string[
       'This data was written by a newer release of Rollbook. Install that release or a later one.',
     );
   }
-  return Object.keys(known)
-    .filter((name) => !applied.includes(name))
-    .sort();
+  return Object.keys(known).filter((name) => !applied.includes(name));
 }
 
 /**

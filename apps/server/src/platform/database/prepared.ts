@@ -3,9 +3,6 @@ import { Scope, WriteScope, type Connection, type Engine } from './scope';
 
 const PLACEHOLDER = '\0';
 
-/** A name for the text of each query that has been compiled here. */
-export const statementNames = new Map<string, string>();
-
 /**
  * Compiles a query once per engine, for the few paths where building it would cost more than running it.
  * `build` receives placeholders for the arguments and may only pass them on as values.
@@ -15,9 +12,11 @@ export function prepared<Args extends object, Row>(build: (db: WriteScope, args:
 
   function compile(connection: Connection) {
     const placeholders = new Proxy({} as Args, { get: (_, name) => PLACEHOLDER + String(name) });
-    const scope = new WriteScope({ ...connection, notify: () => undefined }, `${PLACEHOLDER}institutionId`);
+    const scope = new WriteScope(
+      { ...connection, notify: () => undefined, listeners: [] },
+      `${PLACEHOLDER}institutionId`,
+    );
     const query = build(scope, placeholders).compile();
-    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `prepared${statementNames.size}`);
     const names = query.parameters.map((value) =>
       typeof value === 'string' && value.startsWith(PLACEHOLDER) ? value.slice(1) : undefined,
     );

@@ -1,9 +1,11 @@
 import { chunks } from '@rollbook/core/shared/collections';
+import { faults } from '@rollbook/core/shared/faults';
 import type { RealtimeEvent } from '@rollbook/core/shared/realtime';
 import {
   sql,
   type DeleteQueryBuilder,
   type DeleteResult,
+  type Expression,
   type Insertable,
   type InsertQueryBuilder,
   type InsertResult,
@@ -13,6 +15,8 @@ import {
   type UpdateQueryBuilder,
   type UpdateResult,
 } from 'kysely';
+import { rowsOf } from './batches';
+import type { Changes, Listeners } from './changes';
 import type { OwnedTable, Tables } from './tables';
 
 export type Engine = 'sqlite' | 'postgres';
@@ -20,16 +24,17 @@ export type NewRow<Table extends OwnedTable> = Omit<Insertable<Tables[Table]>, '
 
 export interface Connection {
   engine: Engine;
-  /** Reaches every institution. Only for accounts, jobs and the tables that no institution owns. */
+  /** Reaches every institution. Among features, lint allows it only in accounts and in files named `unscoped.ts`. */
   unscoped: Kysely<Tables>;
 }
 
 export interface Transaction extends Connection {
   /** Tells every server process, if and when the transaction commits. */
-  notify: (notice: Notice) => void;
+  notify: (signal: Signal) => void;
+  listeners: readonly Listeners[];
 }
 
-export type Notice = { institutionId: string; event: RealtimeEvent } | { wake: string };
+export type Signal = { institutionId: string; event: RealtimeEvent } | { wake: string };
 
 const ROWS_PER_INSERT = 500;
 
@@ -67,6 +72,25 @@ export class Scope implements Connection {
     return query as unknown as SelectQueryBuilder<Tables, Table, object>;
   }
 
+  /** Like `from`, for a query that should start from an index on the institution, such as its latest rows. */
+  scan<Table extends OwnedTable>(table: Table) {
+    const query = this.untyped
+      .selectFrom(table as string)
+      .where(sql.ref(`${table}.institutionId`), '=', this.institutionId);
+    return query as unknown as SelectQueryBuilder<Tables, Table, object>;
+  }
+
+  /** Whether a row with an id that a client made is stored already. An id of another institution is refused. */
+  async isStored(table: OwnedTable, id: string) {
+    const row = await this.untyped
+      .selectFrom(table as string)
+      .select('institutionId')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (row && row.institutionId !== this.institutionId) throw faults.forbidden();
+    return row !== undefined;
+  }
+
   institution() {
     return this.unscoped
       .selectFrom('institutions')
@@ -79,10 +103,12 @@ export class Scope implements Connection {
 /** A `Scope` inside a transaction. Services that write receive only this: on SQLite the outer handle would hang. */
 export class WriteScope extends Scope implements Transaction {
   readonly notify: Transaction['notify'];
+  readonly listeners: Transaction['listeners'];
 
   constructor(transaction: Transaction, institutionId: string) {
     super(transaction, institutionId);
     this.notify = transaction.notify;
+    this.listeners = transaction.listeners;
   }
 
   /** The builder, for `onConflict` and `returning`. */
@@ -95,6 +121,24 @@ export class WriteScope extends Scope implements Transaction {
   /** Inserts any number of rows, none included. */
   async insert<Table extends OwnedTable>(table: Table, rows: readonly NewRow<Table>[]) {
     for (const chunk of chunks(rows, ROWS_PER_INSERT)) await this.insertInto(table, chunk).execute();
+  }
+
+  /** Inserts a row for each inner array of a JSON array, in one statement. `cell` makes the values. */
+  insertJsonRows<Table extends OwnedTable>(
+    table: Table,
+    columns: (keyof NewRow<Table> & string)[],
+    json: string,
+    values: Expression<unknown>[],
+  ) {
+    const query = this.untyped
+      .insertInto(table as string)
+      .columns(['institutionId', ...columns])
+      .expression(rowsOf(this, json, [sql.val(this.institutionId), ...values]));
+    return query as unknown as InsertQueryBuilder<Tables, Table, InsertResult>;
+  }
+
+  async updateInstitution(values: Partial<Omit<Tables['institutions'], 'id'>>) {
+    await this.unscoped.updateTable('institutions').set(values).where('id', '=', this.institutionId).execute();
   }
 
   update<Table extends OwnedTable>(table: Table) {
@@ -113,6 +157,12 @@ export class WriteScope extends Scope implements Transaction {
     await this.untyped.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
   }
 
+  /** Lets the features that listen for a change act on it, inside this transaction. */
+  async announce<Name extends keyof Changes>(name: Name, change: Changes[Name]) {
+    for (const listeners of this.listeners) await listeners[name]?.(this, change);
+  }
+
+  /** Tells the devices, once the transaction has committed. */
   publish(event: RealtimeEvent) {
     this.notify({ institutionId: this.institutionId, event });
   }

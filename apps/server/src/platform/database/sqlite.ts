@@ -19,24 +19,6 @@ class ImmediateDriver extends SqliteDriver {
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
-/** The driver's own row objects are hash tables. Building rows here from arrays makes a read about a third cheaper. */
-function withPlainRows(statement: Sqlite.Statement): Statement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map((column) => column.name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  const toRow = (cells: unknown) => {
-    const row = { ...blank };
-    names.forEach((name, position) => (row[name] = (cells as unknown[])[position]));
-    return row;
-  };
-  return {
-    reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
-    iterate: (parameters) => statement.raw(false).iterate(parameters),
-    run: (parameters) => statement.run(parameters),
-  };
-}
-
 function open(file: string) {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
@@ -57,7 +39,7 @@ function open(file: string) {
       if (!statement) {
         // A cached statement remembers its columns, which a migration may change.
         if (statements.size >= CACHED_STATEMENTS || /^(alter|drop) /.test(sql)) statements.clear();
-        statements.set(sql, (statement = withPlainRows(connection.prepare(sql))));
+        statements.set(sql, (statement = connection.prepare(sql)));
       }
       return statement;
     },

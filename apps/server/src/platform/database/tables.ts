@@ -1,6 +1,7 @@
+import type { Language } from '@rollbook/core/locales/languages';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import type { Language } from '@rollbook/core/shared/strings';
 import type { Role } from '@rollbook/core/staff/schema';
+import type { Generated } from 'kysely';
 
 /** SQLite binds no booleans, so both engines store 0 and 1. Instants are ISO text, and lists are JSON text. */
 export type Flag = 0 | 1;
@@ -65,7 +66,15 @@ export interface Tables {
     removed: Flag;
   };
   /** `classId` is the class of the latest enrolment. */
-  children: Owned & { id: string; classId: string; firstName: string; lastName: string; birthDate: LocalDate };
+  children: Owned & {
+    id: string;
+    classId: string;
+    firstName: string;
+    lastName: string;
+    birthDate: LocalDate;
+    /** The child waits to be erased. */
+    hidden: Generated<Flag>;
+  };
   enrolments: Owned & { childId: string; classId: string; from: LocalDate; to: LocalDate | null };
   parents: Owned & {
     id: string;

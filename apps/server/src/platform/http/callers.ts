@@ -1,9 +1,9 @@
+import type { Language } from '@rollbook/core/locales/languages';
 import type { ModuleName } from '@rollbook/core/shared/modules';
-import type { Language } from '@rollbook/core/shared/strings';
 import type { Role } from '@rollbook/core/staff/schema';
 import { sql } from 'kysely';
-import type { Connection } from '../database/scope';
 import { prepared } from '../database/prepared';
+import type { Connection } from '../database/scope';
 import { hashOf } from '../secrets';
 
 interface Person {
@@ -79,7 +79,7 @@ export const findAccount = async (db: Connection, token: string, now: Date) =>
 
 export const findAccountOfSession = async (db: Connection, id: string) => toAccount(await bySession(db, { id }));
 
-/** The first use of a parent's link accepts her invitation. */
+/** The first use of a parent's link accepts the invitation. */
 export async function findParent(db: Connection, token: string): Promise<ParentCaller | undefined> {
   const row = await db.unscoped
     .selectFrom('parents')

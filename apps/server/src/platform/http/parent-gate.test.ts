@@ -1,4 +1,4 @@
-import { requestsApi } from '@rollbook/core/requests/api';
+import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { expect, it } from 'vitest';
 import { useTestServer } from '#testing/harness';
 

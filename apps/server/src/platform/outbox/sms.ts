@@ -1,5 +1,5 @@
 import type { App } from '../app';
-import type { Notice, Transaction } from '../database/scope';
+import type { Signal, Transaction } from '../database/scope';
 import type { Job } from '../jobs';
 import { deliver, enqueue, Undeliverable, type Outgoing } from './outbox';
 
@@ -50,12 +50,12 @@ export const smsJob: Job = {
     const running: Promise<PromiseSettledResult<void>[]>[] = [];
     const openLanes = () => running.push(Promise.allSettled(Array.from({ length: LANES }, () => lane(app))));
     // A job's next run waits for this one, and a new emergency must not wait for an earlier one's time-out.
-    const onNotice = (notice: Notice) => 'wake' in notice && notice.wake === smsJob.name && openLanes();
-    app.database.notices.on('notice', onNotice);
+    const onSignal = (signal: Signal) => 'wake' in signal && signal.wake === smsJob.name && openLanes();
+    app.database.signals.on('signal', onSignal);
     openLanes();
     const outcomes = [];
     for (const lanes of running) outcomes.push(...(await lanes));
-    app.database.notices.off('notice', onNotice);
+    app.database.signals.off('signal', onSignal);
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
   },
 };

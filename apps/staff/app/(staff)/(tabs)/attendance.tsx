@@ -1,5 +1,5 @@
 import { AttendanceTab } from '@/src/features/attendance/AttendanceTab';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function AttendanceRoute() {
   return (

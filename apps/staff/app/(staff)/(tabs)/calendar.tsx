@@ -1,5 +1,5 @@
 import { CalendarScreen } from '@/src/features/calendar/CalendarScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function CalendarRoute() {
   return (

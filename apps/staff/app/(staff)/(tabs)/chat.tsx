@@ -1,5 +1,5 @@
 import { ChatScreen } from '@/src/features/chat/ChatScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function Chat() {
   return (

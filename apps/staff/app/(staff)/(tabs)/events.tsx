@@ -1,5 +1,5 @@
 import { EventsScreen } from '@/src/features/events/EventsScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function EventsRoute() {
   return (

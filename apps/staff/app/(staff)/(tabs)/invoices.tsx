@@ -1,5 +1,5 @@
 import { InvoicesScreen } from '@/src/features/billing/InvoicesScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function InvoicesRoute() {
   return (

@@ -1,5 +1,5 @@
+import { Only } from '@/src/features/frame/StaffScreen';
 import { FeedScreen } from '@/src/features/newsfeed/FeedScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function NewsfeedRoute() {
   return (

@@ -1,5 +1,5 @@
+import { Only } from '@/src/features/frame/StaffScreen';
 import { ReportsScreen } from '@/src/features/reports/ReportsScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function Reports() {
   return (

@@ -1,4 +1,4 @@
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { MembersScreen } from '@/src/features/staff/MembersScreen';
 
 export default function StaffRoute() {

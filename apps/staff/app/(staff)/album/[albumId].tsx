@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { AlbumScreen } from '@/src/features/gallery/AlbumScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function AlbumRoute() {
   const { albumId } = useLocalSearchParams<{ albumId: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ThreadScreen } from '@/src/features/chat/ThreadScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function ThreadRoute() {
   const { conversationId } = useLocalSearchParams<{ conversationId: string }>();

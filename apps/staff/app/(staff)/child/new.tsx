@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { NewChildScreen } from '@/src/features/children/ChildFormScreens';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function NewChildRoute() {
   const { classId } = useLocalSearchParams<{ classId?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { NewEventScreen } from '@/src/features/events/EventFormScreens';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function NewEventRoute() {
   const { classId } = useLocalSearchParams<{ classId?: string }>();

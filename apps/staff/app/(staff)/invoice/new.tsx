@@ -1,5 +1,5 @@
 import { NewInvoiceScreen } from '@/src/features/billing/InvoiceForm';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function NewInvoiceRoute() {
   return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { LocationScreen } from '@/src/features/institution/LocationScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function LocationRoute() {
   const { locationId } = useLocalSearchParams<{ locationId: string }>();

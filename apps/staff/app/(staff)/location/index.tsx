@@ -1,5 +1,5 @@
+import { Only } from '@/src/features/frame/StaffScreen';
 import { LocationsScreen } from '@/src/features/institution/LocationsScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function LocationsRoute() {
   return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { EditPlanScreen } from '@/src/features/billing/PlanForm';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function EditPlanRoute() {
   const { planId } = useLocalSearchParams<{ planId: string }>();

@@ -1,5 +1,5 @@
 import { PlansScreen } from '@/src/features/billing/PlansScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function PlansRoute() {
   return (

@@ -1,5 +1,5 @@
 import { NewPlanScreen } from '@/src/features/billing/PlanForm';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function NewPlanRoute() {
   return (

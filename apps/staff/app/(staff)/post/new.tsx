@@ -1,7 +1,7 @@
 import { isWritten } from '@rollbook/core/newsfeed/schema';
 import { useLocalSearchParams } from 'expo-router';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { ComposerScreen } from '@/src/features/newsfeed/ComposerScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function NewPostRoute() {
   const { type } = useLocalSearchParams<{ type?: string }>();

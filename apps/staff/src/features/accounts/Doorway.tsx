@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { colors, space } from '@/src/theme/tokens';
 import { LanguagePicker } from './LanguagePicker';
-import { accountStrings } from './strings';
 
 const PRODUCT = 'Rollbook';
 
@@ -32,7 +31,7 @@ function Mark() {
 
 /** The frame of the screens before a workspace: our name and mark, one card, and the language picker. */
 export function Doorway({ children, ...card }: Pick<ComponentProps<typeof Card>, 'label' | 'title' | 'children'>) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   return (
     <Screen ground="dark">
       <Column gap="lg" style={styles.column}>

@@ -1,9 +1,8 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@rollbook/core/shared/strings';
+import { LANGUAGE_TABLE, LANGUAGES, type Language } from '@rollbook/core/locales/languages';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Chip } from '@/components/ui/Chip';
-import { common } from '@/src/locales/common';
 import { currentLanguage, setLanguage, useLanguage, useT } from '@/src/locales/language';
 import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
@@ -22,16 +21,16 @@ onEvent('resumed', () => unsaved && save());
 
 const choose = (language: Language) => void setLanguage(language).then(save);
 
-/** Each language is named in itself, so that anybody can find hers. */
+/** Each language is named in itself, so that anybody can find their own. */
 export function LanguagePicker() {
-  const t = useT(common);
+  const t = useT('common');
   const current = useLanguage();
   return (
     <Row wrap gap="xs" role="group" aria-label={t('language')}>
       {LANGUAGES.map((language) => (
         <Chip
           key={language}
-          label={LANGUAGE_NAMES[language]}
+          label={LANGUAGE_TABLE[language].name}
           selected={language === current}
           onPress={() => choose(language)}
           style={styles.chip}

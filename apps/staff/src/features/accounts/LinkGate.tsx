@@ -3,13 +3,12 @@ import { linkTokenSchema, type Link } from '@rollbook/core/accounts/schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { useFaultText, useT } from '@/src/locales/language';
 import { ApiError } from '@/src/services/api-error';
 import { useApi } from '@/src/services/queries';
 import { Doorway } from './Doorway';
-import { accountStrings } from './strings';
 
 /** Goes where the person now belongs, and takes the token out of the history. */
 export const leaveLink = () => router.replace('/');
@@ -21,7 +20,7 @@ interface Props<Purpose extends Link['purpose']> {
 
 /** Reads the one-use link in the address's fragment, and shows its screen only while the link is good. */
 export function LinkGate<Purpose extends Link['purpose']>({ purposes, children }: Props<Purpose>) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const faultText = useFaultText();
   const token = useLocalSearchParams<{ '#'?: string }>()['#'] ?? '';
   const wellFormed = linkTokenSchema.safeParse({ token }).success;
@@ -35,7 +34,7 @@ export function LinkGate<Purpose extends Link['purpose']>({ purposes, children }
     <Doorway>
       {dead ? (
         <>
-          <Notice tone="bad" text={faultText('linkDead')} />
+          <Callout tone="bad" text={faultText('linkDead')} />
           <Button kind="main" label={t('continue')} onPress={leaveLink} />
         </>
       ) : (

@@ -10,10 +10,9 @@ import { signInWith } from '@/src/services/session';
 import { Doorway } from './Doorway';
 import { PasswordField } from './fields';
 import { leaveLink, LinkGate } from './LinkGate';
-import { accountStrings } from './strings';
 
 function NewPassword({ token, email }: { token: string; email: string }) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const form = useForm({
     schema: passwordResetSchema,
     defaults: { token, password: '' },

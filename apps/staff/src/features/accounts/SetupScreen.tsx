@@ -9,16 +9,15 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { Landing } from '@/src/features/frame/Landing';
 import { TimeZoneSelect } from '@/src/features/institution/TimeZoneSelect';
-import { Landing } from '@/src/features/shell/Landing';
 import { useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { refreshProfile } from '@/src/services/session';
 import { useSession } from '@/src/state/session';
-import { accountStrings } from './strings';
 
 function SetupForm() {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const form = useForm({
     schema: setupSchema,
     defaults: {

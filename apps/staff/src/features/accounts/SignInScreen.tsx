@@ -1,9 +1,9 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
-import { Landing } from '@/src/features/shell/Landing';
+import { Landing } from '@/src/features/frame/Landing';
 import { useFaultText, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useOnline } from '@/src/state/connection';
@@ -11,10 +11,9 @@ import { useSession } from '@/src/state/session';
 import { Doorway } from './Doorway';
 import { ForgottenPasswordForm, PasswordSignInForm, SignUpForm } from './forms';
 import { ProviderButton } from './provider/ProviderButton';
-import { accountStrings } from './strings';
 
 function WaysIn() {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const faultText = useFaultText();
   const [view, setView] = useState<'signIn' | 'createAccount' | 'forgot'>('signIn');
   const options = useApi(accountsApi.options, undefined, { enabled: useOnline() }).data;
@@ -33,7 +32,7 @@ function WaysIn() {
       )}
       {view === 'createAccount' && <SignUpForm action={t('createAccount')} />}
       {view === 'forgot' &&
-        (options?.resetByMail === false ? <Notice text={faultText('noMail')} /> : <ForgottenPasswordForm />)}
+        (options?.resetByMail === false ? <Callout text={faultText('noMail')} /> : <ForgottenPasswordForm />)}
       {view !== 'signIn' && <Button kind="plain" label={t('toSignIn')} onPress={() => setView('signIn')} />}
     </Doorway>
   );

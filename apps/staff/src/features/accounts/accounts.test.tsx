@@ -5,6 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { v4 as uuid } from 'uuid';
+import { SignOutButton } from '@/src/features/settings/SignOutButton';
 import { queryClient } from '@/src/services/queries';
 import { refreshToken } from '@/src/services/refresh-token';
 import { signInWith } from '@/src/services/session';
@@ -14,7 +15,6 @@ import { startStandIn } from '@/testing/stand-in';
 import { finish } from './provider/flow';
 import { ProviderButton } from './provider/ProviderButton';
 import { ProviderRow } from './provider/ProviderRow';
-import { SignOutButton } from './SignOutButton';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 

@@ -5,9 +5,7 @@ import type { Path } from 'react-hook-form';
 import { FormText } from '@/components/forms/FormField';
 import type { Form } from '@/components/forms/useForm';
 import { IconButton } from '@/components/ui/IconButton';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
-import { accountStrings } from './strings';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -19,7 +17,7 @@ export function EmailField<Values extends { email: string }>({
   form: Form<Values>;
   ofOther?: boolean;
 }) {
-  const t = useT(common);
+  const t = useT('common');
   return (
     <FormText
       {...AS_TYPED}
@@ -39,7 +37,7 @@ interface PasswordProps<Values extends { password: string }> {
 }
 
 export function PasswordField<Values extends { password: string }>({ form, label, isNew }: PasswordProps<Values>) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const [shown, setShown] = useState(false);
   return (
     <FormText

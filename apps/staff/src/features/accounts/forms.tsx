@@ -4,17 +4,16 @@ import { useState } from 'react';
 import { FormFailure, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { currentLanguage, useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { signInWith } from '@/src/services/session';
 import { EmailField, PasswordField } from './fields';
-import { accountStrings } from './strings';
 
 const withLanguage = <Body,>(body: Body) => ({ body: { ...body, language: currentLanguage() } });
 
 export function PasswordSignInForm({ email = '' }: { email?: string }) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const form = useForm({
     schema: passwordSignInSchema,
     defaults: { provider: 'password', email, password: '' },
@@ -38,7 +37,7 @@ interface SignUpProps {
 }
 
 export function SignUpForm({ action, email = '', inviteToken, onDone }: SignUpProps) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const form = useForm({
     schema: signUpSchema,
     defaults: { name: '', email, password: '' },
@@ -57,14 +56,14 @@ export function SignUpForm({ action, email = '', inviteToken, onDone }: SignUpPr
 }
 
 export function ForgottenPasswordForm() {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const [askedFor, setAskedFor] = useState<string>();
   const form = useForm({
     schema: forgottenPasswordSchema,
     defaults: { email: '' },
     onSubmit: (body) => request(accountsApi.forgotPassword, { body }).then(() => setAskedFor(body.email)),
   });
-  if (askedFor) return <Notice tone="good" text={t('linkAsked', { email: askedFor })} />;
+  if (askedFor) return <Callout tone="good" text={t('linkAsked', { email: askedFor })} />;
   return (
     <>
       <EmailField form={form} />

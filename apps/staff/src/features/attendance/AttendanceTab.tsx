@@ -1,6 +1,6 @@
-import { TodayScreen } from '@/src/features/today/TodayScreen';
 import { useClass, useClasses, useIsManager } from '@/src/state/workspace';
-import { RegisterScreen } from './RegisterScreen';
+import { RegisterScreen } from './register/RegisterScreen';
+import { TodayScreen } from './today/TodayScreen';
 
 /** A teacher with one class here goes straight to its register. */
 export function AttendanceTab() {

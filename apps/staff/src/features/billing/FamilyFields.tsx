@@ -1,23 +1,20 @@
 import type { Invoice } from '@rollbook/core/billing/schema';
-import { invoiceWords } from '@rollbook/core/billing/text';
 import { childrenApi } from '@rollbook/core/children/api';
 import { fullName } from '@rollbook/core/children/names';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormField } from '@/components/forms/FormField';
+import { Callout } from '@/components/ui/Callout';
 import { Field } from '@/components/ui/Field';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { useRoster } from '@/src/features/children/useRoster';
-import { common } from '@/src/locales/common';
+import { useRoster } from '@/src/features/roster/useRoster';
 import { useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useClasses, useLocation } from '@/src/state/workspace';
 import type { ChargesForm } from './charges';
-import { invoiceStrings } from './strings';
 
 interface Control {
   value: string;
@@ -27,8 +24,8 @@ interface Control {
 
 /** Those who start later or have left can be invoiced too. */
 function ChildOfClass({ classId, ...field }: Control & { classId: string }) {
-  const t = useT(invoiceStrings);
-  const label = useT(invoiceWords)('child');
+  const t = useT('invoices');
+  const label = useT('invoiceWords')('child');
   const { current, later, left, register } = useRoster(classId, useToday(useLocation().timeZone));
   const options = [...current, ...later, ...left].map(({ child, detail }) => ({
     value: child.id,
@@ -39,7 +36,7 @@ function ChildOfClass({ classId, ...field }: Control & { classId: string }) {
 }
 
 function ChildPicker({ ownClassId, ...field }: Control & { ownClassId: string | undefined }) {
-  const label = useT(common)('class');
+  const label = useT('common')('class');
   // Fixed at the start, so that the chosen child stays on screen if the location changes under the form.
   const [classes] = useState(useClasses());
   const [chosen, setChosen] = useState<string>();
@@ -80,8 +77,8 @@ interface Props {
 }
 
 export function FamilyFields({ form, childName, issued }: Props) {
-  const t = useT(invoiceStrings);
-  const words = useT(invoiceWords);
+  const t = useT('invoices');
+  const words = useT('invoiceWords');
   const childId = useWatch({ control: form.control, name: 'childId' });
   const { data: child } = useApi(childrenApi.get, { params: { id: childId } }, { enabled: childId !== '' });
   const payers = child?.parents.map(({ id, name }) => ({ value: id, label: name })) ?? [];
@@ -113,7 +110,7 @@ export function FamilyFields({ form, childName, issued }: Props) {
           {(field) => <Select {...field} label={words('payer')} options={payers} value={field.value ?? byDefault} />}
         </FormField>
       )}
-      {child && payers.length === 0 && <Notice text={t('noContact')} />}
+      {child && payers.length === 0 && <Callout text={t('noContact')} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { invoicesApi } from '@rollbook/core/billing/api';
 import { allows, remindAgainAt } from '@rollbook/core/billing/rules';
 import { paymentSchema, type InvoiceDetail } from '@rollbook/core/billing/schema';
-import { invoiceWords } from '@rollbook/core/billing/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormDialog } from '@/components/forms/FormDialog';
@@ -9,23 +8,21 @@ import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DatePicker';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { change, refetch } from '@/src/services/queries';
 import { serverNow, useToday } from '@/src/state/clock';
-import { invoiceStrings } from './strings';
 
 function PaymentDialog({ id, timeZone, onClose }: { id: string; timeZone: string; onClose: () => void }) {
-  const t = useT(invoiceStrings);
-  const words = useT(invoiceWords);
-  const reference = useT(common)('optional', { label: t('paymentRef') });
+  const t = useT('invoices');
+  const words = useT('invoiceWords');
+  const reference = useT('common')('optional', { label: t('paymentRef') });
   const today = useToday(timeZone);
   const form = useForm({
     schema: paymentSchema,
@@ -47,8 +44,8 @@ function PaymentDialog({ id, timeZone, onClose }: { id: string; timeZone: string
 }
 
 export function InvoiceActions({ invoice, timeZone }: { invoice: InvoiceDetail; timeZone: string }) {
-  const t = useT(invoiceStrings);
-  const edit = useT(common)('edit');
+  const t = useT('invoices');
+  const edit = useT('common')('edit');
   const formats = useFormats();
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
@@ -65,7 +62,7 @@ export function InvoiceActions({ invoice, timeZone }: { invoice: InvoiceDetail; 
 
   return (
     <Card>
-      {cannotMail && <Notice tone="neutral" text={t(cannotMail)} />}
+      {cannotMail && <Callout tone="neutral" text={t(cannotMail)} />}
       {allows(status, 'send') && <Button kind="main" label={t('send')} busy={busy} onPress={() => take('send')} />}
       {allows(status, 'pay') && (
         <Button kind="main" label={t('markPaid')} disabled={busy} onPress={() => setPaying(true)} />

@@ -1,6 +1,5 @@
 import { billingSettingsApi, invoicesApi } from '@rollbook/core/billing/api';
 import { DEFAULT_DAYS_UNTIL_DUE, newInvoiceSchema, type Invoice } from '@rollbook/core/billing/schema';
-import { invoiceWords } from '@rollbook/core/billing/text';
 import { addDays } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -8,15 +7,15 @@ import { v4 as uuid } from 'uuid';
 import { FormActions } from '@/components/forms/FormActions';
 import { FormField } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DatePicker';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Text } from '@/components/ui/Text';
 import { NeedsClass } from '@/src/features/classes/NeedsClass';
-import { goBack } from '@/src/features/shell/navigation';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { goBack } from '@/src/features/frame/navigation';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { change, useApi, useFresh } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
@@ -24,17 +23,16 @@ import { useLocation } from '@/src/state/workspace';
 import { BLANK_LINE, chargesOf } from './charges';
 import { FamilyFields } from './FamilyFields';
 import { LineFields, LiveTotal } from './LineFields';
-import { invoiceStrings } from './strings';
 
 function NextNumber() {
-  const t = useT(invoiceStrings);
+  const t = useT('invoices');
   const { data } = useApi(billingSettingsApi.get);
   return data && <Text variant="small">{t('numberAtSend', { number: data.nextNumber })}</Text>;
 }
 
 function InvoiceForm({ invoice }: { invoice?: Invoice }) {
-  const t = useT(invoiceStrings);
-  const words = useT(invoiceWords);
+  const t = useT('invoices');
+  const words = useT('invoiceWords');
   const today = useToday(useLocation().timeZone);
   const [id] = useState(() => invoice?.id ?? uuid());
   const issued = invoice?.number ? invoice : undefined;
@@ -58,9 +56,9 @@ function InvoiceForm({ invoice }: { invoice?: Invoice }) {
   const charges = chargesOf(form);
   return (
     <>
-      <OfflineNotice />
+      <OfflineCallout />
       <Card>
-        {issued && <Notice text={t('correctionAbout')} />}
+        {issued && <Callout text={t('correctionAbout')} />}
         <FamilyFields form={charges} childName={issued?.childName} issued={issued} />
         <FormField form={form} name="dueDate">
           {(field) => <DateField {...field} label={words('dueDate')} today={today} />}
@@ -78,7 +76,7 @@ function InvoiceForm({ invoice }: { invoice?: Invoice }) {
 
 export function NewInvoiceScreen() {
   return (
-    <StaffScreen narrow title={useT(invoiceStrings)('add')} parent="/invoices">
+    <StaffScreen narrow title={useT('invoices')('add')} parent="/invoices">
       <NeedsClass>
         <InvoiceForm />
       </NeedsClass>
@@ -89,7 +87,7 @@ export function NewInvoiceScreen() {
 export function EditInvoiceScreen({ id }: { id: string }) {
   const query = useFresh(useApi(invoicesApi.get, { params: { id } }));
   return (
-    <StaffScreen narrow title={useT(invoiceStrings)('edit')} parent="/invoices">
+    <StaffScreen narrow title={useT('invoices')('edit')} parent="/invoices">
       {query.data ? <InvoiceForm invoice={query.data} /> : <LoadState query={query} />}
     </StaffScreen>
   );

@@ -1,21 +1,20 @@
 import { invoicesApi } from '@rollbook/core/billing/api';
 import { amountOf, type Line } from '@rollbook/core/billing/lines';
 import type { Invoice, InvoiceDetail, LogEntry, Wording } from '@rollbook/core/billing/schema';
-import { describeFigures, factsOf, invoiceWords } from '@rollbook/core/billing/text';
+import { describeFigures, factsOf } from '@rollbook/core/billing/text';
 import { Column, Row } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { MailPill } from '@/components/ui/MailPill';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useLanguage, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useLocation, useWorkspace } from '@/src/state/workspace';
 import { InvoiceActions } from './InvoiceActions';
 import { StatusPill, TotalRow, useMoney } from './parts';
-import { invoiceStrings } from './strings';
 
 const MAIL_POLL_MS = 3000;
 
@@ -33,7 +32,7 @@ function LineRow({ line, currency }: { line: Line; currency: string }) {
 }
 
 function Sheet({ invoice }: { invoice: Invoice }) {
-  const t = useT(invoiceStrings);
+  const t = useT('invoices');
   const { number, currency, paymentRef, seller } = invoice;
   const money = useMoney(currency);
   const facts = factsOf(invoice, useLanguage());
@@ -60,8 +59,8 @@ function Sheet({ invoice }: { invoice: Invoice }) {
 }
 
 function Before({ before, currency }: { before: Wording; currency: string }) {
-  const t = useT(invoiceStrings);
-  const words = useT(invoiceWords);
+  const t = useT('invoices');
+  const words = useT('invoiceWords');
   const { date, language } = useFormats();
   const money = useMoney(currency);
   const said = [
@@ -79,7 +78,7 @@ function Before({ before, currency }: { before: Wording; currency: string }) {
 }
 
 function Entry({ entry, currency, timeZone }: { entry: LogEntry; currency: string; timeZone: string }) {
-  const t = useT(invoiceStrings);
+  const t = useT('invoices');
   const when = useFormats().instant(entry.at, 'dateTime', timeZone);
   return (
     <ListRow inset title={t(entry.kind)} detail={[when, entry.byName].filter(Boolean).join(' · ')}>
@@ -92,7 +91,7 @@ function Entry({ entry, currency, timeZone }: { entry: LogEntry; currency: strin
 }
 
 function Detail({ invoice }: { invoice: InvoiceDetail }) {
-  const t = useT(invoiceStrings);
+  const t = useT('invoices');
   const here = useLocation();
   const { timeZone } = useWorkspace().locations.find(({ id }) => id === invoice.locationId) ?? here;
   return (
@@ -117,8 +116,8 @@ export function InvoiceScreen({ id }: { id: string }) {
     { refetchInterval: ({ state }) => Boolean(state.data?.log.some(({ mail }) => mail === 'queued')) && MAIL_POLL_MS },
   );
   return (
-    <StaffScreen narrow title={useT(invoiceStrings)('invoice')} parent="/invoices">
-      <OfflineNotice query={query} />
+    <StaffScreen narrow title={useT('invoices')('invoice')} parent="/invoices">
+      <OfflineCallout query={query} />
       <Loaded query={query}>{(invoice) => <Detail invoice={invoice} />}</Loaded>
     </StaffScreen>
   );

@@ -2,11 +2,10 @@ import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import cog from '@iconify-icons/mdi/cog-outline';
 import plus from '@iconify-icons/mdi/plus';
 import receipt from '@iconify-icons/mdi/receipt-text-outline';
+import { useIsFocused } from '@react-navigation/native';
 import { invoicesApi } from '@rollbook/core/billing/api';
 import { allows } from '@rollbook/core/billing/rules';
 import { INVOICE_STATUSES, type Invoice, type InvoiceStatus } from '@rollbook/core/billing/schema';
-import { invoiceWords } from '@rollbook/core/billing/text';
-import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Row, useWide } from '@/components/layout/Flex';
@@ -15,21 +14,19 @@ import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { common } from '@/src/locales/common';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
 import { Amount, StatusPill, useMoney } from './parts';
 import { SettingsDialog } from './SettingsDialog';
-import { invoiceStrings, planStrings } from './strings';
 
 function InvoiceRow({ invoice }: { invoice: Invoice }) {
-  const t = useT(invoiceStrings);
-  const words = useT(invoiceWords);
+  const t = useT('invoices');
+  const words = useT('invoiceWords');
   const formats = useFormats();
   const money = useMoney(invoice.currency);
   const { id, number, status, dueDate, remindersSent } = invoice;
@@ -53,10 +50,10 @@ function InvoiceRow({ invoice }: { invoice: Invoice }) {
 }
 
 export function InvoicesScreen() {
-  const t = useT(invoiceStrings);
-  const words = useT(invoiceWords);
-  const all = useT(common)('all');
-  const plans = useT(planStrings)('plans');
+  const t = useT('invoices');
+  const words = useT('invoiceWords');
+  const all = useT('common')('all');
+  const plans = useT('billingPlans')('plans');
   const wide = useWide();
   const [status, setStatus] = useState<InvoiceStatus>();
   const [setting, setSetting] = useState(false);
@@ -94,7 +91,7 @@ export function InvoicesScreen() {
           onPress={() => router.push('/plan')}
         />
       </Row>
-      <OfflineNotice query={query} />
+      <OfflineCallout query={query} />
     </>
   );
 

@@ -7,14 +7,13 @@ import { StyleSheet } from 'react-native';
 import { FormText } from '@/components/forms/FormField';
 import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useFaultText, useT } from '@/src/locales/language';
 import { BLANK_LINE, type ChargesForm } from './charges';
 import { TotalRow, useMoney } from './parts';
-import { invoiceStrings } from './strings';
 
 function LineAmount({ form, index }: { form: ChargesForm; index: number }) {
   const money = useMoney();
@@ -23,7 +22,7 @@ function LineAmount({ form, index }: { form: ChargesForm; index: number }) {
 }
 
 export function LineFields({ form }: { form: ChargesForm }) {
-  const t = useT(invoiceStrings);
+  const t = useT('invoices');
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   return (
     <>
@@ -74,7 +73,7 @@ export function LiveTotal({ form: { control } }: { form: ChargesForm }) {
   return (
     <>
       <TotalRow text={money(sumMoney(lines.flatMap((line) => typedAmountOf(line) ?? [])))} />
-      {fault && <Notice tone="bad" text={faultText(fault)} />}
+      {fault && <Callout tone="bad" text={faultText(fault)} />}
     </>
   );
 }

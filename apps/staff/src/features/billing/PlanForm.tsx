@@ -8,19 +8,18 @@ import { useForm } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { LoadState } from '@/components/ui/Loaded';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { NeedsClass } from '@/src/features/classes/NeedsClass';
-import { goBack } from '@/src/features/shell/navigation';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { goBack } from '@/src/features/frame/navigation';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { change, useApi, useFresh } from '@/src/services/queries';
 import { BLANK_LINE, chargesOf } from './charges';
 import { FamilyFields } from './FamilyFields';
 import { LineFields, LiveTotal } from './LineFields';
-import { planStrings } from './strings';
 
 function PlanForm({ plan }: { plan?: Plan }) {
-  const t = useT(planStrings);
+  const t = useT('billingPlans');
   const [id] = useState(() => plan?.id ?? uuid());
   const form = useForm({
     schema: newPlanSchema,
@@ -42,7 +41,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const charges = chargesOf(form);
   return (
     <>
-      <OfflineNotice />
+      <OfflineCallout />
       <Card>
         <FamilyFields form={charges} childName={plan?.childName} />
         <FormText form={form} name="dayOfMonth" label={t('dayOfMonth')} hint={t('dayHint')} inputMode="numeric" />
@@ -69,7 +68,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
 
 export function NewPlanScreen() {
   return (
-    <StaffScreen narrow title={useT(planStrings)('add')} parent="/invoices">
+    <StaffScreen narrow title={useT('billingPlans')('add')} parent="/invoices">
       <NeedsClass>
         <PlanForm />
       </NeedsClass>
@@ -80,7 +79,7 @@ export function NewPlanScreen() {
 export function EditPlanScreen({ id }: { id: string }) {
   const query = useFresh(useApi(plansApi.get, { params: { id } }));
   return (
-    <StaffScreen narrow title={useT(planStrings)('edit')} parent="/invoices">
+    <StaffScreen narrow title={useT('billingPlans')('edit')} parent="/invoices">
       {query.data ? <PlanForm plan={query.data} /> : <LoadState query={query} />}
     </StaffScreen>
   );

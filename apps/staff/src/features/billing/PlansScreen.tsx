@@ -6,18 +6,17 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
 import { Amount, useMoney } from './parts';
-import { planStrings } from './strings';
 
 function PlanRow({ plan: { id, childName, total, nextOn, autoSend, active, childLeft } }: { plan: Plan }) {
-  const t = useT(planStrings);
+  const t = useT('billingPlans');
   const formats = useFormats();
   const money = useMoney();
   return (
@@ -35,7 +34,7 @@ function PlanRow({ plan: { id, childName, total, nextOn, autoSend, active, child
 }
 
 export function PlansScreen() {
-  const t = useT(planStrings);
+  const t = useT('billingPlans');
   const query = usePagedApi(plansApi.list, { query: { locationId: useLocation().id } });
   const add = <Button icon={plus} label={t('add')} onPress={() => router.push('/plan/new')} />;
   return (
@@ -46,7 +45,7 @@ export function PlansScreen() {
         header={
           <>
             {Boolean(query.data?.length) && add}
-            <OfflineNotice query={query} />
+            <OfflineCallout query={query} />
           </>
         }
         renderItem={(plan) => <PlanRow plan={plan} />}

@@ -6,14 +6,12 @@ import { useForm } from '@/components/forms/useForm';
 import { Dialog } from '@/components/ui/Dialog';
 import { LoadState } from '@/components/ui/Loaded';
 import { toast } from '@/components/ui/Toast';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { change, useApi, useFresh } from '@/src/services/queries';
-import { invoiceStrings } from './strings';
 
 function SettingsForm({ settings: { prefix, seller }, onClose }: { settings: BillingSettings; onClose: () => void }) {
-  const t = useT(invoiceStrings);
-  const saved = useT(common)('saved');
+  const t = useT('invoices');
+  const saved = useT('common')('saved');
   const form = useForm({
     schema: settingsInputSchema,
     defaults: { prefix, seller },
@@ -32,7 +30,7 @@ function SettingsForm({ settings: { prefix, seller }, onClose }: { settings: Bil
 }
 
 export function SettingsDialog({ onClose }: { onClose: () => void }) {
-  const t = useT(invoiceStrings);
+  const t = useT('invoices');
   const query = useFresh(useApi(billingSettingsApi.get));
   if (query.data) return <SettingsForm settings={query.data} onClose={onClose} />;
   return (

@@ -1,5 +1,5 @@
 import type { InvoiceStatus } from '@rollbook/core/billing/schema';
-import { invoiceWords, STATUS_TONES } from '@rollbook/core/billing/text';
+import { STATUS_TONES } from '@rollbook/core/billing/text';
 import { formatMoney } from '@rollbook/core/shared/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ export function useMoney(own?: string) {
 }
 
 export function StatusPill({ status }: { status: InvoiceStatus }) {
-  return <Pill label={useT(invoiceWords)(status)} tone={STATUS_TONES[status]} />;
+  return <Pill label={useT('invoiceWords')(status)} tone={STATUS_TONES[status]} />;
 }
 
 /** The right end of a list's row. */
@@ -33,7 +33,7 @@ export function Amount({ text, children }: { text: string; children: ReactNode }
 export function TotalRow({ text }: { text: string }) {
   return (
     <Row wrap spread role="status">
-      <Text variant="heading">{useT(invoiceWords)('total')}</Text>
+      <Text variant="heading">{useT('invoiceWords')('total')}</Text>
       <Text variant="title">{text}</Text>
     </Row>
   );

@@ -7,23 +7,20 @@ import { Row } from '@/components/layout/Flex';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionDialog } from '@/components/ui/Select';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
-import { common } from '@/src/locales/common';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useClasses, useLocation } from '@/src/state/workspace';
 import { MonthView } from './MonthView';
-import { calendarStrings } from './strings';
 import { useCalendar } from './useCalendar';
 import { WeekView } from './WeekView';
 
 const VIEWS = ['month', 'week'] as const;
 
 export function CalendarScreen() {
-  const t = useT(calendarStrings);
-  const tCommon = useT(common);
-  const tShell = useT(shellStrings);
+  const t = useT('calendar');
+  const tCommon = useT('common');
+  const tShell = useT('menu');
   const today = useToday(useLocation().timeZone);
   const classes = useClasses();
   const [view, setView] = useState<(typeof VIEWS)[number]>('month');

@@ -1,4 +1,3 @@
-import { attendanceWords } from '@rollbook/core/attendance/strings';
 import type { CalendarDay } from '@rollbook/core/calendar/days';
 import type { SchoolEvent } from '@rollbook/core/events/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
@@ -18,7 +17,6 @@ import { useFormats, useT } from '@/src/locales/language';
 import { useClass, useLocation } from '@/src/state/workspace';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { KINDS, type Kind } from './kinds';
-import { calendarStrings } from './strings';
 
 /** A school's day has hundreds of lessons, so they come a few at a time. */
 const LESSONS = { brief: 3, first: 8, more: 40 };
@@ -82,8 +80,8 @@ interface Props {
 
 /** A day's holidays, events and lessons. Each opens its detail. */
 export function DayItems({ day, tight = false, brief }: Props) {
-  const t = useT(calendarStrings);
-  const words = useT(attendanceWords);
+  const t = useT('calendar');
+  const words = useT('attendanceWords');
   const formats = useFormats();
   const location = useLocation();
   const [asked, setAsked] = useState(0);

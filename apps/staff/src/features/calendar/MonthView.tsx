@@ -2,6 +2,7 @@ import type { CalendarDay } from '@rollbook/core/calendar/days';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { StyleSheet, View } from 'react-native';
 import { Row, useWide } from '@/components/layout/Flex';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { LoadState, type Loadable } from '@/components/ui/Loaded';
@@ -9,13 +10,10 @@ import { MonthGrid } from '@/components/ui/MonthGrid';
 import { MonthStepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { SideBySide } from '@/components/layout/SideBySide';
-import { timetableStrings } from '@/src/features/timetable/strings';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { DayItems } from './DayItems';
 import { KINDS, type Kind } from './kinds';
-import { calendarStrings } from './strings';
 
 export interface ViewProps {
   query: Loadable<CalendarDay[]>;
@@ -28,7 +26,7 @@ const kindsIn = (days: CalendarDay[]) =>
   (Object.keys(KINDS) as Kind[]).filter((kind) => days.some((day) => day[kind].length > 0));
 
 function Cell({ cell, query, date, today, onChange }: ViewProps & { cell: LocalDate }) {
-  const t = useT(timetableStrings);
+  const t = useT('timetable');
   const formats = useFormats();
   const wide = useWide();
   const day = query.data?.find((each) => each.date === cell);
@@ -70,7 +68,7 @@ function Cell({ cell, query, date, today, onChange }: ViewProps & { cell: LocalD
 }
 
 export function MonthView(view: ViewProps) {
-  const t = useT(calendarStrings);
+  const t = useT('calendar');
   const formats = useFormats();
   const { query, date, onChange } = view;
   const day = query.data?.find((each) => each.date === date);

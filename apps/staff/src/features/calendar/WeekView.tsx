@@ -9,13 +9,12 @@ import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, space } from '@/src/theme/tokens';
 import { DayItems } from './DayItems';
 import type { ViewProps } from './MonthView';
-import { calendarStrings } from './strings';
 
 /** From this width, seven columns beside the sidebar can each hold a long word. */
 const COLUMNS_FROM = 1200;
 
 export function WeekView({ query, date, today, onChange }: ViewProps) {
-  const t = useT(calendarStrings);
+  const t = useT('calendar');
   const formats = useFormats();
   const columns = useWindowDimensions().width >= COLUMNS_FROM;
   return (

@@ -7,12 +7,11 @@ import { MediaView } from '@/src/features/media/MediaView';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors, radii, space } from '@/src/theme/tokens';
-import { chatStrings } from './strings';
 import { useWhen } from './useWhen';
 
 /** The family is on the left, and the staff on the right. */
 export const Bubble = memo(function Bubble({ message, timeZone }: { message: Message; timeZone: string }) {
-  const t = useT(chatStrings);
+  const t = useT('chat');
   const when = useWhen(timeZone);
   const { authorId, authorName, fromParent, body, media, createdAt } = message;
   const isOwn = authorId === useWorkspace().user.id;

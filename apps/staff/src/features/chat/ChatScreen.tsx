@@ -9,13 +9,12 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { PagedList } from '@/components/ui/PagedList';
 import { OptionDialog } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { isOffline } from '@/src/services/api-error';
 import { useEvent } from '@/src/services/events';
@@ -23,11 +22,10 @@ import { request } from '@/src/services/http';
 import { queryClient, refetch, usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
 import { ConversationRow } from './ConversationRow';
-import { chatStrings } from './strings';
 import { useChildOptions } from './useChildOptions';
 
 function ChildDialog({ onChoose, onClose }: { onChoose: (childId: string) => void; onClose: () => void }) {
-  const t = useT(chatStrings);
+  const t = useT('chat');
   const { options, query } = useChildOptions();
   const title = t('newMessage');
   if (options.length > 0)
@@ -44,8 +42,8 @@ const reload = () =>
   void queryClient.cancelQueries({ queryKey: [chatApi.list.path] }).then(() => refetch(chatApi.list));
 
 export function ChatScreen() {
-  const t = useT(chatStrings);
-  const shell = useT(shellStrings);
+  const t = useT('chat');
+  const shell = useT('menu');
   const query = usePagedApi(chatApi.list, { query: { locationId: useLocation().id } });
   const [choosing, setChoosing] = useState(false);
   const { run, busy, error, failure } = useAction();
@@ -63,7 +61,7 @@ export function ChatScreen() {
         <Button grow kind="danger" icon={alert} label={t('emergency')} onPress={() => router.push('/chat/emergency')} />
       </Row>
       {!isOffline(error) && failure}
-      <OfflineNotice query={query} />
+      <OfflineCallout query={query} />
     </>
   );
   return (

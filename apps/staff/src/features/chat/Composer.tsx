@@ -6,29 +6,25 @@ import paperclip from '@iconify-icons/mdi/paperclip';
 import sendIcon from '@iconify-icons/mdi/send';
 import { chatApi } from '@rollbook/core/chat/api';
 import { newMessageSchema, type Message } from '@rollbook/core/chat/schema';
-import { chatWords } from '@rollbook/core/chat/strings';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { TextField } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import type { LocalFile } from '@/src/features/media/local-file';
-import { mediaStrings } from '@/src/features/media/strings';
 import { uploadWithRetries } from '@/src/features/media/upload';
 import { usePicker } from '@/src/features/media/usePicker';
-import { common } from '@/src/locales/common';
 import { useFaultText, useT } from '@/src/locales/language';
 import { ApiError, isOffline } from '@/src/services/api-error';
 import { request } from '@/src/services/http';
 import { useOnline } from '@/src/state/connection';
 import { colors, sizes, space } from '@/src/theme/tokens';
-import { chatStrings } from './strings';
 import { useDraft } from './useDraft';
 
 const LINE_HEIGHT = 22;
@@ -40,10 +36,10 @@ const linesOf = (text: string) =>
   text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / LETTERS_PER_LINE)), 0);
 
 export function Composer({ id, messages, onSent }: { id: string; messages: Message[]; onSent: () => void }) {
-  const t = useT(chatStrings);
-  const words = useT(chatWords);
-  const media = useT(mediaStrings);
-  const shared = useT(common);
+  const t = useT('chat');
+  const words = useT('chatWords');
+  const media = useT('media');
+  const shared = useT('common');
   const faultText = useFaultText();
   const online = useOnline();
   const picker = usePicker();
@@ -73,8 +69,8 @@ export function Composer({ id, messages, onSent }: { id: string; messages: Messa
 
   return (
     <Column gap="sm" style={styles.composer}>
-      {!online && <Notice text={faultText('offline')} />}
-      {online && !isEmpty && (isOffline(error) ? <Notice text={t('notSent')} /> : failure)}
+      {!online && <Callout text={faultText('offline')} />}
+      {online && !isEmpty && (isOffline(error) ? <Callout text={t('notSent')} /> : failure)}
       {picker.notice}
       {choosing && !busy && (
         <Row wrap>

@@ -1,7 +1,5 @@
 import alert from '@iconify-icons/mdi/alert';
 import type { ListedConversation } from '@rollbook/core/chat/schema';
-import { chatWords } from '@rollbook/core/chat/strings';
-import { mediaWords } from '@rollbook/core/media/text';
 import { router } from 'expo-router';
 import { Row } from '@/components/layout/Flex';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,14 +7,13 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
-import { chatStrings } from './strings';
 import { useWhen } from './useWhen';
 
 export function ConversationRow({ conversation }: { conversation: ListedConversation }) {
   const { id, childName, className, timeZone, urgent, unread, lastMessage: last } = conversation;
-  const t = useT(chatStrings);
-  const words = useT(chatWords);
-  const kinds = useT(mediaWords);
+  const t = useT('chat');
+  const words = useT('chatWords');
+  const kinds = useT('mediaWords');
   const when = useWhen(timeZone);
   const author = last?.authorId === useWorkspace().user.id ? t('you') : last?.authorName;
   return (

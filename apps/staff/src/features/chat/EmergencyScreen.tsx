@@ -7,23 +7,22 @@ import { v4 as uuid } from 'uuid';
 import { FormActions } from '@/components/forms/FormActions';
 import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { Contacts } from '@/src/features/oversight/Contacts';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { Contacts } from '@/src/features/contacts/Contacts';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { ApiError, isOffline } from '@/src/services/api-error';
 import { change } from '@/src/services/queries';
-import { chatStrings } from './strings';
 import { useChildOptions } from './useChildOptions';
 
 /** Nothing is sent until a child is chosen and something is written, so a stray tap does no harm. */
 export function EmergencyScreen({ childId = '' }: { childId?: string }) {
-  const t = useT(chatStrings);
+  const t = useT('chat');
   const { options, query } = useChildOptions();
   const attempt = useRef<Required<Emergency>>(undefined);
 
@@ -48,12 +47,12 @@ export function EmergencyScreen({ childId = '' }: { childId?: string }) {
     <StaffScreen narrow title={t('emergency')} parent="/chat">
       <Card>
         <Text variant="long">{t('explanation')}</Text>
-        {options.length === 0 && (query.data ? <Notice text={t('noChildren')} /> : <LoadState query={query} />)}
+        {options.length === 0 && (query.data ? <Callout text={t('noChildren')} /> : <LoadState query={query} />)}
         <FormField form={form} name="childId">
           {(field) => <Select {...field} label={t('child')} options={options} />}
         </FormField>
         <FormText multiline form={form} name="body" label={t('whatHappened')} />
-        {!isOffline(form.failure) && <OfflineNotice />}
+        {!isOffline(form.failure) && <OfflineCallout />}
         <FormActions form={form} label={t('sendEmergency')} />
       </Card>
       {chosen && (

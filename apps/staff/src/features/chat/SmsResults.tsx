@@ -1,21 +1,19 @@
 import type { SmsResult, Thread } from '@rollbook/core/chat/schema';
-import { chatWords } from '@rollbook/core/chat/strings';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Contacts } from '@/src/features/oversight/Contacts';
+import { Contacts } from '@/src/features/contacts/Contacts';
 import { useT } from '@/src/locales/language';
 import { colors, space, type Tone } from '@/src/theme/tokens';
-import { chatStrings } from './strings';
 
 const TONES: Partial<Record<SmsResult['status'] | 'noPhone', Tone>> = { sent: 'good', queued: 'waiting' };
 
-/** Each parent's number to call, beside what became of her SMS. One sent to an earlier number is not counted. */
+/** Each parent's number to call, beside what became of that parent's SMS. One sent to an earlier number is not counted. */
 export function SmsResults({ thread: { parents, results } }: { thread: Thread }) {
-  const t = useT(chatStrings);
-  const words = useT(chatWords);
+  const t = useT('chat');
+  const words = useT('chatWords');
   return (
     <Card style={styles.card}>
       <Text variant="label" level={2} color="bad">

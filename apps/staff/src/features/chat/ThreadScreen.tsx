@@ -1,20 +1,18 @@
 import alert from '@iconify-icons/mdi/alert';
 import { chatApi } from '@rollbook/core/chat/api';
 import type { Message, Thread } from '@rollbook/core/chat/schema';
-import { chatWords } from '@rollbook/core/chat/strings';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Flex';
 import { useContentStyle } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { ApiError, isOffline } from '@/src/services/api-error';
 import { useEvent } from '@/src/services/events';
@@ -24,7 +22,6 @@ import { space } from '@/src/theme/tokens';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 import { SmsResults } from './SmsResults';
-import { chatStrings } from './strings';
 import { useMarkRead, useMessages } from './useMessages';
 
 const SMS_POLL_MS = 3000;
@@ -33,8 +30,8 @@ const isWaiting = (thread?: Thread) => thread?.results.some(({ status }) => stat
 
 function Heading({ thread }: { thread: Thread }) {
   const { urgent, parents, className } = thread;
-  const t = useT(chatStrings);
-  if (parents.length === 0) return <Notice tone={urgent ? 'bad' : 'waiting'} text={t('nobody')} />;
+  const t = useT('chat');
+  if (parents.length === 0) return <Callout tone={urgent ? 'bad' : 'waiting'} text={t('nobody')} />;
   if (urgent) return <SmsResults thread={thread} />;
   return (
     <Text center color="navy">
@@ -44,9 +41,9 @@ function Heading({ thread }: { thread: Thread }) {
 }
 
 export function ThreadScreen({ id }: { id: string }) {
-  const t = useT(chatStrings);
-  const words = useT(chatWords);
-  const shell = useT(shellStrings);
+  const t = useT('chat');
+  const words = useT('chatWords');
+  const shell = useT('menu');
   const content = useContentStyle(true);
   const list = useRef<FlatList<Message>>(null);
   const about = useApi(

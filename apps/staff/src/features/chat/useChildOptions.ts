@@ -1,7 +1,7 @@
 import { isEnrolled } from '@rollbook/core/attendance/records';
 import { fullName, namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import { useMemo } from 'react';
-import { useClassesToday } from '@/src/features/oversight/useClassesToday';
+import { useClassesToday } from '@/src/features/attendance/today/useClassesToday';
 import { useFormats } from '@/src/locales/language';
 import { useClasses, useLocation } from '@/src/state/workspace';
 

@@ -12,9 +12,8 @@ import { DateField } from '@/components/ui/DatePicker';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
+import { goBack } from '@/src/features/frame/navigation';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
-import { goBack } from '@/src/features/shell/navigation';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useLocation } from '@/src/state/workspace';
@@ -22,13 +21,12 @@ import { ClassSelect } from './ClassSelect';
 import { ContactFields } from './ContactFields';
 import { ContactInvite } from './ContactInvite';
 import { Enrolments } from './Enrolments';
-import { childStrings } from './strings';
 
 const addressOf = ({ email, phone }: Parent) => [email, phone].filter(Boolean).join(' · ');
 
 function InvitesDialog({ child, onClose }: { child: Child; onClose: () => void }) {
-  const t = useT(childStrings);
-  const done = <Button grow label={useT(common)('done')} onPress={onClose} />;
+  const t = useT('children');
+  const done = <Button grow label={useT('common')('done')} onPress={onClose} />;
   return (
     <Dialog title={t('savedChild', { name: fullName(child) })} onClose={onClose} footer={done}>
       <Text variant="long">{t('invitesAbout')}</Text>
@@ -44,7 +42,7 @@ function InvitesDialog({ child, onClose }: { child: Child; onClose: () => void }
 
 /** Adds a child to `classId`, or edits `child`. */
 export function ChildForm({ classId, child }: { classId: string; child?: ChildDetail }) {
-  const t = useT(childStrings);
+  const t = useT('children');
   const today = useToday(useLocation().timeZone);
   const [id] = useState(() => child?.id ?? uuid());
   const [saved, setSaved] = useState<Child>();

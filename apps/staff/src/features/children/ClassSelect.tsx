@@ -1,6 +1,5 @@
 import type { FieldProps } from '@/components/ui/Field';
 import { Select } from '@/components/ui/Select';
-import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 
@@ -11,7 +10,7 @@ interface Props extends Pick<FieldProps, 'error'> {
 
 /** The classes that a child can join, at any location. */
 export function ClassSelect(field: Props) {
-  const t = useT(common);
+  const t = useT('common');
   const formats = useFormats();
   const { classes, locations } = useWorkspace();
   const options = locations.flatMap((location) =>

@@ -1,22 +1,20 @@
+import type * as z from 'zod';
 import plus from '@iconify-icons/mdi/plus';
 import trash from '@iconify-icons/mdi/trash-can-outline';
 import { MAX_CONTACTS, type ChildDetail, type newChildSchema } from '@rollbook/core/children/schema';
-import { LANGUAGE_NAMES, LANGUAGES } from '@rollbook/core/shared/strings';
+import { LANGUAGE_TABLE, LANGUAGES } from '@rollbook/core/locales/languages';
 import { useFieldArray } from 'react-hook-form';
-import type * as z from 'zod';
 import { FormField, FormText } from '@/components/forms/FormField';
 import type { Form } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Select } from '@/components/ui/Select';
-import { common } from '@/src/locales/common';
 import { useLanguage, useT } from '@/src/locales/language';
 import { ContactInvite } from './ContactInvite';
-import { childStrings } from './strings';
 
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_TABLE[value].name }));
 
 interface Props {
   form: Form<z.input<typeof newChildSchema>>;
@@ -24,8 +22,8 @@ interface Props {
 }
 
 export function ContactFields({ form, stored }: Props) {
-  const t = useT(childStrings);
-  const tCommon = useT(common);
+  const t = useT('children');
+  const tCommon = useT('common');
   const language = useLanguage();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'parents', keyName: 'key' });
   const add = () => append({ name: '', email: '', phone: '', language });
@@ -41,7 +39,7 @@ export function ContactFields({ form, stored }: Props) {
         return (
           <Card key={key} role="group" aria-label={title} title={title} aside={aside}>
             {parent && parent.siblings.length > 0 && (
-              <Notice tone="neutral" text={t('shared', { names: parent.siblings.join(', ') })} />
+              <Callout tone="neutral" text={t('shared', { names: parent.siblings.join(', ') })} />
             )}
             <FormText
               form={form}

@@ -9,11 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { MoveDialog, type Moving } from './MoveDialog';
-import { childStrings } from './strings';
 
 /** A child's classes over time, and the moves that change them. */
 export function Enrolments({ child, today }: { child: ChildDetail; today: LocalDate }) {
-  const t = useT(childStrings);
+  const t = useT('children');
   const formats = useFormats();
   const { classes } = useWorkspace();
   const [moving, setMoving] = useState<Omit<Moving, 'who'>>();

@@ -8,12 +8,9 @@ import { useForm } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DatePicker';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
-import { classStrings } from '@/src/features/classes/strings';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { ClassSelect } from './ClassSelect';
-import { childStrings } from './strings';
 
 const MOST_NAMED = 4;
 
@@ -31,13 +28,18 @@ interface Props extends Moving {
 }
 
 export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose }: Props) {
-  const t = useT(childStrings);
-  const tCommon = useT(common);
-  const tClass = useT(classStrings);
+  const t = useT('children');
+  const tCommon = useT('common');
+  const tClass = useT('classes');
   const leaving = kind === 'leave';
   const form = useForm({
     schema: moveSchema,
-    defaults: { childIds: who.map((child) => child.id), classId: leaving ? null : classId, from: today },
+    defaults: {
+      childIds: who.map((child) => child.id),
+      classId: leaving ? null : classId,
+      from: today,
+      bringBack: kind === 'comeBack',
+    },
     async onSubmit(body) {
       await changeWorkspace(childrenApi.move, { body });
       toast(tCommon('saved'));

@@ -7,16 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
-import { common } from '@/src/locales/common';
-import { useT } from '@/src/locales/language';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
+import { useT } from '@/src/locales/language';
 import { chooseLocation, useLocation, useWorkspace } from '@/src/state/workspace';
-import { classStrings } from './strings';
 
 const update = (id: string, body: ClassChange) => changeWorkspace(classesApi.update, { params: { id }, body });
 
 function Archiving({ group, onDone }: { group: Class; onDone: () => void }) {
-  const t = useT(classStrings);
+  const t = useT('classes');
   const { run, busy, failure } = useAction();
   const toggle = () => run(() => update(group.id, { archived: !group.archived }).then(onDone));
   return (
@@ -29,8 +27,8 @@ function Archiving({ group, onDone }: { group: Class; onDone: () => void }) {
 
 /** Adds a class, or edits `group`. */
 export function ClassDialog({ group, onClose }: { group?: Class; onClose: () => void }) {
-  const t = useT(classStrings);
-  const tc = useT(common);
+  const t = useT('classes');
+  const tc = useT('common');
   const { locations } = useWorkspace();
   const location = useLocation();
   const form = useForm({

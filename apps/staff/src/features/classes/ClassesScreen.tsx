@@ -9,16 +9,14 @@ import { Button } from '@/components/ui/Button';
 import { EditableRow } from '@/components/ui/EditableRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { useClasses, useIsManager, useLocation, useWorkspace } from '@/src/state/workspace';
 import { ClassDialog } from './ClassDialog';
 import { ImportButton } from './ImportButton';
-import { classStrings } from './strings';
 
 function ClassList({ classes, onEdit }: { classes: Class[]; onEdit?: (group: Class) => void }) {
-  const t = useT(classStrings);
+  const t = useT('classes');
   return (
     <Grid>
       {classes.map((group) => (
@@ -36,8 +34,8 @@ function ClassList({ classes, onEdit }: { classes: Class[]; onEdit?: (group: Cla
 }
 
 export function ClassesScreen() {
-  const t = useT(classStrings);
-  const title = useT(shellStrings)('classes');
+  const t = useT('classes');
+  const title = useT('menu')('classes');
   const isManager = useIsManager();
   const location = useLocation();
   const classes = useClasses();

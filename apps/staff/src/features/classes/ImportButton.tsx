@@ -2,10 +2,9 @@ import upload from '@iconify-icons/mdi/tray-arrow-up';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { useT } from '@/src/locales/language';
-import { classStrings } from './strings';
 
 export function ImportButton({ classId }: { classId?: string }) {
-  const t = useT(classStrings);
+  const t = useT('classes');
   const open = () => router.push(classId ? `/import?classId=${classId}` : '/import');
   return <Button kind="secondary" icon={upload} label={t('import')} onPress={open} />;
 }

@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { goToSection } from '@/src/features/shell/navigation';
-import { shellStrings } from '@/src/features/shell/strings';
+import { goToSection } from '@/src/features/frame/navigation';
 import { useT } from '@/src/locales/language';
 import { useClasses, useIsManager } from '@/src/state/workspace';
-import { classStrings } from './strings';
 
 /** Wraps a form that cannot be filled in without a class, and says what to do while there is none. */
 export function NeedsClass({ children }: { children: ReactNode }) {
-  const t = useT(classStrings);
-  const label = useT(shellStrings)('classes');
+  const t = useT('classes');
+  const label = useT('menu')('classes');
   const isManager = useIsManager();
   // Fixed at the start, so that what was typed stays if the location changes under the form.
   const [hasClass] = useState(useClasses().length > 0);

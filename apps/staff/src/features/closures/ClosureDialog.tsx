@@ -8,7 +8,6 @@ import { DateField } from '@/components/ui/DatePicker';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
-import { closureStrings } from './strings';
 
 interface Props {
   locationId: string;
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export function ClosureDialog({ locationId, closure, today, onClose }: Props) {
-  const t = useT(closureStrings);
+  const t = useT('closures');
   const form = useForm({
     schema: closureInputSchema,
     defaults: { name: closure?.name ?? '', from: closure?.from ?? '', to: closure?.to ?? '' },

@@ -12,11 +12,10 @@ import { useFormats, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { ClosureDialog } from './ClosureDialog';
-import { closureStrings } from './strings';
 
 /** A location's closures with their editor, for managers. */
 export function Closures({ location }: { location: Location }) {
-  const t = useT(closureStrings);
+  const t = useT('closures');
   const formats = useFormats();
   const today = useToday(location.timeZone);
   const query = useApi(closuresApi.list, { query: { locationId: location.id } });

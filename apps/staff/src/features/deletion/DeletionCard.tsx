@@ -5,10 +5,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useT } from '@/src/locales/language';
 import { useIsManager } from '@/src/state/workspace';
 import { RequestDeletionButton } from './RequestDeletionButton';
-import { deletionStrings } from './strings';
 
 export function DeletionCard() {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const isManager = useIsManager();
   return (
     <Card label={t('personalData')}>

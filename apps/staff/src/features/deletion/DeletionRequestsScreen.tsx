@@ -10,14 +10,13 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { goToSection } from '@/src/features/shell/navigation';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { goToSection } from '@/src/features/frame/navigation';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { useEvent } from '@/src/services/events';
 import { change, refetch, usePagedApi } from '@/src/services/queries';
 import { serverNow } from '@/src/state/clock';
 import { useLocation } from '@/src/state/workspace';
-import { deletionStrings } from './strings';
 
 const POLL_MS = 1500;
 /** The device knows the server's time only roughly. */
@@ -29,7 +28,7 @@ const isErasing = ({ status, eraseAt }: DeletionRequest) =>
 const reload = () => void refetch(deletionApi.list);
 
 function RequestRow({ item }: { item: DeletionRequest }) {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const formats = useFormats();
   const { timeZone } = useLocation();
   const [confirm, question] = useConfirm();
@@ -69,7 +68,7 @@ function RequestRow({ item }: { item: DeletionRequest }) {
 }
 
 export function DeletionRequestsScreen() {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const query = usePagedApi(deletionApi.list, { query: { locationId: useLocation().id } });
   const erasing = query.data?.some(isErasing);
   useEvent('workspace.changed', reload);

@@ -11,14 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
-import { deletionStrings } from './strings';
 
 interface Props {
   child: Named & { id: string; parents: Contact[] };
 }
 
 function RecordDialog({ child, onClose }: Props & { onClose: () => void }) {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const [chosenId, setChosenId] = useState<string>();
   const { run, busy, failure } = useAction();
   const isChild = chosenId === child.id;
@@ -49,7 +48,7 @@ function RecordDialog({ child, onClose }: Props & { onClose: () => void }) {
 
 /** Lets a manager record the request of a family, which has no account to ask from. */
 export function RecordDeletionButton({ child }: Props) {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const [open, setOpen] = useState(false);
   return (
     <Row>

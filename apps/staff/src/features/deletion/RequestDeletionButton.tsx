@@ -5,10 +5,10 @@ import { staffApi } from '@rollbook/core/staff/api';
 import { useState } from 'react';
 import { Column } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Dialog } from '@/components/ui/Dialog';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
@@ -18,16 +18,15 @@ import { request } from '@/src/services/http';
 import { useApi } from '@/src/services/queries';
 import { signOut } from '@/src/services/session';
 import { useSession } from '@/src/state/session';
-import { deletionStrings } from './strings';
 
-/** Signing out keeps a user's drafts and unsent edits for her return. This user will not return. */
+/** Signing out keeps a user's drafts and unsent edits for the next sign-in. This user will not return. */
 async function forgetOnDevice(userId: string) {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.includes(userId)));
 }
 
 function RequestDialog({ onClose }: { onClose: () => void }) {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const workspace = useSession((state) => state.profile?.workspace);
   const isManager = workspace?.role === 'manager';
   const staff = useApi(staffApi.list, undefined, { enabled: isManager });
@@ -55,7 +54,7 @@ function RequestDialog({ onClose }: { onClose: () => void }) {
       {isManager && <LoadState query={staff} />}
       {isOnlyManager && colleagues && (
         <>
-          <Notice text={t('onlyManager')} />
+          <Callout text={t('onlyManager')} />
           {colleagues.length > 0 && (
             <Select
               label={t('successor')}
@@ -78,7 +77,7 @@ function RequestDialog({ onClose }: { onClose: () => void }) {
 
 /** For any account, with or without a membership. */
 export function RequestDeletionButton() {
-  const t = useT(deletionStrings);
+  const t = useT('deletion');
   const [open, setOpen] = useState(false);
   return (
     <>

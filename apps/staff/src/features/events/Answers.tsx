@@ -5,22 +5,20 @@ import helpCircle from '@iconify-icons/mdi/help-circle';
 import { eventsApi } from '@rollbook/core/events/api';
 import { takesAnswers } from '@rollbook/core/events/rules';
 import type { EventDetail, FollowUp } from '@rollbook/core/events/schema';
-import { deadlineText, eventWords } from '@rollbook/core/events/strings';
+import { deadlineText } from '@rollbook/core/events/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
-import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { useClock } from '@/src/state/clock';
 import { colors, radii, space } from '@/src/theme/tokens';
-import { eventStrings } from './strings';
 
 const COUNTS = [
   { key: 'yes', icon: checkCircle, color: 'good' },
@@ -30,9 +28,9 @@ const COUNTS = [
 
 /** The counts, the deadline and the follow-up. */
 export function Answers({ event }: { event: EventDetail }) {
-  const t = useT(eventStrings);
-  const words = useT(eventWords);
-  const notEmailed = useT(common)('notEmailed');
+  const t = useT('events');
+  const words = useT('eventWords');
+  const notEmailed = useT('common')('notEmailed');
   const formats = useFormats();
   const open = useClock((now) => takesAnswers(event, now));
   const { run, busy, failure } = useAction();
@@ -62,7 +60,7 @@ export function Answers({ event }: { event: EventDetail }) {
           onPress={() => run(remind)}
         />
       )}
-      {followUp && <Notice tone="good" text={outcome(followUp)} />}
+      {followUp && <Callout tone="good" text={outcome(followUp)} />}
       {failure}
       {remindedAt && (
         <Text variant="small">

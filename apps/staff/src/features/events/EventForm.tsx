@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { eventsApi } from '@rollbook/core/events/api';
 import { eventInputSchema, type SchoolEvent } from '@rollbook/core/events/schema';
 import { router } from 'expo-router';
@@ -5,7 +6,6 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import * as z from 'zod';
 import { FormActions } from '@/components/forms/FormActions';
 import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
@@ -13,16 +13,14 @@ import { Column, Row } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DatePicker';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
-import { goBack } from '@/src/features/shell/navigation';
-import { common } from '@/src/locales/common';
+import { goBack } from '@/src/features/frame/navigation';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useClasses, useLocation, useWorkspace } from '@/src/state/workspace';
-import { eventStrings } from './strings';
 
 const typedMoment = z.object({ date: z.string().trim(), time: z.string().trim() });
 type Moment = z.input<typeof typedMoment>;
@@ -49,7 +47,7 @@ interface MomentProps {
 }
 
 function MomentField({ name, value, onChange, error }: MomentProps) {
-  const t = useT(eventStrings);
+  const t = useT('events');
   const today = useToday(useLocation().timeZone);
   return (
     <Column gap="xs">
@@ -77,8 +75,8 @@ function MomentField({ name, value, onChange, error }: MomentProps) {
 
 /** Adds an event for `classIds`, or edits `event`. */
 export function EventForm({ classIds, event }: { classIds: string[]; event?: SchoolEvent }) {
-  const t = useT(eventStrings);
-  const shared = useT(common);
+  const t = useT('events');
+  const shared = useT('common');
   const [id] = useState(() => event?.id ?? uuid());
   const optional = (key: 'place' | 'description') => shared('optional', { label: t(key) });
 
@@ -118,7 +116,7 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Sch
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineCallout />
       <Card>
         <FormText form={form} name="title" label={t('title')} autoComplete="off" />
         <FormField form={form} name="start">

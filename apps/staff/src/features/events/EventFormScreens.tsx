@@ -1,15 +1,14 @@
 import { eventsApi } from '@rollbook/core/events/api';
 import { LoadState } from '@/components/ui/Loaded';
 import { NeedsClass } from '@/src/features/classes/NeedsClass';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { useApi, useFresh } from '@/src/services/queries';
 import { useClasses } from '@/src/state/workspace';
 import { EventForm } from './EventForm';
-import { eventStrings } from './strings';
 
 export function NewEventScreen({ classId }: { classId?: string }) {
-  const t = useT(eventStrings);
+  const t = useT('events');
   const ids = useClasses().map((each) => each.id);
   const chosen = ids.length === 1 ? ids : ids.filter((id) => id === classId);
   return (
@@ -25,7 +24,7 @@ export function EditEventScreen({ id }: { id: string }) {
   const query = useFresh(useApi(eventsApi.get, { params: { id } }));
   const event = query.data;
   return (
-    <StaffScreen narrow title={useT(eventStrings)('edit')} parent="/events">
+    <StaffScreen narrow title={useT('events')('edit')} parent="/events">
       {event ? <EventForm classIds={event.classIds} event={event} /> : <LoadState query={query} />}
     </StaffScreen>
   );

@@ -4,25 +4,24 @@ import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import { eventsApi } from '@rollbook/core/events/api';
 import type { EventDetail } from '@rollbook/core/events/schema';
-import { whenText } from '@rollbook/core/events/strings';
+import { whenText } from '@rollbook/core/events/text';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Icon, type IconData } from '@/components/ui/Icon';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { goBack } from '@/src/features/shell/navigation';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { goBack } from '@/src/features/frame/navigation';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useLanguage, useT } from '@/src/locales/language';
 import { useEvent } from '@/src/services/events';
 import { change, useApi } from '@/src/services/queries';
 import { useWorkspace } from '@/src/state/workspace';
 import { Answers } from './Answers';
-import { eventStrings } from './strings';
 import { useAudience } from './useAudience';
 
 function Fact({ icon, text }: { icon: IconData; text: string }) {
@@ -35,7 +34,7 @@ function Fact({ icon, text }: { icon: IconData; text: string }) {
 }
 
 function Details({ event }: { event: EventDetail }) {
-  const t = useT(eventStrings);
+  const t = useT('events');
   const language = useLanguage();
   const audience = useAudience();
   const { id, title, place, description } = event;
@@ -60,7 +59,7 @@ function Details({ event }: { event: EventDetail }) {
           <DeleteButton title={t('deleteTitle', { title })} text={t('deleteText')} onDelete={remove} />
         </Card>
       ) : (
-        <Notice tone="neutral" text={t('shared')} />
+        <Callout tone="neutral" text={t('shared')} />
       )}
     </>
   );
@@ -75,7 +74,7 @@ export function EventScreen({ id }: { id: string }) {
     if (eventId === id && classId === (followed ?? classId)) void query.refetch();
   });
   return (
-    <StaffScreen narrow title={useT(eventStrings)('event')} parent="/events">
+    <StaffScreen narrow title={useT('events')('event')} parent="/events">
       <Loaded query={query}>{(event) => <Details event={event} />}</Loaded>
     </StaffScreen>
   );

@@ -1,7 +1,7 @@
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import plus from '@iconify-icons/mdi/plus';
 import { eventsApi } from '@rollbook/core/events/api';
-import { eventWords, whenText } from '@rollbook/core/events/strings';
+import { whenText } from '@rollbook/core/events/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -10,19 +10,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useLanguage, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
-import { eventStrings } from './strings';
 import { useAudience } from './useAudience';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
 export function EventsScreen() {
-  const t = useT(eventStrings);
-  const words = useT(eventWords);
+  const t = useT('events');
+  const words = useT('eventWords');
   const language = useLanguage();
   const audience = useAudience();
   const [when, setWhen] = useState<(typeof PERIODS)[number]>('upcoming');
@@ -36,7 +34,7 @@ export function EventsScreen() {
     </ChipStrip>
   );
   return (
-    <StaffScreen title={useT(shellStrings)('events')} tabs={tabs} scroll={false}>
+    <StaffScreen title={useT('menu')('events')} tabs={tabs} scroll={false}>
       <PagedList
         narrow
         query={query}

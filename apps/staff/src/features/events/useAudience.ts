@@ -1,10 +1,9 @@
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
-import { eventStrings } from './strings';
 
 /** Names the classes that the member knows, and counts the others. */
 export function useAudience() {
-  const t = useT(eventStrings);
+  const t = useT('events');
   const formats = useFormats();
   const { classes } = useWorkspace();
   return (classIds: string[]) => {

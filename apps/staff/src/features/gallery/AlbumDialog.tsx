@@ -11,23 +11,21 @@ import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { AudiencePicker } from '@/src/features/media/AudiencePicker';
+import { AudiencePicker } from '@/src/features/audience/AudiencePicker';
 import { dropFile } from '@/src/features/media/device-files';
 import type { LocalFile } from '@/src/features/media/local-file';
 import { FilePreview } from '@/src/features/media/MediaView';
-import { mediaStrings } from '@/src/features/media/strings';
 import { uploadWithRetries } from '@/src/features/media/upload';
 import { usePicker } from '@/src/features/media/usePicker';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
-import type { PlacedClass } from '@/src/state/workspace';
-import { galleryStrings } from './strings';
+import type { LocatedClass } from '@/src/state/workspace';
 
 /** A new album's cover: the field to render, and the upload that answers its id. */
 function useCover() {
-  const t = useT(galleryStrings);
-  const words = useT(mediaStrings);
+  const t = useT('gallery');
+  const words = useT('media');
   const picker = usePicker();
   const [cover, setCover] = useState<{ file: LocalFile; stop: AbortController }>();
   const [progress, setProgress] = useState<number>();
@@ -78,7 +76,7 @@ function useCover() {
 }
 
 interface Props {
-  group: PlacedClass;
+  group: LocatedClass;
   album?: Album;
   onClose: () => void;
   onCreated?: (album: Album) => void;
@@ -87,7 +85,7 @@ interface Props {
 }
 
 export function AlbumDialog({ group, album, onClose, onCreated, children }: Props) {
-  const t = useT(galleryStrings);
+  const t = useT('gallery');
   const today = useToday(group.location.timeZone);
   const [id] = useState(() => album?.id ?? uuid());
   const cover = useCover();

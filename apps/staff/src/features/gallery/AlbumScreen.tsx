@@ -5,44 +5,40 @@ import video from '@iconify-icons/mdi/video-outline';
 import { galleryApi } from '@rollbook/core/gallery/api';
 import { ALBUM_KINDS, MAX_ALBUM_ITEMS, type Album } from '@rollbook/core/gallery/schema';
 import type { Media } from '@rollbook/core/media/schema';
-import { mediaWords } from '@rollbook/core/media/text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Touch } from '@/components/ui/Touch';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useAudienceText } from '@/src/features/media/AudiencePicker';
+import { useAudienceText } from '@/src/features/audience/AudiencePicker';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { goBack } from '@/src/features/frame/navigation';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import type { LocalFile } from '@/src/features/media/local-file';
 import { shownOf } from '@/src/features/media/shown';
-import { mediaStrings } from '@/src/features/media/strings';
 import { Thumbnail } from '@/src/features/media/Thumbnail';
 import { usePicker } from '@/src/features/media/usePicker';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { goBack } from '@/src/features/shell/navigation';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
 import { useFaultText, useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { refetch, useApi } from '@/src/services/queries';
-import type { PlacedClass } from '@/src/state/workspace';
+import type { LocatedClass } from '@/src/state/workspace';
 import { colors, radii, sizes } from '@/src/theme/tokens';
 import { AlbumDialog } from './AlbumDialog';
 import { AlbumViewer } from './AlbumViewer';
-import { galleryStrings } from './strings';
 import { Tiles } from './Tiles';
 import { UploadList } from './UploadList';
 import { addUploads, discardUploadsOf, useUploads } from './uploads';
 
 function DeleteAlbum({ album: { id, classId, title }, onDone }: { album: Album; onDone: () => void }) {
-  const t = useT(galleryStrings);
+  const t = useT('gallery');
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
   async function remove() {
@@ -64,10 +60,10 @@ function DeleteAlbum({ album: { id, classId, title }, onDone }: { album: Album; 
 }
 
 /** Who sees the album, the ways to add to it, and what is on its way. */
-function Adding({ album, group }: { album: Album; group: PlacedClass }) {
-  const t = useT(galleryStrings);
-  const words = useT(mediaStrings);
-  const videoLabel = useT(mediaWords)('video');
+function Adding({ album, group }: { album: Album; group: LocatedClass }) {
+  const t = useT('gallery');
+  const words = useT('media');
+  const videoLabel = useT('mediaWords')('video');
   const faultText = useFaultText();
   const audience = useAudienceText()(album);
   const picker = usePicker();
@@ -107,7 +103,7 @@ function Adding({ album, group }: { album: Album; group: PlacedClass }) {
             />
           </Row>
         ) : (
-          <Notice tone="neutral" text={faultText('albumFull')} />
+          <Callout tone="neutral" text={faultText({ code: 'albumFull', values: { most: MAX_ALBUM_ITEMS } })} />
         )}
         {picker.notice}
       </Card>
@@ -119,13 +115,13 @@ function Adding({ album, group }: { album: Album; group: PlacedClass }) {
 
 interface Props {
   album: Album & { media: Media[] };
-  group: PlacedClass;
+  group: LocatedClass;
   loadState: ReactNode;
 }
 
 function OpenAlbum({ album, group, loadState }: Props) {
-  const t = useT(galleryStrings);
-  const words = useT(mediaWords);
+  const t = useT('gallery');
+  const words = useT('mediaWords');
   const [editing, setEditing] = useState(false);
   const [viewing, setViewing] = useState<string>();
   const edit = <IconButton on="gold" icon={pencil} label={t('editAlbum')} onPress={() => setEditing(true)} />;
@@ -156,7 +152,7 @@ function OpenAlbum({ album, group, loadState }: Props) {
 }
 
 export function AlbumScreen({ albumId }: { albumId: string }) {
-  const title = useT(shellStrings)('gallery');
+  const title = useT('menu')('gallery');
   const query = useApi(galleryApi.get, { params: { id: albumId } });
   const album = query.data;
   const loadState = <LoadState query={query} />;

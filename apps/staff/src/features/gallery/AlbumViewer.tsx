@@ -9,10 +9,8 @@ import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { shownOf } from '@/src/features/media/shown';
 import { Viewer } from '@/src/features/media/Viewer';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
-import { galleryStrings } from './strings';
 
 interface Props {
   album: Album & { media: Media[] };
@@ -21,8 +19,8 @@ interface Props {
 }
 
 export function AlbumViewer({ album: { id, media, coverMediaId }, startId, onClose }: Props) {
-  const t = useT(galleryStrings);
-  const deleteLabel = useT(common)('delete');
+  const t = useT('gallery');
+  const deleteLabel = useT('common')('delete');
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
   // By id, so that a colleague's change to the album never puts another item under Delete.

@@ -1,7 +1,7 @@
 import imageMultiple from '@iconify-icons/mdi/image-multiple-outline';
 import plus from '@iconify-icons/mdi/plus';
 import { galleryApi } from '@rollbook/core/gallery/api';
-import { albumWords, type Album } from '@rollbook/core/gallery/schema';
+import type { Album } from '@rollbook/core/gallery/schema';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,25 +14,23 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { useAudienceText } from '@/src/features/media/AudiencePicker';
+import { useAudienceText } from '@/src/features/audience/AudiencePicker';
+import { ClassScreen } from '@/src/features/frame/ClassScreen';
 import { shownOf } from '@/src/features/media/shown';
-import { mediaStrings } from '@/src/features/media/strings';
 import { Thumbnail } from '@/src/features/media/Thumbnail';
-import { ClassScreen } from '@/src/features/shell/ClassScreen';
 import { useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
-import type { PlacedClass } from '@/src/state/workspace';
+import type { LocatedClass } from '@/src/state/workspace';
 import { colors, space } from '@/src/theme/tokens';
 import { AlbumDialog } from './AlbumDialog';
-import { galleryStrings } from './strings';
 import { Tiles } from './Tiles';
 import { useUploads } from './uploads';
 
 const open = ({ id }: Album) => router.push(`/album/${id}`);
 
 function AlbumCard({ album }: { album: Album }) {
-  const words = useT(mediaStrings);
-  const count = useT(albumWords)('items', { count: album.mediaIds.length });
+  const words = useT('media');
+  const count = useT('albumWords')('items', { count: album.mediaIds.length });
   const audience = useAudienceText()(album);
   const uploads = useUploads(album.id);
   const failed = uploads.some((each) => each.error);
@@ -60,8 +58,8 @@ function AlbumCard({ album }: { album: Album }) {
   );
 }
 
-export function GalleryScreen({ group }: { group: PlacedClass }) {
-  const t = useT(galleryStrings);
+export function GalleryScreen({ group }: { group: LocatedClass }) {
+  const t = useT('gallery');
   const query = usePagedApi(galleryApi.list, { query: { classId: group.id } });
   const [adding, setAdding] = useState(false);
   const Actions = useWide() ? Row : Column;

@@ -6,15 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { mediaStrings } from '@/src/features/media/strings';
-import { common } from '@/src/locales/common';
 import { useFaultText, useT } from '@/src/locales/language';
-import { galleryStrings } from './strings';
 import { discard, retry, type Upload } from './uploads';
 
 function Named({ upload }: { upload: Upload }) {
-  const t = useT(galleryStrings);
-  const words = useT(mediaStrings);
+  const t = useT('gallery');
+  const words = useT('media');
   const { name } = upload.file;
   return (
     <Row>
@@ -31,8 +28,8 @@ function Named({ upload }: { upload: Upload }) {
 
 /** The file that is on its way, how many wait behind it, and each one that failed with its cause. */
 export function UploadList({ uploads }: { uploads: Upload[] }) {
-  const t = useT(galleryStrings);
-  const retryLabel = useT(common)('retry');
+  const t = useT('gallery');
+  const retryLabel = useT('common')('retry');
   const faultText = useFaultText();
   const [current, ...waiting] = uploads.filter((each) => !each.error);
   const failed = uploads.filter((each) => each.error);

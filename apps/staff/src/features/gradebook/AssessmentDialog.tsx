@@ -11,17 +11,16 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
-import type { PlacedClass } from '@/src/state/workspace';
-import { gradebookStrings } from './strings';
+import type { LocatedClass } from '@/src/state/workspace';
 
 interface Props {
-  group: PlacedClass;
+  group: LocatedClass;
   assessment?: Assessment;
   onClose: () => void;
 }
 
 export function AssessmentDialog({ group, assessment, onClose }: Props) {
-  const t = useT(gradebookStrings);
+  const t = useT('gradebook');
   const today = useToday(group.location.timeZone);
   const [id] = useState(() => assessment?.id ?? uuid());
   const scales = SCALES.map((value) => ({ value, label: t(value) }));

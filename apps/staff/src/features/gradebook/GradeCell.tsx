@@ -8,7 +8,6 @@ import { font } from '@/src/theme/fonts';
 import { colors, radii } from '@/src/theme/tokens';
 import type { Cursor } from './cursor';
 import { keyOf, nameOf, type Cell, type Drafts } from './drafts';
-import { gradebookStrings } from './strings';
 
 const STEPS: Record<string, [columns: number, rows: number] | undefined> = {
   ArrowUp: [0, -1],
@@ -26,7 +25,7 @@ interface Props extends Cell {
 
 /** Takes a hardware keyboard's keys. On a touch screen the pad below the grid stands in for the system's keyboard. */
 export const GradeCell = memo(function GradeCell({ assessment, child, grade, height, drafts, cursor }: Props) {
-  const t = useT(gradebookStrings);
+  const t = useT('gradebook');
   const language = useLanguage();
   const cell = { assessment, child };
   const key = keyOf(cell);

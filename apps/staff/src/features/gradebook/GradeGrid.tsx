@@ -12,7 +12,6 @@ import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import type { Cursor } from './cursor';
 import type { Drafts } from './drafts';
 import { GradeCell } from './GradeCell';
-import { gradebookStrings } from './strings';
 
 function useMeasures() {
   const { fontScale } = useWindowDimensions();
@@ -28,7 +27,7 @@ function useMeasures() {
 
 interface Props {
   assessments: GradedAssessment[];
-  pupils: GradedChild[];
+  roster: GradedChild[];
   drafts: Drafts;
   cursor: Cursor;
   onEdit: (assessment: Assessment) => void;
@@ -36,11 +35,11 @@ interface Props {
 
 function AssessmentColumn({
   graded,
-  pupils,
+  roster,
   onEdit,
   ...editing
 }: Omit<Props, 'assessments'> & { graded: GradedAssessment }) {
-  const t = useT(gradebookStrings);
+  const t = useT('gradebook');
   const formats = useFormats();
   const { head, row, narrow, broad } = useMeasures();
   const { id, classId, name, date, scale, grades, average } = graded;
@@ -60,7 +59,7 @@ function AssessmentColumn({
           {t(scale)}
         </Text>
       </Touch>
-      {pupils.map((child) => (
+      {roster.map((child) => (
         <GradeCell
           key={child.id}
           assessment={assessment}
@@ -81,10 +80,10 @@ function AssessmentColumn({
 
 /** Names and averages stay put while the assessments scroll. */
 export function GradeGrid({ assessments, ...column }: Props) {
-  const t = useT(gradebookStrings);
+  const t = useT('gradebook');
   const formats = useFormats();
   const { names, head, row } = useMeasures();
-  const namesakes = namesakesIn(column.pupils);
+  const namesakes = namesakesIn(column.roster);
   return (
     <View style={[cardStyle, styles.grid]}>
       <View style={[styles.names, { width: names }]}>
@@ -96,7 +95,7 @@ export function GradeGrid({ assessments, ...column }: Props) {
             {t('average')}
           </Text>
         </View>
-        {column.pupils.map((child) => {
+        {column.roster.map((child) => {
           const born = namesakes.has(child.id) && formats.date(child.birthDate, 'numeric');
           const detail = [born, child.left && t('left')].filter(Boolean).join(' · ');
           const average = averageText(child.average, formats.language);

@@ -16,7 +16,6 @@ import { Text } from '@/components/ui/Text';
 import { useLanguage, useT } from '@/src/locales/language';
 import type { Cursor } from './cursor';
 import { keyOf, nameOf, saveGrade, type Cell, type Drafts } from './drafts';
-import { gradebookStrings } from './strings';
 
 function CommentDialog({ cell, grade, onClose }: { cell: Cell; grade: Grade | undefined; onClose: () => void }) {
   const form = useForm({
@@ -26,7 +25,7 @@ function CommentDialog({ cell, grade, onClose }: { cell: Cell; grade: Grade | un
   });
   return (
     <FormDialog title={nameOf(cell)} form={form} onClose={onClose}>
-      <FormText form={form} name="comment" label={useT(gradebookStrings)('comment')} multiline autoFocus />
+      <FormText form={form} name="comment" label={useT('gradebook')('comment')} multiline autoFocus />
     </FormDialog>
   );
 }
@@ -36,20 +35,20 @@ const KEY_WIDTHS = { num10: '17%', letter: '30%', qualifier: '40%' } as const;
 
 interface Props {
   assessments: GradedAssessment[];
-  pupils: GradedChild[];
+  roster: GradedChild[];
   drafts: Drafts;
   cursor: Cursor;
 }
 
 /** The chosen cell's scale as keys. One tap gives the grade and moves on to the next child. */
-export function GradePad({ assessments, pupils, drafts, cursor }: Props) {
-  const t = useT(gradebookStrings);
+export function GradePad({ assessments, roster, drafts, cursor }: Props) {
+  const t = useT('gradebook');
   const language = useLanguage();
   const wide = useWide();
   const [commenting, setCommenting] = useState(false);
   const chosen = useStore(cursor.store, (state) => state.key);
   const cell = assessments
-    .flatMap((assessment) => pupils.map((child) => ({ assessment, child })))
+    .flatMap((assessment) => roster.map((child) => ({ assessment, child })))
     .find((each) => keyOf(each) === chosen);
   if (!cell) return <Text center>{t('hint')}</Text>;
 

@@ -1,6 +1,6 @@
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { WithClass } from '@/src/features/shell/ClassScreen';
+import { WithClass } from '@/src/features/frame/ClassScreen';
 import { renderSignedIn } from '@/testing/render';
 import { startStandIn } from '@/testing/stand-in';
 import { GradebookScreen } from './GradebookScreen';

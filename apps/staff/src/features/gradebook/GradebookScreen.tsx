@@ -8,20 +8,19 @@ import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
-import { ClassScreen } from '@/src/features/shell/ClassScreen';
+import { ClassScreen } from '@/src/features/frame/ClassScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
-import { useWorkspace, type PlacedClass } from '@/src/state/workspace';
+import { useWorkspace, type LocatedClass } from '@/src/state/workspace';
 import { AssessmentDialog } from './AssessmentDialog';
 import { createCursor } from './cursor';
 import { draftsOf } from './drafts';
 import { GradeGrid } from './GradeGrid';
 import { GradePad } from './GradePad';
-import { gradebookStrings } from './strings';
 import { Unsaved } from './Unsaved';
 
-export function GradebookScreen({ group }: { group: PlacedClass }) {
-  const t = useT(gradebookStrings);
+export function GradebookScreen({ group }: { group: LocatedClass }) {
+  const t = useT('gradebook');
   const formats = useFormats();
   /** The `next` of each newer page. */
   const [passed, setPassed] = useState<string[]>([]);
@@ -30,18 +29,18 @@ export function GradebookScreen({ group }: { group: PlacedClass }) {
   const [cursor] = useState(createCursor);
   const drafts = draftsOf(useWorkspace().memberId, group.id);
   const { items: assessments = [], children = [], next } = query.data ?? {};
-  const pupils = sortedByName(children, formats);
-  useEffect(() => cursor.lay({ assessments, children: pupils }));
+  const roster = sortedByName(children, formats);
+  useEffect(() => cursor.lay({ assessments, children: roster }));
   useEffect(() => drafts.watch(), [drafts]);
 
-  const grid = { assessments, pupils, drafts, cursor };
+  const grid = { assessments, roster, drafts, cursor };
   const blank = query.data && assessments.length === 0 && passed.length === 0;
   const startAdding = () => {
     setPassed([]);
     setEditing({});
   };
   const add = !group.archived && <Button icon={plus} label={t('add')} onPress={startAdding} />;
-  const footer = assessments.length > 0 && pupils.length > 0 && (
+  const footer = assessments.length > 0 && roster.length > 0 && (
     <Column grow gap="sm" onLayout={cursor.reveal}>
       <Unsaved drafts={drafts} />
       <GradePad {...grid} />
@@ -67,7 +66,7 @@ export function GradebookScreen({ group }: { group: PlacedClass }) {
       {assessments.length > 0 && (
         <>
           <GradeGrid {...grid} onEdit={(assessment) => setEditing({ assessment })} />
-          {pupils.length === 0 && <EmptyState text={t('noChildren')} />}
+          {roster.length === 0 && <EmptyState text={t('noChildren')} />}
         </>
       )}
       {editing && (

@@ -1,15 +1,13 @@
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { common } from '@/src/locales/common';
+import { Callout } from '@/components/ui/Callout';
 import { useFaultText, useT } from '@/src/locales/language';
 import { nameOf, type Drafts } from './drafts';
-import { gradebookStrings } from './strings';
 
 /** Says which grades the server does not have, and why. */
 export function Unsaved({ drafts }: { drafts: Drafts }) {
-  const t = useT(gradebookStrings);
-  const shared = useT(common);
+  const t = useT('gradebook');
+  const shared = useT('common');
   const faultText = useFaultText();
   const failed = Object.values(useStore(drafts.store)).flatMap((draft) => (draft?.state === 'failed' ? draft : []));
 
@@ -21,7 +19,7 @@ export function Unsaved({ drafts }: { drafts: Drafts }) {
   const cell =
     others.length > 0 ? t('andMore', { cell: nameOf(first.cell), count: others.length }) : nameOf(first.cell);
   return (
-    <Notice tone="bad" text={t('notSaved', { cell, cause: faultText(first.fault) })}>
+    <Callout tone="bad" text={t('notSaved', { cell, cause: faultText(first.fault) })}>
       {refused.length === 0 && (
         <Button label={shared('retry')} onPress={() => named.forEach((each) => drafts.save(each.cell, each.text))} />
       )}
@@ -30,6 +28,6 @@ export function Unsaved({ drafts }: { drafts: Drafts }) {
         label={shared('discard')}
         onPress={() => named.forEach((each) => drafts.discard(each.cell))}
       />
-    </Notice>
+    </Callout>
   );
 }

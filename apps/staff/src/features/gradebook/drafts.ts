@@ -2,12 +2,13 @@ import { fullName } from '@rollbook/core/children/names';
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import { OFF_SCALE, readGrade } from '@rollbook/core/gradebook/scales';
 import type { Assessment, Grade, Gradebook, GradedChild, GradeInput } from '@rollbook/core/gradebook/schema';
+import { translator } from '@rollbook/core/locales/translator';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore } from 'zustand';
 import { toast } from '@/components/ui/Toast';
 import { currentLanguage } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { queryClient, refetch } from '@/src/services/queries';
-import { gradebookStrings } from './strings';
 
 export interface Cell {
   assessment: Assessment;
@@ -49,12 +50,13 @@ function createDrafts() {
   const held = (cell: Cell) => store.getState()[keyOf(cell)];
   const put = (cell: Cell, draft: Draft | undefined) => store.setState({ [keyOf(cell)]: draft });
   /** Saves to one cell go in order, so that the last one given stands. */
-  const turns = new Map<string, Promise<void>>();
+  const turns = new Map<string, LimitFunction>();
   let watched = false;
 
   function fail(draft: Draft, fault: unknown) {
     put(draft.cell, { ...draft, state: 'failed', fault });
-    if (!watched) toast(gradebookStrings.in(currentLanguage())('notSaved', { cell: nameOf(draft.cell), cause: '' }));
+    if (!watched)
+      toast(translator('gradebook', currentLanguage())('notSaved', { cell: nameOf(draft.cell), cause: '' }));
   }
 
   function save(cell: Cell, text: string) {
@@ -63,13 +65,12 @@ function createDrafts() {
     const draft: Draft = { cell, text, state: 'saving' };
     if (value === null) return fail(draft, OFF_SCALE[scale]);
     put(cell, draft);
-    const turn = (turns.get(keyOf(cell)) ?? Promise.resolve())
-      .then(() => saveGrade(cell, { value }))
-      .then(
-        () => void (held(cell) === draft && put(cell, undefined)),
-        (fault: unknown) => void (held(cell) === draft && fail(draft, fault)),
-      );
-    turns.set(keyOf(cell), turn);
+    const inTurn = turns.get(keyOf(cell)) ?? pLimit(1);
+    turns.set(keyOf(cell), inTurn);
+    void inTurn(() => saveGrade(cell, { value })).then(
+      () => void (held(cell) === draft && put(cell, undefined)),
+      (fault: unknown) => void (held(cell) === draft && fail(draft, fault)),
+    );
   }
 
   /** Saves what was typed. Answers false while the cell holds something that is not on its scale. */
@@ -99,7 +100,7 @@ export type Drafts = ReturnType<typeof createDrafts>;
 
 const kept = new Map<string, Drafts>();
 
-/** A member's drafts for a class. They outlive the screen, since a save may fail after she has left it. */
+/** A member's drafts for a class. They outlive the screen, since a save may fail after the member has left it. */
 export function draftsOf(memberId: string, classId: string): Drafts {
   const key = `${memberId} ${classId}`;
   const drafts = kept.get(key) ?? createDrafts();

@@ -8,19 +8,18 @@ import { Select } from '@/components/ui/Select';
 import { useFormats, useT } from '@/src/locales/language';
 import { useLocation } from '@/src/state/workspace';
 import { changeWorkspace } from './change-workspace';
-import { locationStrings } from './strings';
 import { TimeZoneSelect } from './TimeZoneSelect';
-import { usePlaces } from './usePlaces';
+import { useAtlas } from './useAtlas';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
 
 /** Edits `location`, or adds one that starts out like the chosen one. */
 export function LocationDialog({ location, onClose }: { location?: Location; onClose: () => void }) {
-  const t = useT(locationStrings);
+  const t = useT('locations');
   const formats = useFormats();
   const chosen = useLocation();
   const { timeZone, country, openWeekdays } = location ?? chosen;
-  const { timeZones = [], countries = [] } = usePlaces().data ?? {};
+  const { timeZones = [], countries = [] } = useAtlas().data ?? {};
   const form = useForm({
     schema: locationInputSchema,
     defaults: { name: location?.name ?? '', timeZone, country, openWeekdays },

@@ -5,14 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Closures } from '@/src/features/closures/Closures';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { chooseLocation, useWorkspace } from '@/src/state/workspace';
 import { LocationDialog } from './LocationDialog';
-import { locationStrings } from './strings';
 
 export function LocationScreen({ locationId }: { locationId: string }) {
-  const t = useT(locationStrings);
+  const t = useT('locations');
   const formats = useFormats();
   const location = useWorkspace().locations.find((each) => each.id === locationId);
   const [editing, setEditing] = useState(false);

@@ -5,14 +5,13 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { LocationDialog } from './LocationDialog';
-import { locationStrings } from './strings';
 
 export function LocationsScreen() {
-  const t = useT(locationStrings);
+  const t = useT('locations');
   const formats = useFormats();
   const locations = [...useWorkspace().locations].sort((a, b) => formats.compare(a.name, b.name));
   const [adding, setAdding] = useState(false);

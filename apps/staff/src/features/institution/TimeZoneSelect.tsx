@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { FieldProps } from '@/components/ui/Field';
 import { LoadState } from '@/components/ui/Loaded';
 import { Select } from '@/components/ui/Select';
-import { usePlaces } from './usePlaces';
+import { useAtlas } from './useAtlas';
 
 interface Props extends FieldProps {
   value: string;
@@ -11,7 +11,7 @@ interface Props extends FieldProps {
 
 /** Each zone shows its country, so that it can be searched for in the reader's language. */
 export function TimeZoneSelect({ value, ...field }: Props) {
-  const places = usePlaces();
+  const places = useAtlas();
   const options = useMemo(() => {
     const { timeZones = [], countries = [] } = places.data ?? {};
     const names = new Map<string | null, string>(countries.map(({ code, name }) => [code, name]));

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { colors, radii, space } from '@/src/theme/tokens';
 import type { Sound } from './av';
-import { mediaStrings } from './strings';
 
 interface Props {
   uri: string;
@@ -23,7 +22,7 @@ let pauseOther: (() => void) | undefined;
 
 /** Fetches nothing until it is played. */
 export function AudioPlayer({ uri, durationSec, onError }: Props) {
-  const t = useT(mediaStrings);
+  const t = useT('media');
   const [state, setState] = useState<'still' | 'playing' | 'failed'>('still');
   const [position, setPosition] = useState(0);
   const loaded = useRef<Promise<Sound>>(undefined);

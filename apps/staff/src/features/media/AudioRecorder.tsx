@@ -12,10 +12,9 @@ import { useAction } from '@/components/ui/useAction';
 import { useT } from '@/src/locales/language';
 import type { Take } from './av';
 import { dropFile } from './device-files';
-import { DeviceNotice } from './DeviceNotice';
+import { DeviceCallout } from './DeviceCallout';
 import type { LocalFile } from './local-file';
 import { FilePreview } from './MediaView';
-import { mediaStrings } from './strings';
 
 const LIMIT = MEDIA_LIMITS.audio.seconds;
 /** Stopping takes a moment, and the server would refuse a recording that ran over. */
@@ -29,7 +28,7 @@ interface Props {
 
 /** Records up to five minutes, then offers play, re-record or attach. */
 export function AudioRecorder({ onAttach, onUnsaved }: Props) {
-  const t = useT(mediaStrings);
+  const t = useT('media');
   const { run, busy, error } = useAction();
   const [seconds, setSeconds] = useState<number>();
   const [file, setFile] = useState<LocalFile>();
@@ -109,7 +108,7 @@ export function AudioRecorder({ onAttach, onUnsaved }: Props) {
           />
         </>
       )}
-      {error ? <DeviceNotice error={error} /> : null}
+      {error ? <DeviceCallout error={error} /> : null}
     </Column>
   );
 }

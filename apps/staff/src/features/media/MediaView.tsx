@@ -1,12 +1,12 @@
 import download from '@iconify-icons/mdi/download';
 import fileDocument from '@iconify-icons/mdi/file-document-outline';
 import type { Media } from '@rollbook/core/media/schema';
-import { mediaWords, sizeText } from '@rollbook/core/media/text';
+import { sizeText } from '@rollbook/core/media/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/layout/Flex';
+import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useAction } from '@/components/ui/useAction';
@@ -52,7 +52,7 @@ function DocumentRow({ item, canOpen }: { item: Shown; canOpen: boolean }) {
 }
 
 function Framed({ item }: { item: Shown }) {
-  const word = useT(mediaWords)(item.kind);
+  const word = useT('mediaWords')(item.kind);
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -81,7 +81,7 @@ export const MediaView = ({ media }: { media: Media }) => <ShownView item={shown
 export function FilePreview({ file }: { file: LocalFile }) {
   const faultText = useFaultText();
   const item = useShownFile(file);
-  if (item === null) return <Notice tone="bad" text={faultText('fileGone')} />;
+  if (item === null) return <Callout tone="bad" text={faultText('fileGone')} />;
   return item ? <ShownView item={item} isStored={false} /> : null;
 }
 

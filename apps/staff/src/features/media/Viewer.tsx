@@ -1,7 +1,7 @@
+import type * as Av from './av';
 import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import close from '@iconify-icons/mdi/close';
-import { mediaWords } from '@rollbook/core/media/text';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,15 +9,12 @@ import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { colors, space } from '@/src/theme/tokens';
-import type * as Av from './av';
 import { Picture } from './Picture';
 import type { Shown } from './shown';
-import { mediaStrings } from './strings';
 
 const SWIPE_DISTANCE = 60;
 
@@ -47,9 +44,9 @@ function Playing({ uri, onError }: { uri: string; onError: () => void }) {
 }
 
 function Stage({ item }: { item: Shown }) {
-  const t = useT(mediaStrings);
-  const retry = useT(common)('retry');
-  const word = useT(mediaWords)(item.kind);
+  const t = useT('media');
+  const retry = useT('common')('retry');
+  const word = useT('mediaWords')(item.kind);
   const [failedUri, setFailedUri] = useState<string>();
 
   function fail() {
@@ -59,9 +56,9 @@ function Stage({ item }: { item: Shown }) {
 
   if (failedUri === item.uri) {
     return (
-      <Notice tone="bad" text={t(item.kind === 'video' ? 'cannotPlay' : 'cannotShow')}>
+      <Callout tone="bad" text={t(item.kind === 'video' ? 'cannotPlay' : 'cannotShow')}>
         <Button kind="secondary" label={retry} onPress={() => setFailedUri(undefined)} />
-      </Notice>
+      </Callout>
     );
   }
   if (item.kind === 'video') return <Playing uri={item.uri} onError={fail} />;
@@ -84,9 +81,9 @@ interface Props {
 
 /** A photo or a video over the whole screen. Open while it is rendered. */
 export function Viewer({ items, index, onMove, onClose, children }: Props) {
-  const t = useT(mediaStrings);
-  const words = useT(mediaWords);
-  const closeLabel = useT(common)('close');
+  const t = useT('media');
+  const words = useT('mediaWords');
+  const closeLabel = useT('common')('close');
   const { top, bottom, left, right } = useSafeAreaInsets();
   const move = (step: number) => items[index + step] && onMove?.(index + step);
   const swipe = useSwipe(move);

@@ -1,8 +1,8 @@
 import { Audio, ResizeMode, Video, type AVPlaybackStatus } from 'expo-av';
 import { Platform, StyleSheet } from 'react-native';
 import { holdFile } from './device-files';
+import { deviceFaults } from './faults';
 import { wholeSeconds, type LocalFile } from './local-file';
-import { deviceFaults } from './strings';
 
 /* Everything that needs expo-av. Reach it only by `import('./av')`, which keeps it out of the web app's first download. */
 

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { safeFileName } from '@/src/services/files';
+import { deviceFaults } from './faults';
 import type { Shown } from './shown';
-import { deviceFaults } from './strings';
 
 /** Downloads it and opens the share sheet, which offers the apps that can show it. Only the latest one stays cached. */
 export async function openDocument({ uri, name }: Shown): Promise<void> {

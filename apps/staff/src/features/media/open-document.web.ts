@@ -1,5 +1,5 @@
+import { deviceFaults } from './faults';
 import type { Shown } from './shown';
-import { deviceFaults } from './strings';
 
 /** Downloads it. One byte is asked for first, since the browser would not tell us of a failure. */
 export async function openDocument({ uri, name }: Shown): Promise<void> {

@@ -10,8 +10,8 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { holdFile } from './device-files';
+import { deviceFaults } from './faults';
 import { wholeSeconds, type LocalFile, type Visual } from './local-file';
-import { deviceFaults } from './strings';
 
 const optionsFor = (kinds: readonly Visual[]): ImagePickerOptions => ({
   mediaTypes: kinds.map((kind) => (kind === 'image' ? 'images' : 'videos')),

@@ -1,12 +1,11 @@
 import { checkLimits } from '@rollbook/core/media/schema';
 import { useState } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { useFaultText, useT } from '@/src/locales/language';
 import { dropFile } from './device-files';
-import { DeviceNotice } from './DeviceNotice';
+import { DeviceCallout } from './DeviceCallout';
 import type { LocalFile, Visual } from './local-file';
 import { fromCamera, fromDocuments, fromLibrary } from './pick';
-import { mediaStrings } from './strings';
 
 const MOST_NAMED = 5;
 
@@ -18,7 +17,7 @@ interface Outcome {
 
 /** Each picker answers the usable files, and never rejects. Render `notice`, which says what was refused and why. */
 export function usePicker() {
-  const t = useT(mediaStrings);
+  const t = useT('media');
   const faultText = useFaultText();
   const [{ error, refused = [], leftOut }, setOutcome] = useState<Outcome>({});
 
@@ -52,6 +51,10 @@ export function usePicker() {
     camera: (kind: Visual = 'image') => usable(fromCamera(kind), 1),
     library: (kinds: readonly Visual[] = ['image'], most = 1) => usable(fromLibrary(kinds, most), most),
     documents: (most = 1) => usable(fromDocuments(most), most),
-    notice: error ? <DeviceNotice error={error} /> : lines.length > 0 && <Notice tone="bad" text={lines.join('\n')} />,
+    notice: error ? (
+      <DeviceCallout error={error} />
+    ) : (
+      lines.length > 0 && <Callout tone="bad" text={lines.join('\n')} />
+    ),
   };
 }

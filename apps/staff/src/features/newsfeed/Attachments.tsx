@@ -10,12 +10,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { AudioRecorder } from '@/src/features/media/AudioRecorder';
 import type { LocalFile } from '@/src/features/media/local-file';
 import { FilePreview } from '@/src/features/media/MediaView';
-import { mediaStrings } from '@/src/features/media/strings';
 import { usePicker } from '@/src/features/media/usePicker';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { colors, space } from '@/src/theme/tokens';
-import { feedStrings } from './strings';
 
 interface Props {
   kind: MediaKind;
@@ -28,7 +25,7 @@ interface Props {
 
 /** The files of a new post, and the ways to add one of their kind. */
 export function Attachments({ kind, most, files, onAdd, onRemove, onRecording }: Props) {
-  const [t, media, shared] = [useT(feedStrings), useT(mediaStrings), useT(common)];
+  const [t, media, shared] = [useT('newsfeed'), useT('media'), useT('common')];
   const picker = usePicker();
   const room = most - files.length;
   const adding = (pick: () => Promise<LocalFile[]>) => () => void pick().then(onAdd);

@@ -1,5 +1,4 @@
 import { POST_FILES, type WrittenType } from '@rollbook/core/newsfeed/schema';
-import { postWords } from '@rollbook/core/newsfeed/strings';
 import { audienceOf } from '@rollbook/core/shared/audience';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -10,23 +9,21 @@ import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { Select } from '@/components/ui/Select';
+import { goBack } from '@/src/features/frame/navigation';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { dropFile, keepFile } from '@/src/features/media/device-files';
 import type { LocalFile } from '@/src/features/media/local-file';
-import { goBack } from '@/src/features/shell/navigation';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { syncFaults } from '@/src/features/sync/engine/faults';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
+import { syncFaults } from '@/src/services/queue/faults';
 import { useClasses } from '@/src/state/workspace';
 import { Attachments } from './Attachments';
 import { AudienceField, draftSchema, WordingFields } from './PostFields';
 import { postQueue } from './queue/store';
-import { feedStrings } from './strings';
 
 const MOST_CHIPS = 6;
 
 export function ComposerScreen({ type }: { type: WrittenType }) {
-  const [t, word, shared] = [useT(feedStrings), useT(postWords), useT(common)];
+  const [t, word, shared] = [useT('newsfeed'), useT('postWords'), useT('common')];
   // Fixed at the start, so that the chosen class stays on screen if the location changes under the form.
   const [classes] = useState(useClasses());
   const [files, setFiles] = useState<LocalFile[]>([]);

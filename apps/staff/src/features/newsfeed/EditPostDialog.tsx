@@ -6,14 +6,13 @@ import { useT } from '@/src/locales/language';
 import { AudienceField, draftSchema, WordingFields } from './PostFields';
 import { queuedOf } from './queue/entry';
 import { postQueue } from './queue/store';
-import { feedStrings } from './strings';
 import type { FeedItem } from './useFeed';
 
 const listed = (ids: string[]) => [...ids].sort().join();
 
 /** Changes a post's words, link and audience. Its class and files stay. */
 export function EditPostDialog({ post, onClose }: { post: FeedItem['post']; onClose: () => void }) {
-  const t = useT(feedStrings);
+  const t = useT('newsfeed');
   const queued = queuedOf(post);
   const type = isWritten(post.type) ? post.type : 'text';
   const form = useForm({

@@ -1,21 +1,18 @@
-import { postWords } from '@rollbook/core/newsfeed/strings';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { common } from '@/src/locales/common';
 import { useFaultText, useT } from '@/src/locales/language';
 import type { Unsent } from './queue/entry';
 import { postQueue, usePostQueue } from './queue/store';
-import { feedStrings } from './strings';
 
 /** Why a post did not reach the server, with Retry and Discard. */
 export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) {
-  const t = useT(feedStrings);
-  const shared = useT(common);
+  const t = useT('newsfeed');
+  const shared = useT('common');
   const cause = useFaultText()(fault);
   const [confirm, question] = useConfirm();
   const { run, failure } = useAction();
@@ -27,7 +24,7 @@ export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) 
 
   return (
     <>
-      <Notice
+      <Callout
         tone="bad"
         text={t(entry.deletes ? 'notDeleted' : entry.publishes ? 'notPublished' : 'notChanged', { cause })}
       >
@@ -35,7 +32,7 @@ export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) 
           <Button grow label={shared('retry')} onPress={() => run(() => postQueue().retry(entry.post.id))} />
           <Button grow kind="secondary" label={shared('discard')} onPress={() => run(discard)} />
         </Row>
-      </Notice>
+      </Callout>
       {failure}
       {question}
     </>
@@ -44,7 +41,7 @@ export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) 
 
 /** For the sync panel, which is there also while Newsfeed is off. */
 export function FailedPosts() {
-  const word = useT(postWords);
+  const word = useT('postWords');
   const failed = [...usePostQueue((state) => state.unsent).values()].filter((each) => each.fault);
   return failed.map((unsent) => (
     <Card key={unsent.entry.id} label={word(unsent.entry.post.type)}>

@@ -4,24 +4,22 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { useClasses, useLocation } from '@/src/state/workspace';
 import { EditPostDialog } from './EditPostDialog';
 import { NewPostButton } from './NewPostButton';
 import { PostCard } from './PostCard';
-import { feedStrings } from './strings';
 import { useFeed, type FeedItem } from './useFeed';
 
 export function FeedScreen() {
-  const t = useT(feedStrings);
+  const t = useT('newsfeed');
   const feed = useFeed();
   const location = useLocation();
   const canPost = useClasses().length > 0;
   const [editing, setEditing] = useState<FeedItem['post']>();
 
-  // A new key starts the list afresh at the top, where her new post is.
+  // A new key starts the list afresh at the top, where the new post is.
   const [newest, setNewest] = useState('');
   const [first] = feed.data ?? [];
   if (first?.unsent?.entry.publishes && first.post.createdAt > newest) setNewest(first.post.createdAt);
@@ -36,7 +34,7 @@ export function FeedScreen() {
   );
 
   return (
-    <StaffScreen title={useT(shellStrings)('newsfeed')} scroll={false} floating={canPost && <NewPostButton />}>
+    <StaffScreen title={useT('menu')('newsfeed')} scroll={false} floating={canPost && <NewPostButton />}>
       <PagedList
         key={`${location.id} ${newest}`}
         narrow

@@ -1,5 +1,4 @@
 import plus from '@iconify-icons/mdi/plus';
-import { postWords } from '@rollbook/core/newsfeed/strings';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,14 +11,13 @@ import { useT } from '@/src/locales/language';
 import { useModule } from '@/src/state/workspace';
 import { colors, radii, shadows, sizes, space } from '@/src/theme/tokens';
 import { POST_ICONS } from './post-icons';
-import { feedStrings } from './strings';
 
 const CHOICES = ['text', 'link', 'audio', 'document', 'video', 'photo', 'event', 'feedback'] as const;
 
 /** The floating button, and the kinds of post that it offers. */
 export function NewPostButton() {
-  const t = useT(feedStrings);
-  const word = useT(postWords);
+  const t = useT('newsfeed');
+  const word = useT('postWords');
   const hasEvents = useModule('events');
   const [open, setOpen] = useState(false);
 

@@ -3,22 +3,20 @@ import lock from '@iconify-icons/mdi/lock-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import trash from '@iconify-icons/mdi/trash-can-outline';
 import { isWritten, mayChangePost } from '@rollbook/core/newsfeed/schema';
-import { postTime, postWords } from '@rollbook/core/newsfeed/strings';
+import { postTime } from '@rollbook/core/newsfeed/text';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useAudienceText } from '@/src/features/media/AudiencePicker';
-import { mediaStrings } from '@/src/features/media/strings';
-import { common } from '@/src/locales/common';
+import { useAudienceText } from '@/src/features/audience/AudiencePicker';
 import { useLanguage, useT } from '@/src/locales/language';
 import { serverNow } from '@/src/state/clock';
 import { useWorkspace } from '@/src/state/workspace';
@@ -28,7 +26,6 @@ import { POST_ICONS } from './post-icons';
 import { PostContent } from './PostContent';
 import { queuedOf } from './queue/entry';
 import { postQueue } from './queue/store';
-import { feedStrings } from './strings';
 import type { FeedItem } from './useFeed';
 
 interface Props extends Omit<FeedItem, 'id'> {
@@ -36,9 +33,9 @@ interface Props extends Omit<FeedItem, 'id'> {
 }
 
 function Heading({ post, unsent }: Omit<Props, 'onEdit'>) {
-  const word = useT(postWords);
+  const word = useT('postWords');
   const language = useLanguage();
-  const [pending, failed] = [useT(common)('pending'), useT(mediaStrings)('failed')];
+  const [pending, failed] = [useT('common')('pending'), useT('media')('failed')];
   return (
     <Row gap="md">
       <View style={styles.badge}>
@@ -61,8 +58,8 @@ function Heading({ post, unsent }: Omit<Props, 'onEdit'>) {
 }
 
 function Footing({ post, unsent, onEdit }: Props) {
-  const t = useT(feedStrings);
-  const [word, shared, audienceText] = [useT(postWords), useT(common), useAudienceText()];
+  const t = useT('newsfeed');
+  const [word, shared, audienceText] = [useT('postWords'), useT('common'), useAudienceText()];
   const { user, role } = useWorkspace();
   const [confirm, question] = useConfirm();
   const { run, failure } = useAction();
@@ -92,8 +89,8 @@ function Footing({ post, unsent, onEdit }: Props) {
 }
 
 export const PostCard = memo(function PostCard(props: Props) {
-  const t = useT(feedStrings);
-  const uploading = useT(mediaStrings)('uploading');
+  const t = useT('newsfeed');
+  const uploading = useT('media')('uploading');
   const { post, unsent } = props;
   return (
     <Card role="article" style={styles.card}>
@@ -105,7 +102,11 @@ export const PostCard = memo(function PostCard(props: Props) {
           <ProgressBar value={unsent.progress} label={uploading} />
         </Column>
       )}
-      {unsent?.fault ? <FailureNotice unsent={unsent} /> : unsent?.entry.deletes && <Notice text={t('beingDeleted')} />}
+      {unsent?.fault ? (
+        <FailureNotice unsent={unsent} />
+      ) : (
+        unsent?.entry.deletes && <Callout text={t('beingDeleted')} />
+      )}
       <Footing {...props} />
     </Card>
   );

@@ -1,5 +1,4 @@
-import { whenText } from '@rollbook/core/events/strings';
-import { postWords } from '@rollbook/core/newsfeed/strings';
+import { whenText } from '@rollbook/core/events/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,6 @@ import { openLink } from '@/src/services/open-link';
 import { useModule } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { POST_ICONS } from './post-icons';
-import { feedStrings } from './strings';
 import type { FeedItem } from './useFeed';
 
 type Post = FeedItem['post'];
@@ -22,7 +20,7 @@ const FOLD_FROM = { characters: 700, lines: 12 };
 const FOLDED_LINES = 8;
 
 function Body({ text }: { text: string }) {
-  const t = useT(feedStrings);
+  const t = useT('newsfeed');
   const [opened, setOpened] = useState(false);
   const folded = !opened && (text.length > FOLD_FROM.characters || text.split('\n').length > FOLD_FROM.lines);
   return (
@@ -42,7 +40,7 @@ function EventRow({ event }: { event: NonNullable<Post['event']> }) {
 }
 
 function WebLink({ url, isLesson }: { url: string; isLesson: boolean }) {
-  const word = useT(postWords);
+  const word = useT('postWords');
   const open = () => openLink(url);
   if (isLesson) return <Button label={word('join')} onPress={open} />;
   const { host, pathname } = new URL(url);

@@ -1,15 +1,13 @@
+import * as z from 'zod';
 import { newPostSchema, type WrittenType } from '@rollbook/core/newsfeed/schema';
 import type { Audience } from '@rollbook/core/shared/audience';
 import { useWatch } from 'react-hook-form';
-import * as z from 'zod';
 import { FormField, FormText } from '@/components/forms/FormField';
 import type { Form } from '@/components/forms/useForm';
-import { AudiencePicker } from '@/src/features/media/AudiencePicker';
-import { common } from '@/src/locales/common';
+import { AudiencePicker } from '@/src/features/audience/AudiencePicker';
 import { useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useClass, useLocation } from '@/src/state/workspace';
-import { feedStrings } from './strings';
 
 /** `mediaIds` names files on the device. `recording` counts a take that is not yet attached as unsaved work. */
 export const draftSchema = newPostSchema.safeExtend({ recording: z.boolean().optional() });
@@ -35,8 +33,8 @@ export function AudienceField({ form }: { form: PostForm }) {
 }
 
 export function WordingFields({ form, type }: { form: PostForm; type: WrittenType }) {
-  const t = useT(feedStrings);
-  const shared = useT(common);
+  const t = useT('newsfeed');
+  const shared = useT('common');
   const needsBody = type === 'text' || type === 'feedback';
   return (
     <>

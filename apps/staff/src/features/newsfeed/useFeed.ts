@@ -52,7 +52,7 @@ export function useFeed() {
     const waiting = [...unsent.values()].flatMap((each): FeedItem[] => {
       const { post, at, deletes } = each.entry;
       const itsClass = classOf.get(post.classId);
-      // A failure needs her, wherever she is.
+      // A failure needs attention, whichever screen is open.
       const belongs = each.fault ?? (!deletes && itsClass?.locationId === location.id);
       if (!belongs || listed.some(({ id }) => id === post.id)) return [];
       const origin = { className: itsClass?.name ?? '', timeZone: location.timeZone, authorId: user.id };

@@ -39,7 +39,7 @@ async function open(permission) {
   return { ...api, hear };
 }
 
-it('notifies once of what others send elsewhere, until it is switched off, and opens the place', async () => {
+it('notifies once of what others send elsewhere, until it is switched off, and opens the destination', async () => {
   const { hear, tables } = await open({ granted: true });
   await hear('message.new', { conversationId: 'mine', authorId: tables.user.id });
   await hear('message.new', { conversationId: 'open' });

@@ -1,32 +1,30 @@
 import { useEffect, useState } from 'react';
 import { AppState, Linking, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
-import { mediaStrings } from '@/src/features/media/strings';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { chooseNotifications, wantsNotifications } from './choice';
 import { askPermission, readPermission } from './device';
 import type { Permission } from './shape';
-import { notificationStrings } from './strings';
 
 function DeniedBanner() {
-  const t = useT(notificationStrings);
-  const label = useT(mediaStrings)('openSettings');
+  const t = useT('notifications');
+  const label = useT('media')('openSettings');
   // A page cannot open the browser's settings.
-  if (Platform.OS === 'web') return <Notice text={t('deniedInBrowser')} />;
+  if (Platform.OS === 'web') return <Callout text={t('deniedInBrowser')} />;
   return (
-    <Notice text={t('denied')}>
+    <Callout text={t('denied')}>
       <Button kind="secondary" label={label} onPress={() => void Linking.openSettings()} />
-    </Notice>
+    </Callout>
   );
 }
 
 export function NotificationsCard() {
-  const t = useT(notificationStrings);
+  const t = useT('notifications');
   const userId = useWorkspace().user.id;
   const [wanted, setWanted] = useState(false);
   const [permission, setPermission] = useState<Permission>();
@@ -36,7 +34,7 @@ export function NotificationsCard() {
     const look = () => void readPermission().then(setPermission);
     void wantsNotifications(userId).then(setWanted);
     look();
-    // She may come back from the system's settings.
+    // The user may come back from the system's settings.
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && look());
     return () => foreground.remove();
   }, [userId]);
@@ -57,7 +55,7 @@ export function NotificationsCard() {
         onChange={(on) => action.run(() => choose(on))}
       />
       {permission === 'denied' && <DeniedBanner />}
-      {permission === 'unsupported' && <Notice text={t('unsupported')} />}
+      {permission === 'unsupported' && <Callout text={t('unsupported')} />}
       {action.failure}
     </Card>
   );

@@ -7,16 +7,15 @@ import { useEvent } from '@/src/services/events';
 import { chooseLocation, useWorkspace } from '@/src/state/workspace';
 import { wantsNotifications } from './choice';
 import { dismissAll, onTap, readPermission, show } from './device';
-import { placeSchema } from './shape';
-import { notificationStrings } from './strings';
+import { destinationSchema } from './shape';
 
 type News = EventOf<'absence.requested' | 'message.new' | 'thread.urgent'>;
 
 const ignore = () => undefined;
 
-/** Raises a local notification for what others send, and opens its place on a tap. It draws nothing. */
+/** Raises a local notification for what others send, and opens its destination on a tap. It draws nothing. */
 export function Notifier() {
-  const t = useT(notificationStrings);
+  const t = useT('notifications');
   const { user, classes } = useWorkspace();
   const pathname = usePathname();
   const classOf = (classId: string) => classes.find(({ id }) => id === classId);
@@ -30,16 +29,16 @@ export function Notifier() {
     if (!isRequest && pathname === href && AppState.currentState === 'active') return;
     if (!(await wantsNotifications(user.id)) || (await readPermission()) !== 'granted') return;
     const id = `${type}/${isRequest ? news.requestId : news.conversationId}`;
-    await show({ id, title: t(type), body: classOf(classId)?.name ?? '', place: { href, classId } });
+    await show({ id, title: t(type), body: classOf(classId)?.name ?? '', destination: { href, classId } });
   }
 
   function open(tapped: unknown) {
-    const place = placeSchema.safeParse(tapped).data;
-    if (!place) return;
+    const destination = destinationSchema.safeParse(tapped).data;
+    if (!destination) return;
     // The thread of a child who has left has no class.
-    const locationId = classOf(place.classId)?.locationId;
+    const locationId = classOf(destination.classId)?.locationId;
     if (locationId) chooseLocation(locationId);
-    router.navigate(place.href);
+    router.navigate(destination.href);
   }
 
   const hear = (news: News) => void raise(news).catch(ignore);
@@ -55,7 +54,7 @@ export function Notifier() {
   const latestOpen = useRef(open);
   useEffect(() => void (latestOpen.current = open));
   useEffect(() => {
-    const stop = onTap((place) => latestOpen.current(place));
+    const stop = onTap((destination) => latestOpen.current(destination));
     return () => {
       stop();
       // The next user of a shared tablet must not find them.

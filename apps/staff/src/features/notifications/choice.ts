@@ -3,7 +3,7 @@ import { readStored, writeStored } from '@/src/services/storage';
 
 const keyOf = (userId: string) => `notifications/${userId}`;
 
-/** Each user of a device chooses for herself. Until she has, the system's permission decides alone. */
+/** Each user of a device chooses separately. Until a user has chosen, the system's permission decides alone. */
 export const wantsNotifications = async (userId: string) => (await readStored(keyOf(userId), z.boolean())) ?? true;
 
 export const chooseNotifications = (userId: string, wanted: boolean) => writeStored(keyOf(userId), wanted);

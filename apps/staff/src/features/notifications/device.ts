@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
+import { translator } from '@rollbook/core/locales/translator';
 import { Platform } from 'react-native';
 import { currentLanguage } from '@/src/locales/language';
 import type { LocalNotification, Permission } from './shape';
-import { notificationStrings } from './strings';
 
 const CHANNEL = 'parents';
 
@@ -10,7 +10,7 @@ const CHANNEL = 'parents';
 async function openChannel() {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: notificationStrings.in(currentLanguage())('title'),
+    name: translator('notifications', currentLanguage())('title'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -25,7 +25,7 @@ export async function askPermission(): Promise<Permission> {
   return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
 }
 
-export async function show({ id, title, body, place }: LocalNotification): Promise<void> {
+export async function show({ id, title, body, destination }: LocalNotification): Promise<void> {
   // Without a handler, an app in front shows nothing.
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -34,7 +34,7 @@ export async function show({ id, title, body, place }: LocalNotification): Promi
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: place, sound: true },
+    content: { title, body, data: destination, sound: true },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
 }
@@ -42,7 +42,7 @@ export async function show({ id, title, body, place }: LocalNotification): Promi
 export const dismissAll = (): Promise<void> => Notifications.dismissAllNotificationsAsync();
 
 /** Also hears of the tap that started the app. Returns a function that stops listening. */
-export function onTap(handle: (place: unknown) => void): () => void {
+export function onTap(handle: (destination: unknown) => void): () => void {
   function take(response: Notifications.NotificationResponse | null) {
     if (!response) return;
     Notifications.clearLastNotificationResponse();

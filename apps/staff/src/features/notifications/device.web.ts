@@ -12,8 +12,8 @@ export const readPermission = (): Promise<Permission> =>
 export const askPermission = async (): Promise<Permission> =>
   supported() ? named(await Notification.requestPermission()) : 'unsupported';
 
-export async function show({ id, title, body, place }: LocalNotification): Promise<void> {
-  const options = { tag: id, renotify: true, body, data: place, icon: '/icon.svg' };
+export async function show({ id, title, body, destination }: LocalNotification): Promise<void> {
+  const options = { tag: id, renotify: true, body, data: destination, icon: '/icon.svg' };
   await (await navigator.serviceWorker.ready).showNotification(title, options);
 }
 
@@ -22,7 +22,7 @@ export async function dismissAll(): Promise<void> {
   for (const notification of (await worker?.getNotifications()) ?? []) notification.close();
 }
 
-export function onTap(handle: (place: unknown) => void): () => void {
+export function onTap(handle: (destination: unknown) => void): () => void {
   if (!supported()) return () => undefined;
   const listener = ({ data }: MessageEvent<unknown>) => handle(data);
   navigator.serviceWorker.addEventListener('message', listener);

@@ -5,14 +5,14 @@ import * as z from 'zod';
 export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 
 /** Where a tap leads. It comes back from the system, perhaps after an update of the app, so it is checked. */
-export const placeSchema = z.object({ href: z.string().startsWith('/'), classId: z.string() });
-export type Place = z.output<typeof placeSchema>;
+export const destinationSchema = z.object({ href: z.string().startsWith('/'), classId: z.string() });
+export type Destination = z.output<typeof destinationSchema>;
 
 /** It may show on a lock screen, so it says nothing about a child. */
 export interface LocalNotification {
-  /** A later one with the same id takes its place. */
+  /** A later one with the same id takes its destination. */
   id: string;
   title: string;
   body: string;
-  place: Place;
+  destination: Destination;
 }

@@ -3,12 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { reportQuery } from '@rollbook/core/reports/api';
 import { reportHtml } from '@rollbook/core/reports/report-html';
 import type { Section } from '@rollbook/core/reports/sections';
-import { reportStrings } from '@rollbook/core/reports/strings';
 import { monthOf, type DateRange } from '@rollbook/core/shared/dates';
 import { faultOf } from '@rollbook/core/shared/fields';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Flex';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -17,10 +17,7 @@ import { DateField } from '@/components/ui/DatePicker';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { useAction } from '@/components/ui/useAction';
-import { SideBySide } from '@/components/layout/SideBySide';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
-import { common } from '@/src/locales/common';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFaultText, useFormats, useT } from '@/src/locales/language';
 import { printHtml } from '@/src/services/print';
 import { useToday } from '@/src/state/clock';
@@ -32,7 +29,7 @@ import { useReport, type ReportKind } from './useReport';
 const MONTHS: Record<ReportKind, number> = { financial: 6, activity: 3 };
 
 function Sections({ sections }: { sections: Section[] }) {
-  const t = useT(reportStrings);
+  const t = useT('reports');
   const cards = sections.map((section) => <SectionCard key={section.title} section={section} />);
   if (cards.length === 0) return <EmptyState text={t('nothingOn')} />;
   if (cards.length === 1) return cards;
@@ -45,9 +42,9 @@ function Sections({ sections }: { sections: Section[] }) {
 }
 
 export function ReportsScreen() {
-  const t = useT(reportStrings);
-  const tc = useT(common);
-  const title = useT(shellStrings)('reports');
+  const t = useT('reports');
+  const tc = useT('common');
+  const title = useT('menu')('reports');
   const faultText = useFaultText();
   const formats = useFormats();
   const { institution, locations } = useWorkspace();

@@ -3,10 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { ClassDialog } from '@/src/features/classes/ClassDialog';
-import { classStrings } from '@/src/features/classes/strings';
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
-import { strings } from './strings';
 
 interface Props {
   label: string;
@@ -17,8 +15,8 @@ interface Props {
 }
 
 export function ClassChoice({ locationId, ...select }: Props) {
-  const t = useT(strings);
-  const ofClasses = useT(classStrings);
+  const t = useT('rosterImport');
+  const ofClasses = useT('classes');
   const formats = useFormats();
   const [adding, setAdding] = useState(false);
   const options = useWorkspace()

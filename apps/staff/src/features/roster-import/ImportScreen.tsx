@@ -2,17 +2,16 @@ import fileIcon from '@iconify-icons/mdi/file-table-outline';
 import type { ImportResult } from '@rollbook/core/roster-import/schema';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFaultText, useT } from '@/src/locales/language';
 import { pickDocument } from '@/src/services/pick-document';
 import { useClass, useLocation } from '@/src/state/workspace';
 import { Imported } from './Imported';
 import { Review } from './Review';
-import { strings } from './strings';
 import type { Source } from './upload';
 
 /** Devices disagree on the media type of a CSV file, so every file is offered and the server judges its content. */
@@ -20,7 +19,7 @@ const ANY_FILE = ['*/*'];
 
 /** Three steps: choose a list, review how it reads, then invite the parents. */
 export function ImportScreen({ classId }: { classId?: string }) {
-  const t = useT(strings);
+  const t = useT('rosterImport');
   const faultText = useFaultText();
   const chosenLocation = useLocation();
   const forClass = useClass(classId);
@@ -53,7 +52,7 @@ export function ImportScreen({ classId }: { classId?: string }) {
           label={t('chooseFile')}
           onPress={() => void pickDocument(ANY_FILE).then(setSource, setError)}
         />
-        {Boolean(error) && <Notice tone="bad" text={faultText(error)} />}
+        {Boolean(error) && <Callout tone="bad" text={faultText(error)} />}
       </Card>
       <Card>
         <TextField

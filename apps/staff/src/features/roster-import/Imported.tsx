@@ -1,26 +1,24 @@
-import { parentsApi } from '@rollbook/core/parents/api';
+import { contactsApi } from '@rollbook/core/contacts/api';
 import type { ImportResult } from '@rollbook/core/roster-import/schema';
 import { chunks } from '@rollbook/core/shared/collections';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
-import { goBack } from '@/src/features/shell/navigation';
-import { StaffScreen, type StaffScreenProps } from '@/src/features/shell/StaffScreen';
-import { common } from '@/src/locales/common';
+import { goBack } from '@/src/features/frame/navigation';
+import { StaffScreen, type StaffScreenProps } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { Problems } from './Preview';
-import { strings } from './strings';
 
 /** Each call is one short transaction, and a retry goes on from the call that failed. */
 const INVITES_PER_CALL = 100;
 
 export function Imported({ frame, result }: { frame: StaffScreenProps; result: ImportResult }) {
-  const t = useT(strings);
-  const tCommon = useT(common);
+  const t = useT('rosterImport');
+  const tCommon = useT('common');
   const sending = useAction();
   const [{ waiting, emailed, notEmailed }, setInvites] = useState({
     waiting: result.stored?.parentIds ?? [],
@@ -30,7 +28,7 @@ export function Imported({ frame, result }: { frame: StaffScreenProps; result: I
 
   async function invite() {
     for (const parentIds of chunks(waiting, INVITES_PER_CALL)) {
-      const sent = await request(parentsApi.invite, { body: { parentIds } });
+      const sent = await request(contactsApi.invite, { body: { parentIds } });
       setInvites((before) => ({
         waiting: before.waiting.slice(parentIds.length),
         emailed: before.emailed + sent.emailed,
@@ -42,8 +40,8 @@ export function Imported({ frame, result }: { frame: StaffScreenProps; result: I
   return (
     <StaffScreen {...frame} narrow>
       <Card hero title={t('added', { count: result.stored?.added ?? 0 })}>
-        {emailed > 0 && <Notice tone="good" text={t('emailed', { count: emailed })} />}
-        {notEmailed > 0 && <Notice text={t('notEmailed', { count: notEmailed })} />}
+        {emailed > 0 && <Callout tone="good" text={t('emailed', { count: emailed })} />}
+        {notEmailed > 0 && <Callout text={t('notEmailed', { count: notEmailed })} />}
         {sending.failure}
         {waiting.length > 0 && (
           <>

@@ -10,14 +10,12 @@ import {
 import { unique } from '@rollbook/core/shared/collections';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import type { Option } from '@/components/ui/Choices';
-import { Notice } from '@/components/ui/Notice';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
-import { strings } from './strings';
 
 interface Props {
   list: ImportResult;
@@ -28,8 +26,8 @@ interface Props {
 const tableOf = ({ id }: Column) => id.split('.')[0];
 
 export function Mapping({ list, changes, onChange }: Props) {
-  const t = useT(strings);
-  const tCommon = useT(common);
+  const t = useT('rosterImport');
+  const tCommon = useT('common');
   const [opened, setOpened] = useState(false);
   const isAsked = list.questions.some(({ field }) => field === 'mapping');
   const columns = list.columns.map((column) => ({
@@ -63,7 +61,7 @@ export function Mapping({ list, changes, onChange }: Props) {
   );
   return (
     <Card title={t('columns')} aside={!isAsked && toggle}>
-      {isAsked && <Notice text={t('ask.mapping')} />}
+      {isAsked && <Callout text={t('ask.mapping')} />}
       {opened || isAsked ? (
         columns.map((column) => (
           <Select

@@ -9,7 +9,6 @@ import { Pill } from '@/components/ui/Pill';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useFaultText, useFormats, useT } from '@/src/locales/language';
-import { strings } from './strings';
 
 const MORE = 100;
 const CLASSES_NAMED = 30;
@@ -24,7 +23,7 @@ function Some<Item>({
   first: number;
   row: (item: Item, index: number) => ReactNode;
 }) {
-  const t = useT(strings);
+  const t = useT('rosterImport');
   const [shown, setShown] = useState(first);
   return (
     <Column gap="xs">
@@ -41,7 +40,7 @@ function Some<Item>({
 }
 
 export function Problems({ problems }: { problems: Problem[] }) {
-  const t = useT(strings);
+  const t = useT('rosterImport');
   const faultText = useFaultText();
   if (problems.length === 0) return null;
   return (
@@ -67,7 +66,7 @@ export function Problems({ problems }: { problems: Problem[] }) {
 }
 
 export function Preview({ list: { children, known, newClasses } }: { list: ImportResult }) {
-  const t = useT(strings);
+  const t = useT('rosterImport');
   const formats = useFormats();
   const isKnown = new Set(known);
   const names = newClasses.slice(0, CLASSES_NAMED).join(', ') + (newClasses.length > CLASSES_NAMED ? '…' : '');

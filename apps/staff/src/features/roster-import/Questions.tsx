@@ -4,7 +4,6 @@ import type { DateOrder } from '@rollbook/core/shared/typed-date';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choices';
 import { useFormats, useT } from '@/src/locales/language';
-import { strings } from './strings';
 import type { Answers } from './upload';
 
 const FIELDS = ['encoding', 'dateOrder', 'nameOrder'] as const;
@@ -17,7 +16,7 @@ interface Props {
 
 /** Each option shows how it would read an example from the file. An answered question stays, so that it can be changed. */
 export function Questions({ list, answers, onAnswer }: Props) {
-  const t = useT(strings);
+  const t = useT('rosterImport');
   const formats = useFormats();
 
   function optionsOf({ field, options = [] }: Question) {

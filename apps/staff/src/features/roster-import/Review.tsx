@@ -12,7 +12,7 @@ import { DateField } from '@/components/ui/DatePicker';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadState } from '@/components/ui/Loaded';
 import { useAction } from '@/components/ui/useAction';
-import { StaffScreen, type StaffScreenProps } from '@/src/features/shell/StaffScreen';
+import { StaffScreen, type StaffScreenProps } from '@/src/features/frame/StaffScreen';
 import { useFaultText, useT } from '@/src/locales/language';
 import { refetch } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
@@ -20,7 +20,6 @@ import { ClassChoice } from './ClassChoice';
 import { Mapping } from './Mapping';
 import { Preview, Problems } from './Preview';
 import { Questions } from './Questions';
-import { strings } from './strings';
 import { sendList, type Answers, type Source } from './upload';
 
 interface Props {
@@ -33,7 +32,7 @@ interface Props {
 }
 
 export function Review({ frame, source, location, classId, onChangeSource, onStored }: Props) {
-  const t = useT(strings);
+  const t = useT('rosterImport');
   const faultText = useFaultText();
   const wide = useWide();
   const today = useToday(location.timeZone);

@@ -1,10 +1,9 @@
 import { Card } from '@/components/ui/Card';
 import { LanguagePicker } from '@/src/features/accounts/LanguagePicker';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 
 export function LanguageCard() {
-  const t = useT(common);
+  const t = useT('common');
   return (
     <Card label={t('language')}>
       <LanguagePicker />

@@ -6,14 +6,12 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
-import { shellStrings } from '@/src/features/shell/strings';
 import { useT } from '@/src/locales/language';
 import { useModule } from '@/src/state/workspace';
-import { settingsStrings } from './strings';
 
 function ModuleSwitch({ name }: { name: ModuleName }) {
-  const t = useT(settingsStrings);
-  const label = useT(shellStrings)(name);
+  const t = useT('settings');
+  const label = useT('menu')(name);
   const { run, busy, failure } = useAction();
   const save = (enabled: boolean) => changeWorkspace(settingsApi.switchModule, { params: { name }, body: { enabled } });
   return (
@@ -31,7 +29,7 @@ function ModuleSwitch({ name }: { name: ModuleName }) {
 }
 
 export function ModulesCard() {
-  const t = useT(settingsStrings);
+  const t = useT('settings');
   return (
     <Card label={t('modules')}>
       <Text>{t('modulesHint')}</Text>

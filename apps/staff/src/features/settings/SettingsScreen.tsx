@@ -1,18 +1,17 @@
-import { SignOutButton } from '@/src/features/accounts/SignOutButton';
 import { DeletionCard } from '@/src/features/deletion/DeletionCard';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { NotificationsCard } from '@/src/features/notifications/NotificationsCard';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
 import { useT } from '@/src/locales/language';
 import { useIsManager } from '@/src/state/workspace';
 import { AccountCard } from './AccountCard';
 import { InstitutionCard } from './InstitutionCard';
 import { LanguageCard } from './LanguageCard';
 import { ModulesCard } from './ModulesCard';
+import { SignOutButton } from './SignOutButton';
 import { SyncCard } from './SyncCard';
 
 export function SettingsScreen() {
-  const t = useT(shellStrings);
+  const t = useT('menu');
   const isManager = useIsManager();
   return (
     <StaffScreen narrow title={t('settings')}>

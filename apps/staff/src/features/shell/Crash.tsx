@@ -4,16 +4,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { reportCrash } from '@/src/features/crashes/start';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { colors, space } from '@/src/theme/tokens';
-import { shellStrings } from './strings';
 
 /** On the web the usual cause is a piece of the app that did not load, which only a reload fetches again. */
 export function Crash({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => reportCrash(error), [error]);
-  const t = useT(shellStrings);
-  const tc = useT(common);
+  const t = useT('menu');
+  const tc = useT('common');
   return (
     <View style={styles.page}>
       <EmptyState text={t('crashed')}>

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { MENU_GROUPS, menuFor } from '@/src/features/frame/menu';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
-import { MENU_GROUPS, menuFor } from './menu';
-import { StaffScreen } from './StaffScreen';
-import { shellStrings } from './strings';
 
 export function MoreScreen() {
-  const t = useT(shellStrings);
+  const t = useT('menu');
   const workspace = useWorkspace();
   const items = menuFor(workspace).filter((item) => !item.tab);
   return (

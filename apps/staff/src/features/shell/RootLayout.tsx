@@ -5,7 +5,7 @@ import { use, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { ToastHost } from '@/components/ui/Toast';
 import { startCrashReports } from '@/src/features/crashes/start';
-import { restoreLanguage } from '@/src/locales/language';
+import { LanguageProvider, restoreLanguage } from '@/src/locales/language';
 import { keepAppOffline } from '@/src/services/offline-app';
 import { queryClient } from '@/src/services/queries';
 import { watchReachability } from '@/src/services/reachability';
@@ -35,9 +35,11 @@ export function RootLayout() {
   useEffect(() => startCrashReports(), []);
   if (!ready) return null;
   return (
-    <QueryClientProvider client={queryClient}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.deepNavy } }} />
-      <ToastHost />
-    </QueryClientProvider>
+    <LanguageProvider>
+      <QueryClientProvider client={queryClient}>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.deepNavy } }} />
+        <ToastHost />
+      </QueryClientProvider>
+    </LanguageProvider>
   );
 }

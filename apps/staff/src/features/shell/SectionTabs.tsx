@@ -7,16 +7,15 @@ import { AboveTabBar } from '@/components/layout/Screen';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { menuFor } from '@/src/features/frame/menu';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors } from '@/src/theme/tokens';
-import { menuFor } from './menu';
-import { shellStrings } from './strings';
 
 const MORE = { label: 'more', href: '/more', icon: menuIcon } as const;
 
 function TabBar() {
-  const t = useT(shellStrings);
+  const t = useT('menu');
   const pathname = usePathname();
   const { bottom } = useSafeAreaInsets();
   const tabs = menuFor(useWorkspace()).filter((item) => item.tab);

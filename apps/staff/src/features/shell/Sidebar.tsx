@@ -5,15 +5,14 @@ import { Column } from '@/components/layout/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { MENU_GROUPS, menuFor } from '@/src/features/frame/menu';
+import { goToSection, leaveFor } from '@/src/features/frame/navigation';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
-import { MENU_GROUPS, menuFor } from './menu';
-import { goToSection, leaveFor } from './navigation';
-import { shellStrings } from './strings';
 
 export function Sidebar() {
-  const t = useT(shellStrings);
+  const t = useT('menu');
   const workspace = useWorkspace();
   const items = menuFor(workspace);
   const pathname = usePathname();

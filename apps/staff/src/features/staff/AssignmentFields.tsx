@@ -3,18 +3,16 @@ import { useWatch } from 'react-hook-form';
 import { FormField } from '@/components/forms/FormField';
 import type { Form } from '@/components/forms/useForm';
 import { Choice, Choices } from '@/components/ui/Choices';
-import { shellStrings } from '@/src/features/shell/strings';
 import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
-import { staffStrings } from './strings';
 
 const ROLES = ['teacher', 'manager'] as const;
 
 /** The role, locations and classes of a form that may hold more. */
 export function AssignmentFields<Values extends Partial<Assignment>>(props: { form: Form<Values> }) {
   const form = props.form as unknown as Form<Assignment>;
-  const t = useT(staffStrings);
-  const classesLabel = useT(shellStrings)('classes');
+  const t = useT('staff');
+  const classesLabel = useT('menu')('classes');
   const { compare } = useFormats();
   const { locations, classes } = useWorkspace();
   const [role, locationIds, classIds] = useWatch({ control: form.control, name: ['role', 'locationIds', 'classIds'] });

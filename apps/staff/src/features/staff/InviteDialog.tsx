@@ -6,19 +6,17 @@ import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmailField } from '@/src/features/accounts/fields';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
 import { AssignmentFields } from './AssignmentFields';
 import { HandedLink } from './HandedLink';
 import { MemberStatus } from './MemberStatus';
-import { staffStrings } from './strings';
 
 /** `members` is the live list, which says how the invitation's mail has fared since. */
 export function InviteDialog({ members, onClose }: { members: Member[]; onClose: () => void }) {
-  const t = useT(staffStrings);
-  const done = useT(common)('done');
+  const t = useT('staff');
+  const done = useT('common')('done');
   const [invited, setInvited] = useState<InvitedMember>();
   const form = useForm({
     schema: invitationSchema,

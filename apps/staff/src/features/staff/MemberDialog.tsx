@@ -7,21 +7,19 @@ import { useWatch } from 'react-hook-form';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
-import { common } from '@/src/locales/common';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { AssignmentFields } from './AssignmentFields';
 import { HandedLink, nameOf } from './HandedLink';
 import { MemberStatus } from './MemberStatus';
-import { staffStrings } from './strings';
 
 export function MemberDialog({ member, onClose }: { member: Member; onClose: () => void }) {
-  const t = useT(staffStrings);
-  const tCommon = useT(common);
+  const t = useT('staff');
+  const tCommon = useT('common');
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
   const [link, setLink] = useState<{ kind: 'inviteLink' | 'resetLink'; url: string }>();
@@ -68,7 +66,7 @@ export function MemberDialog({ member, onClose }: { member: Member; onClose: () 
         />
       )}
       <AssignmentFields form={form} />
-      {demoting && <Notice text={t('demoteAbout')} />}
+      {demoting && <Callout text={t('demoteAbout')} />}
       {failure}
       <Button
         kind="danger"

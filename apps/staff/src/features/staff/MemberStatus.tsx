@@ -3,10 +3,9 @@ import { Row } from '@/components/layout/Flex';
 import { MailPill } from '@/components/ui/MailPill';
 import { Pill } from '@/components/ui/Pill';
 import { useT } from '@/src/locales/language';
-import { staffStrings } from './strings';
 
 export function MemberStatus({ member: { status, invitation } }: { member: Member }) {
-  const t = useT(staffStrings);
+  const t = useT('staff');
   return (
     <Row wrap gap="xs">
       {status === 'active' ? (

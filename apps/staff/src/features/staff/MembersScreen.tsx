@@ -8,8 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
-import { StaffScreen } from '@/src/features/shell/StaffScreen';
-import { shellStrings } from '@/src/features/shell/strings';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { useEvent } from '@/src/services/events';
 import { refetch, useApi } from '@/src/services/queries';
@@ -18,11 +17,10 @@ import { nameOf } from './HandedLink';
 import { InviteDialog } from './InviteDialog';
 import { MemberDialog } from './MemberDialog';
 import { MemberStatus } from './MemberStatus';
-import { staffStrings } from './strings';
 
 const MAIL_POLL_MS = 3000;
 
-/** A member with her classes, and the locations that she was given or teaches at. */
+/** A member with the classes taught, and the locations that were assigned or that hold those classes. */
 function place(member: Member, workspace: Membership) {
   const classes = workspace.classes.filter(({ id }) => member.classIds.includes(id));
   const locations = workspace.locations.filter(
@@ -34,7 +32,7 @@ function place(member: Member, workspace: Membership) {
 const namesOf = (things: { name: string }[]) => things.map((each) => each.name).join(', ');
 
 function MemberRow({ member, classes, locations, onPress }: ReturnType<typeof place> & { onPress: () => void }) {
-  const t = useT(staffStrings);
+  const t = useT('staff');
   const facts =
     member.role === 'manager'
       ? [t('manager'), t('allLocations'), namesOf(classes)]
@@ -52,8 +50,8 @@ function MemberRow({ member, classes, locations, onPress }: ReturnType<typeof pl
 }
 
 export function MembersScreen() {
-  const t = useT(staffStrings);
-  const title = useT(shellStrings)('staff');
+  const t = useT('staff');
+  const title = useT('menu')('staff');
   const { compare } = useFormats();
   const workspace = useWorkspace();
   const here = useLocation();
@@ -68,7 +66,7 @@ export function MembersScreen() {
 
   const members = query.data?.items ?? [];
   const open = members.find((each) => each.id === openId);
-  // Somebody with no location shows everywhere, or nobody could find her.
+  // Somebody with no location shows everywhere, or nobody could find that member.
   const rows = members
     .map((member) => place(member, workspace))
     .filter(({ member, locations }) => member.role === 'manager' || locations.length === 0 || locations.includes(here))

@@ -1,5 +1,5 @@
 import clipboardCheck from '@iconify-icons/mdi/clipboard-check-outline';
-import type { Lesson } from '@rollbook/core/attendance/schema';
+import type { RegisterSlot } from '@rollbook/core/attendance/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { timesText } from '@rollbook/core/timetable/times';
 import { router } from 'expo-router';
@@ -9,13 +9,12 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useFormats, useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
-import { useModule, type PlacedClass } from '@/src/state/workspace';
+import { useModule, type LocatedClass } from '@/src/state/workspace';
 import { StartLesson } from './StartLesson';
-import { timetableStrings } from './strings';
 
 interface Props {
-  group: PlacedClass;
-  slot: Lesson;
+  group: LocatedClass;
+  slot: RegisterSlot;
   /** The line that says which day this is. */
   day: string;
   /** The day whose register it opens. */
@@ -24,7 +23,7 @@ interface Props {
 }
 
 export function SlotDetail({ group, slot, day, date, onClose }: Props) {
-  const t = useT(timetableStrings);
+  const t = useT('timetable');
   const formats = useFormats();
   const today = useToday(group.location.timeZone);
   const hasRegister = useModule('attendance') && date <= today;

@@ -1,4 +1,4 @@
-import type { Lesson } from '@rollbook/core/attendance/schema';
+import type { RegisterSlot } from '@rollbook/core/attendance/schema';
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { slotInputSchema } from '@rollbook/core/timetable/schema';
 import { useState } from 'react';
@@ -13,16 +13,14 @@ import { Field } from '@/components/ui/Field';
 import { LoadState } from '@/components/ui/Loaded';
 import { Select } from '@/components/ui/Select';
 import { TimeField } from '@/components/ui/TimeField';
-import { common } from '@/src/locales/common';
 import { useFormats, useT } from '@/src/locales/language';
 import { change, useApi } from '@/src/services/queries';
-import { useWorkspace, type PlacedClass } from '@/src/state/workspace';
-import { timetableStrings } from './strings';
+import { useWorkspace, type LocatedClass } from '@/src/state/workspace';
 import { WeekdayChips } from './WeekdayChips';
 
 interface Props {
-  group: PlacedClass;
-  slot?: Lesson;
+  group: LocatedClass;
+  slot?: RegisterSlot;
   /** The weekday that the form starts with. */
   weekday: number;
   /** Gets the weekday that has changed. */
@@ -31,8 +29,8 @@ interface Props {
 }
 
 export function SlotEditor({ group, slot, weekday, onChanged, onClose }: Props) {
-  const t = useT(timetableStrings);
-  const tCommon = useT(common);
+  const t = useT('timetable');
+  const tCommon = useT('common');
   const formats = useFormats();
   const { memberId } = useWorkspace();
   const [id] = useState(() => uuid());

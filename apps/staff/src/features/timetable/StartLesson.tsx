@@ -2,17 +2,15 @@ import video from '@iconify-icons/mdi/video-outline';
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { useAction } from '@/components/ui/useAction';
-import { common } from '@/src/locales/common';
 import { useFaultText, useT } from '@/src/locales/language';
 import { openLink } from '@/src/services/open-link';
 import { change } from '@/src/services/queries';
-import { timetableStrings } from './strings';
 
 export function StartLesson({ id, url }: { id: string; url: string }) {
-  const t = useT(timetableStrings);
-  const tCommon = useT(common);
+  const t = useT('timetable');
+  const tCommon = useT('common');
   const faultText = useFaultText();
   const { run, busy, error } = useAction();
   const [posted, setPosted] = useState<boolean>();
@@ -29,11 +27,11 @@ export function StartLesson({ id, url }: { id: string; url: string }) {
   return (
     <>
       {error ? (
-        <Notice tone="bad" text={t('notPosted', { cause: faultText(error) })}>
+        <Callout tone="bad" text={t('notPosted', { cause: faultText(error) })}>
           <Button kind="secondary" label={tCommon('retry')} onPress={() => run(announce)} />
-        </Notice>
+        </Callout>
       ) : (
-        <Notice tone={posted ? 'good' : 'neutral'} text={t(posted ? 'posted' : 'newsfeedOff')} />
+        <Callout tone={posted ? 'good' : 'neutral'} text={t(posted ? 'posted' : 'newsfeedOff')} />
       )}
       <Button icon={video} label={t('openAgain')} onPress={() => openLink(url)} />
     </>

@@ -1,33 +1,32 @@
 import plus from '@iconify-icons/mdi/plus';
 import video from '@iconify-icons/mdi/video-outline';
-import type { Lesson } from '@rollbook/core/attendance/schema';
+import type { RegisterSlot } from '@rollbook/core/attendance/schema';
 import { weekdayOf } from '@rollbook/core/shared/dates';
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { latestWeekday, timesText } from '@rollbook/core/timetable/times';
 import { useState } from 'react';
 import { Column } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { EditableRow } from '@/components/ui/EditableRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { ClassScreen } from '@/src/features/shell/ClassScreen';
-import { useRegister } from '@/src/features/sync/hooks';
+import { useRegister } from '@/src/features/attendance/sync/hooks';
+import { ClassScreen } from '@/src/features/frame/ClassScreen';
 import { useFaultText, useFormats, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useOnline } from '@/src/state/connection';
-import type { PlacedClass } from '@/src/state/workspace';
+import type { LocatedClass } from '@/src/state/workspace';
 import { SlotDetail } from './SlotDetail';
 import { SlotEditor } from './SlotEditor';
-import { timetableStrings } from './strings';
 import { WeekdayChips } from './WeekdayChips';
 
 /** It reads the device's copy of the register, so it works offline. Editing needs a connection. */
-export function TimetableScreen({ group }: { group: PlacedClass }) {
-  const t = useT(timetableStrings);
+export function TimetableScreen({ group }: { group: LocatedClass }) {
+  const t = useT('timetable');
   const formats = useFormats();
   const faultText = useFaultText();
   const online = useOnline();
@@ -36,7 +35,7 @@ export function TimetableScreen({ group }: { group: PlacedClass }) {
   const teachers = useApi(timetableApi.teachers).data?.items;
   const [chosen, setChosen] = useState<number>();
   const [openId, setOpenId] = useState<string>();
-  const [editing, setEditing] = useState<{ slot?: Lesson }>();
+  const [editing, setEditing] = useState<{ slot?: RegisterSlot }>();
 
   const { openWeekdays } = group.location;
   const weekday = chosen ?? openWeekdays.find((each) => each >= weekdayOf(today)) ?? openWeekdays[0] ?? 1;
@@ -64,7 +63,7 @@ export function TimetableScreen({ group }: { group: PlacedClass }) {
       <LoadState query={register} />
       {all && (
         <>
-          {!mayEdit && <Notice tone="neutral" text={faultText(group.archived ? 'classArchived' : 'offline')} />}
+          {!mayEdit && <Callout tone="neutral" text={faultText(group.archived ? 'classArchived' : 'offline')} />}
           <WeekdayChips value={weekday} onChange={setChosen} />
           {slots.length === 0 ? (
             <EmptyState text={t(all.length === 0 && mayEdit ? 'empty' : 'emptyDay')}>{add}</EmptyState>
@@ -73,7 +72,7 @@ export function TimetableScreen({ group }: { group: PlacedClass }) {
               <Text variant="label" color="deepBronze" level={2}>
                 {`${dayName} · ${t('lessonCount', { count: slots.length })}`}
               </Text>
-              {!openWeekdays.includes(weekday) && <Notice text={t('closedWeekday')} />}
+              {!openWeekdays.includes(weekday) && <Callout text={t('closedWeekday')} />}
               {slots.map((slot) => (
                 <EditableRow
                   key={slot.id}

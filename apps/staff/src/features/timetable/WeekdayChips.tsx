@@ -2,10 +2,9 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Chip } from '@/components/ui/Chip';
 import { useFormats, useT } from '@/src/locales/language';
-import { timetableStrings } from './strings';
 
 export function WeekdayChips({ value, onChange }: { value: number; onChange: (weekday: number) => void }) {
-  const t = useT(timetableStrings);
+  const t = useT('timetable');
   const formats = useFormats();
   return (
     <Row wrap spread style={styles.week} role="group" aria-label={t('weekday')}>

@@ -1,10 +1,10 @@
+import type * as z from 'zod';
 import { oidcFaults, type OidcCredential } from '@rollbook/core/accounts/oidc';
 import { signUpSchema, type oidcSignInSchema } from '@rollbook/core/accounts/schema';
 import type { FastifyRequest } from 'fastify';
-import type * as z from 'zod';
-import { acceptInvitation } from '#features/staff/invitations';
 import type { App } from '#platform/app';
 import type { Transaction } from '#platform/database/scope';
+import { acceptInvitation } from '../join';
 import { readLink } from '../links';
 import { countSignUp, createAccount, isSignUpOpen } from '../service';
 import { startSession } from '../sessions';

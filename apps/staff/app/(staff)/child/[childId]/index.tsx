@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ChildScreen } from '@/src/features/oversight/child/ChildScreen';
+import { ChildScreen } from '@/src/features/child-page/ChildScreen';
 
 export default function ChildRoute() {
   const { childId } = useLocalSearchParams<{ childId: string }>();

@@ -1,8 +1,8 @@
 import { localDate } from '@rollbook/core/shared/fields';
 import { useLocalSearchParams } from 'expo-router';
-import { RegisterScreen } from '@/src/features/attendance/RegisterScreen';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { RegisterScreen } from '@/src/features/attendance/register/RegisterScreen';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function RegisterRoute() {
   const { classId, date, slotId } = useLocalSearchParams<{ classId: string; date?: string; slotId?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ChildrenScreen } from '@/src/features/children/ChildrenScreen';
-import { WithClass } from '@/src/features/shell/ClassScreen';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { ChildrenScreen } from '@/src/features/roster/ChildrenScreen';
 
 export default function ChildrenRoute() {
   const { classId } = useLocalSearchParams<{ classId: string }>();

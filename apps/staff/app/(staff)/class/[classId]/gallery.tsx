@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { GalleryScreen } from '@/src/features/gallery/GalleryScreen';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function GalleryRoute() {
   const { classId } = useLocalSearchParams<{ classId: string }>();

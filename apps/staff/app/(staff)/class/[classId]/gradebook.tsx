@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { GradebookScreen } from '@/src/features/gradebook/GradebookScreen';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
 
 export default function GradebookRoute() {
   const { classId } = useLocalSearchParams<{ classId: string }>();

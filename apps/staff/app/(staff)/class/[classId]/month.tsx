@@ -1,8 +1,8 @@
 import { localDate } from '@rollbook/core/shared/fields';
 import { useLocalSearchParams } from 'expo-router';
-import { MonthScreen } from '@/src/features/oversight/month/MonthScreen';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { MonthScreen } from '@/src/features/attendance/month-sheet/MonthScreen';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function MonthRoute() {
   const { classId, date } = useLocalSearchParams<{ classId: string; date?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { WithClass } from '@/src/features/shell/ClassScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { WithClass } from '@/src/features/frame/ClassScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 import { TimetableScreen } from '@/src/features/timetable/TimetableScreen';
 
 export default function TimetableRoute() {

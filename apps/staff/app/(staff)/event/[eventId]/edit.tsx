@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { EditEventScreen } from '@/src/features/events/EventFormScreens';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function EditEventRoute() {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { EventScreen } from '@/src/features/events/EventScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function EventRoute() {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();

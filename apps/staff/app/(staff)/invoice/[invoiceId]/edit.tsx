@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { EditInvoiceScreen } from '@/src/features/billing/InvoiceForm';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function EditInvoiceRoute() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();

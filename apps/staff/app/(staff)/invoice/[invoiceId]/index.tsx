@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { InvoiceScreen } from '@/src/features/billing/InvoiceScreen';
-import { Only } from '@/src/features/shell/StaffScreen';
+import { Only } from '@/src/features/frame/StaffScreen';
 
 export default function InvoiceRoute() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();

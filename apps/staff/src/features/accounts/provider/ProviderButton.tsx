@@ -4,12 +4,11 @@ import { useAction } from '@/components/ui/useAction';
 import { useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useOnline } from '@/src/state/connection';
-import { accountStrings } from '../strings';
 import { goToProvider } from './flow';
 
 /** Shows nothing on a server without a provider. */
 export function ProviderButton({ inviteToken, onDone }: { inviteToken?: string; onDone?: () => void }) {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const provider = useApi(accountsApi.options, undefined, { enabled: useOnline() }).data?.providerName;
   const { run, busy, failure } = useAction();
   if (!provider) return null;

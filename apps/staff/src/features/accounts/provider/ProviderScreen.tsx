@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Spinner } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { useFaultText, useT } from '@/src/locales/language';
 import { Doorway } from '../Doorway';
-import { accountStrings } from '../strings';
 import { finish, takeBegun, type Begun } from './flow';
 
 const originOf = (begun?: Begun): Href =>
@@ -13,7 +12,7 @@ const originOf = (begun?: Begun): Href =>
 
 /** Where the provider's answer arrives when the app was unloaded meanwhile, as it always is in a browser. */
 export function ProviderScreen() {
-  const t = useT(accountStrings);
+  const t = useT('accounts');
   const faultText = useFaultText();
   const answer = useLocalSearchParams<{ '#'?: string }>()['#'] ?? '';
   const [failed, setFailed] = useState<{ error: unknown; origin: Href }>();
@@ -34,7 +33,7 @@ export function ProviderScreen() {
     <Doorway title={t('signIn')}>
       {failed ? (
         <>
-          <Notice tone="bad" text={faultText(failed.error)} />
+          <Callout tone="bad" text={faultText(failed.error)} />
           <Button kind="main" label={t('goBack')} onPress={() => router.replace(failed.origin)} />
         </>
       ) : (

@@ -49,7 +49,7 @@ async function tablet() {
       const { status, body } = await oaks.manager.attempt(endpoint, input);
       if (status >= 300) throw new ApiError(status, body);
     });
-  const courier = {
+  const transport = {
     upload: (file) => through(`upload ${file.name}`, async () => (await upload(oaks.manager, 'document')).id),
     publish: (body) => call(`publish ${body.body}`, postsApi.create, { body }),
     edit: (id, body) => call('edit', postsApi.update, { params: { id }, body }),
@@ -62,7 +62,7 @@ async function tablet() {
   return {
     net,
     values,
-    start: (userId = 'marta') => createPostQueue({ device, courier, userId, onChange: () => undefined }),
+    start: (userId = 'marta') => createPostQueue({ device, transport, userId, onChange: () => undefined }),
     post: (body, type: any = 'text') => ({
       id: randomUUID(),
       classId,

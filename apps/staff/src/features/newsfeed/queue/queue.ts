@@ -1,13 +1,13 @@
 import { isWritten, type NewPost, type PostChange } from '@rollbook/core/newsfeed/schema';
+import type { Device } from '@/src/services/queue/device';
+import { syncFaults } from '@/src/services/queue/faults';
+import { createLane, type Delivery } from '@/src/services/queue/lane';
 import type { ApiError } from '../../../services/api-error';
 import type { LocalFile } from '../../media/local-file';
-import { syncFaults } from '../../sync/engine/faults';
-import type { Device } from '../../sync/queue/device';
-import { createLane, type Delivery } from '../../sync/queue/lane';
 import { entrySchema, failureSchema, type Entry, type QueuedPost, type Unsent } from './entry';
 
 /** The world outside the queue. A failed call rejects with an `ApiError`. */
-export interface Courier {
+export interface PostTransport {
   /** Gives the id of the stored media. */
   upload: (file: LocalFile, onProgress: (share: number) => void, signal: AbortSignal) => Promise<string>;
   publish: (post: NewPost) => Promise<unknown>;
@@ -23,7 +23,7 @@ export interface Courier {
 
 interface Options {
   device: Device;
-  courier: Courier;
+  transport: PostTransport;
   userId: string;
   onChange: () => void;
 }
@@ -31,8 +31,8 @@ interface Options {
 export type PostQueue = ReturnType<typeof createPostQueue>;
 
 /** One user's unsent posts. A post that failed moves to a second lane, which only stores, so that later ones go on. */
-export function createPostQueue({ device, courier, userId, onChange }: Options) {
-  const shared = { device, userId, onChange, onDeliveredElsewhere: async () => void (await courier.showSent()) };
+export function createPostQueue({ device, transport, userId, onChange }: Options) {
+  const shared = { device, userId, onChange, onDeliveredElsewhere: async () => void (await transport.showSent()) };
   const lane = createLane({ ...shared, name: 'posts', schema: entrySchema, deliver });
   const failures = createLane({
     ...shared,
@@ -68,7 +68,7 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
     }
     try {
       for (const file of files.slice(current.mediaIds.length))
-        current.mediaIds.push(await courier.upload(file, report, running.abort.signal));
+        current.mediaIds.push(await transport.upload(file, report, running.abort.signal));
     } finally {
       upload = undefined;
       onChange();
@@ -77,14 +77,14 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
 
   async function send({ post, publishes, change, deletes }: Entry) {
     if (deletes) {
-      return courier.remove(post.id).catch((error: ApiError) => {
+      return transport.remove(post.id).catch((error: ApiError) => {
         if (error.code !== 'notFound') throw error;
       });
     }
     if (publishes && isWritten(post.type))
-      await courier.publish({ ...post, type: post.type, mediaIds: current.mediaIds });
+      await transport.publish({ ...post, type: post.type, mediaIds: current.mediaIds });
     // The server may hold an earlier wording whose reply was lost, and answers a repeat with that.
-    if (change) await courier.edit(post.id, change);
+    if (change) await transport.edit(post.id, change);
   }
 
   /** Takes the entries out of the lane, and with them the failures that they replace. */
@@ -99,9 +99,9 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
     const { status, code = 'unexpected', fields = {}, values } = error;
     if (stopped || status === 401) return 'pause';
     if (entriesOf(entry.post.id).at(-1)?.id !== entry.id) return 'retry';
-    awaitsNetwork = status === 0 && !(await courier.isReachable());
+    awaitsNetwork = status === 0 && !(await transport.isReachable());
     if (awaitsNetwork) return 'retry';
-    if (courier.mayRetry(error, ++current.failed)) return 'retry';
+    if (transport.mayRetry(error, ++current.failed)) return 'retry';
     const fault = { code: Object.values(fields)[0] ?? code, values };
     const outdated = failuresOf(entry.post.id);
     await failures.append({ format: 1, id: device.newId(), entry, fault });
@@ -123,13 +123,13 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
     } catch (error) {
       return afterError(error as Partial<ApiError>, entry, entries);
     }
-    await courier.showSent();
+    await transport.showSent();
     await finish(entries, failuresOf(postId));
     if (!unsent().has(postId)) await dropFiles(entry);
     return 'done';
   }
 
-  const dropFiles = ({ files }: Entry) => Promise.allSettled(files.map(courier.dropFile));
+  const dropFiles = ({ files }: Entry) => Promise.allSettled(files.map(transport.dropFile));
 
   async function append(entry: Omit<Entry, 'format' | 'id'>) {
     const earlier = failuresOf(entry.post.id);
@@ -158,7 +158,7 @@ export function createPostQueue({ device, courier, userId, onChange }: Options) 
     remove,
     /** Resolves once the post is on disk. Its files must have been kept. */
     publish: (post: QueuedPost, files: LocalFile[]) => amend(post, { files, publishes: true }),
-    /** Only what she changed is sent, so that an old copy never undoes a colleague's change to the rest. */
+    /** Only what the person changed is sent, so that an old copy never undoes a colleague's change to the rest. */
     edit: (post: QueuedPost, change: PostChange) =>
       amend({ ...post, ...change }, { change: { ...unsent().get(post.id)?.entry.change, ...change } }),
 

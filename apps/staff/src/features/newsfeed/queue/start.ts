@@ -1,18 +1,18 @@
 import { postsApi } from '@rollbook/core/newsfeed/api';
 import { dropFile } from '@/src/features/media/device-files';
 import { retryDelay, uploadMedia } from '@/src/features/media/upload';
-import { device } from '@/src/features/sync/this-device';
 import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
 import { refetch } from '@/src/services/queries';
+import { device } from '@/src/services/queue/this-device';
 import { probe } from '@/src/services/reachability';
 import { useConnection } from '@/src/state/connection';
 import { useSession } from '@/src/state/session';
-import { createPostQueue, type Courier } from './queue';
+import { createPostQueue, type PostTransport } from './queue';
 import { usePostQueue } from './store';
 
-const courier: Courier = {
+const transport: PostTransport = {
   upload: async (...upload) => (await uploadMedia(...upload)).id,
   publish: (body) => request(postsApi.create, { body }),
   edit: (id, body) => request(postsApi.update, { params: { id }, body }),
@@ -27,7 +27,7 @@ const courier: Courier = {
 export function startPostQueue(userId: string): () => void {
   const isCurrent = () => usePostQueue.getState().queue === queue;
   const onChange = () => isCurrent() && usePostQueue.setState({ unsent: queue.unsent() });
-  const queue = createPostQueue({ device, courier, userId, onChange });
+  const queue = createPostQueue({ device, transport, userId, onChange });
   usePostQueue.setState({ queue, unsent: new Map() });
 
   const subscriptions = [

@@ -1,6 +1,6 @@
 import { faults } from '@rollbook/core/shared/faults';
 import { create } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { usePostBacklog } from '@/src/state/post-backlog';
 import type { Unsent } from './entry';
 import type { PostQueue } from './queue';
 
@@ -9,14 +9,10 @@ export const usePostQueue = create<{ queue?: PostQueue; unsent: ReadonlyMap<stri
   unsent: new Map(),
 }));
 
-/** How many posts have something that the server has not got. */
-export const useUnsentPosts = () =>
-  usePostQueue(
-    useShallow(({ unsent }) => {
-      const failed = [...unsent.values()].filter((each) => each.fault).length;
-      return { pending: unsent.size - failed, failed };
-    }),
-  );
+usePostQueue.subscribe(({ unsent }) => {
+  const failed = [...unsent.values()].filter((each) => each.fault).length;
+  usePostBacklog.setState({ pending: unsent.size - failed, failed });
+});
 
 export const retryPosts = () => usePostQueue.getState().queue?.wake();
 

@@ -1,0 +1,154 @@
+import type { DayEdit } from '@rollbook/core/attendance/edit-schema';
+import {
+  applyDayEdit,
+  childrenNamedBy,
+  CLEARED,
+  valueOf,
+  type Day,
+  type DayOutcome,
+} from '@rollbook/core/attendance/edits';
+import { liveRequestsOn, standingOf } from '@rollbook/core/attendance/records';
+import { attendanceFaults, type Mark } from '@rollbook/core/attendance/schema';
+import { unique } from '@rollbook/core/shared/collections';
+import { weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
+import { requireClass } from '#features/classes/access';
+import { loadChildEnrolments } from '#features/enrolments/queries';
+import type { Scope, WriteScope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
+import { logChanges, type Change } from '../history/log';
+import { readLocked } from '../locks';
+import { loadChildRows, loadClassRows } from '../records/queries';
+import { holderOf, marksOf, recordsOf, rowOf, WHOLE_DAY, type RecordRow } from '../records/rows';
+import { dayRow, settleRecords, storeRows } from '../records/store';
+import { loadLiveRequests } from '../requests/queries';
+import { findOutcome, storeOutcome, type Applied, type Outcome } from '../sync/outcomes';
+
+const periodOf = ({ date }: DayEdit) => ({ from: date, to: date });
+const slotOf = ({ slotId }: DayEdit) => slotId ?? WHOLE_DAY;
+
+const marksOfRegister = async (db: Scope, edit: DayEdit) =>
+  marksOf(await loadClassRows(db, edit.classId, periodOf(edit))).filter((mark) => mark.slotId === edit.slotId);
+
+const childrenOf = async (db: Scope, edit: DayEdit) =>
+  edit.kind === 'undoFill' ? (await marksOfRegister(db, edit)).map((mark) => mark.childId) : childrenNamedBy(edit);
+
+const byChild = (rows: RecordRow[], slotId: string) =>
+  new Map(rows.filter((row) => row.slotId === slotId).map((row) => [row.childId, row]));
+
+/** Reads only about children whom the class has that day, so that naming another child's id reveals nothing. */
+async function readDay(db: Scope, edit: DayEdit) {
+  const named = await childrenOf(db, edit);
+  const enrolments = await loadChildEnrolments(db, named, periodOf(edit));
+  const enrolled = new Set(enrolments.filter((each) => each.classId === edit.classId).map((each) => each.childId));
+  const rows = (await loadChildRows(db, named, periodOf(edit))).filter(
+    (row) => enrolled.has(row.childId) || row.classId === edit.classId,
+  );
+  const childIds = new Set([...enrolled, ...rows.map((row) => row.childId)]);
+  const liveRequests = liveRequestsOn(await loadLiveRequests(db, [...childIds], periodOf(edit)), edit.date);
+  const [stored, wholeDays] = [byChild(rows, slotOf(edit)), byChild(rows, WHOLE_DAY)];
+  const concerned = [...stored.values(), ...enrolments.filter((each) => childIds.has(each.childId))];
+  return {
+    classIds: unique([edit.classId, ...concerned.map((each) => each.classId)]),
+    childIds,
+    stored,
+    enrolledIn: new Map(enrolments.map((each) => [each.childId, each.classId])),
+    day: {
+      enrolled,
+      heldBy: (childId: string) => holderOf(wholeDays.get(childId)),
+      marks: new Map(marksOf([...stored.values()]).map((mark) => [mark.childId, mark])),
+      liveRequests,
+    },
+  };
+}
+
+type DayState = Awaited<ReturnType<typeof readDay>>;
+
+/** Stores marks with their records, and gives the present rows of the children concerned. */
+async function storeMarks(db: WriteScope, edit: DayEdit, state: DayState, marks: Mark[], today: LocalDate, now: Date) {
+  const rows = marks.flatMap((mark) => {
+    const key = { childId: mark.childId, date: edit.date, slotId: slotOf(edit) };
+    const request = state.day.liveRequests.get(mark.childId);
+    if (edit.slotId) return rowOf(key, { classId: edit.classId, standing: standingOf(mark, request), mark, request });
+    const [stored, enrolledIn] = [state.stored.get(mark.childId), state.enrolledIn.get(mark.childId)];
+    return dayRow(key, { stored, enrolledIn, mark, request }, today) ?? [];
+  });
+  await storeRows(db, rows);
+  if (!edit.slotId) return [...byChild([...state.stored.values(), ...rows], WHOLE_DAY).values()];
+
+  // A lesson's first mark makes the class's requests count in it, and clearing its last mark ends that.
+  const requested = (await loadClassRows(db, edit.classId, periodOf(edit))).filter((row) => row.requestId);
+  if (requested.length > 0) await settleRecords(db, unique(requested.map((row) => row.childId)), periodOf(edit), now);
+  return [...byChild(await loadChildRows(db, [...state.childIds], periodOf(edit)), edit.slotId).values()];
+}
+
+async function checkDay(db: Scope, edit: DayEdit, today: LocalDate) {
+  if (edit.date > today) throw attendanceFaults.futureDate({ field: 'date' });
+  if (!edit.slotId) return;
+  const slot = await db
+    .from('slots')
+    .select('weekday')
+    .where('id', '=', edit.slotId)
+    .where('classId', '=', edit.classId)
+    .executeTakeFirst();
+  // A lesson that has since moved to another weekday can still be corrected on the days when it was held.
+  const wasHeld = slot && (slot.weekday === weekdayOf(edit.date) || (await marksOfRegister(db, edit)).length > 0);
+  if (!wasHeld) throw attendanceFaults.unknownSlot({ field: 'slotId' });
+}
+
+function changesOf({ date, slotId, kind }: DayEdit, { writes, conflicts }: DayOutcome): Change[] {
+  const changes: Change[] = [];
+  for (const { before, after, confirmed } of writes) {
+    if (confirmed) continue;
+    const { childId, wentHome } = after;
+    changes.push(
+      kind === 'wentHome'
+        ? { kind, childId, date, slotId, lost: false, before: !wentHome, after: wentHome }
+        : {
+            kind: 'mark',
+            childId,
+            date,
+            slotId,
+            lost: false,
+            before: valueOf(before ?? CLEARED),
+            after: valueOf(after),
+          },
+    );
+  }
+  for (const conflict of conflicts) {
+    if (conflict.kind !== 'lost') continue;
+    const { childId, theirs, mine } = conflict;
+    changes.push({ kind: 'mark', childId, date, slotId, lost: true, before: theirs, after: mine });
+  }
+  return changes;
+}
+
+const outcomeOf = (day: Day, { conflicts, refused }: DayOutcome): Outcome => ({
+  refused,
+  conflicts: conflicts.map((conflict) => ({
+    conflict,
+    byUserId: 'at' in conflict && conflict.at ? (day.marks.get(conflict.childId)?.userId ?? null) : null,
+  })),
+});
+
+export async function editDay(db: WriteScope, caller: Staff, edit: DayEdit, now: Date): Promise<Applied> {
+  const { userId } = caller;
+  const { today } = await requireClass(db, caller, edit.classId, now);
+  const state = await readLocked(db, () => readDay(db, edit));
+  const { day, versions } = state;
+  let rows = [...state.stored.values()];
+
+  let outcome = await findOutcome(db, userId, edit.id);
+  if (!outcome) {
+    await checkDay(db, edit, today);
+    const nextStamp = (previous = -1) => Math.max(now.getTime(), previous + 1);
+    const result = applyDayEdit(day, edit, { userId, nextStamp });
+    outcome = outcomeOf(day, result);
+    const written = result.writes.map((write) => write.after);
+    rows = await storeMarks(db, edit, state, written, today, now);
+    await logChanges(db, { by: { userId }, now, versions, classId: edit.classId }, changesOf(edit, result));
+    await storeOutcome(db, userId, edit.id, outcome, now);
+  }
+
+  const requests = [...day.liveRequests.values()];
+  return { outcome, records: recordsOf(rows, requests), marks: marksOf(rows), requests, versions };
+}

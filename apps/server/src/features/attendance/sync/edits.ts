@@ -1,0 +1,37 @@
+import type { Edit, EditReply } from '@rollbook/core/attendance/edit-schema';
+import { attendanceFaults } from '@rollbook/core/attendance/schema';
+import { Fault } from '@rollbook/core/shared/faults';
+import type { App } from '#platform/app';
+import type { WriteScope } from '#platform/database/scope';
+import type { Staff } from '#platform/http/callers';
+import { editDay } from '../register/day-edits';
+import { decideRequest } from '../requests/decisions';
+import { findOutcome, storeRefusal, withNames, type Applied } from './outcomes';
+
+async function applyOrRepeat(db: WriteScope, app: App, caller: Staff, edit: Edit, now: Date): Promise<EditReply> {
+  // An edit that was stored before its author lost the class must not be reported as refused.
+  async function ifStoredEarlier(error: unknown): Promise<Applied> {
+    const outcome = error instanceof Fault && error.status === 403 && (await findOutcome(db, caller.userId, edit.id));
+    if (!outcome) throw error;
+    return { outcome, records: [], marks: [], requests: [], versions: {} };
+  }
+
+  const applying = edit.kind === 'decide' ? decideRequest(db, app, caller, edit, now) : editDay(db, caller, edit, now);
+  const { outcome, ...current } = await applying.catch(ifStoredEarlier);
+  return { id: edit.id, conflicts: await withNames(db, outcome.conflicts), refused: outcome.refused, ...current };
+}
+
+/**
+ * Applies an edit once. A repeat answers with the first outcome and the current records. A refusal is final too, or a
+ * stray copy could apply once its cause has gone, over marks that its author has made since.
+ */
+export async function applyEdit(app: App, caller: Staff, edit: Edit, now: Date): Promise<EditReply> {
+  if (edit.userId && edit.userId !== caller.userId) throw attendanceFaults.notYourEdit();
+  const { institutionId, userId } = caller;
+  const attempt = () => app.database.write(institutionId, (db) => applyOrRepeat(db, app, caller, edit, now));
+  return attempt().catch(async (error: unknown) => {
+    if (!(error instanceof Fault)) throw error;
+    if (await app.database.write(institutionId, (db) => storeRefusal(db, userId, edit.id, error, now))) throw error;
+    return attempt();
+  });
+}

@@ -1,0 +1,14 @@
+import { contactsApi } from '@rollbook/core/contacts/api';
+
+const aParent = ({ children }) => ({ params: { id: children[1].parentIds[0] } });
+
+export const access = [
+  { endpoint: contactsApi.link, role: 'manager', input: aParent },
+  { endpoint: contactsApi.linkState, role: 'manager', input: aParent },
+  { endpoint: contactsApi.revokeLink, role: 'manager', input: aParent },
+  {
+    endpoint: contactsApi.invite,
+    role: 'manager',
+    input: ({ children }) => ({ body: { parentIds: children[1].parentIds } }),
+  },
+];

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { Database } from '#platform/database/database';
+import { Scope, type Connection } from '#platform/database/scope';
+import type { Tables } from '#platform/database/tables';
+
+// A deletion request outlives its institution, and an account may have none.
+
+export const allRequests = (db: Connection) => db.unscoped.selectFrom('deletionRequests').selectAll();
+export const updateRequests = (db: Connection) => db.unscoped.updateTable('deletionRequests');
+export const insertRequest = (db: Connection, row: Tables['deletionRequests']) =>
+  db.unscoped.insertInto('deletionRequests').values(row).execute();
+
+export const queuedMessagesOf = (db: Scope) =>
+  db.unscoped
+    .selectFrom('outbox')
+    .select('id')
+    .where('status', '=', 'queued')
+    .where('institutionId', '=', db.institutionId)
+    .execute();
+
+/** A column of text, reached through the ids of owners that were read within an institution. */
+interface TextColumn {
+  table: string;
+  by: string;
+  column: string;
+}
+
+export async function readTexts(db: Connection, { table, by, column }: TextColumn, ownerIds: string[], like: string) {
+  const [owner, cell] = [sql.ref(by), sql.ref(column)];
+  const query = sql<{ id: string; value: string }>`
+    select distinct ${owner} as id, ${cell} as value from ${sql.table(table)}
+    where ${owner} in (${sql.join(ownerIds)}) and replace(${cell}, ': ', ':') like ${like}`;
+  return (await query.execute(db.unscoped)).rows;
+}
+
+export const replaceTexts = (
+  database: Database,
+  { table, by, column }: TextColumn,
+  changes: { id: string; value: string; redacted: string }[],
+) =>
+  database.transaction(async ({ unscoped }) => {
+    const cell = sql.ref(column);
+    for (const { id, value, redacted } of changes)
+      await sql`update ${sql.table(table)} set ${cell} = ${redacted} where ${sql.ref(by)} = ${id} and ${cell} = ${value}`.execute(
+        unscoped,
+      );
+  });

@@ -1,0 +1,35 @@
+import { oidcMigration } from '#features/accounts/oidc/migration';
+import { attendanceMigration } from '#features/attendance/migration';
+import { recordsMigration } from '#features/attendance/records/migration';
+import { requestsMigration } from '#features/attendance/requests/migration';
+import { billingMigration } from '#features/billing/migration';
+import { chatMigration } from '#features/chat/migration';
+import { hiddenChildrenMigration } from '#features/children/migration';
+import { deletionMigration } from '#features/deletion/migration';
+import { eventsMigration } from '#features/events/migration';
+import { galleryMigration } from '#features/gallery/migration';
+import { gradebookMigration } from '#features/gradebook/migration';
+import { mediaMigration } from '#features/media/migration';
+import { newsfeedMigration } from '#features/newsfeed/migration';
+import { baseMigration } from '#platform/database/base-migration';
+import type { Migrations } from '#platform/database/migrate';
+import { rateLimitsMigration } from '#platform/rate-limit';
+
+/** Every migration, in the order in which it runs. A new one goes at the end, and a released one never changes. */
+export const migrations: Migrations = {
+  '0001-base': baseMigration,
+  '0010-rate-limits': rateLimitsMigration,
+  '0100-attendance': attendanceMigration,
+  '0110-requests': requestsMigration,
+  '0200-media': mediaMigration,
+  '0220-events': eventsMigration,
+  '0230-gradebook': gradebookMigration,
+  '0240-newsfeed': newsfeedMigration,
+  '0250-gallery': galleryMigration,
+  '0260-chat': chatMigration,
+  '0270-billing': billingMigration,
+  '0280-sign-in-providers': oidcMigration,
+  '0290-deletion': deletionMigration,
+  '0300-attendance-records': recordsMigration,
+  '0301-hidden-children': hiddenChildrenMigration,
+};

@@ -1,0 +1,71 @@
+import type { Person } from '@rollbook/core/billing/redact';
+import type { DeletionRequest } from '@rollbook/core/deletion/schema';
+import { sql, type RawBuilder } from 'kysely';
+import type { App } from './app';
+import { WriteScope } from './database/scope';
+import type { OwnedTable, Tables } from './database/tables';
+
+/** Stands wherever a hidden person's name would, in every language. */
+export const NO_NAME = '–';
+
+export type SubjectKind = DeletionRequest['kind'];
+
+/** What a deletion request took out of sight. `familyIds` are the children whose invoices may use a first name alone. */
+export type Hidden = Person & { familyIds?: string[] };
+
+/** Who or what is being erased, within one institution. */
+export interface Subject {
+  /** The id of the user, parent, child or institution. */
+  id: string;
+  institutionId: string;
+  hidden: Hidden;
+}
+
+/** Columns of typed text, read a few owners at a time through the index on `by`. */
+export type TypedText = {
+  [Table in keyof Tables]: {
+    table: Table;
+    by: keyof Tables[Table] & string;
+    owners: OwnedTable | 'staff' | 'queuedMail';
+    ownersPerRead: number;
+    text?: (keyof Tables[Table] & string)[];
+    /** JSON with typed text in it. Only rows that match `like`, once the spaces that PostgreSQL adds are gone, are read. */
+    json?: { column: keyof Tables[Table] & string; like: string };
+  };
+}[keyof Tables];
+
+export const BY_CHILD = { by: 'childId', owners: 'children', ownersPerRead: 10 } as const;
+export const BY_CLASS = { by: 'classId', owners: 'classes', ownersPerRead: 1 } as const;
+export const BY_ID = { by: 'id', ownersPerRead: 500 } as const;
+
+/**
+ * A feature's part in deleting somebody's data. Features take their turns from the highest layer down, so the rows of
+ * lower layers still exist. Foreign keys remove whatever belongs to a deleted row.
+ */
+export interface Erasure {
+  /** Runs in the transaction that records the request. It receives the subject's id. */
+  hide?: Partial<Record<SubjectKind, (db: WriteScope, id: string) => Promise<unknown>>>;
+  /** Works in short transactions that can be repeated, so an erasure that was cut off simply starts again. */
+  erase?: Partial<Record<SubjectKind, (app: App, subject: Subject) => Promise<unknown>>>;
+  /** Where other people may have typed the subject's name, email or phone. */
+  texts?: TypedText[];
+}
+
+const ROWS_PER_WRITE = 500;
+
+type Reference = { [Table in keyof Tables]: [Table, keyof Tables[Table] & string] }[keyof Tables];
+
+async function inSteps({ database }: App, [table, column]: Reference, id: string, action: RawBuilder<unknown>) {
+  const position = sql.raw(database.engine === 'sqlite' ? 'rowid' : 'ctid');
+  const some = sql`select ${position} from ${sql.table(table)} where ${sql.ref(column)} = ${id} limit ${ROWS_PER_WRITE}`;
+  const step = sql`${action} where ${position} in (${some})`;
+  while ((await database.transaction(({ unscoped }) => step.execute(unscoped))).numAffectedRows);
+}
+
+/** Deletes the rows that refer to an id, a few at a time, so that deleting its own row later is quick. */
+export const deleteReferring = (app: App, reference: Reference, id: string) =>
+  inSteps(app, reference, id, sql`delete from ${sql.table(reference[0])}`);
+
+/** Empties the references to an id, a few at a time. */
+export const clearReferences = (app: App, reference: Reference, id: string) =>
+  inSteps(app, reference, id, sql`update ${sql.table(reference[0])} set ${sql.ref(reference[1])} = null`);

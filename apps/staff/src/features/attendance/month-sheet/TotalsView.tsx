@@ -1,0 +1,56 @@
+import { DAY_KINDS, type Totals } from '@rollbook/core/attendance/month-sheet/sheet';
+import { kindCode, kindName } from '@rollbook/core/attendance/month-sheet/text';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/layout/Flex';
+import { Pill } from '@/components/ui/Pill';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { useFormats, useLanguage, useT } from '@/src/locales/language';
+import { KIND_TONES } from './kind-tones';
+
+export function TotalTiles({ totals }: { totals: Totals }) {
+  const t = useT('monthSheet');
+  const words = useT('attendanceWords');
+  const formats = useFormats();
+  const tiles = [
+    { value: totals.present, label: t('daysPresent') },
+    { value: totals.absent, label: t('daysAbsent') },
+    { value: formats.rate(totals.rate), label: words('rate'), navy: true },
+  ];
+  return (
+    <Row wrap>
+      {tiles.map((tile) => (
+        <View key={tile.label} style={[styles.tile, tile.navy && styles.rate]}>
+          <StatTile {...tile} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** The totals by reason, which are also the key to the cells' letters. */
+export function TotalsByKind({ totals }: { totals: Totals }) {
+  const t = useT('monthSheet');
+  const words = useT('attendanceWords');
+  const language = useLanguage();
+  return (
+    <>
+      <Row wrap gap="xs">
+        {DAY_KINDS.map((kind) => (
+          <Pill
+            key={kind}
+            tone={KIND_TONES[kind]}
+            label={`${kindCode(kind, language)} · ${kindName(kind, language)}: ${totals[kind]}`}
+          />
+        ))}
+        <Pill label={words('closed')} />
+      </Row>
+      <Text variant="small">{t('howCounted')}</Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexDirection: 'row', flexGrow: 1, flexBasis: 78, minWidth: 0, alignSelf: 'stretch' },
+  rate: { flexBasis: 112 },
+});

@@ -1,0 +1,82 @@
+import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row, useWide } from '@/components/layout/Flex';
+import { useContentStyle } from '@/components/layout/Screen';
+import { ClassScreen } from '@/src/features/frame/ClassScreen';
+import { StaffScreen } from '@/src/features/frame/StaffScreen';
+import type { LocatedClass } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
+import { PhonedRequest } from './AboveRows';
+import { FillAction, OtherButtons, RollCallButton } from './Actions';
+import { ChildList } from './ChildList';
+import { DayCard } from './DayCard';
+import { Finder, FinderButton, SlotPicker } from './Finder';
+import { RegisterProvider } from './RegisterProvider';
+import { useRegisterStore } from './store';
+import { Swipe } from './Swipe';
+import { useRoomy } from './useRoomy';
+
+function Body() {
+  const wide = useWide();
+  const roomy = useRoomy();
+  const store = useRegisterStore();
+  const step = useCallback((days: number) => store.goTo(addDays(store.sheet().date, days)), [store]);
+  return (
+    <>
+      <Column style={[useContentStyle(), styles.fixed]}>
+        <DayCard>
+          {wide && (
+            <Row wrap style={styles.buttons}>
+              <Row style={styles.fill}>
+                <FillAction />
+              </Row>
+              <RollCallButton />
+              {roomy && <OtherButtons />}
+            </Row>
+          )}
+        </DayCard>
+        <SlotPicker />
+        <Finder />
+      </Column>
+      <Swipe onSwipe={step}>
+        <ChildList />
+      </Swipe>
+      <PhonedRequest />
+    </>
+  );
+}
+
+interface Props {
+  group: LocatedClass;
+  date?: LocalDate;
+  slotId?: string;
+  /** It is the Attendance tab itself, not a tab of Class Detail. */
+  home?: boolean;
+}
+
+export function RegisterScreen({ group, date, slotId, home }: Props) {
+  const wide = useWide();
+  const frame = {
+    scroll: false,
+    action: !wide && <FinderButton />,
+    footer: !wide && (
+      <>
+        <FillAction />
+        <RollCallButton />
+      </>
+    ),
+    children: <Body />,
+  };
+  return (
+    <RegisterProvider key={`${group.id} ${date} ${slotId}`} group={group} date={date} slotId={slotId}>
+      {home ? <StaffScreen title={group.name} {...frame} /> : <ClassScreen group={group} tab="attendance" {...frame} />}
+    </RegisterProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixed: { gap: 6, paddingBottom: space.xs },
+  fill: { flexGrow: 1, flexBasis: 300 },
+  buttons: { padding: space.md, paddingTop: space.xs },
+});

@@ -1,0 +1,133 @@
+import type { Reason, RegisterChild, Status } from '@rollbook/core/attendance/schema';
+import { namesakesIn, sortedByName } from '@rollbook/core/children/names';
+import type { LocalDate } from '@rollbook/core/shared/dates';
+import type { Formats } from '@rollbook/core/shared/format';
+import memoizeOne from 'memoize-one';
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import type { View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { Snapshot } from '../sync/engine/engine';
+import type { NotSaved } from '../sync/engine/notices';
+import type { RegisterView } from '../sync/engine/view';
+import { useEngine } from '../sync/store';
+import { sheetOf, type Sheet } from './sheet';
+
+export type Filter = 'all' | 'notMarked' | Status;
+
+/** What the person has chosen or just done on this screen. The register itself is never copied in here. */
+interface Choices {
+  /** Null follows today over midnight. */
+  chosenDate: LocalDate | null;
+  chosenSlotId: string | null;
+  /** Null while the search box is put away. */
+  search: string | null;
+  filter: Filter;
+  /** The row to scroll into view. It is a new object at each call. */
+  revealed: { childId: string } | null;
+  /** The last mark tapped, until it is on disk. Its button answers at once; "Pending" waits for the disk. */
+  tapped: { key: string; status: Status | null } | null;
+  /** The fill that Undo takes back. */
+  fill: { id: string; date: LocalDate; slotId: string | null } | null;
+  /** Set while the dialog for a phoned request is open. */
+  phoned: { childId?: string; reason?: Reason } | null;
+}
+
+export const createChoices = (start: Pick<Choices, 'chosenDate' | 'chosenSlotId'>) =>
+  createStore<Choices>(() => ({
+    ...start,
+    search: null,
+    filter: 'all',
+    fill: null,
+    phoned: null,
+    tapped: null,
+    revealed: null,
+  }));
+
+interface Surroundings {
+  classId: string;
+  today: LocalDate;
+  formats: Formats;
+  timetable: boolean;
+}
+
+const NONE: never[] = [];
+
+/** One register screen: its choices, and the sheet that follows from them and from the engine's snapshot. */
+export function createRegisterStore(
+  choices: StoreApi<Choices>,
+  views: Map<string, View>,
+  { classId, today, formats, timetable }: Surroundings,
+) {
+  let last: Sheet | undefined;
+  const listOf = memoizeOne((children: RegisterChild[]) => ({
+    sorted: sortedByName(children, formats),
+    namesakes: namesakesIn(children),
+  }));
+  const registerIn = memoizeOne((snapshot: Snapshot | undefined, date: LocalDate) =>
+    snapshot?.view(classId, { from: date, to: date }),
+  );
+  const sheetFor = memoizeOne(
+    (register: RegisterView | undefined, notSaved: NotSaved[], date: LocalDate, chosenSlotId: string | null) => {
+      const setting = { date, today, chosenSlotId, timetable, notSaved, ...listOf(register?.children ?? NONE) };
+      return (last = sheetOf(register, setting, last));
+    },
+  );
+  const register = () => registerIn(useEngine.getState().snapshot, choices.getState().chosenDate ?? today);
+  function sheet() {
+    const { chosenDate, chosenSlotId } = choices.getState();
+    const notSaved = useEngine.getState().snapshot?.notices.notSaved ?? NONE;
+    return sheetFor(register(), notSaved, chosenDate ?? today, chosenSlotId);
+  }
+
+  return {
+    ...choices,
+    classId,
+    /** The mounted rows, to focus and to scroll to. */
+    views,
+    register,
+    sheet,
+    /** Calls the listener whenever the sheet may have changed. */
+    subscribeToSheet(listener: () => void) {
+      const subscriptions = [useEngine.subscribe(listener), choices.subscribe(listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    goTo: (date: LocalDate, chosenSlotId: string | null = null) =>
+      choices.setState({ chosenDate: date === today ? null : date, chosenSlotId }),
+    reveal: (childId: string) => choices.setState({ revealed: { childId } }),
+    showEveryone: () => choices.setState({ search: null, filter: 'all' }),
+  };
+}
+
+export type RegisterStore = ReturnType<typeof createRegisterStore>;
+
+export const RegisterContext = createContext<RegisterStore | null>(null);
+
+export function useRegisterStore(): RegisterStore {
+  const store = use(RegisterContext);
+  if (!store) throw new Error('This part belongs inside a RegisterProvider');
+  return store;
+}
+
+/** Each part subscribes to its own slice, so that a tap renders only its row and the totals. */
+export function useSheet<Slice>(select: (sheet: Sheet) => Slice): Slice {
+  const store = useRegisterStore();
+  return useSyncExternalStore(store.subscribeToSheet, () => select(store.sheet()));
+}
+
+export const useChoices = <Slice>(select: (choices: Choices) => Slice): Slice => useStore(useRegisterStore(), select);
+
+export const useIsFuture = () => useSheet((sheet) => sheet.date > sheet.today);
+
+/** Who matched when the filter or the day was chosen. They stay listed when marked, so that rows hold still. */
+export function useMatched(): ReadonlySet<string> | null {
+  const store = useRegisterStore();
+  const filter = useChoices((choices) => choices.filter);
+  const day = useSheet(({ date, slotId, loaded }) => loaded && `${date} ${slotId}`);
+  return useMemo(() => {
+    if (filter === 'all' || !day) return null;
+    const matching = Object.values(store.sheet().rows).filter(
+      (row) => (row.standing?.status ?? 'notMarked') === filter,
+    );
+    return new Set(matching.map((row) => row.child.id));
+  }, [store, filter, day]);
+}

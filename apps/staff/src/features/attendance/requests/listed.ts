@@ -1,0 +1,27 @@
+import type { AbsenceRequest } from '@rollbook/core/attendance/schema';
+import { fullName } from '@rollbook/core/children/names';
+import type { RegisterView } from '../sync/hooks';
+
+export interface Listed {
+  request: AbsenceRequest;
+  childName: string;
+  pending: boolean;
+  classId: string;
+}
+
+/** The requests of some classes, soonest first. One that spans a child's move is in two registers, and listed once. */
+export function listRequests(registers: readonly RegisterView[]): Listed[] {
+  const byId = new Map<string, Listed>();
+  for (const { classId, children, requests, pending } of registers) {
+    const names = new Map(children.map((child) => [child.id, fullName(child)]));
+    for (const request of requests) {
+      const childName = names.get(request.childId) ?? '';
+      byId.set(request.id, { request, childName, classId, pending: pending.has(request.id) });
+    }
+  }
+  const key = ({ request }: Listed) => `${request.from} ${request.createdAt} ${request.id}`;
+  return [...byId.values()].sort((a, b) => (key(a) < key(b) ? -1 : 1));
+}
+
+export const isWaiting = ({ request }: Listed, justDecided: readonly string[]) =>
+  request.approval === 'requested' || justDecided.includes(request.id);

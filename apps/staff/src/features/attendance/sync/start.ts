@@ -1,0 +1,54 @@
+import type { Workspace } from '@rollbook/core/accounts/schema';
+import { attendanceApi } from '@rollbook/core/attendance/api';
+import { onEvent } from '@/src/services/events';
+import { request } from '@/src/services/http';
+import { onOtherTabWrite } from '@/src/services/other-tabs';
+import { device } from '@/src/services/queue/this-device';
+import { useSession } from '@/src/state/session';
+import { createEngine } from './engine/engine';
+import type { Transport } from './engine/transport';
+import { announceChange, setEngine, useEngine } from './store';
+
+const transport: Transport = {
+  sendEdit: (body) => request(attendanceApi.edit, { body }),
+  readRegister: (classId, { from, to }) =>
+    request(attendanceApi.register, { params: { classId }, query: { from, to } }),
+};
+
+const classesOf = ({ classes, locations }: Workspace) =>
+  classes.map((each) => ({
+    ...each,
+    timeZone: locations.find((location) => location.id === each.locationId)?.timeZone ?? 'UTC',
+  }));
+
+/** Runs offline sync for the signed-in member. Returns a function that stops it. */
+export function startSync(userId: string): () => void {
+  const engine = createEngine({ device, transport, userId, onChange: announceChange });
+  setEngine(engine);
+  let workspace: Workspace | undefined;
+
+  const subscriptions = [
+    useSession.subscribe(followSession),
+    onEvent('attendance.changed', ({ classId, version }) => engine.hint(classId, version)),
+    onEvent('resumed', engine.resume),
+    onOtherTabWrite((key) => void engine.storageChanged(key).catch(() => undefined)),
+  ];
+
+  function stop(wipeCache: boolean) {
+    subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    engine.stop({ wipeCache }).catch(() => undefined);
+    if (useEngine.getState().engine === engine) setEngine(undefined);
+  }
+
+  // It stops in the same tick as the session ends, before React unmounts anything or the next user gets a token.
+  function followSession() {
+    const { profile } = useSession.getState();
+    if (profile?.user.id !== userId || !profile.workspace) return stop(true);
+    if (profile.workspace === workspace) return;
+    workspace = profile.workspace;
+    void engine.setClasses(classesOf(workspace));
+  }
+
+  followSession();
+  return () => stop(false);
+}

@@ -1,0 +1,58 @@
+import { valueOf } from '@rollbook/core/attendance/edits';
+import type { MarkValue } from '@rollbook/core/attendance/schema';
+import { unique } from '@rollbook/core/shared/collections';
+import { useFormats, useT } from '@/src/locales/language';
+import { useLocation, useWorkspace } from '@/src/state/workspace';
+import type { Entry } from './engine/entry';
+
+const MOST_NAMES = 3;
+
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+/** Puts a queued edit into words. With a `childId`, only that child's part of it. */
+export function useWording() {
+  const t = useT('sync');
+  const shared = useT('common');
+  const word = useT('attendanceWords');
+  const formats = useFormats();
+  const { classes } = useWorkspace();
+  const { timeZone } = useLocation();
+
+  const value = ({ status, reason, note }: MarkValue) =>
+    dotted(word(status ?? 'notMarked'), reason && word(reason), note);
+
+  return {
+    value,
+    time: (at: string) => formats.instant(at, 'dateTime', timeZone),
+
+    who({ children }: Entry, childId?: string | null) {
+      const names = children.filter((child) => !childId || child.id === childId).map((child) => child.name);
+      const listed = names.length > 0 && names.length <= MOST_NAMES && names.every(Boolean);
+      return listed ? names.join(', ') : t('children', { count: Math.max(1, names.length) });
+    },
+
+    when: ({ edit, days, classId }: Entry) =>
+      dotted(
+        days && formats.range(days),
+        classes.find((each) => each.id === classId)?.name,
+        edit.kind !== 'decide' && edit.slotId && t('lesson'),
+      ),
+
+    what({ edit }: Entry, childId?: string | null): string {
+      switch (edit.kind) {
+        case 'mark': {
+          const marks = edit.marks.filter((mark) => !childId || mark.childId === childId);
+          return unique(marks.map((mark) => value(valueOf(mark)))).join(', ');
+        }
+        case 'fill':
+          return word('present');
+        case 'undoFill':
+          return dotted(shared('undo'), word('notMarked'));
+        case 'wentHome':
+          return edit.wentHome ? word('wentHome') : t('stillHere');
+        case 'decide':
+          return t('request', { value: word(edit.approval) });
+      }
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { institutionApi } from '@rollbook/core/institution/api';
+import { useLanguage } from '@/src/locales/language';
+import { useApi } from '@/src/services/queries';
+
+/** Time zones and countries come from the server: Hermes cannot list or name them. */
+export const useAtlas = () =>
+  useApi(institutionApi.places, { query: { language: useLanguage() } }, { staleTime: Infinity });

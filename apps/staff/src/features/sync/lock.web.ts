@@ -1,4 +1,0 @@
-import type { Device } from './queue/device';
-
-/** The browser frees a Web Lock when its tab closes or crashes. */
-export const lock: Device['lock'] = async (name, work) => await navigator.locks.request(name, work);
