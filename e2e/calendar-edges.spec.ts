@@ -1,7 +1,6 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import { expect } from 'vitest';
 import { markPresent, openRegister, row } from './register-page';
-import { shown, signIn, test } from './support';
+import { expect, shown, signIn, test } from './support';
 
 /** Marks the first child, and gives the dates on which the server then holds a record. */
 async function markFirstChild(page, { manager, bees, children }, period) {

@@ -33,6 +33,7 @@ export async function startProduct(settings = {}, startsAt = WEDNESDAY_MORNING) 
   const { url } = running;
   return {
     url,
+    env,
     offset,
     dataDir: DATA_DIR,
     output: () => running.output(),

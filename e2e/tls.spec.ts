@@ -40,7 +40,12 @@ async function startProxy(upstream: () => URL) {
 
 /** The first manager joins by the operator's link, and her session and her socket work. */
 async function useSecurely(page, url, product, settings) {
-  const { output } = await rollbook(['link'], { ...settings, DATA_DIR: product.dataDir, PUBLIC_URL: url });
+  const { output } = await rollbook(['link'], {
+    ...settings,
+    ...product.env,
+    DATA_DIR: product.dataDir,
+    PUBLIC_URL: url,
+  });
   const link = /https:\S+/.exec(output)[0];
   const heard = new Promise((resolve) =>
     page.on('websocket', (socket) => socket.on('framereceived', () => resolve(socket.url()))),

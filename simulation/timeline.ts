@@ -1,7 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 
-export type Timeline = ReturnType<typeof createTimeline>;
-
 /** Seeded chance and virtual time. Between two events every promise that can settle does. */
 export function createTimeline(seed: number) {
   const events: { at: number; run?: () => unknown }[] = [];

@@ -3,8 +3,13 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
 
-// Metro shakes no trees, so what is large and never runs is cut out here.
+// Metro shakes no trees, so what is large and never runs is cut out here. The parts of zod alone are 50 kB of the
+// first load, whose budget is 700 kB.
 const UNUSED = [
+  // Error texts for fifty languages. Ours are fault codes.
+  { importer: /[\\/]zod[\\/]/, name: /locales\/index\.c?js$/ },
+  // `z.compile`, `z.serialize`, `z.deserialize` and `z.fromJSONSchema`.
+  { importer: /[\\/]zod[\\/]/, name: /\/(compile|serialize|deserialize|from-json-schema)\.c?js$/ },
   // `Trans` and `IcuTrans`, with their HTML parser.
   { importer: /[\\/]react-i18next[\\/]/, name: /^\.\/(Icu)?Trans(WithoutContext)?\.js$/ },
   // Only `SvgUri` needs it, to read a base64 address.

@@ -35,7 +35,7 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
 
   const everyone = [...current, ...later, ...left].map((row) => row.child);
   const who = everyone.filter((child) => chosen?.includes(child.id));
-  const haveLeft = who.length > 0 && who.every((child) => 'lastDay' in child);
+  const haveLeft = who.length > 0 && who.every((child) => left.some((row) => row.child === child));
   const mayAdd = isManager && !group.archived;
   const isEmpty = current.length + later.length === 0;
   const addButton = (

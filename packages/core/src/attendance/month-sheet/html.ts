@@ -47,9 +47,8 @@ export function sheetHtml(sheet: MonthSheet, { title, place, asOf }: SheetHeadin
     const born = namesakes.has(child.id) && html`<small>${formats.date(child.birthDate)}</small>`;
     const cells = sheet.days.map((day) => {
       const kind = day.kinds.get(child.id);
-      return html`<td class="${look(day)}">
-        ${kind ? kindCode(kind, language) : kind === undefined && !day.closed && '–'}
-      </td>`;
+      const code = kind ? kindCode(kind, language) : kind === undefined && !day.closed && '–';
+      return html`<td class="${look(day)}">${code}</td>`;
     });
     return html`<tr>
       <th class="name">${fullName(child)}${born}</th>
