@@ -89,6 +89,7 @@ it("erases a child with what was for him alone, and keeps his sister and her mot
   await expectErased(words, () => manager.call(deletionApi.recordForChild, { params: { id: child.id } }));
   const after = await rows();
   expect([after.postChildren, after.albumChildren]).toMatchObject([[{ childId: sister.id }], [{ childId: sister.id }]]);
+  // The records are the other two children's marks, and a requested day of one of them.
   expect([after.albums.length, after.grades.length, after.attendanceRecords.length, after.billingPlans.length]).toEqual(
     [1, 1, 2, 1],
   );

@@ -102,7 +102,7 @@ export const recordsMigration: Migration = async (db) => {
     .execute();
   await copyRecords.execute(db);
   await index(db, 'attendanceRecords', ['classId', 'inLesson', 'counted', 'date']).execute();
-  await index(db, 'attendanceRecords', ['classId', 'date', 'approval', 'requestId'])
+  await index(db, 'attendanceRecords', ['classId', 'requestId', 'date', 'approval'])
     .where('requestId', 'is not', null)
     .execute();
   await index(db, 'attendanceRecords', ['userId']).where('userId', 'is not', null).execute();

@@ -60,7 +60,9 @@ const recordedRequestIds = (db: Scope) =>
   db
     .from('attendanceRecords')
     .select(sql<string>`"requestId"`.as('id'))
-    .where('requestId', 'is not', null);
+
+    // As a range, this makes both engines choose the small index of requested days.
+    .where('requestId', '>', sql.lit(''));
 
 /** The ids of the requests that belong to any of these classes, for all children or for one. */
 export function requestIdsOfClasses(db: Scope, classIds: Expression<{ id: string }>, childId?: string) {
