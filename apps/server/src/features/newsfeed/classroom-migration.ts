@@ -1,0 +1,3 @@
+import type { Migration } from '#platform/database/migrations';
+
+export const classroomMigration: Migration = () => Promise.resolve();
