@@ -14,7 +14,7 @@ function useField<Values extends FieldValues, Name extends Path<Values>>({ form,
   const faultText = useFaultText();
   const { field, fieldState } = useController({ control: form.control, name });
   const code = fieldState.error?.message;
-  return { ...field, error: code && faultText({ code, values: form.faultValues }) };
+  return { ...field, code, error: code && faultText({ code, values: form.faultValues }) };
 }
 
 interface Control<Value> {
@@ -38,7 +38,9 @@ export function FormText<Values extends FieldValues>({
   name,
   ...rest
 }: Bound<Values, Path<Values>> & TextFieldProps) {
-  const { value, onChange, onBlur, ref, error } = useField({ form, name });
+  const faultText = useFaultText();
+  const { value, onChange, onBlur, ref, error, code } = useField({ form, name });
+  const theirs = code === 'changedMeanwhile' && form.theirs[name];
   const onSubmitEditing = rest.multiline ? undefined : form.submit;
   return (
     <TextField
@@ -47,7 +49,7 @@ export function FormText<Values extends FieldValues>({
       onChangeText={onChange}
       onBlur={onBlur}
       onSubmitEditing={onSubmitEditing}
-      error={error}
+      error={theirs ? faultText({ code: 'changedMeanwhileTo', values: { theirs } }) : error}
       {...rest}
     />
   );

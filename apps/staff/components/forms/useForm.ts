@@ -10,6 +10,7 @@ import {
 import type * as z from 'zod';
 import { ApiError } from '@/src/services/api-error';
 import type { Values as FaultValues } from '@rollbook/core/locales/translator';
+import { clashSchema, type Seen } from '@rollbook/core/shared/merge-edit';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
   submit: () => void;
@@ -18,6 +19,8 @@ export interface Form<Values extends FieldValues> extends UseFormReturn<Values, 
   failure: unknown;
   /** What the server sent to fill in the texts of its field errors, such as a limit. */
   faultValues: FaultValues | undefined;
+  /** What somebody else stored meanwhile, by the path of each field that clashed. */
+  theirs: Record<string, unknown>;
   /** True while closing would lose typed text. */
   isUnsaved: () => boolean;
 }
@@ -26,8 +29,11 @@ interface Options<Values extends FieldValues, Parsed> {
   /** The endpoint's own schema, so that the form and the server agree. */
   schema: z.ZodType<Parsed, Values>;
   defaults: NoInfer<DefaultValues<Values>>;
-  /** May close the form or navigate when it has saved. What it throws is shown, by field where the server names one. */
-  onSubmit: (values: Parsed) => Promise<unknown>;
+  /**
+   * May close the form or navigate when it has saved. What it throws is shown, by field where the server names one.
+   * An edit sends `seen` along, so that the server overwrites only what the person changed (see `mergeEdit`).
+   */
+  onSubmit: (values: Parsed, seen: Seen) => Promise<unknown>;
 }
 
 export function useForm<Values extends FieldValues, Parsed>({
@@ -38,22 +44,33 @@ export function useForm<Values extends FieldValues, Parsed>({
   const form = useHookForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues: defaults });
   const [failure, setFailure] = useState<unknown>();
   const [faultValues, setFaultValues] = useState<FaultValues>();
+  const [clash, setClash] = useState<z.output<typeof clashSchema>>();
   const saving = useRef(false);
   const { isDirty, isSubmitting } = form.formState;
+
+  /** The values that the person started from, in the format that is sent. Null stands for those that JSON would drop. */
+  function seenValues(): Seen {
+    const shown = form.formState.defaultValues;
+    const parsed = schema.safeParse(shown).data ?? shown ?? {};
+    return JSON.parse(JSON.stringify(parsed, (_, value: unknown) => value ?? null)) as Seen;
+  }
 
   async function save(values: Parsed) {
     if (saving.current) return;
     saving.current = true;
     setFailure(undefined);
     try {
-      await onSubmit(values);
+      await onSubmit(values, clash?.seen ?? seenValues());
+      setClash(undefined);
       form.reset(form.getValues());
     } catch (error) {
+      const met = error instanceof ApiError && clashSchema.safeParse(error.body).data;
+      if (met) setClash(met);
       const fields = Object.entries((error instanceof ApiError && error.fields) || {});
       const shown = fields.filter(([path]) => form.getValues(path as Path<Values>) !== undefined);
       for (const [path, code] of shown) form.setError(path as Path<Values>, { message: code });
       setFaultValues(error instanceof ApiError ? error.values : undefined);
-      setFailure(shown.length > 0 ? 'invalid' : error);
+      setFailure(shown.length > 0 && !met ? 'invalid' : error);
     } finally {
       saving.current = false;
     }
@@ -65,6 +82,7 @@ export function useForm<Values extends FieldValues, Parsed>({
     busy: isSubmitting,
     failure,
     faultValues,
+    theirs: clash?.theirs ?? {},
     isUnsaved: () => isDirty && !saving.current,
   };
 }
