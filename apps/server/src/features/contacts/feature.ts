@@ -6,9 +6,12 @@ import { route } from '#platform/http/route';
 import { contactErasure } from './erasure';
 import { inviteParents } from './invites';
 import { linkStateOf, newLink, PARENTS_PER_QUERY, replaceLinks, requireParent } from './links';
+import { changeSettings } from './settings';
+import { expiredLinksJob } from './unscoped';
 
 export const contacts: Feature = {
   erasure: contactErasure,
+  jobs: [expiredLinksJob],
   routes: [
     route(contactsApi.link, async ({ app, db, caller, params }) => {
       const { id } = await requireParent(db, params.id);
@@ -22,6 +25,7 @@ export const contacts: Feature = {
     route(contactsApi.revokeLink, async ({ db, params }) => {
       const { id } = await requireParent(db, params.id);
       await replaceLinks(db, [{ id, hash: null }], null);
+      await changeSettings(db, id, { revoked: 1 });
     }),
 
     route(contactsApi.invite, async ({ app, db, body }) => {

@@ -1,3 +1,45 @@
-import type { Migration } from '#platform/database/migrations';
+import { sql, type Generated } from 'kysely';
+import { index, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
+import type { Flag, Owned } from '#platform/database/tables';
 
-export const parentLinksMigration: Migration = () => Promise.resolve();
+declare module '#platform/database/tables' {
+  interface Tables {
+    /** A parent's links beside the main one in `parents`. One in a mail expires, and one on a slip has a maker. */
+    parentLinks: Owned & { hash: string; parentId: string; makerId: string | null; expiresAt: string | null };
+    /** A parent without a row has the defaults. */
+    parentSettings: Owned & {
+      parentId: string;
+      /** A manager revoked the parent's links, so no mail carries one until a manager gives out another. */
+      revoked: Generated<Flag>;
+      dailyMail: Generated<Flag>;
+      /** When the parent last looked at the news and at the albums. */
+      newsSeenAt: string | null;
+      albumsSeenAt: string | null;
+    };
+  }
+}
+
+export const parentLinksMigration: Migration = async (db) => {
+  await ownedTable(db, 'parentLinks')
+    .addColumn('hash', 'text', primary)
+    .addColumn('parentId', 'text', partOf('parents'))
+    .addColumn('makerId', 'text', (column) => column.references('members.id').onDelete('cascade'))
+    .addColumn('expiresAt', 'text')
+    .execute();
+  await index(db, 'parentLinks', ['parentId', 'expiresAt']).execute();
+  await index(db, 'parentLinks', ['makerId']).where('makerId', 'is not', null).execute();
+  await index(db, 'parentLinks', ['expiresAt']).execute();
+
+  await ownedTable(db, 'parentSettings')
+    .addColumn('parentId', 'text', (column) => partOf('parents')(column).primaryKey())
+    .addColumn('revoked', 'integer', (column) => required(column).defaultTo(0))
+    .addColumn('dailyMail', 'integer', (column) => required(column).defaultTo(1))
+    .addColumn('newsSeenAt', 'text')
+    .addColumn('albumsSeenAt', 'text')
+    .execute();
+  // A parent who has used a link and has none now had it taken away, and mail must not hand it back.
+  await sql`insert into "parentSettings" ("institutionId", "parentId", "revoked")
+    select "institutionId", "id", 1 from "parents" where "linkHash" is null and "inviteStatus" = 'accepted'`.execute(
+    db,
+  );
+};

@@ -79,14 +79,31 @@ export const findAccount = async (db: Connection, token: string, now: Date) =>
 
 export const findAccountOfSession = async (db: Connection, id: string) => toAccount(await bySession(db, { id }));
 
-/** The first use of a parent's link accepts the invitation. */
-export async function findParent(db: Connection, token: string): Promise<ParentCaller | undefined> {
-  const row = await db.unscoped
+const byParentLink = prepared((db, args: { hash: string; now: string }) =>
+  db.unscoped
     .selectFrom('parents')
     .innerJoin('institutions', 'institutions.id', 'parents.institutionId')
     .select(['parents.id', 'parents.name', 'language', 'institutionId', 'inviteStatus', 'enabledModules'])
-    .where('linkHash', '=', hashOf(token))
-    .executeTakeFirst();
+    .where(
+      'parents.id',
+      'in',
+      db.unscoped
+        .selectFrom('parents as main')
+        .select('main.id')
+        .where('main.linkHash', '=', args.hash)
+        .unionAll(
+          db.unscoped
+            .selectFrom('parentLinks')
+            .select('parentId as id')
+            .where('hash', '=', args.hash)
+            .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', args.now)),
+        ),
+    ),
+);
+
+/** The parent behind any link that works. The first use of one accepts the invitation. */
+export async function findParent(db: Connection, token: string, now = new Date()): Promise<ParentCaller | undefined> {
+  const [row] = await byParentLink(db, { hash: hashOf(token), now: now.toISOString() });
   if (!row) return undefined;
   if (row.inviteStatus === 'pending') {
     await db.unscoped.updateTable('parents').set({ inviteStatus: 'accepted' }).where('id', '=', row.id).execute();

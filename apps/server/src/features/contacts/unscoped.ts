@@ -1,0 +1,9 @@
+import type { Job } from '#platform/jobs';
+
+export const expiredLinksJob: Job = {
+  name: 'expiredParentLinks',
+  schedule: '17 * * * *',
+  async run({ database, clock }) {
+    await database.unscoped.deleteFrom('parentLinks').where('expiresAt', '<=', clock().toISOString()).execute();
+  },
+};
