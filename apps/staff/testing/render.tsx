@@ -13,7 +13,7 @@ import { useSession } from '@/src/state/session';
 import { WorkspaceContext } from '@/src/state/workspace';
 import { startStandIn, type StandIn } from './stand-in';
 
-const focusedScreen: any = { isFocused: () => true, addListener: () => () => undefined };
+const focusedScreen: any = { isFocused: () => true, addListener: () => () => undefined, setParams: () => undefined };
 
 function SignedIn({ children }) {
   const { user, workspace } = useSession((state) => state.profile);

@@ -14,7 +14,7 @@ export function Chip({ label, icon, style, ...rest }: Props) {
   const ink = rest.selected ? 'brightGold' : 'navy';
   return (
     <Touch {...rest} style={[styles.chip, rest.selected && styles.selected, style]}>
-      <Text color={ink} numberOfLines={1} style={styles.label}>
+      <Text variant="strong" color={ink} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {icon && <Icon icon={icon} size={18} color={ink} />}

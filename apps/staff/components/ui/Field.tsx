@@ -16,7 +16,7 @@ export interface FieldProps {
 export function Field({ label, hideLabel, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
-      {!hideLabel && <Text color="navy">{label}</Text>}
+      {!hideLabel && <Text variant="strong">{label}</Text>}
       {children}
       {error ? (
         <Text role="alert" color="error">
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     borderColor: colors.bronze,
     backgroundColor: colors.white,
   },
-  input: { ...font(500), flex: 1, minWidth: 0, fontSize: 16, color: colors.typed },
+  input: { ...font(400), flex: 1, minWidth: 0, fontSize: 16, color: colors.typed },
   multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
   invalid: { borderColor: colors.error },
 });

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useWide } from '@/components/layout/Flex';
 import { useContentStyle } from '@/components/layout/Screen';
 import { space } from '@/src/theme/tokens';
 import { LoadState, Spinner, type Loadable } from './Loaded';
+import { Table, type TableProps } from './Table';
 
 interface Props<Item> {
   query: Loadable<Item[]> & { hasNextPage: boolean; fetchNextPage: () => unknown };
@@ -10,7 +12,12 @@ interface Props<Item> {
   empty: ReactElement;
   header?: ReactNode;
   narrow?: boolean;
+  /** On a wide screen the items are this table, and `renderItem` is not used. */
+  table?: Omit<TableProps<Item>, 'items'>;
 }
+
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
+  contentOffset.y + 2 * layoutMeasurement.height >= contentSize.height;
 
 /** A `usePagedApi` list with all its states, as the body of a `Screen` with `scroll={false}`. */
 export function PagedList<Item extends { id: string | number }>({
@@ -19,22 +26,27 @@ export function PagedList<Item extends { id: string | number }>({
   empty,
   header,
   narrow,
+  table,
 }: Props<Item>) {
+  const wide = useWide();
+  const asTable = wide && table && query.data?.length ? <Table {...table} items={query.data} /> : null;
+  const fetchMore = () => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage();
   return (
     <FlatList
-      data={query.data}
+      data={asTable ? [] : query.data}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => renderItem(item)}
       contentContainerStyle={useContentStyle(narrow)}
       keyboardShouldPersistTaps="handled"
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      onEndReached={asTable ? undefined : fetchMore}
+      onScroll={asTable ? ({ nativeEvent }) => isNearEnd(nativeEvent) && fetchMore() : undefined}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
           <LoadState query={query} />
         </View>
       }
-      ListEmptyComponent={query.data ? empty : null}
+      ListEmptyComponent={asTable ?? (query.data ? empty : null)}
       ListFooterComponent={query.hasNextPage && !query.error ? <Spinner /> : null}
     />
   );

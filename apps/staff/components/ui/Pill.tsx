@@ -8,7 +8,7 @@ export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: 
   return (
     <View style={[styles.pill, { backgroundColor: colors[tint] }]}>
       {icon && <Icon icon={icon} size={14} color={ink} />}
-      <Text variant="small" color={ink} style={styles.label}>
+      <Text variant="tag" color={ink} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -20,7 +20,7 @@ export function StatTile({ value, label, icon, color = 'bronze', navy }: Props) 
       <Text variant={String(value).length > 7 ? 'heading' : 'figure'} color={navy ? 'white' : 'navy'} center>
         {value}
       </Text>
-      <Text color={navy ? 'brightGold' : 'navy'} center>
+      <Text variant="strong" color={navy ? 'brightGold' : 'navy'} center>
         {label}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { dimming } from './dimming';
+import { shieldSpot } from './tap-shield';
 import type { TouchProps } from './Touch';
 
 document.head.appendChild(document.createElement('style')).textContent =
@@ -11,6 +12,7 @@ export function Touch({ style, selected, disabled, onPress, ...rest }: TouchProp
     'aria-pressed': selected,
     onClick(event: MouseEvent) {
       event.stopPropagation();
+      shieldSpot(event);
       onPress();
     },
   };

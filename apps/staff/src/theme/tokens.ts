@@ -30,15 +30,20 @@ export const sizes = {
 
 export const shadows = { card: '0 4px 8px rgba(0,0,0,0.08)', raised: '0 8px 12px rgba(0,0,0,0.12)' } as const;
 
-export type Weight = 500 | 700 | 900;
+export type Weight = 400 | 700 | 900;
 
 export const typeScale = {
   figure: { size: 30, line: 36, weight: 900, color: 'navy' },
-  title: { size: 22, line: 27, weight: 900, color: 'navy' },
-  heading: { size: 18, line: 23, weight: 900, color: 'navy' },
-  row: { size: 16, line: 20, weight: 900, color: 'navy' },
-  body: { size: 14, line: 19, weight: 700, color: 'secondary' },
-  long: { size: 15, line: 22, weight: 500, color: 'typed' },
-  small: { size: 12.5, line: 16, weight: 700, color: 'secondary' },
+  title: { size: 22, line: 29, weight: 900, color: 'navy' },
+  heading: { size: 18, line: 24, weight: 900, color: 'navy' },
+  row: { size: 16, line: 20, weight: 700, color: 'navy' },
+  /** Chips, toggles, field labels and the words of a line that must stand out. */
+  strong: { size: 14, line: 19, weight: 700, color: 'navy' },
+  body: { size: 15, line: 20, weight: 400, color: 'secondary' },
+  long: { size: 15, line: 22, weight: 400, color: 'typed' },
+  /** A row's second line. */
+  small: { size: 13, line: 17, weight: 400, color: 'secondary' },
+  /** Pills, counts, tab labels and column headings. */
+  tag: { size: 12.5, line: 16, weight: 700, color: 'secondary' },
   label: { size: 11, line: 15, weight: 900, color: 'bronze' },
 } as const satisfies Record<string, { size: number; line: number; weight: Weight; color: ColorName }>;

@@ -27,7 +27,7 @@ function TabBar() {
         return (
           <Touch key={tab.href} selected={tab === current} onPress={() => router.navigate(tab.href)} style={styles.tab}>
             <Icon icon={tab.icon} color={ink} />
-            <Text variant="small" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="tag" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(tab.label)}
             </Text>
           </Touch>
