@@ -1,9 +1,12 @@
 import '@rollbook/core/locales/load-all';
+import { features } from '#features/index';
+import type { App } from '#platform/app';
 import { keepBackup } from '#platform/backup/automatic';
 import { OperatorError, type Config } from '#platform/config';
 import { openDatabase } from '#platform/database/database';
 import { lockSchema, migrate, missingMigrations } from '#platform/database/migrate';
 import { openFileStore } from '#platform/files/store';
+import type { createHttp } from '#platform/http/transport';
 import { migrations } from './migrations';
 
 /** Opens the database and the files as they are. `applied` is empty for a new installation. */
@@ -34,4 +37,15 @@ export async function openUpgraded(config: Config, now: Date) {
     await installation.database.close();
     throw error;
   }
+}
+
+/** Makes an open installation into what features work with, and lets them hear of its changes. */
+export function appOf(
+  installation: Pick<App, 'config' | 'database' | 'files'>,
+  { http, publicUrl }: ReturnType<typeof createHttp>,
+  clock = () => new Date(),
+): App {
+  const app = { ...installation, clock, log: http.log, publicUrl };
+  for (const { on } of features) if (on) app.database.listen(on(app));
+  return app;
 }

@@ -1,5 +1,4 @@
 import { features } from '#features/index';
-import type { App } from '#platform/app';
 import { backupJob } from '#platform/backup/automatic';
 import type { Config } from '#platform/config';
 import { scratchJob } from '#platform/files/store';
@@ -9,7 +8,7 @@ import { serveWebApp } from '#platform/http/web-app';
 import { startJobs } from '#platform/jobs';
 import { mailJob } from '#platform/outbox/mail';
 import { serveRealtime } from '#platform/realtime';
-import { openUpgraded } from './installation';
+import { appOf, openUpgraded } from './installation';
 
 export const routes = [healthRoute, ...features.flatMap((feature) => feature.routes ?? [])];
 export const jobs = [mailJob, backupJob, scratchJob, ...features.flatMap((feature) => feature.jobs ?? [])];
@@ -21,9 +20,9 @@ export type Server = Awaited<ReturnType<typeof createServer>>;
 
 /** Opens and migrates the database, and builds the HTTP server. Nothing listens or runs until `start`. */
 export async function createServer(config: Config, clock = () => new Date()) {
-  const { http, publicUrl } = createHttp(config);
-  const app: App = { ...(await openUpgraded(config, clock())), clock, log: http.log, publicUrl };
-  for (const { on } of features) if (on) app.database.listen(on(app));
+  const transport = createHttp(config);
+  const { http } = transport;
+  const app = appOf(await openUpgraded(config, clock()), transport, clock);
 
   await http.register((api) => serveApi(api, app, routes), { prefix: '/api' });
   await http.register((api) => serveRealtime(api, app), { prefix: '/api' });

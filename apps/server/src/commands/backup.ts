@@ -8,7 +8,8 @@ import { restoreBackup } from '#platform/backup/restore';
 import { writeBackup } from '#platform/backup/write';
 import { OperatorError, type Config } from '#platform/config';
 import { withScratch } from '#platform/files/store';
-import { openInstallation } from '../installation';
+import { createHttp } from '#platform/http/transport';
+import { appOf, openInstallation } from '../installation';
 import { migrations } from '../migrations';
 
 const contents = ({ tables, files }: Manifest) =>
@@ -67,7 +68,7 @@ export async function restore(config: Config, source: string, { replace = false 
         console.log(
           `The data being replaced is kept in ${await keepBackup(installation, 'before-restore', new Date())}`,
         );
-      const manifest = await restoreBackup(installation, folder, migrations, new Date());
+      const manifest = await restoreBackup(appOf(installation, createHttp(config)), folder, migrations, new Date());
       console.log(`Restored ${contents(manifest)} from the backup of ${manifest.madeAt}`);
     });
   } finally {

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { App } from './app';
+import type {} from './backup/hooks';
 import type { Listeners } from './database/changes';
 import type { Erasure } from './erasure';
 import type { Route } from './http/route';

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { finished } from 'node:stream/promises';
 import { checkLimits, mediaFaults, type Media, type MediaKind } from '@rollbook/core/media/schema';
 import { faults } from '@rollbook/core/shared/faults';
@@ -6,29 +7,33 @@ import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { App } from '#platform/app';
 import { spend, type Limit } from '#platform/rate-limit';
-import { DAY, MINUTE } from '#platform/time';
+import { DAY } from '#platform/time';
 import type { Owner } from './attachments';
 import { storeUpload } from './store';
 
 /** Room for the other fields and the multipart framing. */
 const ENVELOPE = 2 ** 16;
-/** A sender that has gone silent for this long is gone, and its half of a file is removed. */
-const SILENCE = 2 * MINUTE;
 
 const BY_STAFF: Limit = { name: 'uploads', most: 5000, per: DAY };
 const BY_PARENTS: Limit = { name: 'uploads', most: 100, per: DAY };
 
 type Fields = z.ZodType<{ kind: MediaKind }>;
 
-async function* piecesOf(request: FastifyRequest, file: AsyncIterable<Buffer>) {
-  request.raw.setTimeout(SILENCE);
+async function* piecesOf(file: AsyncIterable<Buffer>) {
   try {
     yield* file;
   } catch {
     throw mediaFaults.uploadCutOff();
-  } finally {
-    request.raw.setTimeout(0);
   }
+}
+
+/**
+ * React Native sends a file's name percent-encoded, and browsers send it as it is. A name counts as encoded only if
+ * encoding gives exactly that name, so `100% cotton.pdf` and `50%25 off.pdf` stay as they are.
+ */
+function decodeName(name: string) {
+  const decoded = unescape(name);
+  return encodeURIComponent(decoded) === name ? decoded : name;
 }
 
 async function readAndStore(app: App, owner: Owner, request: FastifyRequest, schema: Fields) {
@@ -41,7 +46,7 @@ async function readAndStore(app: App, owner: Owner, request: FastifyRequest, sch
   const field = part.fields.kind;
   const { kind } = parseInput(schema, { kind: field && 'value' in field ? field.value : undefined });
   checkLimits(kind, Number(request.headers['content-length'] ?? 0) - ENVELOPE);
-  return storeUpload(app, owner, kind, piecesOf(request, part.file), part.filename);
+  return storeUpload(app, owner, kind, piecesOf(part.file), decodeName(part.filename));
 }
 
 /** Stores the `file` of a multipart request. */

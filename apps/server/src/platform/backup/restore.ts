@@ -7,10 +7,11 @@ import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import type { App } from '../app';
 import { lockSchema, migrate, missingMigrations, type Migrations } from '../database/migrate';
-import type { Connection } from '../database/scope';
+import { WriteScope, type Connection, type Transaction } from '../database/scope';
 import { linkOrCopy } from '../files/disk';
 import { withScratch } from '../files/store';
 import { damaged, filesPath, readManifest, tablePath } from './format';
+import type { RestoreNotes } from './hooks';
 import { tablesInOrder } from './tables';
 
 const ROWS_PER_INSERT = 500;
@@ -47,6 +48,24 @@ const raiseClassVersions = ({ unscoped }: Connection, secondsSinceBackup: number
     .set((eb) => ({ version: eb('version', '+', 10_000 + Math.max(0, secondsSinceBackup)) }))
     .execute();
 
+async function scopesOf(db: Transaction) {
+  const institutions = await db.unscoped.selectFrom('institutions').select('id').execute();
+  return institutions.map(({ id }) => new WriteScope(db, id));
+}
+
+/** Asks the features what must outlive the restore. The data of a newer release cannot be read, and so gives nothing. */
+async function takeNotes(db: Transaction, known: Migrations) {
+  const byInstitution = new Map<string, RestoreNotes>();
+  if ((await lockSchema(db)).some((name) => !(name in known))) return byInstitution;
+  await migrate(db, known);
+  for (const scope of await scopesOf(db)) {
+    const notes: RestoreNotes = {};
+    await scope.announce('beforeRestore', { notes });
+    byInstitution.set(scope.institutionId, notes);
+  }
+  return byInstitution;
+}
+
 /** Replaces the installation with a backup's folder. The database changes in one transaction, or not at all. */
 export async function restoreBackup(
   { config, database, files }: Pick<App, 'config' | 'database' | 'files'>,
@@ -60,7 +79,7 @@ export async function restoreBackup(
   if (keys.size !== manifest.files) throw damaged();
 
   await database.transaction(async (db) => {
-    await lockSchema(db);
+    const notes = await takeNotes(db, known);
     for (const table of (await tablesInOrder(db)).reverse())
       await sql`drop table ${sql.table(table)}`.execute(db.unscoped);
     await db.unscoped.deleteFrom('migrations').execute();
@@ -73,6 +92,12 @@ export async function restoreBackup(
     }
     await migrate(db, known);
     await raiseClassVersions(db, Math.round((now.getTime() - Date.parse(manifest.madeAt)) / 1000));
+    for (const scope of await scopesOf(db))
+      await scope.announce('restored', {
+        madeAt: new Date(manifest.madeAt),
+        now,
+        notes: notes.get(scope.institutionId) ?? null,
+      });
     for (const key of keys) {
       await withScratch(config, (path) =>
         linkOrCopy(join(filesPath(folder), key), path).then(() => files.put(key, path)),

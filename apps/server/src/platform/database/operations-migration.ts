@@ -1,3 +1,11 @@
-import type { Migration } from './migrations';
+import { index, type Migration } from './migrations';
 
-export const operationsMigration: Migration = () => Promise.resolve();
+export const operationsMigration: Migration = async (db) => {
+  await db.schema.alterTable('outbox').addColumn('outcome', 'text').execute();
+  await db.schema
+    .alterTable('outbox')
+    .addColumn('priority', 'integer', (column) => column.notNull().defaultTo(1))
+    .execute();
+  await db.schema.dropIndex('outbox_status_channel_dueAt').execute();
+  await index(db, 'outbox', ['status', 'channel', 'priority', 'dueAt']).execute();
+};

@@ -99,6 +99,10 @@ export interface Tables {
     /** JSON. Emptied once the message is sent or given up, as it may hold a link. */
     payload: string | null;
     status: 'queued' | 'sent' | 'failed';
+    /** How it ended, in more detail than `status`. It also reads `unknown` while a sender has the message. */
+    outcome: 'sent' | 'accepted' | 'refused' | 'expired' | 'unknown' | null;
+    /** Lower goes first. */
+    priority: Generated<number>;
     attempts: number;
     dueAt: string;
     createdAt: string;

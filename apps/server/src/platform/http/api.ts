@@ -5,6 +5,8 @@ import { health } from '@rollbook/core/shared/health';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { App } from '../app';
+import { discardBody } from './bodies';
+import { compressAnswers } from './compression';
 import { openApiDocument } from './openapi';
 import { faultFor, route, type Route } from './route';
 
@@ -17,6 +19,7 @@ export const healthRoute = route(health, async ({ app }) => {
 export async function serveApi(server: FastifyInstance, app: App, routes: Route[]) {
   await server.register(cookie, { hook: false });
   await server.register(multipart);
+  await compressAnswers(server);
 
   // Many HTTP clients declare JSON on a request that has no body.
   const parseJson = server.getDefaultJsonParser('error', 'error');
@@ -26,19 +29,21 @@ export async function serveApi(server: FastifyInstance, app: App, routes: Route[
 
   server.all('/*', (_, reply) => reply.code(404).send(faults.notFound().body()));
 
-  for (const { endpoint, handle, echo } of routes) {
+  for (const { endpoint, handle, echo, bodyLimit } of routes) {
     server.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit,
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const answer = await handle({ app, now: app.clock(), request, reply });
         return answer === undefined && !reply.sent ? reply.code(204).send() : answer;
       },
-      errorHandler(error, request, reply) {
+      async errorHandler(error, request, reply) {
+        if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') await discardBody(request);
         const fault = faultFor(error);
         if (fault.status >= 500) app.log.error({ err: error, route: endpoint.path }, 'A request failed');
-        void reply
+        return reply
           .code(fault.status)
           .type('application/json')
           .send({ ...echo?.(request), ...fault.body() });

@@ -34,6 +34,8 @@ export interface Route {
   endpoint: Endpoint;
   /** Fields of the request that every refusal repeats, so that the client can tell which request it answers. */
   echo?: (request: FastifyRequest) => Record<string, unknown>;
+  /** The most bytes of a JSON body, in place of the usual megabyte. */
+  bodyLimit?: number;
   handle: (call: Call) => Promise<unknown>;
 }
 

@@ -7,6 +7,7 @@ import { health } from '@rollbook/core/shared/health';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { isLoopback, OperatorError, type Config } from '../config';
 import { HOUR } from '../time';
+import { LONGEST_REQUEST, watchBody } from './bodies';
 
 function readCertificate({ TLS_CERT, TLS_KEY }: Config) {
   if (!TLS_CERT || !TLS_KEY) return undefined;
@@ -57,9 +58,11 @@ export function createHttp(config: Config): { http: FastifyInstance; publicUrl: 
     trustProxy: trustedProxies(config),
     logger: { level: 'warn', serializers: { err, req: ({ method }) => ({ method }) } },
     forceCloseConnections: 'idle',
+    requestTimeout: LONGEST_REQUEST,
   }) as unknown as FastifyInstance;
 
   http.addHook('onRequest', (request, reply, done) => {
+    watchBody(request);
     reply.header('x-content-type-options', 'nosniff').header('referrer-policy', 'no-referrer');
     if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=31536000');
     // A load balancer's check comes in the clear, and learns nothing.

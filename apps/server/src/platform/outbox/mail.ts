@@ -13,6 +13,8 @@ export interface Mail extends Letter {
   topic: string;
   subjectId: string;
   to: string;
+  /** Goes before all other mail: an emergency or a password reset. */
+  urgent?: boolean;
 }
 
 export const canMail = (app: App): boolean => app.config.SMTP_URL !== undefined;
@@ -20,7 +22,13 @@ export const canMail = (app: App): boolean => app.config.SMTP_URL !== undefined;
 /** Queues mail with the transaction. Without an SMTP server it queues nothing and answers false. */
 export async function queueMail(db: Transaction, app: App, mails: Mail[]): Promise<boolean> {
   if (!canMail(app)) return false;
-  const messages = mails.map(({ topic, subjectId, to, ...payload }) => ({ topic, subjectId, recipient: to, payload }));
+  const messages = mails.map(({ topic, subjectId, to, urgent, ...payload }) => ({
+    topic,
+    subjectId,
+    urgent,
+    recipient: to,
+    payload,
+  }));
   await enqueue(db, app.clock(), 'mail', messages);
   return true;
 }
