@@ -1,123 +1,79 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { CLOSED_UNAUTHORIZED, HEARTBEAT, type RealtimeEvent } from '@rollbook/core/shared/realtime';
+import {
+  CLOSED_TOO_MANY,
+  CLOSED_UNAUTHORIZED,
+  HEARTBEAT,
+  SOCKETS_PER_HOLDER,
+  type RealtimeEvent,
+} from '@rollbook/core/shared/realtime';
 import type { FastifyInstance } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { App } from './app';
-import { findAccount, findAccountOfSession, type Account } from './http/callers';
+import { accessOf, room, type Access } from './realtime-access';
+import { Rooms } from './realtime-rooms';
 
 const CLOSED_TRY_AGAIN = 1013;
-const EVERY_CLASS = '*';
 
 interface Listener {
   socket: WebSocket;
-  sessionId: string;
-  institutionId: string;
-  /** Class ids, or `EVERY_CLASS` for a manager. */
-  channels: string[];
+  access: Access;
   answered: boolean;
   inTurn: LimitFunction;
 }
 
-/** The open sockets of this process, found by institution and class without a walk over all of them. */
-class Rooms {
-  readonly all = new Set<Listener>();
-  private readonly rooms = new Map<string, Set<Listener>>();
+const isOpen = (socket: WebSocket) => socket.readyState === socket.OPEN;
 
-  private keys = ({ institutionId, channels }: Listener) => [
-    institutionId,
-    ...channels.map((each) => `${institutionId} ${each}`),
-  ];
-
-  join(listener: Listener) {
-    this.all.add(listener);
-    for (const key of this.keys(listener)) this.rooms.set(key, (this.rooms.get(key) ?? new Set()).add(listener));
-  }
-
-  leave(listener: Listener) {
-    this.all.delete(listener);
-    for (const key of this.keys(listener)) {
-      const room = this.rooms.get(key);
-      if (room?.delete(listener) && room.size === 0) this.rooms.delete(key);
-    }
-  }
-
-  in(institutionId: string, channel?: string): Listener[] {
-    return [...(this.rooms.get(channel ? `${institutionId} ${channel}` : institutionId) ?? [])];
-  }
-}
-
-/** `GET /realtime?token=<access token>`: a member's socket joins the channels of every class that the member may see. */
+/** `GET /realtime?token=`: a member hears of the classes that the member may see, and a parent of the own family. */
 export async function serveRealtime(server: FastifyInstance, app: App) {
-  const { database } = app;
-  const rooms = new Rooms();
-
-  async function channelsOf(account: Account | undefined) {
-    if (!account?.staff) return undefined;
-    const { role, memberId, institutionId } = account.staff;
-    if (role === 'manager') return [EVERY_CLASS];
-    const taught = await database
-      .read(institutionId)
-      .from('classTeachers')
-      .select('classId')
-      .where('memberId', '=', memberId)
-      .execute();
-    return taught.map((row) => row.classId);
-  }
+  const rooms = new Rooms<Listener>();
+  const seat = (listener: Listener) => rooms.place(listener, [listener.access.own, ...listener.access.shared]);
 
   async function admit(socket: WebSocket, token: unknown) {
-    const account = typeof token === 'string' ? await findAccount(database, token, app.clock()) : undefined;
-    const channels = await channelsOf(account);
-    if (!account?.staff || !channels) return socket.close(CLOSED_UNAUTHORIZED);
-    if (socket.readyState !== socket.OPEN) return;
-    const listener = {
-      socket,
-      channels,
-      sessionId: account.sessionId,
-      institutionId: account.staff.institutionId,
-      answered: true,
-      inTurn: pLimit(1),
-    };
-    rooms.join(listener);
-    socket.on('pong', () => (listener.answered = true)).on('close', () => rooms.leave(listener));
+    const access = typeof token === 'string' ? await accessOf(app, token) : undefined;
+    if (!access) return socket.close(CLOSED_UNAUTHORIZED);
+    if (rooms.in(access.own).length >= SOCKETS_PER_HOLDER) return socket.close(CLOSED_TOO_MANY, 'Too many sockets');
+    if (!isOpen(socket)) return;
+    const listener = { socket, access, answered: true, inTurn: pLimit(1) };
+    seat(listener);
+    socket.on('pong', () => (listener.answered = true)).on('close', () => rooms.remove(listener));
     socket.send(HEARTBEAT.text);
   }
 
   /** Looks the socket's access up again. False when it has none left. */
   async function review(listener: Listener): Promise<boolean> {
-    const account = await findAccountOfSession(database, listener.sessionId);
-    const channels = await channelsOf(account);
-    if (!channels || account?.staff?.institutionId !== listener.institutionId)
-      listener.socket.close(CLOSED_UNAUTHORIZED);
-    if (!channels || listener.socket.readyState !== listener.socket.OPEN) return false;
-    rooms.leave(listener);
-    listener.channels = channels;
-    rooms.join(listener);
+    const access = await listener.access.renew();
+    if (access?.institutionId !== listener.access.institutionId) listener.socket.close(CLOSED_UNAUTHORIZED);
+    if (!access || !isOpen(listener.socket)) return false;
+    listener.access = access;
+    seat(listener);
     return true;
   }
 
   /** A socket hears its events in turn, so those that follow a change of access wait until it has been looked up. */
-  function tell(listener: Listener, event: RealtimeEvent, message: string) {
-    const mayHear = () =>
-      'classId' in event
-        ? listener.channels.some((each) => each === EVERY_CLASS || each === event.classId)
-        : review(listener);
-    listener
-      .inTurn(async () => (await mayHear()) && listener.socket.send(message))
-      .catch(() => listener.socket.close(CLOSED_TRY_AGAIN));
-  }
-
-  function broadcast(institutionId: string, event: RealtimeEvent) {
-    const message = JSON.stringify(event);
-    for (const channel of 'classId' in event ? [event.classId, EVERY_CLASS] : [undefined]) {
-      for (const listener of rooms.in(institutionId, channel)) tell(listener, event, message);
+  function tell(name: string, message: string, mayHear: (listener: Listener) => boolean | Promise<boolean>) {
+    for (const listener of rooms.in(name)) {
+      listener
+        .inTurn(async () => (await mayHear(listener)) && listener.socket.send(message))
+        .catch(() => listener.socket.close(CLOSED_TRY_AGAIN));
     }
   }
 
-  database.signals.on('signal', (signal) => 'event' in signal && broadcast(signal.institutionId, signal.event));
-  database.signals.on('gap', () => rooms.all.forEach(({ socket }) => socket.close(CLOSED_TRY_AGAIN)));
+  function broadcast(institutionId: string, event: RealtimeEvent) {
+    const parentIds = 'parentIds' in event ? event.parentIds : undefined;
+    const message = JSON.stringify(parentIds ? { ...event, parentIds: undefined } : event);
+    for (const parentId of parentIds ?? []) tell(room.parent(parentId), message, review);
+    if ('classId' in event) {
+      for (const name of [room.teachers(institutionId, event.classId), room.managers(institutionId)])
+        tell(name, message, (listener) => rooms.has(name, listener));
+    } else if (!parentIds) tell(room.staff(institutionId), message, review);
+  }
+
+  const { signals } = app.database;
+  signals.on('signal', (signal) => 'event' in signal && broadcast(signal.institutionId, signal.event));
+  signals.on('gap', () => rooms.everyone().forEach(({ socket }) => socket.close(CLOSED_TRY_AGAIN)));
 
   const heartbeat = setInterval(() => {
-    for (const listener of rooms.all) {
+    for (const listener of rooms.everyone()) {
       if (!listener.answered) listener.socket.terminate();
       listener.answered = false;
       listener.socket.ping();

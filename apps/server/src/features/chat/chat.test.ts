@@ -48,7 +48,14 @@ it('keeps one thread for a child, lists it once it has a message, and tracks wha
   ]);
   await expect
     .poll(() => events.at(-1))
-    .toEqual({ type: 'message.new', classId: bees.id, conversationId: id, messageId: reply.id, authorId: null });
+    .toEqual({
+      type: 'message.new',
+      classId: bees.id,
+      conversationId: id,
+      messageId: reply.id,
+      authorId: null,
+      urgent: false,
+    });
 
   for (const messageId of [reply.id + 1000, 0])
     await teacher.call(chatApi.markRead, { params: { id }, body: { messageId } });

@@ -13,7 +13,7 @@ import { mailStates } from '#platform/outbox/mail-state';
 import { canText, queueSms } from '#platform/outbox/sms';
 import { requireFamily, requireThread, type ThreadRow } from './access';
 import { parentsOf, toConversations } from './queries';
-import { addMessage, channelOf, nextMessageId } from './service';
+import { addMessage, listenersOf, nextMessageId } from './service';
 
 /** How long the answer waits for the gateway, so that it usually tells the outcome. */
 const WAIT = { times: 40, ms: 50 };
@@ -65,7 +65,7 @@ async function openUrgentThread(db: WriteScope, app: App, caller: Staff, sent: R
     .executeTakeFirst();
   const thread = await requireThread(db, caller, id, now);
   if (opened) {
-    db.publish({ type: 'thread.urgent', classId: channelOf(thread), conversationId: id, authorId: caller.userId });
+    db.publish({ type: 'thread.urgent', ...(await listenersOf(db, thread)), authorId: caller.userId });
     await addMessage(db, caller, thread, { id: messageId, clientId: id, body, mediaId: null }, now);
     await textParents(db, app, id, family, body, now);
     return thread;

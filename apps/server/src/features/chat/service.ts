@@ -7,7 +7,7 @@ import type { WriteScope } from '#platform/database/scope';
 import { found } from '#platform/http/route';
 import { after, HOUR } from '#platform/time';
 import { isParent, requireFamily, requireThread, type Participant, type ThreadRow } from './access';
-import { messageRows, toMessages } from './queries';
+import { messageRows, parentsOf, toMessages } from './queries';
 
 const PARENT_MESSAGES_PER_HOUR = 120;
 
@@ -53,13 +53,23 @@ export async function markRead(db: WriteScope, userId: string, conversationId: s
     .execute();
 }
 
-/** The events of a child who has left name no real class, and so reach only the managers. */
-export const channelOf = (thread: Pick<ThreadRow, 'presentClassId'>) => thread.presentClassId ?? 'none';
+type Addressed = Pick<ThreadRow, 'id' | 'childId' | 'urgent' | 'presentClassId'>;
+
+/** Who hears a thread's events. Those of a child who has left name no real class, so among staff only managers do. */
+export async function listenersOf(db: WriteScope, thread: Addressed) {
+  const parentIds = (await parentsOf(db, thread.childId)).map(({ id }) => id);
+  return {
+    classId: thread.presentClassId ?? 'none',
+    conversationId: thread.id,
+    urgent: thread.urgent === 1,
+    parentIds,
+  };
+}
 
 export async function addMessage(
   db: WriteScope,
   who: Participant,
-  thread: Pick<ThreadRow, 'id' | 'presentClassId'>,
+  thread: Addressed,
   message: NewMessage & { id: number },
   now: Date,
 ) {
@@ -69,7 +79,7 @@ export async function addMessage(
   await db.insert('messages', [{ ...message, conversationId, userId, parentId, createdAt: now.toISOString() }]);
   await db.update('conversations').set({ lastMessageId: messageId }).where('id', '=', conversationId).execute();
   if (userId) await markRead(db, userId, conversationId, messageId);
-  db.publish({ type: 'message.new', classId: channelOf(thread), conversationId, messageId, authorId: userId });
+  db.publish({ type: 'message.new', ...(await listenersOf(db, thread)), messageId, authorId: userId });
 }
 
 async function refuseFlood(db: WriteScope, parentId: string, now: Date) {
