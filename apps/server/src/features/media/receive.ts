@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring';
 import { finished } from 'node:stream/promises';
+import type { MultipartFile } from '@fastify/multipart';
 import { checkLimits, mediaFaults, type Media, type MediaKind } from '@rollbook/core/media/schema';
 import { faults } from '@rollbook/core/shared/faults';
 import { parseInput } from '@rollbook/core/shared/fields';
@@ -36,26 +37,38 @@ function decodeName(name: string) {
   return encodeURIComponent(decoded) === name ? decoded : name;
 }
 
-async function readAndStore(app: App, owner: Owner, request: FastifyRequest, schema: Fields) {
+/** Stores one file of a multipart request. Call it inside `draining`. */
+export async function storePart(
+  app: App,
+  owner: Owner,
+  request: FastifyRequest,
+  part: MultipartFile,
+  kind: MediaKind,
+): Promise<Media> {
   await ('userId' in owner ? spend(app, BY_STAFF, owner.userId) : spend(app, BY_PARENTS, owner.parentId));
-  const limits = { fileSize: Infinity, fieldSize: 1024, files: 1, fields: 8 };
-  const part = await request.file({ limits }).catch(() => {
-    throw faults.malformed();
-  });
-  if (!part) throw faults.invalid({ fields: { file: 'required' } });
-  const field = part.fields.kind;
-  const { kind } = parseInput(schema, { kind: field && 'value' in field ? field.value : undefined });
   checkLimits(kind, Number(request.headers['content-length'] ?? 0) - ENVELOPE);
   return storeUpload(app, owner, kind, piecesOf(part.file), decodeName(part.filename));
 }
 
-/** Stores the `file` of a multipart request. */
-export async function receiveUpload(app: App, owner: Owner, request: FastifyRequest, schema: Fields): Promise<Media> {
+/** Runs `read`, and throws away the rest of the body. Closing on a client that still sends would lose it the answer. */
+export async function draining<Result>(request: FastifyRequest, read: () => Promise<Result>): Promise<Result> {
   try {
-    return await readAndStore(app, owner, request, schema);
+    return await read();
   } finally {
-    // The rest is read and thrown away. Closing on a client that is still sending would lose it the answer.
     request.raw.unpipe().resume();
     if (request.headers.connection === 'close') await finished(request.raw).catch(() => undefined);
   }
 }
+
+/** Stores the `file` of a multipart request. */
+export const receiveUpload = (app: App, owner: Owner, request: FastifyRequest, schema: Fields): Promise<Media> =>
+  draining(request, async () => {
+    const limits = { fileSize: Infinity, fieldSize: 1024, files: 1, fields: 8 };
+    const part = await request.file({ limits }).catch(() => {
+      throw faults.malformed();
+    });
+    if (!part) throw faults.invalid({ fields: { file: 'required' } });
+    const field = part.fields.kind;
+    const { kind } = parseInput(schema, { kind: field && 'value' in field ? field.value : undefined });
+    return storePart(app, owner, request, part, kind);
+  });

@@ -1,4 +1,4 @@
-import { index, type Migration } from './migrations';
+import { index, ownedTable, primary, required, type Migration } from './migrations';
 
 export const operationsMigration: Migration = async (db) => {
   await db.schema.alterTable('outbox').addColumn('outcome', 'text').execute();
@@ -8,4 +8,13 @@ export const operationsMigration: Migration = async (db) => {
     .execute();
   await db.schema.dropIndex('outbox_status_channel_dueAt').execute();
   await index(db, 'outbox', ['status', 'channel', 'priority', 'dueAt']).execute();
+
+  await ownedTable(db, 'restores')
+    .addColumn('id', 'text', primary)
+    .addColumn('madeAt', 'text', required)
+    .addColumn('restoredAt', 'text', required)
+    .addColumn('carriedOver', 'integer', required)
+    .addColumn('pending', 'integer', required)
+    .execute();
+  await index(db, 'restores', ['institutionId']).execute();
 };

@@ -88,6 +88,8 @@ export interface Tables {
     linkMakerId: string | null;
   };
   childParents: Owned & { childId: string; parentId: string; position: number };
+  /** Each time that the institution came back from a backup. At most one is `pending`, and shown to its managers. */
+  restores: Owned & { id: string; madeAt: string; restoredAt: string; carriedOver: Flag; pending: Flag };
   outbox: {
     id: string;
     institutionId: string | null;
