@@ -1,9 +1,27 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { byId, id } from '../shared/fields';
-import { linkStateSchema, MAX_INVITES } from './schema';
+import { linkStateSchema, listedContactSchema, MAX_INVITES } from './schema';
+
+const parentIds = z.array(id).max(MAX_INVITES);
 
 export const contactsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/parents',
+    summary: "The contacts of a location's present and future children, and whether each has opened a link",
+    access: 'manager',
+    query: z.object({ locationId: id }),
+    response: z.object({ items: z.array(listedContactSchema), canMail: z.boolean() }),
+  }),
+  addLinks: endpoint({
+    method: 'POST',
+    path: '/parents/links',
+    summary: 'Make one more private link for each parent, such as for a printed slip. Earlier links keep working',
+    access: 'manager',
+    body: z.object({ parentIds }),
+    response: z.object({ items: z.array(z.object({ parentId: id, url: z.string() })) }),
+  }),
   link: endpoint({
     method: 'POST',
     path: '/parents/:id/link',
@@ -23,16 +41,17 @@ export const contactsApi = {
   revokeLink: endpoint({
     method: 'DELETE',
     path: '/parents/:id/link',
-    summary: "Make a parent's link stop working",
+    summary: "End all of a parent's links. Mails carry none until a manager makes another",
     access: 'manager',
     params: byId,
   }),
   invite: endpoint({
     method: 'POST',
     path: '/parents/invites',
-    summary: 'Queue a mail with a new link for each parent who can be mailed. The others keep the link that they have',
+    summary:
+      'Queue a mail with a new link for each parent who can be mailed. Their earlier links end, unless `keepLinks` is set',
     access: 'manager',
-    body: z.object({ parentIds: z.array(id).max(MAX_INVITES) }),
+    body: z.object({ parentIds, keepLinks: z.boolean().default(false) }),
     response: z.object({ emailed: z.int(), notEmailed: z.int() }),
   }),
 };

@@ -1,5 +1,6 @@
 import { deleteReferring, NO_NAME, type Erasure } from '#platform/erasure';
 import { forgetMessages } from '#platform/outbox/forget';
+import { tellParents } from '#platform/realtime-access';
 import { replaceLinks } from './links';
 
 export const contactErasure: Erasure = {
@@ -15,7 +16,10 @@ export const contactErasure: Erasure = {
     async institution(db) {
       await db.delete('parentLinks').execute();
       const parents = await db.update('parents').set({ linkHash: null, linkMakerId: null }).returning('id').execute();
-      await db.announce('parentLinksEnded', { parentIds: parents.map((parent) => parent.id) });
+      tellParents(
+        db,
+        parents.map((parent) => parent.id),
+      );
     },
   },
   erase: {

@@ -3,10 +3,13 @@ import { chunks } from '@rollbook/core/shared/collections';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
 import { canMail, queueMail } from '#platform/outbox/mail';
-import { INVITE_TOPIC, newLink, PARENTS_PER_QUERY, replaceLinks } from './links';
+import { addLinks, INVITE_TOPIC, newLink, PARENTS_PER_QUERY, replaceLinks } from './links';
 
-/** Mails a fresh link to each of these parents who has an address, and answers how many that was. */
-export async function inviteParents(db: WriteScope, app: App, parentIds: string[]): Promise<number> {
+/**
+ * Mails a link that does not expire to each of these parents who has an address, and answers how many that was.
+ * Their earlier links keep working, unless `keepLinks` is false.
+ */
+export async function inviteParents(db: WriteScope, app: App, parentIds: string[], keepLinks = true): Promise<number> {
   if (!canMail(app)) return 0;
   const institution = (await db.institution()).name;
   let mailed = 0;
@@ -17,7 +20,7 @@ export async function inviteParents(db: WriteScope, app: App, parentIds: string[
       .where('id', 'in', ids)
       .execute();
     const invites = parents.flatMap(({ email, ...parent }) => (email ? { ...parent, email, ...newLink(app) } : []));
-    await replaceLinks(db, invites, null);
+    await (keepLinks ? addLinks : replaceLinks)(db, invites, null);
     const mails = invites.map(({ id, name, email, language, url }) => {
       const t = translator('parentInvite', language);
       const values = { name, institution, url };

@@ -16,7 +16,7 @@ import { change } from '@/src/services/queries';
 import { LinkPills, useLinkState } from './ParentLinkStatus';
 
 /** For managers: make, mail or revoke the link to a parent's page. */
-export function ParentLinkDialog({ parent, onClose }: { parent: Contact; onClose: () => void }) {
+export function ParentLinkDialog({ parent, onClose }: { parent: Pick<Contact, 'id' | 'name'>; onClose: () => void }) {
   const t = useT('contacts');
   const input = { params: { id: parent.id } };
   const query = useLinkState(parent.id);
