@@ -45,7 +45,7 @@ async function memberAccess(app: App, account: Account | undefined): Promise<Acc
 
 /** A parent is in no class's room, so the events of a register never have to consider parents. */
 async function parentAccess(app: App, token: string): Promise<Access | undefined> {
-  const parent = await findParent(app.database, token);
+  const parent = await findParent(app.database, token, app.clock());
   if (!parent) return undefined;
   const { institutionId, parentId } = parent;
   return { institutionId, own: room.parent(parentId), shared: [], renew: () => parentAccess(app, token) };

@@ -8,6 +8,7 @@ import {
   messageQuerySchema,
   messageSchema,
   newMessageSchema,
+  overviewSchema,
   position,
   threadSchema,
 } from './schema';
@@ -38,6 +39,19 @@ const send = {
   response: messageSchema,
 } as const;
 
+const markRead = {
+  method: 'PUT',
+  summary: 'The caller has read up to this message',
+  params: byId,
+  body: z.object({ messageId: z.int().min(0) }),
+} as const;
+
+const overview = {
+  method: 'GET',
+  summary: "The number of the caller's unread threads, and the emergencies that are still open",
+  response: overviewSchema,
+} as const;
+
 export const chatApi = {
   list: endpoint({
     ...staff,
@@ -58,20 +72,24 @@ export const chatApi = {
   }),
   messages: endpoint({ ...staff, ...messages, path: '/chat/conversations/:id/messages' }),
   send: endpoint({ ...staff, ...send, path: '/chat/conversations/:id/messages' }),
-  markRead: endpoint({
-    ...staff,
-    method: 'PUT',
-    path: '/chat/conversations/:id/read',
-    summary: 'The caller has read up to this message',
-    params: byId,
-    body: z.object({ messageId: z.int().min(0) }),
-  }),
+  markRead: endpoint({ ...staff, ...markRead, path: '/chat/conversations/:id/read' }),
+  overview: endpoint({ ...staff, ...overview, path: '/chat/overview', query: z.object({ locationId: id.optional() }) }),
   emergency: endpoint({
     ...staff,
     method: 'POST',
     path: '/chat/emergency',
-    summary: "Open an urgent thread and text the child's parents. A 429 holds the same answer: the rest has gone out",
+    summary:
+      "Open an urgent thread and text and mail the child's parents. A 429 holds the same answer: the rest has gone out",
     body: emergencySchema,
+    response: threadSchema,
+  }),
+  resendSms: endpoint({
+    ...staff,
+    method: 'POST',
+    path: '/chat/conversations/:id/sms',
+    summary: "Text the emergency to a contact's present number. It does nothing unless that contact has `canResend`",
+    params: byId,
+    body: z.object({ parentId: id }),
     response: threadSchema,
   }),
   parentList: endpoint({
@@ -80,9 +98,11 @@ export const chatApi = {
     path: '/parent/conversations',
     summary: "The threads about the parent's children, by their newest message",
     query: z.object({ cursor: position.optional() }),
-    response: listOf(conversationSchema),
+    response: listOf(listedConversationSchema),
   }),
   parentStart: endpoint({ ...parent, ...start, path: '/parent/conversations' }),
   parentMessages: endpoint({ ...parent, ...messages, path: '/parent/conversations/:id/messages' }),
   parentSend: endpoint({ ...parent, ...send, path: '/parent/conversations/:id/messages' }),
+  parentMarkRead: endpoint({ ...parent, ...markRead, path: '/parent/conversations/:id/read' }),
+  parentOverview: endpoint({ ...parent, ...overview, path: '/parent/chat/overview' }),
 };

@@ -45,17 +45,39 @@ export type Conversation = z.output<typeof conversationSchema>;
 export const listedConversationSchema = conversationSchema.extend({ unread: z.boolean() });
 export type ListedConversation = z.output<typeof listedConversationSchema>;
 
+/** An urgent thread that still needs attention. `firstMessage` is null once its author has been erased. */
+const openEmergencySchema = listedConversationSchema.extend({ firstMessage: messageSchema.nullable() });
+export type OpenEmergency = z.output<typeof openEmergencySchema>;
+
+export const overviewSchema = z.object({ unreadThreads: z.int(), emergencies: z.array(openEmergencySchema) });
+
 const smsResultSchema = z.object({
   parentId: id,
+  /** The number as it was when the SMS was written. */
   phone: z.string(),
-  /** `sent` means that the gateway took it, and `queued` that it has not yet. */
+  /** `sent` means that the gateway passed it on, `queued` that it may still go, and `failed` that nobody tries again. */
   status: z.enum(['sent', 'queued', 'failed', 'noGateway', 'overLimit']),
+  /** A `held` one is queued in the gateway itself. An `unconfirmed` one failed to get an answer, and may have gone. */
+  detail: z.enum(['held', 'unconfirmed']).optional(),
 });
 export type SmsResult = z.output<typeof smsResultSchema>;
 
+/** Whether the result is going to change. What becomes of an SMS that the gateway holds is never known. */
+export const isUnderWay = ({ status, detail }: SmsResult) => status === 'queued' && detail === undefined;
+
 export const threadSchema = conversationSchema.extend({
-  parents: z.array(z.object({ id, name: z.string(), phone: z.string().nullable() })),
-  /** Of an urgent thread's SMS, one for each phone. */
+  parents: z.array(
+    z.object({
+      id,
+      name: z.string(),
+      phone: z.string().nullable(),
+      /** What became of the mail about the emergency. Null when there was none. */
+      mail: z.enum(['queued', 'sent', 'failed']).nullable(),
+      /** The emergency is recent, and no SMS about it is known to have gone or to be waiting for this number. */
+      canResend: z.boolean(),
+    }),
+  ),
+  /** Of an urgent thread's SMS, the latest for each phone. */
   results: z.array(smsResultSchema),
 });
 export type Thread = z.output<typeof threadSchema>;

@@ -8,6 +8,7 @@ export type RealtimeEvent =
   | { type: 'attendance.changed'; classId: string; version: number }
   | { type: 'absence.requested'; classId: string; requestId: string; authorId: string | null }
   | { type: 'post.changed'; classId: string }
+  | { type: 'gradebook.changed'; classId: string }
   | { type: 'rsvp.changed'; classId: string; eventId: string }
   | ({ type: 'message.new'; messageId: number } & InThread)
   | ({ type: 'thread.urgent' } & InThread)

@@ -8,11 +8,16 @@ export const chatErasure: Erasure = {
       // A thread with no last message is in nobody's list.
       const hiding = db.update('conversations').set({ lastMessageId: 0 }).where('childId', '=', id);
       for (const thread of await hiding.returning('id').execute()) {
-        // An emergency SMS has the parent as its subject, and its thread's id at the end of its topic.
-        const parents = db.from('emergencySms').select('parentId').where('conversationId', '=', thread.id);
-        await forgetMessages(db, parents, { topicEnd: thread.id });
+        // A mail or SMS has its receiver as its subject, and its thread's id at the end of its topic.
+        const receivers = [
+          db.from('emergencyTexts').select('parentId').where('conversationId', '=', thread.id),
+          db.from('parentReads').select('readerId').where('conversationId', '=', thread.id),
+          db.from('conversationReads').select('readerId').where('conversationId', '=', thread.id),
+        ];
+        for (const some of receivers) await forgetMessages(db, some, { topicEnd: thread.id });
       }
     },
+    parent: (db, id) => db.delete('emergencyTexts').where('parentId', '=', id).execute(),
   },
   erase: {
     account: (app, { id }) => deleteReferring(app, ['messages', 'userId'], id),

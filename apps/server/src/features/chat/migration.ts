@@ -1,4 +1,3 @@
-import type { LocalDate } from '@rollbook/core/shared/dates';
 import { sql } from 'kysely';
 import { index, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
 import type { Flag, Owned } from '#platform/database/tables';
@@ -19,15 +18,6 @@ declare module '#platform/database/tables' {
       body: string;
       mediaId: string | null;
       createdAt: string;
-    };
-    conversationReads: Owned & { conversationId: string; userId: string; messageId: number };
-    /** `phone` is the number as it was, which the daily limit counts by. The outbox knows how a `queued` one fared. */
-    emergencySms: Owned & {
-      conversationId: string;
-      parentId: string;
-      phone: string;
-      date: LocalDate;
-      status: 'queued' | 'noGateway' | 'overLimit';
     };
   }
 }

@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import { loadMedia } from '#features/media/attachments';
 import type { App } from '#platform/app';
 import type { Scope } from '#platform/database/scope';
-import type { Staff } from '#platform/http/callers';
 import { reachable, type Participant, type ThreadRow } from './access';
 
 const THREADS_PER_PAGE = 30;
@@ -116,24 +115,19 @@ export async function listConversations(db: Scope, app: App, who: Participant, f
   };
 }
 
-export async function withUnread(db: Scope, caller: Staff, conversations: Conversation[]) {
-  if (conversations.length === 0) return [];
-  const ids = conversations.map((each) => each.id);
-  const reads = await db
-    .from('conversationReads')
-    .select(['conversationId', 'messageId'])
-    .where('conversationId', 'in', ids)
-    .where('userId', '=', caller.userId)
-    .execute();
-  const readUpTo = new Map(reads.map((read) => [read.conversationId, read.messageId]));
-  return conversations.map((each) => ({ ...each, unread: (each.lastMessage?.id ?? 0) > (readUpTo.get(each.id) ?? 0) }));
-}
-
 export const parentsOf = (db: Scope, childId: string) =>
   db
     .from('childParents')
     .innerJoin('parents', 'parents.id', 'childParents.parentId')
-    .select(['parents.id', 'name', 'phone', 'language'])
+    .select(['parents.id', 'name', 'email', 'phone', 'language'])
     .where('childId', '=', childId)
     .orderBy('position')
+    .execute();
+
+/** The words that opened each of these urgent threads: the message whose client id is its thread's id. */
+export const firstMessageRows = (db: Scope, conversationIds: string[]) =>
+  messageRows(db)
+    .where('conversationId', 'in', conversationIds)
+    .where('clientId', 'in', conversationIds)
+    .whereRef('clientId', '=', 'conversationId')
     .execute();

@@ -7,7 +7,9 @@ import type { WriteScope } from '#platform/database/scope';
 import { found } from '#platform/http/route';
 import { after, HOUR } from '#platform/time';
 import { isParent, requireFamily, requireThread, type Participant, type ThreadRow } from './access';
+import { checkLater } from './mail';
 import { messageRows, parentsOf, toMessages } from './queries';
+import { markRead } from './reads';
 
 const PARENT_MESSAGES_PER_HOUR = 120;
 
@@ -41,18 +43,6 @@ export async function nextMessageId(db: WriteScope): Promise<number> {
   return last;
 }
 
-export async function markRead(db: WriteScope, userId: string, conversationId: string, messageId: number) {
-  await db
-    .insertInto('conversationReads', [{ conversationId, userId, messageId }])
-    .onConflict((conflict) =>
-      conflict
-        .columns(['conversationId', 'userId'])
-        .doUpdateSet({ messageId })
-        .where('conversationReads.messageId', '<', messageId),
-    )
-    .execute();
-}
-
 type Addressed = Pick<ThreadRow, 'id' | 'childId' | 'urgent' | 'presentClassId'>;
 
 /** Who hears a thread's events. Those of a child who has left name no real class, so among staff only managers do. */
@@ -78,7 +68,7 @@ export async function addMessage(
   await claimMedia(db, who, message.mediaId ? [message.mediaId] : [], ['image', 'document']);
   await db.insert('messages', [{ ...message, conversationId, userId, parentId, createdAt: now.toISOString() }]);
   await db.update('conversations').set({ lastMessageId: messageId }).where('id', '=', conversationId).execute();
-  if (userId) await markRead(db, userId, conversationId, messageId);
+  await markRead(db, who, conversationId, messageId);
   db.publish({ type: 'message.new', ...(await listenersOf(db, thread)), messageId, authorId: userId });
 }
 
@@ -107,6 +97,7 @@ export async function sendMessage(
   if (!row) {
     if (isParent(who)) await refuseFlood(db, who.parentId, now);
     await addMessage(db, who, thread, { ...sent, id }, now);
+    await checkLater(db, app, conversationId, id, now);
     row = await stored.executeTakeFirstOrThrow();
   }
   const isOwn = isParent(who) ? row.parentId === who.parentId : row.userId === who.userId;

@@ -1,7 +1,9 @@
 import type { App } from '../app';
-import type { Signal, Transaction } from '../database/scope';
+import type { Connection, Signal, Transaction } from '../database/scope';
 import type { Job } from '../jobs';
+import { after, HOUR, MINUTE } from '../time';
 import { deliver, enqueue, Undeliverable, type Outgoing } from './outbox';
+import { sendThroughKannel } from './sms-kannel';
 
 interface Words {
   text: string;
@@ -9,7 +11,8 @@ interface Words {
 
 /** One for each of a child's contacts, so that a number on which the gateway hangs holds up no other. */
 const LANES = 4;
-const TIMEOUT_MS = 10_000;
+/** The outbox gives an SMS up after this long, and the gateway is told to do the same. */
+const LIFETIME = 6 * HOUR;
 
 export const canText = (app: App): boolean => app.config.SMS_URL !== undefined;
 
@@ -17,30 +20,42 @@ export const canText = (app: App): boolean => app.config.SMS_URL !== undefined;
 export const queueSms = (db: Transaction, now: Date, messages: (Outgoing & { payload: Words })[]) =>
   enqueue(db, now, 'sms', messages);
 
-/** Calls Kannel's `sendsms`. The address holds the credentials and the text, so it must never reach a log. */
-async function send(gateway: string, to: string, { text }: Words) {
-  const url = new URL(gateway);
-  // Without UCS-2 (coding 2) and the charset, Kannel turns Greek into question marks and still answers 202.
-  for (const [name, value] of Object.entries({ to, text, coding: '2', charset: 'UTF-8' }))
-    url.searchParams.set(name, value);
-  const { get } = url.protocol === 'https:' ? await import('node:https') : await import('node:http');
-  const status = await new Promise<number>((resolve, reject) => {
-    get(url, { agent: false, signal: AbortSignal.timeout(TIMEOUT_MS) }, (response) => {
-      resolve(response.statusCode ?? 0);
-      response.resume();
-    }).on('error', reject);
-  });
-  if (status >= 200 && status < 300) return;
-  // A 400 is about this message. Anything else, wrong credentials included, can still be mended.
-  throw Object.assign(status === 400 ? new Undeliverable() : new Error(), { code: `HTTP ${status}` });
+interface Fate {
+  /** `accepted` and `unknown` are a sender's outcomes, and `unsent` means that it has surely not gone and never will. */
+  state: 'waiting' | 'accepted' | 'sent' | 'unknown' | 'unsent';
+  /** When it went, or the last moment at which it still may. */
+  goesBy: Date;
+}
+
+export async function smsFate(
+  db: Connection,
+  { topic, subjectId }: Pick<Outgoing, 'topic' | 'subjectId'>,
+): Promise<Fate> {
+  const row = await db.unscoped
+    .selectFrom('outbox')
+    .select(['status', 'outcome', 'attempts', 'createdAt', 'dueAt'])
+    .where('subjectId', '=', subjectId)
+    .where('topic', '=', topic)
+    .executeTakeFirst();
+  if (!row) return { state: 'unsent', goesBy: new Date(0) };
+  const expiry = new Date(after(new Date(row.createdAt), LIFETIME));
+  if (row.status === 'queued') return { state: 'waiting', goesBy: expiry };
+  if (row.outcome === 'accepted') return { state: 'accepted', goesBy: expiry };
+  // The `dueAt` of a finished message is shortly after its last attempt.
+  const goesBy = new Date(row.attempts > 1 ? row.dueAt : row.createdAt);
+  return { state: row.status === 'sent' ? 'sent' : row.outcome === 'unknown' ? 'unknown' : 'unsent', goesBy };
 }
 
 function lane(app: App) {
   const gateway = app.config.SMS_URL;
-  // What was queued before the gateway was taken out of the settings must not read as waiting for ever.
-  return deliver<Words>(app, 'sms', (to, words) =>
-    gateway ? send(gateway, to, words) : Promise.reject(new Undeliverable()),
-  );
+  return deliver<Words>(app, 'sms', async (to, { text }, { expiresAt }) => {
+    // What was queued before the gateway was taken out of the settings must not read as waiting for ever.
+    if (!gateway) throw new Undeliverable();
+    const validity = Math.max(1, Math.floor((Date.parse(expiresAt) - app.clock().getTime()) / MINUTE));
+    const outcome = await sendThroughKannel(gateway, { to, text, validity });
+    if (outcome) app.log.warn({ channel: 'sms', outcome }, 'The gateway has not confirmed that it sent an SMS');
+    return outcome;
+  });
 }
 
 export const smsJob: Job = {
