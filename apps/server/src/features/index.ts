@@ -17,6 +17,7 @@ import { media } from './media/feature';
 import { newsfeed } from './newsfeed/feature';
 import { parentPage } from './parent-page/feature';
 import { reports } from './reports/feature';
+import { restores } from './restores/feature';
 import { rosterImport } from './roster-import/feature';
 import { settings } from './settings/feature';
 import { staff } from './staff/feature';
@@ -44,6 +45,7 @@ const layered: Feature[] = [
   billing,
   parentPage,
   reports,
+  restores,
   rosterImport,
   workspace,
   crashes,

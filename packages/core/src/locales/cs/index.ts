@@ -14,6 +14,7 @@ import media from './media.json' with { type: 'json' };
 import monthSheet from './month-sheet.json' with { type: 'json' };
 import newsfeed from './newsfeed.json' with { type: 'json' };
 import notifications from './notifications.json' with { type: 'json' };
+import operations from './operations.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
 import requests from './requests.json' with { type: 'json' };
 import rosterImport from './roster-import.json' with { type: 'json' };
@@ -39,6 +40,7 @@ export default [
   monthSheet,
   newsfeed,
   notifications,
+  operations,
   reports,
   requests,
   rosterImport,
