@@ -3,12 +3,14 @@ import { endpoint } from '../shared/endpoint';
 import { byId, id, listOf, localDate, rangeOfAtMost } from '../shared/fields';
 import {
   answerSchema,
+  eventChangeSchema,
   eventDetailSchema,
-  eventInputSchema,
   eventSchema,
   followUpSchema,
+  guestSchema,
   invitationSchema,
   newEventSchema,
+  occasionSchema,
   rsvpSchema,
 } from './schema';
 
@@ -56,9 +58,9 @@ export const eventsApi = {
     ...forStaff,
     method: 'PUT',
     path: '/events/:id',
-    summary: 'Edit an event',
+    summary: 'Edit an event. Moving it to another day clears the answers and asks everyone again',
     params: byId,
-    body: eventInputSchema,
+    body: eventChangeSchema,
     response: eventDetailSchema,
   }),
   remove: endpoint({
@@ -76,6 +78,14 @@ export const eventsApi = {
     params: byId,
     response: listOf(rsvpSchema),
   }),
+  guests: endpoint({
+    ...forStaff,
+    method: 'GET',
+    path: '/events/:id/guests',
+    summary: "The invited parents in the caller's classes by name, each with the answer or null",
+    params: byId,
+    response: listOf(guestSchema),
+  }),
   remind: endpoint({
     ...forStaff,
     method: 'POST',
@@ -88,9 +98,10 @@ export const eventsApi = {
     ...forParents,
     method: 'GET',
     path: '/parent/events',
-    summary: "A parent's invitations, each with the answer and the latest reminder",
+    summary:
+      "A parent's invitations, each with the answer and the latest reminder, and the coming events that were cancelled",
     query: pageSchema,
-    response: listOf(invitationSchema),
+    response: listOf(invitationSchema).extend({ cancelled: z.array(occasionSchema) }),
   }),
   parentAnswer: endpoint({
     ...forParents,

@@ -6,3 +6,6 @@ type Timed = Pick<Occasion, 'start' | 'rsvpDeadline'>;
 const answersCloseAt = (event: Timed): string => event.rsvpDeadline ?? event.start;
 
 export const takesAnswers = (event: Timed, now: Date): boolean => now.toISOString() <= answersCloseAt(event);
+
+/** A wall-clock moment as the API takes it. */
+export const joinMoment = ({ date, time }: Record<'date' | 'time', string>) => `${date}T${time}`;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineFaults } from '../shared/faults';
 import { blankable, id, instant, line, localDate, text } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
 
 export const ANSWERS = ['yes', 'no'] as const;
 export type Answer = (typeof ANSWERS)[number];
@@ -24,12 +25,15 @@ export const eventInputSchema = z.object({
 });
 export type EventInput = z.output<typeof eventInputSchema>;
 
+export const eventChangeSchema = eventInputSchema.extend({ seen });
+export type EventChange = z.output<typeof eventChangeSchema>;
+
 export const newEventSchema = eventInputSchema.extend({ id: id.optional() });
 
 const wallClock = z.object({ date: localDate, time: z.string() });
 export type WallClock = z.output<typeof wallClock>;
 
-const occasionSchema = z.object({
+export const occasionSchema = z.object({
   id,
   title: z.string(),
   start: instant,
@@ -52,12 +56,23 @@ export const eventDetailSchema = eventSchema.extend({
   /** Whether the caller may change it and send reminders: all of its classes are the caller's. */
   editable: z.boolean(),
   remindedAt: instant.nullable(),
+  /** How many of the invited get no mail, because they have no address or the server sends none. */
+  notEmailed: z.int(),
 });
 export type EventDetail = z.output<typeof eventDetailSchema>;
 
 export const answerSchema = z.object({ answer: z.enum(ANSWERS) });
 
 export const rsvpSchema = answerSchema.extend({ eventId: id, parentId: id, answeredAt: instant });
+
+/** An invited parent, with the names of that parent's children in the invited classes. */
+export const guestSchema = z.object({
+  parentId: id,
+  name: z.string(),
+  childNames: z.array(z.string()),
+  answer: z.enum(ANSWERS).nullable(),
+});
+export type NamedGuest = z.output<typeof guestSchema>;
 
 /** `emailed` of the `sent` were also handed to the outbox for mail. */
 export const followUpSchema = z.object({ sent: z.int(), emailed: z.int() });
@@ -66,6 +81,8 @@ export type FollowUp = z.output<typeof followUpSchema>;
 export const invitationSchema = occasionSchema.extend({
   answer: z.enum(ANSWERS).nullable(),
   open: z.boolean(),
+  /** When its time or place last changed. `earlierStart` is set once it has moved to another day. */
+  change: z.object({ at: instant, earlierStart: wallClock.nullable() }).nullable(),
   /** The latest follow-up message, in the parent's language. */
   reminder: z.object({ body: z.string(), sentAt: instant }).nullable(),
 });

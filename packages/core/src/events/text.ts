@@ -1,7 +1,7 @@
 import type { Language } from '../locales/languages';
 import { translator } from '../locales/translator';
 import { formatsFor } from '../shared/format';
-import type { Occasion, WallClock } from './schema';
+import type { Invitation, Occasion, WallClock } from './schema';
 
 export const ANSWER_TONES = { yes: 'good', no: 'bad' } as const;
 
@@ -17,3 +17,15 @@ export const deadlineText = ({ local }: Occasion, open: boolean, language: Langu
   translator('eventWords', language)(open ? 'answerBy' : 'closed', {
     when: momentText(local.rsvpDeadline ?? local.start, language),
   });
+
+/** What a parent is told of an event whose time or place is no longer that of the first invitation. */
+export function changeText({ change, open, answer }: Invitation, language: Language): string | undefined {
+  if (!change) return undefined;
+  const t = translator('eventWords', language);
+  if (!change.earlierStart) return t('changed');
+  const moved = t('moved', { when: momentText(change.earlierStart, language) });
+  return open && !answer ? `${moved} ${t('answerAgain')}` : moved;
+}
+
+export const cancelledText = ({ title }: Occasion, language: Language): string =>
+  translator('eventWords', language)('cancelled', { title });

@@ -55,8 +55,9 @@ export const galleryApi = {
     summary: 'Delete an album with its files',
     params: byId,
   }),
+  /** It names no module, so that a queued photo still arrives after Gallery was switched off. */
   addItems: endpoint({
-    ...staff,
+    access: 'staff',
     method: 'POST',
     path: '/albums/:id/items',
     summary: 'Add uploaded photos and videos. Those that it already holds are skipped',

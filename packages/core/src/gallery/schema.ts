@@ -3,6 +3,7 @@ import { mediaSchema } from '../media/schema';
 import { audienceFields, audienceSchema, checkAudience } from '../shared/audience';
 import { defineFaults } from '../shared/faults';
 import { id, instant, line } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
 
 export const MAX_ALBUM_ITEMS = 100;
 export const ALBUM_KINDS = ['image', 'video'] as const;
@@ -28,7 +29,7 @@ export const withMedia = { media: z.array(mediaSchema) };
 const fields = z.object({ title: line(), ...audienceFields, coverMediaId: id.nullish() });
 
 export const albumFormSchema = fields.superRefine(checkAudience);
-export const albumChangeSchema = fields.partial().superRefine(checkAudience);
+export const albumChangeSchema = fields.partial().extend({ seen }).superRefine(checkAudience);
 export const newAlbumSchema = fields
   .extend({ id: id.optional(), classId: id, mediaIds: z.array(id).max(MAX_ALBUM_ITEMS).default([]) })
   .superRefine(checkAudience);

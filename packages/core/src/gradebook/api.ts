@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { byId, id } from '../shared/fields';
 import {
-  assessmentInputSchema,
+  assessmentChangeSchema,
   assessmentSchema,
   gradebookSchema,
   gradeInputSchema,
@@ -41,7 +41,7 @@ export const gradebookApi = {
     path: '/assessments/:id',
     summary: 'Edit an assessment',
     params: byId,
-    body: assessmentInputSchema,
+    body: assessmentChangeSchema,
     response: assessmentSchema,
   }),
   remove: endpoint({
@@ -51,8 +51,9 @@ export const gradebookApi = {
     summary: 'Delete an assessment with its grades',
     params: byId,
   }),
+  /** It names no module, so that a queued grade still arrives after Gradebook was switched off. */
   grade: endpoint({
-    ...forStaff,
+    access: 'staff',
     method: 'PUT',
     path: '/assessments/:assessmentId/grades/:childId',
     summary: "Set or clear a child's grade, its comment or both",

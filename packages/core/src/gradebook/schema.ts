@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineFaults } from '../shared/faults';
 import { blankable, id, line, localDate, text } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
 
 export const SCALES = ['num10', 'letter', 'qualifier'] as const;
 export type Scale = (typeof SCALES)[number];
@@ -9,6 +10,9 @@ export const MAX_TYPED_LENGTH = 60;
 
 export const assessmentInputSchema = z.object({ name: line(), date: localDate, scale: z.enum(SCALES) });
 export type AssessmentInput = z.output<typeof assessmentInputSchema>;
+
+export const assessmentChangeSchema = assessmentInputSchema.extend({ seen });
+export type AssessmentChange = z.output<typeof assessmentChangeSchema>;
 
 export const newAssessmentSchema = assessmentInputSchema.extend({ id: id.optional(), classId: id });
 
@@ -19,6 +23,7 @@ export type Assessment = z.output<typeof assessmentSchema>;
 export const gradeInputSchema = z.object({
   value: blankable(z.string().max(MAX_TYPED_LENGTH)).optional(),
   comment: blankable(text(1000)).optional(),
+  seen,
 });
 export type GradeInput = z.output<typeof gradeInputSchema>;
 

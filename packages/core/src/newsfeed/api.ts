@@ -31,7 +31,7 @@ export const postsApi = {
   create: endpoint({
     method: 'POST',
     path: '/posts',
-    summary: 'Publish to a class or to chosen children. A repeated `id` answers with the first post',
+    summary: 'Publish to one class or several, or to chosen children. A repeated `id` answers with the first post',
     access: 'staff',
     body: newPostSchema,
     response: postSchema,

@@ -4,9 +4,12 @@ import { mediaSchema, type MediaKind } from '../media/schema';
 import { audienceFields, audienceSchema, checkAudience } from '../shared/audience';
 import { defineFaults } from '../shared/faults';
 import { blankable, id, instant, text } from '../shared/fields';
+import type { ModuleName } from '../shared/modules';
 import { webLink } from '../shared/web-link';
+import { seen } from '../shared/merge-edit';
 
 const MAX_BODY_LENGTH = 5000;
+const MAX_OTHER_CLASSES = 500;
 
 /** What staff write themselves. The other types are posted by their modules. */
 export const WRITTEN_TYPES = ['text', 'link', 'audio', 'document', 'video', 'photo', 'feedback'] as const;
@@ -28,6 +31,7 @@ export const POST_FILES: Partial<Record<PostType, { kind: MediaKind; most: numbe
 export const postFaults = defineFaults({
   fileMissing: 422,
   automaticPost: 409,
+  wholeClassesOnly: 422,
 });
 
 const body = text(MAX_BODY_LENGTH);
@@ -55,6 +59,8 @@ export const newPostSchema = z
     /** Made by the client, so that a repeat answers with the first post. */
     id: id.optional(),
     classId: id,
+    /** Further classes that get the same post. */
+    otherClassIds: z.array(id).max(MAX_OTHER_CLASSES).optional(),
     type: z.enum(WRITTEN_TYPES),
     body: body.default(''),
     url: blankable(webLink),
@@ -65,14 +71,16 @@ export const newPostSchema = z
     // Feedback is usually about one child, so its audience is never assumed.
     const unstated = post.type === 'feedback' && post.wholeClass === undefined && !post.childIds;
     checkAudience(unstated ? { wholeClass: false } : post, context);
+    if (post.otherClassIds?.length && post.childIds?.length)
+      context.addIssue({ code: 'custom', path: ['childIds'], message: 'wholeClassesOnly' });
     for (const [field, message] of Object.entries(contentFaults(post)))
       context.addIssue({ code: 'custom', path: [field], message });
   });
 export type NewPost = z.output<typeof newPostSchema>;
 
-/** What is left out stays as it is. */
+/** What is left out stays as it is. `seen.childIds` is sorted. */
 export const postChangeSchema = z
-  .object({ body: body.optional(), url: webLink.nullish(), ...audienceFields })
+  .object({ body: body.optional(), url: webLink.nullish(), ...audienceFields, seen })
   .superRefine(checkAudience);
 export type PostChange = z.output<typeof postChangeSchema>;
 
@@ -80,6 +88,8 @@ export const postSchema = audienceSchema.extend({
   id,
   classId: id,
   className: z.string(),
+  /** The other classes that got the same post. A parent is told of none. */
+  otherClassIds: z.array(id).default([]),
   /** Of the class's location. */
   timeZone: z.string(),
   /** A user. */
@@ -87,7 +97,10 @@ export const postSchema = audienceSchema.extend({
   authorName: z.string(),
   type: z.enum(POST_TYPES),
   body: z.string(),
+  /** That of a lesson is null once the lesson is over. */
   url: z.string().nullable(),
+  /** When a remote lesson ends. */
+  liveUntil: instant.nullable().default(null),
   /** In the order of `childIds`. A parent gets both for the family's own children only. */
   childNames: z.array(z.string()),
   mediaIds: z.array(id),
@@ -99,6 +112,17 @@ export const postSchema = audienceSchema.extend({
   editedAt: instant.nullable(),
 });
 export type Post = z.output<typeof postSchema>;
+
+export const isLessonOver = ({ type, liveUntil }: Pick<Post, 'type' | 'liveUntil'>, now: Date) =>
+  type === 'lessonLive' && (liveUntil === null || liveUntil <= now.toISOString());
+
+/** The types that another module posts. They are out of sight while that module is off. */
+export const POSTED_BY: Partial<Record<PostType, ModuleName>> = { event: 'events', lessonLive: 'timetable' };
+
+export function isPostShown({ type }: Pick<Post, 'type'>, modules: readonly ModuleName[]) {
+  const module = POSTED_BY[type];
+  return !module || modules.includes(module);
+}
 
 export const mayChangePost = (post: Pick<Post, 'authorId'>, member: { userId: string; role: string }) =>
   member.role === 'manager' || post.authorId === member.userId;

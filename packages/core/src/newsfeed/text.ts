@@ -2,7 +2,11 @@ import type { Language } from '../locales/languages';
 import { translator } from '../locales/translator';
 import { dateIn } from '../shared/dates';
 import { formatsFor } from '../shared/format';
-import type { Post } from './schema';
+import { isLessonOver, type Post } from './schema';
+
+/** The name of a post's type. A lesson stops being called live when it ends. */
+export const postLabel = (post: Pick<Post, 'type' | 'liveUntil'>, language: Language, now: Date) =>
+  translator('postWords', language)(isLessonOver(post, now) ? 'lessonEnded' : post.type);
 
 /** When it was posted at its location, with the year in place of the time for an earlier year, and whether it was edited. */
 export function postTime(post: Pick<Post, 'createdAt' | 'editedAt' | 'timeZone'>, language: Language, now: Date) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { byId, id, listOf } from '../shared/fields';
-import { newSlotSchema, slotInputSchema, slotSchema } from './schema';
+import { newSlotSchema, slotChangeSchema, slotSchema } from './schema';
 
 const forStaff = { access: 'staff', module: 'timetable' } as const;
 
@@ -18,7 +18,9 @@ export const timetableApi = {
     ...forStaff,
     method: 'GET',
     path: '/teachers',
-    summary: 'Who can be given a slot. Only managers see invited members, who are named by their address',
+    summary:
+      'Who can be given a slot, in any class or in one. Only managers see invited members, who are named by their address',
+    query: z.object({ classId: id.optional() }),
     response: listOf(z.object({ id, name: z.string() })),
   }),
   create: endpoint({
@@ -33,9 +35,10 @@ export const timetableApi = {
     ...forStaff,
     method: 'PUT',
     path: '/slots/:id',
-    summary: 'Edit a slot. On another weekday it gets a new id, and earlier attendance stays with the old one',
+    summary:
+      'Edit a slot. On another weekday, or renamed after attendance was taken, it gets a new id, and earlier attendance stays with the old one',
     params: byId,
-    body: slotInputSchema,
+    body: slotChangeSchema,
     response: slotSchema,
   }),
   remove: endpoint({
@@ -49,7 +52,8 @@ export const timetableApi = {
     ...forStaff,
     method: 'POST',
     path: '/slots/:id/start',
-    summary: 'Post "Lesson live" to the class, once in the length of the lesson. `posted` is false with Newsfeed off',
+    summary:
+      'Post "Lesson live" to the class, once while the lesson lasts and only on its weekday. `posted` is false with Newsfeed off',
     params: byId,
     response: z.object({ remoteUrl: z.string(), posted: z.boolean() }),
   }),

@@ -3,6 +3,7 @@ import { registerSlotSchema } from '../attendance/schema';
 import { defineFaults } from '../shared/faults';
 import { blankable, id, line, localTime, weekday } from '../shared/fields';
 import { webLink } from '../shared/web-link';
+import { seen } from '../shared/merge-edit';
 
 export const MAX_SLOTS_PER_CLASS = 150;
 
@@ -13,6 +14,9 @@ export const timetableFaults = defineFaults({
   unknownTeacher: 422,
   tooManySlots: 422,
   noLessonLink: 409,
+  lessonNotToday: 409,
+  teacherNotInClass: 422,
+  lessonsWouldOverlap: 409,
 });
 
 export const slotSchema = registerSlotSchema.extend({ classId: id });
@@ -34,6 +38,9 @@ export const slotInputSchema = z
       !issues.some(({ path = [] }) => [undefined, 'startTime', 'endTime'].includes(path[0] as string)),
   });
 export type SlotInput = z.output<typeof slotInputSchema>;
+
+export const slotChangeSchema = slotInputSchema.safeExtend({ seen });
+export type SlotChange = z.output<typeof slotChangeSchema>;
 
 /** With an `id` of the client's making, a repeated request adds nothing. */
 export const newSlotSchema = slotInputSchema.safeExtend({ id: id.optional(), classId: id });

@@ -23,6 +23,7 @@ export const access = [
   },
   { endpoint: eventsApi.remove, role: 'staff', input: existing },
   { endpoint: eventsApi.rsvps, role: 'staff', input: existing },
+  { endpoint: eventsApi.guests, role: 'staff', input: existing },
   { endpoint: eventsApi.remind, role: 'staff', input: existing },
   // An invitation names no class or child. The feature's test shows that each family gets only its own.
   { endpoint: eventsApi.parentList, role: 'parent', own: true, input: () => ({ query: {} }) },

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { childrenApi } from '@rollbook/core/children/api';
 import { eventsApi } from '@rollbook/core/events/api';
 import { institutionApi } from '@rollbook/core/institution/api';
+import { postsApi } from '@rollbook/core/newsfeed/api';
+import { settingsApi } from '@rollbook/core/settings/api';
 import { addDays } from '@rollbook/core/shared/dates';
 import fc from 'fast-check';
 import { afterAll, expect, it, vi } from 'vitest';
@@ -183,7 +185,7 @@ it('mails the invitation, a reminder, a new time and a cancellation to parents w
   const { manager, bees, params, children, addChild, edit, remind } = await withPicnic({ on: mailing, children: 1 });
   await addChild(bees.id, { parents: [{ name: 'Only Phone', phone: '+420601555999' }] });
   expect((await remind()).body).toEqual({ sent: 2, emailed: 1 });
-  await edit({ description: 'Bring a rug' });
+  expect((await edit({ description: 'Bring a rug' })).notEmailed).toBe(1);
   await edit({ start: '2027-03-12T16:00' });
   await manager.call(eventsApi.remove, { params });
   const { email } = children[0].parents[0];
@@ -191,6 +193,8 @@ it('mails the invitation, a reminder, a new time and a cancellation to parents w
   const mails = smtp.mailsTo(email).filter((mail) => mail.subject.endsWith('Picnic'));
   const texts = Object.fromEntries(mails.map((mail) => [mail.subject.split(':')[0], mail.text]));
   expect(Object.keys(texts).sort()).toEqual(['Cancelled', 'Invitation', 'New time or place', 'Reminder']);
+  for (const text of Object.values(texts))
+    expect(text).toMatch(new RegExp(`/p/[\\w-]+/invitations\\?event=${params.id}`));
   expect(texts.Invitation).toContain('12 March 2027, 15:00–17:00');
   expect(texts['New time or place']).toContain('16:00–17:00');
 });
@@ -207,4 +211,91 @@ it("shows typed text as text on the parent's page, and says why a late answer is
   server.setNow('2027-03-12T14:30:00Z');
   expect(await (await post('no')).text()).toContain('The time for answers is over');
   expect(await counts()).toEqual({ yes: 1, no: 0, noAnswer: 1 });
+});
+
+it('asks everyone again when an event moves to another day, also past its deadline, and not for another hour', async () => {
+  const rsvpDeadline = '2027-03-02T12:00';
+  const { children, parentOf, answer, edit } = await withPicnic({ rsvpDeadline });
+  const parents = await Promise.all(children.map((child) => parentOf(child)));
+  await answer(parents[0], 'yes');
+  await answer(parents[1], 'no');
+  expect((await edit({ start: '2027-03-12T16:00' })).counts).toEqual({ yes: 1, no: 1, noAnswer: 0 });
+  expect(await invitationsOf(parents[0])).toMatchObject([{ change: { earlierStart: null } }]);
+
+  server.setNow('2027-03-03T08:00:00Z');
+  const moved = await edit({ start: '2027-03-26T15:00', end: '2027-03-26T17:00' });
+  expect(moved).toMatchObject({ counts: { yes: 0, no: 0, noAnswer: 2 }, rsvpDeadline: null, notEmailed: 2 });
+  const earlierStart = { date: '2027-03-12', time: '16:00' };
+  for (const parent of parents)
+    expect(await invitationsOf(parent)).toMatchObject([{ answer: null, open: true, change: { earlierStart } }]);
+});
+
+it('tells the uninvited of a cancellation until the event would have ended', async () => {
+  const { manager, bees, params, children, parentOf, addClass, edit } = await withPicnic();
+  const parent = await parentOf(children[0]);
+  const told = () => parent.call(eventsApi.parentList);
+  const cancelled = { items: [], cancelled: [{ id: params.id, title: 'Picnic' }] };
+  await edit({ classIds: [(await addClass('Owls')).id] });
+  expect(await told()).toMatchObject(cancelled);
+  await edit({ classIds: [bees.id] });
+  expect(await told()).toMatchObject({ items: [{ title: 'Picnic' }], cancelled: [] });
+  await manager.call(eventsApi.remove, { params });
+  expect(await told()).toMatchObject(cancelled);
+  server.setNow('2027-03-12T16:01:00Z');
+  expect((await told()).cancelled).toEqual([]);
+});
+
+it('invites a family that starts after the event, and adds nobody to one that is over', async () => {
+  const { manager, bees, params, addChild, parentOf, answer, counts } = await withPicnic({ children: 1 });
+  const newcomer = await parentOf(await addChild(bees.id, { startsOn: '2027-04-01', firstName: 'Nela' }));
+  expect((await answer(newcomer, 'yes')).status).toBe(200);
+  server.setNow('2027-03-15T08:00:00Z');
+  await addChild(bees.id, { startsOn: '2027-04-01' });
+  expect(await counts()).toEqual({ yes: 1, no: 0, noAnswer: 1 });
+  const { items } = await manager.call(eventsApi.guests, { params });
+  expect(items.filter((guest) => guest.answer)).toEqual([
+    { parentId: newcomer.parentId, name: 'Pat Baker', childNames: ['Nela Baker'], answer: 'yes' },
+  ]);
+});
+
+it("names to a teacher only the guests of the teacher's classes", async () => {
+  const { bees, params, addClass, addChild, addTeacher, edit } = await withPicnic();
+  const owls = await addClass('Owls');
+  const owl = await addChild(owls.id);
+  await edit({ classIds: [bees.id, owls.id] });
+  const { items } = await (await addTeacher([owls.id])).call(eventsApi.guests, { params });
+  expect(items).toMatchObject([{ parentId: owl.parentIds[0], answer: null }]);
+});
+
+it("takes a deadline on the event's own day, and closes answers at the start", async () => {
+  const { event } = await withPicnic({ rsvpDeadline: '2027-03-12T23:59' });
+  expect(event.rsvpDeadline).toBe(event.start);
+});
+
+it('hides its post while Events is off, and does not bring back one that was deleted', async () => {
+  const { manager, children, parentOf, edit } = await withPicnic();
+  const parent = await parentOf(children[0]);
+  const posts = async () => [
+    ...(await manager.call(postsApi.list)).items,
+    ...(await parent.call(postsApi.parentList)).items,
+  ];
+  const turn = (enabled) => manager.call(settingsApi.switchModule, { params: { name: 'events' }, body: { enabled } });
+  const [post] = await posts();
+  await turn(false);
+  expect(await posts()).toEqual([]);
+  expect((await manager.attempt(postsApi.read, { params: post })).status).toBe(404);
+  await turn(true);
+  expect(await posts()).toHaveLength(2);
+  await manager.call(postsApi.remove, { params: post });
+  await edit({ title: 'Fair' });
+  expect(await posts()).toEqual([]);
+});
+
+it("keeps a colleague's new day and class when an open form saves another title", async () => {
+  const { bees, addClass, edit } = await withPicnic();
+  const seen = { ...PICNIC, classIds: [bees.id], place: null };
+  await edit({ start: '2027-03-19T15:00', end: '2027-03-19T17:00', classIds: [bees.id, (await addClass('Owls')).id] });
+  const saved = await edit({ title: 'Fair', seen });
+  expect([saved.title, saved.local.start.date, saved.classIds.length]).toEqual(['Fair', '2027-03-19', 2]);
+  await expect(edit({ title: 'Party', seen })).rejects.toThrow(/changedMeanwhile/);
 });

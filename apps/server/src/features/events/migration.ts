@@ -17,7 +17,12 @@ declare module '#platform/database/tables' {
       timeZone: string;
       firstDay: LocalDate;
       lastDay: LocalDate;
+      /** When its time or place last changed, and its start before it last moved to another day. */
+      changedAt: string | null;
+      earlierStart: string | null;
     };
+    /** What a parent's page says of an event that was deleted, or to which the parent is no longer invited. */
+    cancelledInvitations: Owned & Record<'parentId' | 'eventId' | 'title' | 'start' | 'end' | 'timeZone', string>;
     eventClasses: Owned & { eventId: string; classId: string };
     rsvps: Owned & { eventId: string; parentId: string; answer: Answer; answeredAt: string };
     /** The latest follow-up message to a parent. */

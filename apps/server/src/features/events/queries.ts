@@ -1,14 +1,17 @@
+import { fullName } from '@rollbook/core/children/names';
 import type { EventPage } from '@rollbook/core/events/api';
-import type { EventDetail, Occasion, SchoolEvent } from '@rollbook/core/events/schema';
-import { groupBy } from '@rollbook/core/shared/collections';
+import type { EventDetail, NamedGuest, Occasion, SchoolEvent } from '@rollbook/core/events/schema';
+import { groupBy, unique } from '@rollbook/core/shared/collections';
 import { addDays, type DateRange } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { sql, type InferResult } from 'kysely';
 import { visibleClasses } from '#features/classes/access';
-import { isEnrolledOn } from '#features/enrolments/queries';
+import { hasJoinedBy, hasNotLeftBy } from '#features/media/audience';
+import type { App } from '#platform/app';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
+import { canMail } from '#platform/outbox/mail';
 import { after, DAY } from '#platform/time';
 import { MAX_EVENT_DAYS, wallClockOf } from './times';
 
@@ -29,22 +32,26 @@ export function toOccasion(row: InferResult<Events>[number]): Occasion {
 const outerEventId = sql.ref<string>('events.id');
 
 /**
- * Who is invited: the contacts of the children who are in an event's classes on its first day. A parent has a row for
- * each such child, so select distinct ones. The event is joined as `invitedTo`.
+ * Who is invited: the contacts of the children who are in an event's classes on its first day, or will start in them.
+ * Pass `now` unless the events are over. A parent has a row for each such child, so select distinct ones. The event is
+ * joined as `invitedTo`.
  */
-export const invitees = (db: Scope) =>
+export const invitees = (db: Scope, now?: Date) =>
   db
     .from('eventClasses')
     .innerJoin('events as invitedTo', 'invitedTo.id', 'eventClasses.eventId')
     .innerJoin('enrolments', 'enrolments.classId', 'eventClasses.classId')
     .innerJoin('childParents', 'childParents.childId', 'enrolments.childId')
-    .where(isEnrolledOn('invitedTo.firstDay'));
+    .where(hasNotLeftBy('invitedTo.firstDay'))
+    .where((eb) =>
+      eb.or([...(now ? [eb('invitedTo.end', '>=', now.toISOString())] : []), hasJoinedBy('invitedTo.firstDay')]),
+    );
 
-const inviteeIds = (db: Scope, eventId: string) =>
-  invitees(db).select('childParents.parentId').where('eventClasses.eventId', '=', eventId);
+const inviteeIds = (db: Scope, eventId: string, now: Date) =>
+  invitees(db, now).select('childParents.parentId').where('eventClasses.eventId', '=', eventId);
 
 /** The invited parents, each once, with the answer and the time of the last reminder. */
-export const loadGuests = (db: Scope, eventId: string) =>
+export const loadGuests = (db: Scope, eventId: string, now: Date) =>
   db
     .from('parents')
     .leftJoin('rsvps', (join) => join.onRef('rsvps.parentId', '=', 'parents.id').on('rsvps.eventId', '=', eventId))
@@ -52,7 +59,7 @@ export const loadGuests = (db: Scope, eventId: string) =>
       join.onRef('reminders.parentId', '=', 'parents.id').on('reminders.eventId', '=', eventId),
     )
     .select(['parents.id', 'email', 'language', 'answer', 'sentAt as remindedAt'])
-    .where('parents.id', 'in', inviteeIds(db, eventId))
+    .where('parents.id', 'in', inviteeIds(db, eventId, now))
     .execute();
 
 export type Guest = Awaited<ReturnType<typeof loadGuests>>[number];
@@ -101,23 +108,52 @@ export async function requireEvent(db: Scope, caller: Staff, id: string) {
   return { ...event, editable: own.length === event.classIds.length };
 }
 
-export async function loadEventDetail(db: Scope, caller: Staff, id: string): Promise<EventDetail> {
+export interface Reading {
+  app: App;
+  db: Scope;
+  caller: Staff;
+  now: Date;
+}
+
+export async function loadEventDetail({ app, db, caller, now }: Reading, id: string): Promise<EventDetail> {
   const event = await requireEvent(db, caller, id);
-  const guests = await loadGuests(db, id);
+  const guests = await loadGuests(db, id, now);
   const count = (answer: Guest['answer']) => guests.filter((guest) => guest.answer === answer).length;
   const reminders = guests.flatMap((guest) => guest.remindedAt ?? []).sort();
   const counts = { yes: count('yes'), no: count('no'), noAnswer: count(null) };
-  return { ...event, counts, remindedAt: reminders.at(-1) ?? null };
+  const notEmailed = guests.filter((guest) => !guest.email || !canMail(app)).length;
+  return { ...event, counts, remindedAt: reminders.at(-1) ?? null, notEmailed };
 }
 
-export async function listRsvps(db: Scope, caller: Staff, eventId: string) {
+export async function listRsvps({ db, caller, now }: Reading, eventId: string) {
   await requireEvent(db, caller, eventId);
   const classIds = visibleClasses(db, caller).select('classes.id');
   return db
     .from('rsvps')
     .select(['eventId', 'parentId', 'answer', 'answeredAt'])
     .where('eventId', '=', eventId)
-    .where('parentId', 'in', inviteeIds(db, eventId).where('eventClasses.classId', 'in', classIds))
+    .where('parentId', 'in', inviteeIds(db, eventId, now).where('eventClasses.classId', 'in', classIds))
     .orderBy('answeredAt')
     .execute();
+}
+
+/** A teacher gets only the families of the teacher's own classes. */
+export async function listNamedGuests({ db, caller, now }: Reading, eventId: string): Promise<NamedGuest[]> {
+  await requireEvent(db, caller, eventId);
+  const rows = await invitees(db, now)
+    .innerJoin('parents', 'parents.id', 'childParents.parentId')
+    .innerJoin('children', 'children.id', 'childParents.childId')
+    .leftJoin('rsvps', (join) => join.onRef('rsvps.parentId', '=', 'parents.id').on('rsvps.eventId', '=', eventId))
+    .select(['parents.id as parentId', 'parents.name', 'children.firstName', 'children.lastName', 'answer'])
+    .where('eventClasses.eventId', '=', eventId)
+    .where('eventClasses.classId', 'in', visibleClasses(db, caller).select('classes.id'))
+    .orderBy('parents.id')
+    .orderBy('children.firstName')
+    .execute();
+  return [...groupBy(rows, (row) => row.parentId)].map(([parentId, own]) => ({
+    parentId,
+    name: own[0]?.name ?? '',
+    childNames: unique(own.map(fullName)),
+    answer: own[0]?.answer ?? null,
+  }));
 }

@@ -26,10 +26,15 @@ function instantOf(given: string, timeZone: string, field: string): string {
 export function storedTimes(input: Pick<EventInput, 'start' | 'end' | 'rsvpDeadline'>, timeZone: string) {
   const start = instantOf(input.start, timeZone, 'start');
   const end = instantOf(input.end, timeZone, 'end');
-  const rsvpDeadline = input.rsvpDeadline && instantOf(input.rsvpDeadline, timeZone, 'rsvpDeadline');
+  let rsvpDeadline = input.rsvpDeadline && instantOf(input.rsvpDeadline, timeZone, 'rsvpDeadline');
   const [firstDay, lastDay] = [wallClockOf(start, timeZone).date, wallClockOf(end, timeZone).date];
   if (end < start) throw faults.endBeforeStart({ field: 'end' });
   if (daysBetween(firstDay, lastDay) >= MAX_EVENT_DAYS) throw faults.rangeTooLong({ field: 'end' });
-  if (rsvpDeadline && rsvpDeadline > end) throw eventFaults.deadlineAfterEnd({ field: 'rsvpDeadline' });
+  if (rsvpDeadline && rsvpDeadline > end) {
+    if (wallClockOf(rsvpDeadline, timeZone).date > lastDay)
+      throw eventFaults.deadlineAfterEnd({ field: 'rsvpDeadline' });
+    // A deadline is often just a day. On the event's own day it cannot last until midnight.
+    rsvpDeadline = firstDay === lastDay ? start : end;
+  }
   return { start, end, rsvpDeadline, timeZone, firstDay, lastDay };
 }

@@ -94,21 +94,40 @@ it('shows a family only its own albums, and nothing of the others chosen', async
   expect(await titlesOf(others)).toEqual(['All', 'Pair']);
 });
 
-it('shows leavers and newcomers only what was added while their child was in the class', async () => {
-  const { manager, bees, children, parentOf, addChild, photo, create, add } = await gallery();
-  const album = await create();
-  await manager.call(childrenApi.move, { body: { childIds: [children[0].id], classId: null, from: '2027-03-02' } });
-  const [leaver, newcomer] = [
-    await parentOf(children[0]),
-    await parentOf(await addChild(bees.id, { startsOn: '2027-03-02' })),
-  ];
-  expect(await albumsOf(newcomer)).toEqual([]);
+it.each(['the whole class', 'chosen children'])(
+  'shows a leaver nothing added later to an album for %s',
+  async (audience) => {
+    const { manager, children, parentOf, photo, create, add } = await gallery();
+    const album = await create({ childIds: audience === 'chosen children' ? children.map((child) => child.id) : [] });
+    await manager.call(childrenApi.move, { body: { childIds: [children[0].id], classId: null, from: '2027-03-02' } });
+    server.setNow('2027-03-01T23:30:00Z');
+    await add(album, [await photo()]);
+    expect(await albumsOf(await parentOf(children[0]))).toMatchObject([{ mediaIds: [album.coverMediaId] }]);
+  },
+);
 
-  server.setNow('2027-03-01T23:30:00Z');
+it('shows a family that starts next week what is added from now on, and no earlier history', async () => {
+  const { bees, parentOf, addChild, photo, create, add } = await gallery();
+  const album = await create();
+  server.setNow('2027-03-02T08:00:00Z');
+  const newcomer = await parentOf(await addChild(bees.id, { startsOn: '2027-03-09' }));
+  expect(await albumsOf(newcomer)).toEqual([]);
   const later = await photo();
   await add(album, [later]);
-  expect(await albumsOf(leaver)).toMatchObject([{ mediaIds: [album.coverMediaId] }]);
   expect(await albumsOf(newcomer)).toMatchObject([{ mediaIds: [later], cover: { id: later } }]);
+});
+
+it('keeps an album limited to one child when a form that was open changes its title', async () => {
+  const { manager, children, create } = await gallery();
+  const params = await create();
+  const seen = { title: 'Autumn', wholeClass: true, childIds: [] };
+  const save = (body) => manager.attempt(galleryApi.update, { params, body: { ...seen, ...body, seen } });
+  const limited = { wholeClass: false, childIds: [children[0].id] };
+  await save(limited);
+  expect((await save({ title: 'Leaves' })).body).toMatchObject({ title: 'Leaves', ...limited });
+  expect((await save({ ...limited, childIds: [children[1].id] })).body.fields).toEqual({
+    childIds: 'changedMeanwhile',
+  });
 });
 
 it('never widens an album whose last chosen child is erased', async () => {

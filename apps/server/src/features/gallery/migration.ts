@@ -16,8 +16,15 @@ declare module '#platform/database/tables' {
       createdAt: string;
     };
     albumChildren: ChosenChild;
-    /** `date` is the day it was added, in the class's location. It decides which families are the whole class. */
-    albumItems: Owned & { mediaId: string; albumId: string; kind: MediaKind; position: number; date: LocalDate };
+    /** `date` is the day it was added, in the class's location. It decides which families see it. */
+    albumItems: Owned & {
+      mediaId: string;
+      albumId: string;
+      kind: MediaKind;
+      position: number;
+      date: LocalDate;
+      addedAt: string;
+    };
   }
 }
 

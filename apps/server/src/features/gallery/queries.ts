@@ -3,7 +3,7 @@ import { groupBy } from '@rollbook/core/shared/collections';
 import { sql } from 'kysely';
 import { familyEnrolments } from '#features/enrolments/queries';
 import { loadMedia } from '#features/media/attachments';
-import { isForFamily, loadChosen } from '#features/media/audience';
+import { isForFamily, loadChosen, type Addressed } from '#features/media/audience';
 import type { App } from '#platform/app';
 import type { Scope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
@@ -15,8 +15,17 @@ export type AlbumRow = Tables['albums'];
 
 const allAlbums = (db: Scope) => db.from('albums').selectAll('albums');
 
-const itemIsFor = (db: Scope, parentId: string) =>
-  isForFamily(db, parentId, { items: 'albums', chosen: 'albumChildren', date: 'albumItems.date' });
+export const ALBUM_ITEMS: Addressed = { items: 'albums', chosen: 'albumChildren', date: 'albumItems.date' };
+
+const itemIsFor = (db: Scope, parentId: string) => isForFamily(db, parentId, ALBUM_ITEMS);
+
+/** The items that a family may see, joined to their albums. */
+export const familyItems = (db: Scope, parentId: string) =>
+  db
+    .from('albums')
+    .innerJoin('albumItems', 'albumItems.albumId', 'albums.id')
+    .where('albums.classId', 'in', familyEnrolments(db, parentId).select('enrolments.classId'))
+    .where(itemIsFor(db, parentId));
 
 /** The albums in which the family may see at least one item. */
 const familyAlbums = (db: Scope, parentId: string) =>

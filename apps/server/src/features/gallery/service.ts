@@ -10,22 +10,23 @@ import { audienceOf } from '@rollbook/core/shared/audience';
 import { unique } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
+import { mergeEdit } from '@rollbook/core/shared/merge-edit';
 import type * as z from 'zod';
 import { requireActiveClass, requireClass } from '#features/classes/access';
 import { claimMedia, releaseMedia } from '#features/media/attachments';
-import { saveChosen } from '#features/media/audience';
+import { loadChosen, saveChosen, welcomeNewcomers } from '#features/media/audience';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import { flag } from '#platform/database/tables';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 import { findAlbum, type AlbumRow } from './queries';
 
-/** An album that the caller may use, with the date in its class's location. */
-type Opened = AlbumRow & { today: LocalDate };
+/** An album that the caller may use, with the present instant and the date in its class's location. */
+type Opened = AlbumRow & { today: LocalDate; now: Date };
 
 export async function requireAlbum(db: Scope, caller: Staff, id: string, now: Date): Promise<Opened> {
   const album = found(await findAlbum(db, id));
-  return { ...album, today: (await requireClass(db, caller, album.classId, now)).today };
+  return { ...album, now, today: (await requireClass(db, caller, album.classId, now)).today };
 }
 
 /** Writers to one album take turns, so that two uploads cannot both be its hundredth item. */
@@ -49,8 +50,10 @@ export async function addItems(db: WriteScope, caller: Staff, album: Opened, med
       kind,
       position: first + added.indexOf(id),
       date: album.today,
+      addedAt: album.now.toISOString(),
     })),
   );
+  await welcomeNewcomers(db, [album.classId], album.today);
 }
 
 /** What the change leaves out stays as it is. A cover that is not yet an item becomes one. */
@@ -60,9 +63,17 @@ export async function changeAlbum(
   album: Opened,
   change: z.output<typeof albumChangeSchema>,
 ): Promise<AlbumRow> {
-  const { title = album.title, coverMediaId = album.coverMediaId } = change;
+  // The list alone stands for the audience, so that a merge cannot pair it with somebody else's flag.
+  const held = { ...album, childIds: (await loadChosen(db, 'albumChildren', [album.id]))(album.id) };
+  const edit = mergeEdit(held, {
+    title: change.title,
+    childIds: change.wholeClass ? [] : change.childIds,
+    seen: change.seen,
+  });
+  const { title = album.title, childIds } = edit;
+  const { coverMediaId = album.coverMediaId } = change;
   if (change.coverMediaId) await addItems(db, caller, album, [change.coverMediaId]);
-  const audience = change.childIds || change.wholeClass ? audienceOf(change) : undefined;
+  const audience = childIds && childIds !== held.childIds ? audienceOf({ childIds }) : undefined;
   if (audience) await saveChosen(db, 'albumChildren', album, audience);
   const changed = { title, coverMediaId, wholeClass: audience ? flag(audience.wholeClass) : album.wholeClass };
   await db.update('albums').set(changed).where('id', '=', album.id).execute();

@@ -94,3 +94,15 @@ it("pages the assessments, while a child's average covers them all", async () =>
   expect(new Set([...first.items, ...second.items].map((item) => item.id)).size).toBe(13);
   expect([first.children[0].average, second.children[0].average, second.next]).toEqual(['9.31', '9.31', undefined]);
 });
+
+it('overwrites no grade or comment that the sender has not seen, and takes a repeat', async () => {
+  const { add, grade, book, children } = await classroom();
+  const test = await add();
+  const give = (body) => grade(test, children[0], body);
+  await give({ value: '9', comment: 'Quick' });
+  expect((await give({ value: '09', seen: { value: null } })).status).toBe(200);
+  expect((await give({ value: '5', seen: { value: null } })).body.theirs).toEqual({ value: '9' });
+  expect((await give({ comment: 'Slow', seen: { comment: null } })).body.theirs).toEqual({ comment: 'Quick' });
+  expect((await book()).items[0].grades).toMatchObject([{ value: '9', comment: 'Quick' }]);
+  expect((await give({ value: '5', seen: { value: '9' } })).body).toMatchObject({ value: '5', comment: 'Quick' });
+});

@@ -3,11 +3,13 @@ import { OFF_SCALE, readGrade } from '@rollbook/core/gradebook/scales';
 import {
   gradebookFaults,
   type Assessment,
+  type AssessmentChange,
   type AssessmentInput,
   type Grade,
   type GradeInput,
 } from '@rollbook/core/gradebook/schema';
 import { faults } from '@rollbook/core/shared/faults';
+import { mergeEdit } from '@rollbook/core/shared/merge-edit';
 import { requireActiveClass, requireClass } from '#features/classes/access';
 import { enrolmentsOfClass } from '#features/enrolments/queries';
 import type { WriteScope } from '#platform/database/scope';
@@ -46,9 +48,10 @@ export async function addAssessment(
   return created ?? editAssessment(call, id, input);
 }
 
-export async function editAssessment(call: Call, id: string, input: AssessmentInput): Promise<Assessment> {
+export async function editAssessment(call: Call, id: string, change: AssessmentChange): Promise<Assessment> {
   const { db } = call;
   const before = await lockAssessment(call, id);
+  const input = mergeEdit(before, change);
   const values = db.from('grades').select('value').where('assessmentId', '=', id).where('value', 'is not', null);
   if (input.scale !== before.scale && (await values.limit(1).executeTakeFirst()))
     throw gradebookFaults.scaleInUse({ field: 'scale' });
@@ -74,9 +77,10 @@ export async function setGrade(call: Call, cell: Pick<Grade, 'assessmentId' | 'c
   const enrolments = enrolmentsOfClass(db, classId).select('from').where('childId', '=', childId);
   if (!held && !(await enrolments.executeTakeFirst())) throw faults.forbidden();
 
-  const { value: typed = held?.value ?? null, comment = held?.comment ?? null } = input;
-  const value = typed && readGrade(scale, typed);
-  if (typed && !value) throw gradebookFaults[OFF_SCALE[scale]]({ field: 'value' });
+  const given = input.value && readGrade(scale, input.value);
+  if (input.value && !given) throw gradebookFaults[OFF_SCALE[scale]]({ field: 'value' });
+  const before = held ?? { value: null, comment: null };
+  const { value = before.value, comment = before.comment } = mergeEdit(before, { ...input, value: given });
   const grade = { ...cell, value, comment };
   if (value || comment) await db.insert('grades', [grade]);
   return grade;

@@ -1,17 +1,17 @@
 import { postsApi } from '@rollbook/core/newsfeed/api';
+import { isPostShown } from '@rollbook/core/newsfeed/schema';
+import { faults } from '@rollbook/core/shared/faults';
 import { requireClass } from '#features/classes/access';
 import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
-import { announce } from './announce';
+import { announceEvent } from './announce';
 import { newsfeedErasure } from './erasure';
 import { listFamilyPosts, listPosts, loadPost } from './queries';
 import { deletePost, editPost, publishPost } from './service';
 
 export const newsfeed: Feature = {
   erasure: newsfeedErasure,
-  on: () => ({
-    eventSaved: (db, { now, title, ...event }) => announce(db, now, { ...event, type: 'event', body: title }),
-  }),
+  on: () => ({ eventSaved: announceEvent }),
   routes: [
     route(postsApi.list, async ({ app, db, caller, query, now }) => {
       if (query.classId) await requireClass(db, caller, query.classId, now);
@@ -20,6 +20,7 @@ export const newsfeed: Feature = {
     route(postsApi.read, async ({ app, db, caller, params, now }) => {
       const post = await loadPost(db, app, params.id);
       await requireClass(db, caller, post.classId, now);
+      if (!isPostShown(post, caller.modules)) throw faults.notFound();
       return post;
     }),
     route(postsApi.create, ({ app, db, caller, body, now }) => publishPost(db, app, caller, body, now)),

@@ -21,6 +21,11 @@ declare module '#platform/database/tables' {
       date: LocalDate;
       createdAt: string;
       editedAt: string | null;
+      /** A post to several classes is a row for each. All of them name the first, and share its files. */
+      firstCopyId: string | null;
+      /** The slot that a `lessonLive` post announces, and when the lesson ends. */
+      slotId: string | null;
+      liveUntil: string | null;
     };
     postChildren: ChosenChild;
     postMedia: Owned & { postId: string; mediaId: string; position: number };

@@ -6,7 +6,6 @@ import { postsApi } from '@rollbook/core/newsfeed/api';
 import { expect, test } from 'vitest';
 import { useTestServer } from '#testing/harness';
 import { sampleAudio, upload } from '#testing/media';
-import { announce } from './announce';
 
 const server = useTestServer();
 
@@ -118,7 +117,7 @@ test('the author and managers edit and delete, and an edit leaves alone what it 
   expect((await fetch(server.url + photo.media[0].url)).status).toBe(404);
 });
 
-test("a family sees its class's posts of the days when it was enrolled, and nothing of other chosen children", async () => {
+test("a family sees its class's posts from when its start was known until it left, and nothing of other chosen children", async () => {
   const { manager, post, children, parentOf, addChild, bees } = await open();
   const [anna, bence, chloe] = children;
   const newcomer = await addChild(bees.id, { startsOn: '2027-03-02' });
@@ -129,11 +128,16 @@ test("a family sees its class's posts of the days when it was enrolled, and noth
   // Tuesday in Prague, and still Monday in UTC.
   server.setNow('2027-03-01T23:30:00Z');
   await post({ body: 'Tuesday' });
+  await post({ body: 'Too late', childIds: [chloe.id] });
+  const later = await addChild(bees.id, { startsOn: '2027-03-09' });
+  server.setNow('2027-03-03T08:00:00Z');
+  await post({ body: 'Welcome', childIds: [later.id] });
 
   const annas = await parentOf(anna);
   expect(await seenBy(annas)).toEqual(['Tuesday', '<b>Well done</b>', 'Monday']);
   expect(await seenBy(await parentOf(chloe))).toEqual(['Monday']);
-  expect(await seenBy(await parentOf(newcomer))).toEqual(['Tuesday']);
+  expect(await seenBy(await parentOf(newcomer))).toEqual(['Tuesday', 'Monday']);
+  expect(await seenBy(await parentOf(later))).toEqual(['Welcome']);
   const page = await pageOf(annas);
   expect(page).toContain('&lt;b&gt;Well done');
   for (const answer of [page, JSON.stringify(await annas.call(postsApi.parentList))]) {
@@ -150,13 +154,12 @@ test('a post never widens to the class when its chosen child is erased', async (
 });
 
 test("an event's post follows its classes, and goes with it", async () => {
-  const { manager, institution, bees, addClass } = await open();
+  const { manager, bees, addClass } = await open();
   const owls = await addClass('Owls');
   const body = { classIds: [bees.id], title: 'Fair', start: '2027-03-05T15:00', end: '2027-03-05T17:00' };
   const event = await manager.call(eventsApi.create, { body });
   async function announceTo(classIds) {
-    const news = { classIds, authorId: manager.userId, type: 'event', body: 'Fair', eventId: event.id } as const;
-    await server.app.database.write(institution.id, (db) => announce(db, server.app.clock(), news));
+    await manager.call(eventsApi.update, { params: event, body: { ...body, classIds } });
     return (await manager.call(postsApi.list)).items;
   }
   expect(await announceTo([bees.id, owls.id])).toHaveLength(2);
@@ -165,4 +168,62 @@ test("an event's post follows its classes, and goes with it", async () => {
   expect((await manager.attempt(postsApi.update, { params: posts[0], body: { body: 'x' } })).status).toBe(409);
   await manager.call(eventsApi.remove, { params: { id: event.id } });
   expect((await manager.call(postsApi.list)).items).toEqual([]);
+});
+
+test('a post to several classes shows once to each reader, and is edited and deleted as one', async () => {
+  const { manager, teacher, bees, children, post, refusal, addClass, addChild, addTeacher, parentOf } = await open();
+  const [owls, foxes] = [await addClass('Owls'), await addClass('Foxes')];
+  const otherClassIds = [owls.id, foxes.id];
+  const [{ name, email, phone }] = children[0].parents;
+  await addChild(owls.id, { parents: [{ name, email, phone }] });
+  const sibling = await addChild(owls.id);
+  await addChild(foxes.id, { parents: sibling.parents.map(({ name, email, phone }) => ({ name, email, phone })) });
+  expect((await refusal({ otherClassIds })).code).toBe('forbidden');
+  expect((await refusal({ otherClassIds, childIds: [children[0].id] })).fields).toEqual({
+    childIds: 'wholeClassesOnly',
+  });
+
+  const draft = { id: randomUUID(), otherClassIds, type: 'photo', mediaIds: [(await upload(manager, 'image')).id] };
+  const sent = await post(draft, manager as never);
+  expect(await post(draft, manager as never)).toEqual(sent);
+  const staff = [manager, teacher, await addTeacher(otherClassIds)];
+  const parents = [await parentOf(children[0]), await parentOf(sibling)];
+  const feeds = () =>
+    Promise.all([
+      ...staff.map((each) => each.call(postsApi.list)),
+      ...parents.map((each) => each.call(postsApi.parentList)),
+    ]);
+  const [
+    ,
+    ,
+    {
+      items: [copy],
+    },
+    {
+      items: [asParent],
+    },
+  ] = await feeds();
+  expect([copy.classId, ...copy.otherClassIds].sort()).toEqual([bees.id, ...otherClassIds].sort());
+  expect(asParent.otherClassIds).toEqual([]);
+
+  await manager.call(postsApi.update, { params: copy, body: { body: 'Snow' } });
+  for (const feed of await feeds()) expect(feed.items).toMatchObject([{ body: 'Snow', mediaIds: draft.mediaIds }]);
+  const narrowed = await manager.attempt(postsApi.update, { params: sent, body: { childIds: [children[0].id] } });
+  expect(narrowed.body.code).toBe('wholeClassesOnly');
+  await manager.call(postsApi.remove, { params: copy });
+  for (const feed of await feeds()) expect(feed.items).toEqual([]);
+  expect((await fetch(server.url + sent.media[0].url)).status).toBe(404);
+});
+
+test("an edit does not overwrite a colleague's newer words or audience", async () => {
+  const { manager, teacher, post, children } = await open();
+  const params = await post();
+  await manager.call(postsApi.update, { params, body: { body: 'Hi', childIds: [children[0].id] } });
+  for (const [change, seen] of [
+    [{ body: 'Good morning' }, { body: 'Hello' }],
+    [{ childIds: [children[1].id] }, { childIds: [] }],
+  ])
+    expect((await teacher.attempt(postsApi.update, { params, body: { ...change, seen } })).body.code).toBe(
+      'changedMeanwhile',
+    );
 });

@@ -16,7 +16,10 @@ export const timetable: Feature = {
       if (query.classId) await requireClass(db, caller, query.classId, now);
       return { items: await listSlots(db, caller, query) };
     }),
-    route(timetableApi.teachers, async ({ db, caller }) => ({ items: await listTeachers(db, caller) })),
+    route(timetableApi.teachers, async ({ db, caller, query: { classId }, now }) => {
+      if (classId) await requireClass(db, caller, classId, now);
+      return { items: await listTeachers(db, caller, classId) };
+    }),
     route(timetableApi.create, ({ db, caller, body, now }) => addSlot(db, caller, body, now)),
     route(timetableApi.update, ({ db, caller, params, body, now }) => changeSlot(db, caller, params.id, body, now)),
     route(timetableApi.remove, ({ db, caller, params, now }) => removeSlot(db, caller, params.id, now)),

@@ -1,28 +1,23 @@
+import { weekdayOf } from '@rollbook/core/shared/dates';
 import { timetableFaults } from '@rollbook/core/timetable/schema';
-import { minutesOf } from '@rollbook/core/timetable/times';
-import { announce } from '#features/newsfeed/announce';
+import { minuteOfDay, minutesOf } from '@rollbook/core/timetable/times';
+import { wallClockOf } from '#features/events/times';
+import { announceLesson } from '#features/newsfeed/announce';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { after, MINUTE } from '#platform/time';
 import { requireSlot } from './service';
 
-/** A second tap, a colleague's, or rejoining after a dropped call finds the first post and adds none. */
+/** A lesson is live until its end on the timetable, or for its whole length if it starts late. */
 export async function startLesson(db: WriteScope, caller: Staff, id: string, now: Date) {
-  const { slot } = await requireSlot(db, caller, id, now);
-  const { classId, subject: body, remoteUrl } = slot;
+  const { slot, group } = await requireSlot(db, caller, id, now);
+  const { id: slotId, classId, subject: body, remoteUrl } = slot;
   if (!remoteUrl) throw timetableFaults.noLessonLink();
+  if (slot.weekday !== weekdayOf(group.today)) throw timetableFaults.lessonNotToday();
   if (!caller.modules.includes('newsfeed')) return { remoteUrl, posted: false };
 
-  const live = await db
-    .from('posts')
-    .select('id')
-    .where('classId', '=', classId)
-    .where('createdAt', '>', after(now, -minutesOf(slot) * MINUTE))
-    .where('type', '=', 'lessonLive')
-    .where('body', '=', body)
-    .where('url', '=', remoteUrl)
-    .executeTakeFirst();
-  if (!live)
-    await announce(db, now, { classIds: [classId], authorId: caller.userId, type: 'lessonLive', body, url: remoteUrl });
+  const untilEnd = minuteOfDay(slot.endTime) - minuteOfDay(wallClockOf(now.toISOString(), group.timeZone).time);
+  const liveUntil = after(now, Math.max(untilEnd, minutesOf(slot)) * MINUTE);
+  await announceLesson(db, now, { classId, slotId, authorId: caller.userId, body, url: remoteUrl, liveUntil });
   return { remoteUrl, posted: true };
 }

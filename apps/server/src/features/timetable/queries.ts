@@ -32,14 +32,57 @@ export function listSlots(
     .execute();
 }
 
-/** Names only. An invited member has no name yet, and the address is for managers. */
-export async function listTeachers(db: Scope, caller: Staff) {
-  const rows = await db
+/** The members who can see a class: its teachers, and the managers. */
+export const staffOfClass = (db: Scope, classId: string) =>
+  db
     .from('members')
+    .where((eb) =>
+      eb.or([
+        eb('role', '=', 'manager'),
+        eb('members.id', 'in', db.from('classTeachers').select('memberId').where('classId', '=', classId)),
+      ]),
+    );
+
+/** Names only. An invited member has no name yet, and the address is for managers. */
+export async function listTeachers(db: Scope, caller: Staff, classId: string | undefined) {
+  const rows = await (classId ? staffOfClass(db, classId) : db.from('members'))
     .leftJoin('users', 'users.id', 'members.userId')
     .select(['members.id', 'members.email', 'users.name'])
     .where('status', 'in', caller.role === 'manager' ? ['active', 'invited'] : ['active'])
     .orderBy('members.id')
     .execute();
   return rows.map(({ id, name, email }) => ({ id, name: name ?? email }));
+}
+
+/** A teacher's slots in the classes that are not archived, with each class's name and zone. */
+export const loadLessonsOf = (db: Scope, teacherId: string) =>
+  liveSlots(db)
+    .innerJoin('classes', 'classes.id', 'slots.classId')
+    .innerJoin('locations', 'locations.id', 'classes.locationId')
+    .select([
+      'slots.id',
+      'classId',
+      'weekday',
+      'startTime',
+      'endTime',
+      'subject',
+      'classes.name as className',
+      'timeZone',
+    ])
+    .where('teacherId', '=', teacherId)
+    .where('archived', '=', 0)
+    .orderBy('startTime')
+    .execute();
+
+export async function hasAttendance(db: Scope, { id, classId }: Pick<Slot, 'id' | 'classId'>) {
+  const record = await db
+    .from('attendanceRecords')
+    .select('date')
+    .where('classId', '=', classId)
+    .where('inLesson', '=', 1)
+    .where('slotId', '=', id)
+    .where('status', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  return record !== undefined;
 }

@@ -1,14 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { faults } from '@rollbook/core/shared/faults';
+import { mergeEdit } from '@rollbook/core/shared/merge-edit';
 import { findOverlap } from '@rollbook/core/timetable/overlap';
-import { MAX_SLOTS_PER_CLASS, timetableFaults, type NewSlot, type SlotInput } from '@rollbook/core/timetable/schema';
+import {
+  MAX_SLOTS_PER_CLASS,
+  timetableFaults,
+  type NewSlot,
+  type SlotChange,
+  type SlotInput,
+} from '@rollbook/core/timetable/schema';
 import { timesText } from '@rollbook/core/timetable/times';
 import { requireActiveClass, visibleClasses, type ClassAccess } from '#features/classes/access';
 import { touchClasses } from '#features/classes/versions';
 import type { WriteScope } from '#platform/database/scope';
+import type { Owned } from '#platform/database/tables';
 import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
-import { findSlot, liveSlots } from './queries';
+import { findSlot, hasAttendance, liveSlots, loadLessonsOf, staffOfClass } from './queries';
+
+declare module '#platform/database/tables' {
+  interface Tables {
+    /** The slot that now stands for one that an edit retired, so that an open form or a repeated call still finds it. */
+    replacedSlots: Owned & { slotId: string; successorId: string };
+  }
+}
 
 /** A teacher's slots span classes, so an institution's changes to them take turns. */
 const lockTimetables = (db: WriteScope) => db.lock('institutions', db.institutionId);
@@ -22,16 +37,12 @@ async function checkTeacher(
 ) {
   const onStaff = db.from('members').select('id').where('id', '=', slot.teacherId).where('status', '<>', 'removed');
   if (!(await onStaff.executeTakeFirst())) throw timetableFaults.unknownTeacher({ field: 'teacherId' });
+  if (
+    !(await staffOfClass(db, group.id).select('members.id').where('members.id', '=', slot.teacherId).executeTakeFirst())
+  )
+    throw timetableFaults.teacherNotInClass({ field: 'teacherId' });
 
-  const others = await liveSlots(db)
-    .innerJoin('classes', 'classes.id', 'slots.classId')
-    .innerJoin('locations', 'locations.id', 'classes.locationId')
-    .select(['classId', 'weekday', 'startTime', 'endTime', 'subject', 'classes.name as className', 'timeZone'])
-    .where('teacherId', '=', slot.teacherId)
-    .where('slots.id', '<>', slot.id)
-    .where('archived', '=', 0)
-    .orderBy('startTime')
-    .execute();
+  const others = (await loadLessonsOf(db, slot.teacherId)).filter((other) => other.id !== slot.id);
   const clash = findOverlap({ ...slot, timeZone: group.timeZone }, others, now);
   if (!clash) return;
 
@@ -40,6 +51,29 @@ async function checkTeacher(
   if (!visible) throw timetableFaults.slotOverlapsElsewhere();
   const time = timeZone === group.timeZone ? timesText(clash) : `${timesText(clash)} (${timeZone})`;
   throw timetableFaults.slotOverlaps({ values: { subject, className, time } });
+}
+
+/** Refuses to restore or move a class if one of its teachers would then have two lessons at once. */
+export async function checkTimetableOf(db: WriteScope, classId: string, now: Date) {
+  const teachers = await liveSlots(db)
+    .innerJoin('members', 'members.id', 'slots.teacherId')
+    .select('members.id')
+    .distinct()
+    .where('classId', '=', classId)
+    .where('status', '<>', 'removed')
+    .execute();
+  for (const teacher of teachers) {
+    const lessons = await loadLessonsOf(db, teacher.id);
+    const others = lessons.filter((lesson) => lesson.classId !== classId);
+    for (const own of lessons.filter((lesson) => lesson.classId === classId)) {
+      const clash = findOverlap(own, others, now);
+      if (!clash) continue;
+      const { subject, className } = clash;
+      throw timetableFaults.lessonsWouldOverlap({
+        values: { own: own.subject, subject, className, time: timesText(clash) },
+      });
+    }
+  }
 }
 
 async function insertSlot(db: WriteScope, slot: Required<NewSlot>) {
@@ -52,19 +86,28 @@ const retireSlot = (db: WriteScope, id: string) =>
 
 export async function requireSlot(db: WriteScope, caller: Staff, id: string, now: Date) {
   await lockTimetables(db);
-  const slot = found(await findSlot(db, id));
+  const replaced = await db.from('replacedSlots').select('successorId').where('slotId', '=', id).executeTakeFirst();
+  const slot = found(await findSlot(db, replaced?.successorId ?? id));
   return { slot, group: await requireActiveClass(db, caller, slot.classId, now) };
 }
 
-export async function changeSlot(db: WriteScope, caller: Staff, id: string, input: SlotInput, now: Date) {
-  const { slot, group } = await requireSlot(db, caller, id, now);
+export async function changeSlot(db: WriteScope, caller: Staff, slotId: string, change: SlotChange, now: Date) {
+  const { slot, group } = await requireSlot(db, caller, slotId, now);
+  const { id } = slot;
+  const input = mergeEdit(slot, change);
+  if (input.startTime >= input.endTime) throw timetableFaults.endNotAfterStart({ field: 'endTime' });
   await checkTeacher(db, caller, group, { ...input, id }, now);
   // A slot keeps its weekday for good, so that marks still waiting on a device fit the day they were made for.
-  const nextId = input.weekday === slot.weekday ? id : randomUUID();
+  // It also keeps the subject under which attendance was taken.
+  const isAnother =
+    input.weekday !== slot.weekday || (input.subject !== slot.subject && (await hasAttendance(db, slot)));
+  const nextId = isAnother ? randomUUID() : id;
   if (nextId === id) await db.update('slots').set(input).where('id', '=', id).execute();
   else {
     await retireSlot(db, id);
     await insertSlot(db, { ...input, id: nextId, classId: group.id });
+    await db.update('replacedSlots').set({ successorId: nextId }).where('successorId', '=', id).execute();
+    await db.insert('replacedSlots', [{ slotId: id, successorId: nextId }]);
   }
   await touchClasses(db, [group.id]);
   return found(await findSlot(db, nextId));
@@ -89,7 +132,7 @@ export async function addSlot(
 }
 
 export async function removeSlot(db: WriteScope, caller: Staff, id: string, now: Date) {
-  const { group } = await requireSlot(db, caller, id, now);
-  await retireSlot(db, id);
+  const { slot, group } = await requireSlot(db, caller, id, now);
+  await retireSlot(db, slot.id);
   await touchClasses(db, [group.id]);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { calendarDays } from '@rollbook/core/calendar/days';
 import { classesApi } from '@rollbook/core/classes/api';
 import { institutionApi } from '@rollbook/core/institution/api';
+import { postsApi } from '@rollbook/core/newsfeed/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { MAX_SLOTS_PER_CLASS } from '@rollbook/core/timetable/schema';
@@ -23,6 +24,7 @@ async function school(options?) {
     ...oaks,
     teacher,
     slot,
+    teach: (classIds) => manager.call(staffApi.update, { params: { id: teacher.memberId }, body: { classIds } }),
     add: (...args) => manager.call(timetableApi.create, slot(...args)),
     attempt: (...args) => manager.attempt(timetableApi.create, slot(...args)),
     edit: (held, more) => manager.call(timetableApi.update, { params: held, body: { ...held, ...more } }),
@@ -55,12 +57,14 @@ it("refuses a slot that overlaps its teacher's, and nothing else", async () => {
 });
 
 it('compares locations by their clocks, names no class that the caller may not see, and skips archived ones', async () => {
-  const { add, attempt, slot, list, manager, teacher, addClass, location } = await school();
+  const { add, attempt, slot, list, manager, teacher, addClass, location, teach, bees } = await school();
   const athens = await manager.call(institutionApi.addLocation, {
     body: { name: 'Plaka', timeZone: 'Europe/Athens', openWeekdays: [1] },
   });
   const owls = await addClass('Owls', athens.id);
+  await teach([bees.id, owls.id]);
   await add('09:00', '10:00', { classId: owls.id, subject: 'Speech therapy' });
+  await teach([bees.id]);
   await add('09:00', '10:00');
   expect((await attempt('08:00', '08:30')).body.message).toContain('Owls, 09:00–10:00 (Europe/Athens)');
   expect((await teacher.attempt(timetableApi.create, slot('08:00', '08:30'))).body).toEqual({
@@ -78,8 +82,9 @@ it('compares locations by their clocks, names no class that the caller may not s
 });
 
 it('lets one of several overlapping requests at once through', async () => {
-  const { attempt, list, addClass } = await school();
+  const { attempt, list, addClass, teach } = await school();
   const classes = await Promise.all([1, 2, 3, 4, 5, 6].map((n) => addClass(`Class ${n}`)));
+  await teach(classes.map(({ id }) => id));
   for (const weekday of [1, 2, 3]) {
     const answers = await Promise.all(
       classes.map(({ id }, n) => attempt(`09:0${n}`, '10:00', { classId: id, weekday })),
@@ -90,8 +95,9 @@ it('lets one of several overlapping requests at once through', async () => {
 });
 
 it('stores a repeated request once, and says which field is wrong', async () => {
-  const { add, attempt, list, addClass } = await school();
-  const id = randomUUID();
+  const { add, attempt, list, addClass, addTeacher, teach, bees } = await school();
+  const [id, owls] = [randomUUID(), await addClass('Owls')];
+  await teach([bees.id, owls.id]);
   await Promise.all([add('09:00', '10:00', { id }), add('09:00', '10:00', { id })]);
   const outsider = await (await server.daycare({ children: 0 })).addTeacher();
   for (const [more, fields] of [
@@ -103,7 +109,8 @@ it('stores a repeated request once, and says which field is wrong', async () => 
     [{ weekday: 8 }, { weekday: 'badValue' }],
     [{ remoteUrl: 'javascript:alert(1)' }, { remoteUrl: 'badLink' }],
     [{ teacherId: outsider.memberId }, { teacherId: 'unknownTeacher' }],
-    [{ id, classId: (await addClass('Owls')).id }, { id: 'badValue' }],
+    [{ teacherId: (await addTeacher([owls.id])).memberId }, { teacherId: 'teacherNotInClass' }],
+    [{ id, classId: owls.id }, { id: 'badValue' }],
   ]) {
     const { status, body } = await attempt('11:00', '12:00', more);
     expect([status, body.fields]).toEqual([422, fields]);
@@ -118,12 +125,12 @@ it('refuses a slot past the limit of a class', async () => {
 });
 
 it('gives a teacher only the names of active colleagues, and hides the name of one who has left', async () => {
-  const { manager, teacher, addTeacher, location, add, attempt, list } = await school();
+  const { manager, teacher, addTeacher, location, add, attempt, list, bees } = await school();
   const email = 'newcomer@example.com';
   const invited = await manager.call(staffApi.invite, {
-    body: { email, role: 'teacher', locationIds: [location.id], classIds: [] },
+    body: { email, role: 'teacher', locationIds: [location.id], classIds: [bees.id] },
   });
-  const leaver = await addTeacher([], 'Lena Leaver');
+  const leaver = await addTeacher([bees.id], 'Lena Leaver');
   await add('09:00', '10:00', { teacherId: leaver.memberId });
   await manager.call(staffApi.remove, { params: { id: leaver.memberId } });
   const names = async (caller) => (await caller.call(timetableApi.teachers)).items.map(({ name }) => name).sort();
@@ -202,4 +209,52 @@ it('posts "Lesson live" once in the length of a lesson, and not with Newsfeed of
   expect(await posts()).toHaveLength(2);
   const withoutLink = await teacher.attempt(timetableApi.start, { params: await add('10:00', '11:00') });
   expect(withoutLink.body.code).toBe('noLessonLink');
+});
+
+it('starts a lesson only on its day, posts the next one with the same link, and takes Join away at the end', async () => {
+  const { add, teacher, parentOf, children } = await school();
+  const lesson = (start, end, more = {}) => add(start, end, { remoteUrl: LINK, ...more });
+  const [first, second] = [await lesson('09:00', '10:00'), await lesson('10:00', '11:00')];
+  const start = (params) => teacher.attempt(timetableApi.start, { params });
+  expect((await start(await lesson('09:00', '10:00', { weekday: 2 }))).body.code).toBe('lessonNotToday');
+
+  const parent = await parentOf(children[0]);
+  const links = async () => (await parent.call(postsApi.parentList)).items.map((post) => post.url);
+  await start(first);
+  server.setNow('2027-03-01T08:55:00Z');
+  await start(second);
+  expect(await links()).toEqual([LINK, LINK]);
+  server.setNow('2027-03-01T09:59:00Z');
+  expect(await links()).toEqual([LINK, null]);
+  server.setNow('2027-03-07T08:00:00Z');
+  expect(await links()).toEqual([null, null]);
+  expect(await (await fetch(`${parent.url}/news`)).text()).not.toContain(LINK);
+});
+
+it('offers for a class only the staff who can see it', async () => {
+  const { manager, bees, addTeacher } = await school();
+  await addTeacher([], 'Olga Outside');
+  const { items } = await manager.call(timetableApi.teachers, { query: { classId: bees.id } });
+  expect(items.map(({ name }) => name).sort()).toEqual(['Marta Manager', 'Tereza Teacher']);
+});
+
+it('leaves attendance under the subject that it was taken for, and takes a repeat of the renaming', async () => {
+  const { add, edit, list, tablet, children, records, db } = await school();
+  const music = await add();
+  expect((await edit(music, { subject: 'Singing' })).id).toBe(music.id);
+  await tablet.mark([present(children[0])], { slotId: music.id });
+  const art = await edit(music, { subject: 'Art' });
+  expect(await edit(music, { subject: 'Art' })).toEqual(art);
+  expect(await list()).toEqual([art]);
+  const [{ slotId }] = await records();
+  expect(await db.from('slots').select('subject').where('id', '=', slotId).execute()).toEqual([{ subject: 'Singing' }]);
+});
+
+it("keeps a colleague's change to a slot that an open form did not touch", async () => {
+  const { add, edit } = await school();
+  const seen = await add();
+  await edit(seen, { weekday: 2, endTime: '09:30' });
+  expect(await edit(seen, { subject: 'Art', seen })).toMatchObject({ subject: 'Art', weekday: 2, endTime: '09:30' });
+  await expect(edit(seen, { endTime: '10:30', seen })).rejects.toThrow(/changedMeanwhile/);
+  await expect(edit(seen, { startTime: '09:45', seen })).rejects.toThrow(/endNotAfterStart/);
 });

@@ -56,7 +56,15 @@ export function useFeed() {
       const belongs = each.fault ?? (!deletes && itsClass?.locationId === location.id);
       if (!belongs || listed.some(({ id }) => id === post.id)) return [];
       const origin = { className: itsClass?.name ?? '', timeZone: location.timeZone, authorId: user.id };
-      const blank = { childNames: [], mediaIds: [], media: [], event: null, editedAt: null };
+      const blank = {
+        otherClassIds: [],
+        liveUntil: null,
+        childNames: [],
+        mediaIds: [],
+        media: [],
+        event: null,
+        editedAt: null,
+      };
       return [
         { id: post.id, post: { ...post, ...origin, ...blank, authorName: user.name, createdAt: at }, unsent: each },
       ];

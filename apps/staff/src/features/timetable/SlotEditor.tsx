@@ -34,7 +34,7 @@ export function SlotEditor({ group, slot, weekday, onChanged, onClose }: Props) 
   const formats = useFormats();
   const { memberId } = useWorkspace();
   const [id] = useState(() => uuid());
-  const teachers = useApi(timetableApi.teachers);
+  const teachers = useApi(timetableApi.teachers, { query: { classId: group.id } });
   const options = (teachers.data?.items ?? [])
     .map((teacher) => ({ value: teacher.id, label: teacher.name }))
     .sort((a, b) => formats.compare(a.label, b.label));

@@ -32,7 +32,7 @@ export function TimetableScreen({ group }: { group: LocatedClass }) {
   const online = useOnline();
   const today = useToday(group.location.timeZone);
   const register = useRegister(group.id, { from: today, to: today });
-  const teachers = useApi(timetableApi.teachers).data?.items;
+  const teachers = useApi(timetableApi.teachers, { query: { classId: group.id } }).data?.items;
   const [chosen, setChosen] = useState<number>();
   const [openId, setOpenId] = useState<string>();
   const [editing, setEditing] = useState<{ slot?: RegisterSlot }>();
