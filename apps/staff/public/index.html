@@ -28,6 +28,9 @@
         outline: 3px solid #1d64d8;
         outline-offset: 1px;
       }
+      h1:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

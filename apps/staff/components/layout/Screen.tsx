@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows, sizes, space } from '@/src/theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Backdrop, type Ground } from './Backdrop';
 import { useWide } from './Flex';
+import { useScreenFocus } from './screen-focus';
 
 /** True under a tab bar, which already keeps clear of the home bar. */
 export const AboveTabBar = createContext(false);
@@ -35,30 +37,32 @@ export function useContentStyle(narrow = false) {
 export function Screen({ ground = 'gold', header, footer, floating, scroll = true, narrow, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const view = useScreenFocus(focused);
   const gutter = useGutter();
   const content = useContentStyle(narrow);
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // On the web a screen behind another would stay in the Tab order.
-    <View role="main" style={[styles.fill, styles[ground], Platform.OS === 'web' && !focused && styles.hidden]}>
+    <View ref={view} role="main" style={[styles.fill, styles[ground], Platform.OS === 'web' && !focused && styles.hidden]}>
       {focused && <StatusBar style={ground === 'dark' ? 'light' : 'dark'} />}
       <Backdrop ground={ground} />
-      <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View style={[styles.fill, edges]}>
           {header && <View style={[styles.header, { paddingHorizontal: gutter }]}>{header}</View>}
           <View style={styles.fill}>
+            {/* Before the content, so that Tab reaches it without passing a long list. */}
+            {floating && (
+              <View style={[styles.floating, { right: gutter, bottom: space.lg + (footer ? 0 : bottom) }]}>
+                {floating}
+              </View>
+            )}
             {scroll ? (
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
                 {children}
               </ScrollView>
             ) : (
               children
-            )}
-            {floating && (
-              <View style={[styles.floating, { right: gutter, bottom: space.lg + (footer ? 0 : bottom) }]}>
-                {floating}
-              </View>
             )}
           </View>
           {footer && (
@@ -67,7 +71,7 @@ export function Screen({ ground = 'gold', header, footer, floating, scroll = tru
             </View>
           )}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }
@@ -85,7 +89,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   content: { width: '100%', alignSelf: 'center', paddingTop: space.xs, paddingBottom: 96, gap: space.md },
-  floating: { position: 'absolute' },
+  floating: { position: 'absolute', zIndex: 1 },
   bar: { backgroundColor: colors.card, boxShadow: shadows.raised },
   footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm, paddingBottom: 0 },
 });

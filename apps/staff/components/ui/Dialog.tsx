@@ -1,57 +1,11 @@
-import close from '@iconify-icons/mdi/close';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useT } from '@/src/locales/language';
-import { colors, radii, shadows, space } from '@/src/theme/tokens';
-import { cardStyle } from './Card';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-
-interface Props {
-  title: string;
-  /** Called by the close button, Back and Escape. */
-  onClose: () => void;
-  children?: ReactNode;
-  /** Buttons that stay in view under the scrolling content. */
-  footer?: ReactNode;
-}
+import { DialogCard, type DialogProps } from './DialogCard';
+import { Overlay } from './Overlay';
 
 /** Open while it is rendered. A dialog that opens over another must be rendered inside it, as iOS demands. */
-export function Dialog({ title, onClose, children, footer }: Props) {
-  const t = useT('common');
-  const { top, bottom } = useSafeAreaInsets();
+export function Dialog(props: DialogProps) {
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={styles.veil}>
-        <View style={[cardStyle, styles.dialog, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
-          <View style={styles.head}>
-            <Text variant="heading" level={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={close} label={t('close')} onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay transparent label={props.title} onClose={props.onClose}>
+      <DialogCard {...props} />
+    </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  veil: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    backgroundColor: colors.veil,
-  },
-  dialog: { width: '100%', maxWidth: 480, flexShrink: 1, borderRadius: radii.hero, boxShadow: shadows.raised },
-  head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, padding: space.sm, paddingBottom: 0 },
-  title: { flex: 1 },
-  body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg, gap: space.md },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.lg, paddingTop: space.xs },
-});

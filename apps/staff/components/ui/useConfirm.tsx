@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useT } from '@/src/locales/language';
 import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { Question } from './Overlay';
 import { Text } from './Text';
 
-interface Question {
+interface Wording {
   title: string;
   text?: string;
   /** The label of the button that says yes. */
@@ -15,9 +15,9 @@ interface Question {
 /** Gives a function that asks, and the dialog to render. */
 export function useConfirm() {
   const t = useT('common');
-  const [open, setOpen] = useState<Question & { resolve: (yes: boolean) => void }>();
+  const [open, setOpen] = useState<Wording & { resolve: (yes: boolean) => void }>();
   const ask = useCallback(
-    (question: Question) => new Promise<boolean>((resolve) => setOpen({ ...question, resolve })),
+    (question: Wording) => new Promise<boolean>((resolve) => setOpen({ ...question, resolve })),
     [],
   );
 
@@ -27,7 +27,7 @@ export function useConfirm() {
   }
 
   const dialog = open && (
-    <Dialog
+    <Question
       title={open.title}
       onClose={() => answer(false)}
       footer={
@@ -38,7 +38,7 @@ export function useConfirm() {
       }
     >
       {open.text && <Text variant="long">{open.text}</Text>}
-    </Dialog>
+    </Question>
   );
   return [ask, dialog] as const;
 }

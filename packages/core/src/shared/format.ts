@@ -24,7 +24,7 @@ const DATE_STYLES = {
   weekdayShort: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const TIME = { hour: '2-digit', minute: '2-digit', hour12: false } satisfies Intl.DateTimeFormatOptions;
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } satisfies Intl.DateTimeFormatOptions;
 const INSTANT_STYLES = { time: TIME, dateTime: { day: 'numeric', month: 'short', ...TIME } } as const;
 const A_SUNDAY = '2023-01-01';
 

@@ -1,10 +1,14 @@
 import { Redirect } from 'expo-router';
 import { useSession } from '@/src/state/session';
-import { homeFor } from './menu';
+import { homeFor, menuFor } from './menu';
+import { lastSection, wantedAddress } from './start-place';
 
-/** Sends a person to the right screen: sign-in, Create institution, or the first section. */
+/** Sends a person to the right screen: sign-in, Create institution, the address they opened, or a section. */
 export function Landing() {
   const profile = useSession((state) => state.profile);
   if (!profile) return <Redirect href="/sign-in" />;
-  return <Redirect href={profile.workspace ? homeFor(profile.workspace) : '/welcome'} />;
+  const { workspace } = profile;
+  if (!workspace) return <Redirect href="/welcome" />;
+  const last = menuFor(workspace).find((item) => item.href === lastSection());
+  return <Redirect href={wantedAddress() ?? last?.href ?? homeFor(workspace)} />;
 }

@@ -64,6 +64,20 @@ const CLASS_TABS = [
 })[];
 export type ClassTab = (typeof CLASS_TABS)[number]['label'];
 
+/** The section of each screen that is not in the menu, by its address. The first match counts. */
+const SECTIONS_BY_ADDRESS: [RegExp, string][] = [
+  [/^\/(class\/[^/]+\/(attendance|month)|roll-call|requests|sync)/, '/attendance'],
+  [/^\/(class|child|album|import)/, '/classes'],
+  [/^\/post/, '/newsfeed'],
+  [/^\/event/, '/events'],
+  [/^\/(invoice|plan)/, '/invoices'],
+  [/^\/(location|deletion-requests)/, '/settings'],
+];
+
+export const sectionOf = (pathname: string): string | undefined =>
+  SECTIONS_BY_ADDRESS.find(([address]) => address.test(pathname))?.[1] ??
+  MENU.find(({ href }) => pathname.startsWith(href))?.href;
+
 export const mayUse = (workspace: Workspace, { module, managerOnly }: Needs): boolean =>
   (!module || workspace.institution.enabledModules.includes(module)) && (!managerOnly || workspace.role === 'manager');
 

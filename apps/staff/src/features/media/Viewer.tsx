@@ -3,13 +3,14 @@ import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import close from '@iconify-icons/mdi/close';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Loaded';
 import { Callout } from '@/components/ui/Callout';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { colors, space } from '@/src/theme/tokens';
@@ -100,7 +101,7 @@ export function Viewer({ items, index, onMove, onClose, children }: Props) {
   if (!item) return null;
   const edges = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
-    <Modal statusBarTranslucent aria-label={words(item.kind)} onRequestClose={onClose}>
+    <Overlay label={words(item.kind)} onClose={onClose}>
       <View style={[styles.viewer, edges]}>
         <Row style={styles.bar}>
           <IconButton on="dark" icon={close} label={closeLabel} onPress={onClose} />
@@ -136,7 +137,7 @@ export function Viewer({ items, index, onMove, onClose, children }: Props) {
           </Row>
         )}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

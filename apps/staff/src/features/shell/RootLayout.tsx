@@ -5,6 +5,7 @@ import { use, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { ToastHost } from '@/components/ui/Toast';
 import { startCrashReports } from '@/src/features/crashes/start';
+import { restoreStartPlace } from '@/src/features/frame/start-place';
 import { LanguageProvider, restoreLanguage } from '@/src/locales/language';
 import { keepAppOffline } from '@/src/services/offline-app';
 import { queryClient } from '@/src/services/queries';
@@ -18,7 +19,7 @@ let restored: Promise<unknown> | undefined;
 
 /** Reads what the device has stored. None of it waits for the network. */
 const restore = () =>
-  (restored ??= Promise.allSettled([loadFonts(), restoreLanguage(), restoreSession(), restoreLocation()]));
+  (restored ??= Promise.allSettled([loadFonts(), restoreLanguage(), restoreSession(), restoreLocation(), restoreStartPlace()]));
 
 /** On the web React holds lazy routes back for 300 ms. Restoring inside that wait spares the routes below a second one. */
 const SUSPENDS = Platform.OS === 'web';

@@ -1,25 +1,43 @@
 import { usePathname } from 'expo-router';
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Column } from '@/components/layout/Flex';
+import { Count } from '@/components/ui/Count';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { MENU_GROUPS, menuFor } from '@/src/features/frame/menu';
-import { goToSection, leaveFor } from '@/src/features/frame/navigation';
+import { MENU_GROUPS, menuFor, sectionOf, type MenuItem } from '@/src/features/frame/menu';
 import { useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
+import { useCount } from './counts';
 
-export function Sidebar() {
+function Item({ item, selected, onPress }: { item: MenuItem; selected: boolean; onPress: () => void }) {
+  const t = useT('menu');
+  const { count, described } = useCount(item.href);
+  const ink = selected ? 'navy' : 'white';
+  return (
+    <Touch
+      {...described}
+      selected={selected}
+      onPress={onPress}
+      style={[styles.item, styles.inset, selected && styles.current]}
+    >
+      <Icon icon={item.icon} color={ink} />
+      <Text variant="row" color={ink} style={styles.label}>
+        {t(item.label)}
+      </Text>
+      <Count {...count} onGold={selected} />
+    </Touch>
+  );
+}
+
+/** The menu of a wide screen. It marks the section that the open screen belongs to. */
+export function Sidebar({ onOpen }: { onOpen: (href: string) => void }) {
   const t = useT('menu');
   const workspace = useWorkspace();
   const items = menuFor(workspace);
   const pathname = usePathname();
-  // A screen that is not in the menu keeps the section from which it was opened.
-  const [section, setSection] = useState<string>();
-  const inMenu = items.some((item) => item.href === pathname);
-  if (inMenu && pathname !== section) setSection(pathname);
+  const section = sectionOf(pathname);
 
   return (
     <View role="navigation" aria-label={t('menu')} style={styles.sidebar}>
@@ -34,22 +52,14 @@ export function Sidebar() {
             </Text>
             {items
               .filter((item) => item.group === group)
-              .map(({ href, label, icon }) => {
-                const ink = href === section ? 'navy' : 'white';
-                return (
-                  <Touch
-                    key={href}
-                    selected={href === section}
-                    onPress={() => (inMenu ? goToSection(href) : leaveFor(href))}
-                    style={[styles.item, styles.inset, href === section && styles.current]}
-                  >
-                    <Icon icon={icon} color={ink} />
-                    <Text variant="row" color={ink}>
-                      {t(label)}
-                    </Text>
-                  </Touch>
-                );
-              })}
+              .map((item) => (
+                <Item
+                  key={item.href}
+                  item={item}
+                  selected={item.href === section}
+                  onPress={() => item.href === pathname || onOpen(item.href)}
+                />
+              ))}
           </Column>
         ))}
       </ScrollView>
@@ -71,6 +81,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     borderRadius: radii.control,
   },
+  label: { flex: 1 },
   current: { backgroundColor: colors.gold },
   user: { padding: space.xxl },
 });

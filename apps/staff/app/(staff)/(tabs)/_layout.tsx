@@ -1,1 +1,0 @@
-export { SectionTabs as default } from '@/src/features/shell/SectionTabs';

@@ -1,0 +1,53 @@
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { DistanceFromTop } from '@/components/layout/AboveKeyboard';
+import { DialogCard, type DialogProps } from './DialogCard';
+
+const AskHere = createContext<((question: DialogProps | undefined) => void) | null>(null);
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  transparent?: boolean;
+  children: ReactNode;
+}
+
+/** A layer over the whole app, open while it is rendered. A `Question` inside it takes its place until answered. */
+export function Overlay({ label, onClose, transparent, children }: Props) {
+  const [question, setQuestion] = useState<DialogProps>();
+  return (
+    <Modal
+      transparent={transparent}
+      statusBarTranslucent
+      aria-label={question?.title ?? label}
+      onRequestClose={question?.onClose ?? onClose}
+    >
+      <DistanceFromTop value={0}>
+        <View style={question ? styles.hidden : styles.fill}>
+          <AskHere value={setQuestion}>{children}</AskHere>
+        </View>
+        {question && <DialogCard {...question} />}
+      </DistanceFromTop>
+    </Modal>
+  );
+}
+
+/**
+ * A dialog whose answer may close the overlay that it is asked in. It shares that overlay's modal, since iOS can freeze
+ * when two nested modals close at once.
+ */
+export function Question(question: DialogProps) {
+  const askHere = use(AskHere);
+  useLayoutEffect(() => {
+    askHere?.(question);
+    return () => askHere?.(undefined);
+  }, [askHere, question]);
+  if (askHere) return null;
+  return (
+    <Overlay transparent label={question.title} onClose={question.onClose}>
+      <DialogCard {...question} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

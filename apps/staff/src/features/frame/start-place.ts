@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { CACHE_PREFIX, readStored, removeStored, writeStored } from '@/src/services/storage';
+import { useSession } from '@/src/state/session';
+
+const SECTION_KEY = `${CACHE_PREFIX}section`;
+/** Stored, because signing in with a provider leaves the page and comes back. */
+const WANTED_KEY = 'wantedAddress';
+/** Long enough to sign in, and too short to meet the next person at a shared tablet. */
+const WANTED_FOR_MS = 10 * 60_000;
+
+const wantedSchema = z.object({ href: z.string().regex(/^\/\w/), at: z.number() });
+
+let section: string | undefined;
+let wanted: z.output<typeof wantedSchema> | undefined;
+
+const ignore = () => undefined;
+
+export async function restoreStartPlace() {
+  [section, wanted] = await Promise.all([readStored(SECTION_KEY, z.string()), readStored(WANTED_KEY, wantedSchema)]);
+}
+
+useSession.subscribe((now, before) => {
+  if (before.profile && !now.profile) section = undefined;
+});
+
+/** The item of the menu that was open last. A sign-out forgets it. */
+export const lastSection = () => section;
+
+export function rememberSection(href: string) {
+  if (href === section) return;
+  section = href;
+  writeStored(SECTION_KEY, href).catch(ignore);
+}
+
+/** The address that somebody opened before signing in. */
+export const wantedAddress = () => (wanted && Date.now() - wanted.at < WANTED_FOR_MS ? wanted.href : undefined);
+
+export function rememberWantedAddress(href: string) {
+  wanted = { href, at: Date.now() };
+  writeStored(WANTED_KEY, wanted).catch(ignore);
+}
+
+export function forgetWantedAddress() {
+  if (wanted) removeStored(WANTED_KEY).catch(ignore);
+  wanted = undefined;
+}
