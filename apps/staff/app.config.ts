@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppDelegate, withEntitlementsPlist } from 'expo/config-plugins';
 
 const NAVY = '#061B33';
 
@@ -48,8 +49,35 @@ const config: ExpoConfig = {
     'expo-av',
     'expo-image-picker',
   ],
-  // A phone build needs its server's address. The web app talks to the server that it came from.
+  // Without an address, a phone asks for one at first launch. The web app talks to the server that it came from.
   extra: { serverUrl },
 };
 
-export default config;
+/** Notifications are all local. With the entitlement for remote ones, a free Apple account cannot sign the app. */
+const withoutPush = (base: ExpoConfig) =>
+  withEntitlementsPlist(base, (project) => {
+    delete project.modResults['aps-environment'];
+    return project;
+  });
+
+const AT_LAUNCH = 'let delegate = ReactNativeDelegate()';
+const EXCLUDE_UPLOADS = `// Children's photos that wait to be sent stay out of iCloud.
+    var uploads = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0].appendingPathComponent("uploads", isDirectory: true)
+    try? FileManager.default.createDirectory(at: uploads, withIntermediateDirectories: true)
+    var backup = URLResourceValues()
+    backup.isExcludedFromBackup = true
+    try? uploads.setResourceValues(backup)
+
+    `;
+
+/** expo-file-system has no call for this. AsyncStorage excludes its own folder. */
+const withUploadsOutOfBackups = (base: ExpoConfig) =>
+  withAppDelegate(base, (project) => {
+    const { contents } = project.modResults;
+    if (!contents.includes(AT_LAUNCH)) throw new Error(`AppDelegate.swift no longer holds "${AT_LAUNCH}"`);
+    if (contents.includes(EXCLUDE_UPLOADS)) return project;
+    project.modResults.contents = contents.replace(AT_LAUNCH, EXCLUDE_UPLOADS + AT_LAUNCH);
+    return project;
+  });
+
+export default withUploadsOutOfBackups(withoutPush(config));

@@ -16,5 +16,5 @@ export interface TextFile {
   text: string;
 }
 
-/** File names come from what users type, such as a class called "1/A". */
-export const safeFileName = (name: string) => name.replace(/[\\/:*?"<>|%#]/g, '-').replace(/^\.+/, '');
+/** File names come from what users type, such as a class called "1/A". Android also refuses brackets and `^`. */
+export const safeFileName = (name: string) => name.replace(/[\\/:*?"<>|%#[\]^{}`\t\r\n]/g, '-').replace(/^\.+/, '');

@@ -6,6 +6,11 @@ const KEY = 'refreshToken';
 export const refreshToken = {
   headers: {} as Record<string, string>,
   read: async (): Promise<string | undefined> => (await SecureStore.getItemAsync(KEY)) ?? undefined,
-  keep: (token: string | undefined) =>
-    token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY),
+  async keep(token: string | undefined) {
+    // Overwriting an item would keep the accessibility that it has.
+    await SecureStore.deleteItemAsync(KEY);
+    // No backup carries the token to another device, and a locked phone can still finish syncing.
+    const keychainAccessible = SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+    if (token) await SecureStore.setItemAsync(KEY, token, { keychainAccessible });
+  },
 };

@@ -1,5 +1,5 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
-import { profileSchema, type Profile, type Tokens } from '@rollbook/core/accounts/schema';
+import type { Profile, Tokens } from '@rollbook/core/accounts/schema';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import * as z from 'zod';
 import { setClockOffset } from '@/src/state/clock';
@@ -17,7 +17,21 @@ const SESSION_KEY = 'session';
 /** Exists while the server has not heard of a sign-out. */
 const SIGN_OUT_KEY = 'signOutOwed';
 
-const storedSession = z.object({ profile: profileSchema, clockOffset: z.number() });
+/** Only what start-up cannot do without is checked, so that no change to the API signs anybody out offline. */
+const storedProfile = z.looseObject({
+  user: z.looseObject({ id: z.string() }),
+  workspace: z
+    .looseObject({
+      institution: z.looseObject({ enabledModules: z.array(z.string()) }),
+      locations: z.array(z.looseObject({})),
+      classes: z.array(z.looseObject({})),
+    })
+    .nullable(),
+});
+const storedSession = z.object({
+  profile: storedProfile.transform((profile) => profile as unknown as Profile),
+  clockOffset: z.number().default(0),
+});
 
 let signingIn = false;
 let owedSignOut: Promise<void> | undefined;

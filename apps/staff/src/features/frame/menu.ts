@@ -2,6 +2,7 @@ import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import accountTie from '@iconify-icons/mdi/account-tie-outline';
 import calendar from '@iconify-icons/mdi/calendar-month-outline';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
+import contactCard from '@iconify-icons/mdi/card-account-phone-outline';
 import chart from '@iconify-icons/mdi/chart-bar';
 import chat from '@iconify-icons/mdi/chat-outline';
 import clipboardCheck from '@iconify-icons/mdi/clipboard-check-outline';
@@ -47,6 +48,7 @@ const MENU: MenuItem[] = [
   { label: 'events', href: '/events', icon: calendarStar, group: 'classroom', module: 'events' },
   { label: 'chat', href: '/chat', icon: chat, group: 'classroom', tab: true, module: 'chat' },
   { label: 'staff', href: '/staff', icon: accountTie, group: 'office', managerOnly: true },
+  { label: 'contacts', href: '/contacts', icon: contactCard, group: 'office', managerOnly: true },
   { label: 'billing', href: '/invoices', icon: receipt, group: 'office', module: 'billing', managerOnly: true },
   { label: 'reports', href: '/reports', icon: chart, group: 'office', module: 'reports', managerOnly: true },
   { label: 'settings', href: '/settings', icon: cog, group: 'office' },

@@ -1,7 +1,8 @@
 import pause from '@iconify-icons/mdi/pause';
 import play from '@iconify-icons/mdi/play';
+import { NavigationContext } from '@react-navigation/native';
 import { clockText } from '@rollbook/core/media/text';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
 import { IconButton } from '@/components/ui/IconButton';
@@ -44,6 +45,10 @@ export function AudioPlayer({ uri, durationSec, onError }: Props) {
     setState((now) => (now === 'playing' ? 'still' : now));
     loaded.current?.then((sound) => sound.pauseAsync()).catch(() => undefined);
   }
+
+  // A screen stays mounted under the one that covers it.
+  const screen = use(NavigationContext);
+  useEffect(() => screen?.addListener('blur', stop), [screen]);
 
   function start() {
     pauseOther?.();

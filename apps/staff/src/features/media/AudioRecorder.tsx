@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
 import { useT } from '@/src/locales/language';
 import type { Take } from './av';
 import { dropFile } from './device-files';
@@ -30,6 +31,7 @@ interface Props {
 export function AudioRecorder({ onAttach, onUnsaved }: Props) {
   const t = useT('media');
   const { run, busy, error } = useAction();
+  const [confirm, question] = useConfirm();
   const [seconds, setSeconds] = useState<number>();
   const [file, setFile] = useState<LocalFile>();
   const own = useRef<{ take?: Take; file?: LocalFile; gone?: boolean }>({}).current;
@@ -42,7 +44,12 @@ export function AudioRecorder({ onAttach, onUnsaved }: Props) {
 
   const start = () =>
     run(async () => {
-      const take = await (await import('./av')).record((elapsed) => own.take && setSeconds(elapsed));
+      const take = await (
+        await import('./av')
+      ).record(
+        (elapsed) => own.take && setSeconds(elapsed),
+        () => own.take && stop(),
+      );
       if (own.gone) return take.finish().then(dropFile);
       own.take = take;
       keep(undefined);
@@ -55,6 +62,10 @@ export function AudioRecorder({ onAttach, onUnsaved }: Props) {
       own.take = undefined;
       keep(await take?.finish().finally(() => setSeconds(undefined)));
     });
+
+  async function startAgain() {
+    if (await confirm({ title: t('dropTake'), action: t('reRecord'), danger: true })) start();
+  }
 
   function attach(taken: LocalFile) {
     setFile((own.file = undefined));
@@ -90,7 +101,14 @@ export function AudioRecorder({ onAttach, onUnsaved }: Props) {
         <>
           <FilePreview file={file} />
           <Row wrap>
-            <Button grow kind="secondary" icon={microphone} label={t('reRecord')} busy={busy} onPress={start} />
+            <Button
+              grow
+              kind="secondary"
+              icon={microphone}
+              label={t('reRecord')}
+              busy={busy}
+              onPress={() => void startAgain()}
+            />
             <Button grow label={t('attach')} disabled={busy} onPress={() => attach(file)} />
           </Row>
         </>
@@ -108,6 +126,7 @@ export function AudioRecorder({ onAttach, onUnsaved }: Props) {
           />
         </>
       )}
+      {question}
       {error ? <DeviceCallout error={error} /> : null}
     </Column>
   );

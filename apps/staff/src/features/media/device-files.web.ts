@@ -9,10 +9,10 @@ const addresses = new Map<string, string>();
 let opened: UseStore | undefined;
 const store = () => (opened ??= createStore('rollbook-uploads', 'files'));
 
-async function blobOf({ id }: LocalFile) {
-  const blob = held.get(id) ?? (await get<Blob>(id, store()));
-  if (!blob) throw mediaFaults.fileGone();
-  return blob;
+async function blobOf({ id, mime }: LocalFile) {
+  const kept = held.get(id) ?? (await get<Blob | ArrayBuffer>(id, store()));
+  if (!kept) throw mediaFaults.fileGone();
+  return kept instanceof Blob ? kept : new Blob([kept], { type: mime });
 }
 
 export async function holdFile(described: Described, source: string | Blob): Promise<LocalFile> {
@@ -27,7 +27,9 @@ export async function keepFile({ id }: LocalFile): Promise<void> {
   const blob = held.get(id);
   if (!blob) return;
   // A picked File is stored as a path, and its owner may move or delete it. Reading it makes a copy.
-  await set(id, await new Response(blob.stream(), { headers: { 'content-type': blob.type } }).blob(), store());
+  const copy = await new Response(blob.stream(), { headers: { 'content-type': blob.type } }).blob();
+  // A Blob need not fit in memory, but a private window of Safari stores only plain bytes.
+  await set(id, copy, store()).catch(async () => set(id, await copy.arrayBuffer(), store()));
   held.delete(id);
 }
 

@@ -5,5 +5,6 @@ export const deviceFaults = defineFaults({
   cameraDenied: 403,
   microphoneDenied: 403,
   recordingFailed: 422,
+  noRoomToSend: 422,
   downloadFailed: 0,
 });

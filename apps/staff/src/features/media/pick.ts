@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
@@ -12,12 +13,15 @@ import { Platform } from 'react-native';
 import { holdFile } from './device-files';
 import { deviceFaults } from './faults';
 import { wholeSeconds, type LocalFile, type Visual } from './local-file';
+import { forgetLostShot, lostShot, whileCameraIsOpen } from './lost-shot';
 
 const optionsFor = (kinds: readonly Visual[]): ImagePickerOptions => ({
   mediaTypes: kinds.map((kind) => (kind === 'image' ? 'images' : 'videos')),
   // Together these turn HEIC into JPEG: iOS by the mode, and Android by any quality below 1.
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   quality: 0.9,
+  // Passed through, an iPhone's video is HEVC, which many browsers cannot play, and fails when it lies in iCloud.
+  videoExportPreset: VideoExportPreset.H264_1280x720,
   videoMaxDuration: MEDIA_LIMITS.video.seconds,
 });
 
@@ -31,11 +35,21 @@ const filesOf = ({ assets }: ImagePickerResult) =>
     }),
   );
 
+async function lostShotOf(kind: Visual) {
+  const shot = await lostShot();
+  return (shot?.assets?.[0]?.type === 'video') === (kind === 'video') ? shot : undefined;
+}
+
+/** True when `fromCamera` would give the shot that was taken as the app was ended. */
+export const hasLostShot = async () => (await lostShot()) !== undefined;
+
 export async function fromCamera(kind: Visual): Promise<LocalFile[]> {
+  const lost = await lostShotOf(kind);
+  if (lost) return forgetLostShot().then(() => filesOf(lost));
   if (!(await requestCameraPermissionsAsync()).granted) throw deviceFaults.cameraDenied();
   // iOS would film without sound. Android hands over to the camera app, which has its own permissions.
   if (kind === 'video' && Platform.OS === 'ios') await (await import('./av')).requireMicrophone();
-  return filesOf(await launchCameraAsync(optionsFor([kind])));
+  return filesOf(await whileCameraIsOpen(() => launchCameraAsync(optionsFor([kind]))));
 }
 
 /** The system's own picker, which needs no permission. */

@@ -39,6 +39,8 @@ async function choose(kinds: readonly (keyof typeof ACCEPTED)[], most: number, c
 /** A phone's browser opens the camera, and a desktop's its file dialog. */
 export const fromCamera = (kind: Visual) => choose([kind], 1, 'environment');
 
+export const hasLostShot = () => Promise.resolve(false);
+
 export const fromLibrary = (kinds: readonly Visual[], most: number) => choose(kinds, most);
 
 export const fromDocuments = (most: number) => choose(['document'], most);

@@ -4,8 +4,8 @@ import { faults } from '@rollbook/core/shared/faults';
 import { ApiError } from '@/src/services/api-error';
 import { request, TIMEOUT_MS } from '@/src/services/http';
 import { useSession } from '@/src/state/session';
-import { formPartOf } from './device-files';
 import type { LocalFile } from './local-file';
+import { withUploadBody } from './upload-body';
 
 /** From 0 to 1. */
 type OnProgress = (fraction: number) => void;
@@ -17,10 +17,10 @@ const STORED_BYTES_PER_MS = 2000;
 /** One attempt. It takes as long as it needs, and times out only when nothing moves. */
 export async function uploadMedia(file: LocalFile, onProgress?: OnProgress, signal?: AbortSignal): Promise<Media> {
   checkLimits(file.kind, file.sizeBytes, file.durationSec);
-  const data = new FormData();
-  data.append('kind', file.kind);
-  data.append('file', await formPartOf(file));
+  return withUploadBody(file, signal, (body) => post(file, body, onProgress, signal));
+}
 
+async function post(file: LocalFile, body: object, onProgress?: OnProgress, signal?: AbortSignal): Promise<Media> {
   const stalled = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   function moved(fraction: number) {
@@ -35,8 +35,7 @@ export async function uploadMedia(file: LocalFile, onProgress?: OnProgress, sign
   moved(0);
   try {
     return await request(mediaApi.upload, undefined, {
-      data,
-      headers: { 'content-type': 'multipart/form-data' },
+      ...body,
       timeout: 0,
       signal: stalled.signal,
       onUploadProgress: ({ loaded, total = file.sizeBytes }) => moved(Math.min(1, loaded / total)),

@@ -1,11 +1,11 @@
 import { checkLimits } from '@rollbook/core/media/schema';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Callout } from '@/components/ui/Callout';
 import { useFaultText, useT } from '@/src/locales/language';
 import { dropFile } from './device-files';
 import { DeviceCallout } from './DeviceCallout';
 import type { LocalFile, Visual } from './local-file';
-import { fromCamera, fromDocuments, fromLibrary } from './pick';
+import { fromCamera, fromDocuments, fromLibrary, hasLostShot } from './pick';
 
 const MOST_NAMED = 5;
 
@@ -13,13 +13,15 @@ interface Outcome {
   error?: unknown;
   refused?: { name: string; fault: unknown }[];
   leftOut?: number;
+  lostShot?: boolean;
 }
 
 /** Each picker answers the usable files, and never rejects. Render `notice`, which says what was refused and why. */
 export function usePicker() {
   const t = useT('media');
   const faultText = useFaultText();
-  const [{ error, refused = [], leftOut }, setOutcome] = useState<Outcome>({});
+  const [{ error, refused = [], leftOut, lostShot }, setOutcome] = useState<Outcome>({});
+  useEffect(() => void hasLostShot().then((has) => has && setOutcome({ lostShot: true })), []);
 
   async function usable(picking: Promise<LocalFile[]>, most: number): Promise<LocalFile[]> {
     setOutcome({});
@@ -53,6 +55,8 @@ export function usePicker() {
     documents: (most = 1) => usable(fromDocuments(most), most),
     notice: error ? (
       <DeviceCallout error={error} />
+    ) : lostShot ? (
+      <Callout text={t('lostShot')} />
     ) : (
       lines.length > 0 && <Callout tone="bad" text={lines.join('\n')} />
     ),

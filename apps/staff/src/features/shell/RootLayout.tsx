@@ -10,16 +10,24 @@ import { LanguageProvider, restoreLanguage } from '@/src/locales/language';
 import { keepAppOffline } from '@/src/services/offline-app';
 import { queryClient } from '@/src/services/queries';
 import { watchReachability } from '@/src/services/reachability';
+import { restoreServer, useServerChoice } from '@/src/services/server-choice';
 import { restoreSession } from '@/src/services/session';
 import { restoreLocation } from '@/src/state/workspace';
 import { loadFonts } from '@/src/theme/fonts';
 import { colors } from '@/src/theme/tokens';
+import { ServerScreen } from './ServerScreen';
 
 let restored: Promise<unknown> | undefined;
 
 /** Reads what the device has stored. None of it waits for the network. */
 const restore = () =>
-  (restored ??= Promise.allSettled([loadFonts(), restoreLanguage(), restoreSession(), restoreLocation(), restoreStartPlace()]));
+  (restored ??= Promise.allSettled([
+    loadFonts(),
+    restoreLanguage(),
+    restoreServer().then(restoreSession),
+    restoreLocation(),
+    restoreStartPlace(),
+  ]));
 
 /** On the web React holds lazy routes back for 300 ms. Restoring inside that wait spares the routes below a second one. */
 const SUSPENDS = Platform.OS === 'web';
@@ -27,18 +35,24 @@ const SUSPENDS = Platform.OS === 'web';
 export function RootLayout() {
   if (SUSPENDS) use(restore());
   const [ready, setReady] = useState(SUSPENDS);
+  const needsServer = useServerChoice((choice) => choice.asking);
+  const hasServer = ready && !needsServer;
   useEffect(() => {
     void restore()
       .then(() => setReady(true))
       .then(keepAppOffline);
-    return watchReachability();
   }, []);
-  useEffect(() => startCrashReports(), []);
+  useEffect(() => (hasServer ? watchReachability() : undefined), [hasServer]);
+  useEffect(() => (hasServer ? startCrashReports() : undefined), [hasServer]);
   if (!ready) return null;
   return (
     <LanguageProvider>
       <QueryClientProvider client={queryClient}>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.deepNavy } }} />
+        {needsServer ? (
+          <ServerScreen />
+        ) : (
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.deepNavy } }} />
+        )}
         <ToastHost />
       </QueryClientProvider>
     </LanguageProvider>

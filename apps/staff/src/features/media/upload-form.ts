@@ -1,0 +1,19 @@
+import type { AxiosRequestConfig } from 'axios';
+import { formPartOf } from './device-files';
+import type { LocalFile } from './local-file';
+
+type Body = Pick<AxiosRequestConfig, 'data' | 'headers' | 'adapter'>;
+
+/** Prepares a file's multipart body, lets `send` post it, and clears up afterwards. */
+export type UploadBody = <Answer>(
+  file: LocalFile,
+  signal: AbortSignal | undefined,
+  send: (body: Body) => Promise<Answer>,
+) => Promise<Answer>;
+
+export async function formOf(file: LocalFile): Promise<Body> {
+  const data = new FormData();
+  data.append('kind', file.kind);
+  data.append('file', await formPartOf(file));
+  return { data, headers: { 'content-type': 'multipart/form-data' } };
+}
