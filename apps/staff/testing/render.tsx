@@ -3,7 +3,6 @@ import { NavigationContext } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { useEffect, useMemo } from 'react';
-import { afterEach } from 'vitest';
 import { startSync } from '@/src/features/attendance/sync/start';
 import { LanguageProvider, setLanguage } from '@/src/locales/language';
 import { queryClient } from '@/src/services/queries';

@@ -1,6 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 import { loadLanguage } from '@rollbook/core/locales/translator';
-import { beforeAll } from 'vitest';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

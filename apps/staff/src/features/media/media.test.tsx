@@ -1,12 +1,17 @@
 import { mediaApi } from '@rollbook/core/media/api';
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { CanceledError } from 'axios';
 import { Audio } from 'expo-av';
 import * as FileSystem from 'expo-file-system';
+import { createUploadTask } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking, Platform } from 'react-native';
 import { http } from '@/src/services/http';
+import { signOut } from '@/src/services/session';
 import { renderSignedIn } from '@/testing/render';
+import { AudioPlayer } from './AudioPlayer';
 import { AudioRecorder } from './AudioRecorder';
 import { dropFile, formPartOf, holdFile, keepFile } from './device-files';
 import { uploadMedia, uploadWithRetries } from './upload';
@@ -16,6 +21,7 @@ import { usePicker } from './usePicker';
 
 jest.mock('expo-file-system', () => {
   const sizes = new Map();
+  const written = [];
   class Entry {
     uri: string;
     constructor(...parts) {
@@ -28,6 +34,13 @@ jest.mock('expo-file-system', () => {
       return sizes.get(this.uri);
     }
     create() {}
+    open() {
+      const writeBytes = (bytes) => {
+        written.push(bytes);
+        sizes.set(this.uri, (this.size ?? 0) + bytes.length);
+      };
+      return { readBytes: (count) => new Uint8Array(count).fill(7), writeBytes, close() {} };
+    }
     delete() {
       sizes.delete(this.uri);
     }
@@ -36,10 +49,27 @@ jest.mock('expo-file-system', () => {
       this.delete();
     }
   }
-  return { sizes, File: Entry, Directory: Entry, Paths: { document: 'file:///documents' } };
+  return {
+    sizes,
+    written,
+    File: Entry,
+    Directory: Entry,
+    Paths: { document: 'file:///documents', cache: 'file:///cache' },
+  };
 });
+jest.mock('expo-file-system/legacy', () => ({
+  createUploadTask: jest.fn(),
+  FileSystemUploadType: { BINARY_CONTENT: 0 },
+  FileSystemSessionType: { FOREGROUND: 1 },
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  VideoExportPreset: { H264_1280x720: 6 },
+  getPendingResultAsync: jest.fn(async () => null),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -95,6 +125,7 @@ it('leads from a denied camera to the settings, while the library works and refu
   render(<>{result.current.notice}</>);
   expect(screen.getByText(/huge.jpg: .* 20 MB\slong.mov: .* 10 minutes/)).toBeTruthy();
   expect([...disk.keys()]).toEqual(['file:///cache/fine.jpg']);
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ videoExportPreset: 6 }));
 });
 
 it('moves a kept file out of the cache, where its description alone finds it', async () => {
@@ -127,6 +158,10 @@ it('records once the microphone is allowed, stops by itself at five minutes, pla
   expect(await screen.findByText('0:10')).toBeTruthy();
 
   await press('Re-record');
+  await press('Cancel');
+  expect(disk.size).toBe(1);
+  await press('Re-record');
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Re-record' }).at(-1)));
   expect(disk.size).toBe(0);
   await tick(299_600);
   expect(await screen.findByText('5:00')).toBeTruthy();
@@ -169,4 +204,103 @@ it('does not send a refused file again', async () => {
   api.switches.refuse = 413;
   await expect(uploadWithRetries(await photo())).rejects.toMatchObject({ status: 413 });
   expect(api.callsTo(mediaApi.upload)).toHaveLength(1);
+});
+
+it('keeps the screen awake while recording, and keeps what was said when a call interrupts', async () => {
+  mocked(Audio.requestPermissionsAsync).mockResolvedValue({ granted: true });
+  const recording = { stopAndUnloadAsync: async () => ({ durationMillis: 0 }), getURI: () => cached('take.m4a') };
+  mocked(Audio.Recording.createAsync).mockResolvedValue({ recording });
+  const report = (status) => act(async () => mocked(Audio.Recording.createAsync).mock.lastCall[1](status));
+  render(<AudioRecorder onAttach={jest.fn()} />);
+  await press('Record');
+  await report({ canRecord: true, isRecording: true, durationMillis: 42_000 });
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  await report({ canRecord: true, isRecording: false, durationMillis: 0 });
+  expect(await screen.findByText('0:42')).toBeTruthy();
+  expect(screen.getByText('Attach')).toBeTruthy();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+});
+
+it('pauses a recording when another screen covers its player', async () => {
+  const sound = { playAsync: jest.fn(), pauseAsync: jest.fn(), unloadAsync: jest.fn() };
+  mocked(Audio.Sound.createAsync).mockResolvedValue({ sound });
+  const listeners: any = {};
+  const navigation: any = { addListener: (type, listener) => void (listeners[type] = listener) };
+  render(
+    <NavigationContext value={navigation}>
+      <AudioPlayer uri="https://rollbook.example.com/a" durationSec={10} />
+    </NavigationContext>,
+  );
+  await press('Play');
+  await act(async () => listeners.blur());
+  expect(sound.pauseAsync).toHaveBeenCalled();
+  expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
+});
+
+describe('when the app was ended with the camera open', () => {
+  beforeEach(async () => {
+    mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
+    mocked(ImagePicker.launchCameraAsync)
+      .mockReturnValueOnce(new Promise(() => undefined))
+      .mockResolvedValue({ assets: null });
+    const before = renderHook(usePicker);
+    await act(async () => void before.result.current.camera());
+    before.unmount();
+    mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({
+      assets: [{ type: 'image', uri: cached('shot.jpg') }],
+    });
+  });
+
+  async function pickerAfterRestart() {
+    const { result } = renderHook(usePicker);
+    await act(async () => undefined);
+    return result.current;
+  }
+
+  it('offers the shot once', async () => {
+    const picker = await pickerAfterRestart();
+    expect(picker.notice).toMatchObject({ props: { text: expect.stringMatching(/restarted/) } });
+    await act(async () => expect(await picker.camera()).toMatchObject([{ name: 'shot.jpg' }]));
+    await act(async () => expect(await picker.camera()).toEqual([]));
+  });
+
+  it('keeps it from the next user', async () => {
+    await signOut();
+    const picker = await pickerAfterRestart();
+    await act(async () => expect(await picker.camera()).toEqual([]));
+  });
+});
+
+it("sends an iPhone's video from a file that it writes piece by piece", async () => {
+  const api = await renderSignedIn(<></>);
+  api.on(mediaApi.upload, () => ({ id: 'sent' }) as any);
+  mocked(createUploadTask).mockReturnValue({ uploadAsync: async () => ({ status: 201, body: '{"id":"sent"}' }) });
+  const size = 5 * 2 ** 20 + 3;
+  const described = { kind: 'video', name: 'Výlet.mp4', mime: 'video/mp4', durationSec: 9 } as const;
+  expect(await uploadMedia(await holdFile(described, cached('a.mp4', size)))).toEqual({ id: 'sent' });
+  expect([...disk.keys()]).toEqual(['file:///cache/a.mp4']);
+  if (Platform.OS !== 'ios') return expect(createUploadTask).not.toHaveBeenCalled();
+
+  const pieces: Uint8Array[] = (FileSystem as any).written;
+  const { headers } = mocked(createUploadTask).mock.lastCall[2];
+  const boundary = headers['content-type'].split('boundary=')[1];
+  expect(headers.authorization).toBe(`Bearer ${api.tokens().accessToken}`);
+  expect(Math.max(...pieces.map((piece) => piece.length))).toBe(2 ** 21);
+  const body = Buffer.concat(pieces).toString('latin1');
+  const start = body.indexOf('\x07');
+  expect((body.slice(0, start) + body.slice(start + size)).split('\r\n')).toEqual([
+    `--${boundary}`,
+    'Content-Disposition: form-data; name="kind"',
+    '',
+    'video',
+    `--${boundary}`,
+    'Content-Disposition: form-data; name="file"; filename="V%C3%BDlet.mp4"',
+    'Content-Type: video/mp4',
+    '',
+    '',
+    `--${boundary}--`,
+    '',
+  ]);
 });

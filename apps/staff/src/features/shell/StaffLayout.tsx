@@ -1,12 +1,15 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { startSync } from '@/src/features/attendance/sync/start';
+import { EmergencyBanner } from '@/src/features/chat/EmergencyBanner';
 import { forgetWantedAddress, rememberWantedAddress } from '@/src/features/frame/start-place';
 import { startPostQueue } from '@/src/features/newsfeed/queue/start';
 import { Notifier } from '@/src/features/notifications/Notifier';
 import { connectRealtime } from '@/src/services/realtime';
 import { useSession } from '@/src/state/session';
 import { WorkspaceContext, type Membership } from '@/src/state/workspace';
+import { CountsProvider } from './counts';
+import { InstallOffer } from './InstallOffer';
 import { StaffStack } from './StaffStack';
 
 function Signed({ membership }: { membership: Membership }) {
@@ -18,7 +21,10 @@ function Signed({ membership }: { membership: Membership }) {
   return (
     <WorkspaceContext value={membership}>
       <Notifier />
-      <StaffStack />
+      <CountsProvider>
+        <StaffStack banners={<InstallOffer />} />
+      </CountsProvider>
+      <EmergencyBanner />
     </WorkspaceContext>
   );
 }
