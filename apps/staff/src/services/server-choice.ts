@@ -27,7 +27,7 @@ export function readServerAddress(typed: string): { url: string; link?: string }
   const { protocol, hostname, username, origin, pathname, hash } = address;
   if (username || !/^https?:$/.test(protocol)) throw serverFaults.badServerAddress();
   if (protocol === 'http:' && !LOOPBACK.includes(hostname)) throw serverFaults.plainServerAddress();
-  return { url: origin, link: /^\/(join|reset)#[\w-]+/.exec(pathname + hash)?.[0] };
+  return { url: origin.toLowerCase(), link: /^\/(join|reset)#[\w-]+/.exec(pathname + hash)?.[0] };
 }
 
 function talkTo(url: string) {
