@@ -74,6 +74,8 @@ export interface Tables {
     birthDate: LocalDate;
     /** The child waits to be erased. */
     hidden: Generated<Flag>;
+    careNote: Generated<string | null>;
+    bookings: Generated<string>;
   };
   enrolments: Owned & { childId: string; classId: string; from: LocalDate; to: LocalDate | null };
   parents: Owned & {
