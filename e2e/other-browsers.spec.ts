@@ -1,5 +1,5 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import { newsfeedApi } from '@rollbook/core/newsfeed/api';
+import { postsApi } from '@rollbook/core/newsfeed/api';
 import { PASSWORD } from '../apps/server/testing/daycare';
 import { OTHER_BROWSERS, personAt, type Driver } from './other-browsers';
 import { expect, test, today } from './support';
@@ -38,7 +38,7 @@ for (const { name, installed, start } of OTHER_BROWSERS) {
     await waitsUntil(() => navigator.serviceWorker.controller !== null);
 
     await product.stop();
-    await tap('Present');
+    await tap('Present', '[data-testid=child-row]');
     await sees(/Pending/);
     await driver.reload();
     await sees(/Anna Adler[^]*Pending/);
@@ -47,7 +47,7 @@ for (const { name, installed, start } of OTHER_BROWSERS) {
       (await teacher.call(attendanceApi.records, { query: { classId: bees.id, from: today(), to: today() } })).items;
     await expect.poll(records, { timeout: 30_000 }).toMatchObject([{ status: 'present' }]);
 
-    const posts = async () => (await teacher.call(newsfeedApi.list, { query: { classId: bees.id } })).items;
+    const posts = async () => (await teacher.call(postsApi.list, { query: { classId: bees.id } })).items;
     await tap('Newsfeed');
     await tap('New post');
     await tap('Photo');

@@ -99,23 +99,27 @@ const soon = (check) => expect(check).toPass({ intervals: [100], timeout: 30_000
 /** What a person does, with the waiting that Playwright would do. */
 export function personAt(driver: Driver) {
   /** The middle of a button or field, once nothing lies over it. */
-  const middleOf = (name) =>
-    driver.run((wanted) => {
-      for (const each of document.querySelectorAll<HTMLElement>('button:enabled, input')) {
-        if (!each.offsetParent || (each.getAttribute('aria-label') ?? each.innerText).trim() !== wanted) continue;
-        each.scrollIntoView({ block: 'nearest' });
-        const { left, top, width, height } = each.getBoundingClientRect();
-        const [x, y] = [Math.round(left + width / 2), Math.round(top + height / 2)];
-        if (each.contains(document.elementFromPoint(x, y))) return [x, y];
-      }
-      throw new Error(`No "${wanted}" in: ${document.body.innerText}`);
-    }, name);
+  const middleOf = (name, within) =>
+    driver.run(
+      (wanted, scope) => {
+        for (const each of document.querySelectorAll<HTMLElement>(`${scope} :is(button:enabled, input)`)) {
+          if (!each.offsetParent || (each.getAttribute('aria-label') ?? each.innerText).trim() !== wanted) continue;
+          each.scrollIntoView({ block: 'nearest' });
+          const { left, top, width, height } = each.getBoundingClientRect();
+          const [x, y] = [Math.round(left + width / 2), Math.round(top + height / 2)];
+          if (each.contains(document.elementFromPoint(x, y))) return [x, y];
+        }
+        throw new Error(`No "${wanted}" in: ${document.body.innerText}`);
+      },
+      name,
+      within,
+    );
 
-  async function tap(name) {
+  async function tap(name, within = 'body') {
     let spot;
     await soon(async () => {
       const before = spot;
-      expect((spot = await middleOf(name))).toEqual(before);
+      expect((spot = await middleOf(name, within))).toEqual(before);
     });
     await driver.clickAt(spot[0], spot[1]);
   }
