@@ -71,7 +71,7 @@ export async function requestForChild(hiding: Hiding, id: string) {
   );
 }
 
-async function closeInstitution(hiding: Hiding) {
+export async function closeInstitution(hiding: Hiding) {
   const { id, name } = await hiding.db.institution();
   await hide(hiding, 'institution', id, { name });
   await forgetQueuedOf(hiding.db);
