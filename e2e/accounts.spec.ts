@@ -23,7 +23,9 @@ test('a newcomer creates an account and an institution, then switches to Greek',
 
   await button(page, 'Create institution').click();
   await field(page, 'Institution name').fill('Little Oaks');
-  await field(page, 'Currency').fill('EUR');
+  await button(page, /^Currency/).click();
+  await field(page, 'Search').fill('euro');
+  await button(page, 'EUR · Euro').click();
   await expectAccessible(page);
   await button(page, 'Finish setup').click();
   await expect(shown(page, 'No classes yet — add your first class')).toBeVisible();

@@ -61,12 +61,12 @@ test('a manager adds a class and a child, edits her, moves several children and 
   await expect(shown(page, /This class still has children/)).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Bees 3 children').click();
-  await button(page, 'Move or leave').click();
+  await button(page, 'Choose several').click();
   await button(page, 'Anna Adler').click();
   await button(page, 'Left').click();
   await button(page, 'Save').click();
   await expect(button(group(page, 'Have left'), /^Anna Adler Last day/)).toBeVisible();
-  await button(page, 'Move or leave').click();
+  await button(page, 'Choose several').click();
   await button(group(page, '2 children'), 'Select all').click();
   await expectAccessible(page);
   await button(page, 'Move to class').click();
@@ -140,6 +140,6 @@ test('a teacher reads her class with the server down, with namesakes told apart'
   await expect(button(page, 'Anna Adler Born 4 May 2022')).toBeVisible();
   await expect(button(group(page, 'Starting later'), 'Ota Late From 2 Mar 2099')).toBeVisible();
   await expect(shown(page, 'Children who have left show when you are online')).toBeVisible();
-  await expect(button(page, /Add child|Move or leave|^Edit/)).toHaveCount(0);
+  await expect(button(page, /Add child|Choose several|^Edit/)).toHaveCount(0);
   await expectAccessible(page);
 });

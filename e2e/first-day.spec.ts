@@ -31,7 +31,9 @@ test("a newcomer sets up a daycare, imports a list, marks offline and approves a
     await button(page, 'Create account').click();
     await button(page, 'Create institution').click();
     await field(page, 'Institution name').fill('Little Oaks');
-    await field(page, 'Currency').fill('EUR');
+    await button(page, /^Currency/).click();
+    await field(page, 'Search').fill('euro');
+    await button(page, 'EUR · Euro').click();
     await button(page, 'Finish setup').click();
   });
 

@@ -7,10 +7,14 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import type * as z from 'zod';
 import { ApiError } from '@/src/services/api-error';
 import type { Values as FaultValues } from '@rollbook/core/locales/translator';
 import { clashSchema, type Seen } from '@rollbook/core/shared/merge-edit';
+
+/** What `onSubmit` answers when the person has backed out of a question. The form stays unsaved. */
+export const NOT_SAVED = Symbol('not saved');
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
   submit: () => void;
@@ -60,7 +64,7 @@ export function useForm<Values extends FieldValues, Parsed>({
     saving.current = true;
     setFailure(undefined);
     try {
-      await onSubmit(values, clash?.seen ?? seenValues());
+      if ((await onSubmit(values, clash?.seen ?? seenValues())) === NOT_SAVED) return;
       setClash(undefined);
       form.reset(form.getValues());
     } catch (error) {
@@ -86,3 +90,6 @@ export function useForm<Values extends FieldValues, Parsed>({
     isUnsaved: () => isDirty && !saving.current,
   };
 }
+
+/** The id for a record that a form creates, so that saving again after a lost reply makes no second one. */
+export const useNewId = () => useState(() => uuid())[0];

@@ -3,16 +3,19 @@ import { endpoint } from '../shared/endpoint';
 import { language } from '../shared/fields';
 import { oidcAttemptSchema, oidcCredentialSchema, oidcStartSchema } from './oidc';
 import {
+  accountChangeSchema,
   credentialSchema,
   forgottenPasswordSchema,
   identitySchema,
   linkSchema,
   linkTokenSchema,
+  passwordChangeSchema,
   passwordResetSchema,
   profileSchema,
   secret,
   signInOptionsSchema,
   signUpSchema,
+  standingSchema,
   tokensSchema,
 } from './schema';
 
@@ -111,16 +114,37 @@ export const accountsApi = {
   join: endpoint({
     method: 'POST',
     path: '/me/membership',
-    summary: "Accept an invitation with the caller's account",
+    summary: "Accept an invitation, or a sign-up link's right to create an institution, with the caller's account",
     access: 'account',
     body: linkTokenSchema,
   }),
   update: endpoint({
     method: 'PATCH',
     path: '/me',
-    summary: "Set the language of the caller's mail",
+    summary: "Set the caller's name or language",
     access: 'account',
-    body: z.object({ language }),
+    body: accountChangeSchema,
+  }),
+  language: endpoint({
+    method: 'GET',
+    path: '/me/language',
+    summary: "The language of the caller's mail, which a device takes on at sign-in",
+    access: 'account',
+    response: z.object({ language }),
+  }),
+  changePassword: endpoint({
+    method: 'PUT',
+    path: '/me/password',
+    summary: "Change the caller's password, and end every other session",
+    access: 'account',
+    body: passwordChangeSchema,
+  }),
+  standing: endpoint({
+    method: 'GET',
+    path: '/me/standing',
+    summary: 'Whether the caller may create an institution, or was removed from one',
+    access: 'account',
+    response: standingSchema,
   }),
   profile: endpoint({
     method: 'GET',

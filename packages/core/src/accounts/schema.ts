@@ -13,6 +13,7 @@ export const accountFaults = defineFaults({
   shortPassword: 422,
   noMail: 409,
   linkDead: 403,
+  wrongPassword: 422,
 });
 
 /** With this header the refresh token travels only in an HttpOnly cookie, out of reach of the page's scripts. */
@@ -65,6 +66,17 @@ export type Link = z.output<typeof linkSchema>;
 export const forgottenPasswordSchema = z.object({ email });
 export const passwordResetSchema = linkTokenSchema.extend({ password: newPassword });
 
+export const passwordChangeSchema = z.object({ current: secret, password: newPassword });
+
+export const accountChangeSchema = z.object({ name: line(), language }).partial();
+
+/** What an account without an institution can do next. */
+export const standingSchema = z.object({
+  mayFound: z.boolean(),
+  /** The name of an institution whose staff the account was removed from. */
+  removedFrom: z.string().nullable(),
+});
+
 export const tokensSchema = z.object({ userId: id, accessToken: z.string(), refreshToken: z.string().optional() });
 export type Tokens = z.output<typeof tokensSchema>;
 
@@ -75,6 +87,8 @@ export const workspaceSchema = z.object({
   institution: institutionSchema,
   locations: z.array(locationSchema),
   classes: z.array(classSchema),
+  /** The active classes at the member's locations that the member does not teach, by name only. */
+  otherClasses: z.array(z.object({ id, name: z.string(), locationId: id })).optional(),
 });
 export type Workspace = z.output<typeof workspaceSchema>;
 

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { byId, id, listOf, localDate } from '../shared/fields';
-import { childChangeSchema, childDetailSchema, childSchema, leaverSchema, moveSchema, newChildSchema } from './schema';
+import {
+  bookingSchema,
+  childChangeSchema,
+  childDetailSchema,
+  childSchema,
+  leaverSchema,
+  moveSchema,
+  newChildSchema,
+} from './schema';
 
 export const childrenApi = {
   list: endpoint({
@@ -43,6 +51,14 @@ export const childrenApi = {
     summary: 'From a day on, children are in a class or have left. A planned leaving stands unless `bringBack` is set',
     access: 'manager',
     body: moveSchema,
+    response: listOf(childSchema),
+  }),
+  book: endpoint({
+    method: 'POST',
+    path: '/children/booked-days',
+    summary: 'From a day on, children come on these weekdays. Later changes that were planned are replaced',
+    access: 'manager',
+    body: bookingSchema,
     response: listOf(childSchema),
   }),
   leavers: endpoint({

@@ -1,6 +1,6 @@
 import { groupBy } from '../shared/collections';
 import type { Formats } from '../shared/format';
-import { caseless } from '../shared/text';
+import { caseless, searchable } from '../shared/text';
 
 export interface Named {
   firstName: string;
@@ -8,6 +8,10 @@ export interface Named {
 }
 
 export const fullName = (child: Named): string => `${child.firstName} ${child.lastName}`;
+
+/** One name and date of birth is one child, however the name is capitalised, accented or hyphenated. */
+export const childKey = (child: Named & { birthDate: string }) =>
+  `${child.birthDate} ${searchable(fullName(child).replace(/[-‐‑–]/g, ' '))}`;
 
 /** Lists read by family name, then given name, in the alphabet of the reader's language. */
 export const sortedByName = <Item extends Named & { id: string }>(

@@ -1,9 +1,12 @@
 import * as z from 'zod';
 import { defineFaults } from '../shared/faults';
-import { blankable, email, id, language, line, localDate } from '../shared/fields';
+import { blankable, email, id, language, line, localDate, text, weekday, weekdays } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
+import { bookingsSchema } from './bookings';
 
 export const MAX_CONTACTS = 4;
-const MAX_MOVED = 2000;
+export const MAX_CARE_NOTE = 500;
+const MAX_CHOSEN = 2000;
 
 export const childFaults = defineFaults({
   emailOrPhone: 422,
@@ -13,6 +16,9 @@ export const childFaults = defineFaults({
   bornInFuture: 422,
   startsAfterEnd: 422,
   classChangesByMove: 422,
+  tooManyContacts: 422,
+  payerNeeded: 409,
+  maybeSameChild: 409,
 });
 
 export const contactSchema = z.object({
@@ -35,6 +41,10 @@ export const childSchema = z.object({
   birthDate: localDate,
   parentIds: z.array(id),
   parents: z.array(parentSchema),
+  /** The last pattern of `bookings`, which may begin after today. Null is every open day. */
+  bookedDays: z.array(weekday).nullable(),
+  bookings: bookingsSchema,
+  careNote: z.string().nullable(),
 });
 export type Child = z.output<typeof childSchema>;
 
@@ -70,25 +80,50 @@ export type ContactInput = z.output<typeof contactInputSchema>;
 
 const contacts = z.array(contactInputSchema).max(MAX_CONTACTS);
 
-export const newChildSchema = z.object({
-  /** Made by the client, so that saving again after a lost reply adds nobody twice. */
-  id: id.optional(),
+/** 1 is Monday, and null is every open day. */
+const bookedDays = weekdays.nullable();
+
+export const childInputSchema = z.object({
   classId: id,
   firstName: line(),
   lastName: line(),
   birthDate: localDate,
   startsOn: localDate.optional(),
+  bookedDays: bookedDays.optional(),
+  careNote: text(MAX_CARE_NOTE)
+    .transform((note) => note || null)
+    .nullable()
+    .optional(),
   parents: contacts.default([]),
+});
+
+export const newChildSchema = childInputSchema.extend({
+  /** Made by the client, so that saving again after a lost reply adds nobody twice. */
+  id: id.optional(),
+  /** Refuses with `maybeSameChild` where a stored child has this date of birth, and this name or one of the contacts. */
+  warnOfDouble: z.boolean().optional(),
 });
 export type NewChild = z.output<typeof newChildSchema>;
 
-export const childChangeSchema = newChildSchema
-  .omit({ id: true })
-  .extend({ classId: id.optional(), parents: contacts });
+export const childChangeSchema = childInputSchema.extend({
+  classId: id.optional(),
+  parents: contacts,
+  seen,
+  /**
+   * Who takes over the open invoices of a contact who is taken off: a position in `parents`, or null for nobody.
+   * With `ask`, an edit that needs this answer is refused with `payerNeeded`.
+   */
+  invoicesTo: z.union([z.literal('ask'), z.int().min(0)]).nullish(),
+});
 export type ChildChange = z.output<typeof childChangeSchema>;
 
+const childIds = z.array(id).min(1).max(MAX_CHOSEN);
+
+export const bookingSchema = z.object({ childIds, bookedDays, from: localDate });
+export type Booking = z.output<typeof bookingSchema>;
+
 export const moveSchema = z.object({
-  childIds: z.array(id).min(1).max(MAX_MOVED),
+  childIds,
   /** Null for leaving. */
   classId: id.nullable(),
   /** The first day of the change. */

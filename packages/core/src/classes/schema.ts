@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineFaults } from '../shared/faults';
 import { id, line } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
 
 export const classFaults = defineFaults({
   classNotEmpty: 409,
@@ -20,7 +21,10 @@ export const classSchema = z.object({
 });
 export type Class = z.output<typeof classSchema>;
 
-export const newClassSchema = z.object({ name: line(), locationId: id });
+export const classInputSchema = z.object({ name: line(), locationId: id });
 
-export const classChangeSchema = newClassSchema.extend({ archived: z.boolean() }).partial();
+/** An `id` made by the client makes it harmless to save again after a lost reply. */
+export const newClassSchema = classInputSchema.extend({ id: id.optional() });
+
+export const classChangeSchema = classInputSchema.extend({ archived: z.boolean(), seen }).partial();
 export type ClassChange = z.output<typeof classChangeSchema>;

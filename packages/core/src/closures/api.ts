@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { byId, id, listOf, localDate, rangeOfAtMost } from '../shared/fields';
-import { closureInputSchema, closureSchema, newClosureSchema } from './schema';
+import { closureChangeSchema, closureSchema, newClosureSchema } from './schema';
 
 export const closuresApi = {
   list: endpoint({
@@ -28,7 +28,7 @@ export const closuresApi = {
     summary: 'Edit a closure',
     access: 'manager',
     params: byId,
-    body: closureInputSchema,
+    body: closureChangeSchema,
     response: closureSchema,
   }),
   remove: endpoint({

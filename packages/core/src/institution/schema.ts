@@ -1,13 +1,15 @@
 import * as z from 'zod';
-import { unique } from '../shared/collections';
 import { defineFaults } from '../shared/faults';
-import { blankable, id, instant, line, localDate, weekday } from '../shared/fields';
+import { blankable, id, instant, line, localDate, weekday, weekdays } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
 import { MODULES } from '../shared/modules';
 
 export const institutionFaults = defineFaults({
   alreadyMember: 409,
   badCurrency: 422,
+  currencyInUse: 409,
   badTimeZone: 422,
+  foundingClosed: 403,
 });
 
 const timeZone = line(64).refine((zone) => {
@@ -27,16 +29,19 @@ export const institutionSchema = z.object({
 });
 export type Institution = z.output<typeof institutionSchema>;
 
-export const setupSchema = z.object({
+export const institutionInputSchema = z.object({
   name: line(),
   currency: z
     .string()
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'badCurrency'),
-  locationName: line(),
-  timeZone,
 });
+
+export const institutionChangeSchema = institutionInputSchema.partial().extend({ seen });
+export type InstitutionChange = z.output<typeof institutionChangeSchema>;
+
+export const setupSchema = institutionInputSchema.extend({ locationName: line(), timeZone });
 
 export const weekdaysSchema = z.object({
   openWeekdays: z.array(weekday),
@@ -55,6 +60,7 @@ export const locationSchema = weekdaysSchema.extend({
 });
 export type Location = z.output<typeof locationSchema>;
 
+export const WEEK = [1, 2, 3, 4, 5, 6, 7];
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export const locationInputSchema = z.object({
@@ -62,9 +68,6 @@ export const locationInputSchema = z.object({
   timeZone,
   /** Left blank, it is the time zone's country. */
   country: blankable(z.string().toUpperCase().length(2)),
-  openWeekdays: z
-    .array(weekday)
-    .min(1)
-    .overwrite((days) => unique(days).sort()),
+  openWeekdays: weekdays,
 });
 export type LocationInput = z.output<typeof locationInputSchema>;

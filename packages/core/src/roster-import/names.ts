@@ -1,5 +1,5 @@
 import type { Named } from '../children/names';
-import { caseless, searchable, tidy } from '../shared/text';
+import { caseless, tidy } from '../shared/text';
 import type { NameOrder } from './schema';
 
 const PARTICLE = /^(van|von|de|del|della|der|den|di|da|dos|du|la|le|el|al|bin|ter|st\.?|\p{L}\.)$/iu;
@@ -31,10 +31,6 @@ export function splitName(typed: string, order: NameOrder): Named {
   while (start > 1 && PARTICLE.test(words[start - 1] ?? '') && !/^.\.$/.test(words[start - 1] ?? '')) start--;
   return { firstName: join(0, start), lastName: join(start) };
 }
-
-/** One name and date of birth is one child, however the name is capitalised or accented. */
-export const childKey = (child: Named & { birthDate: string }) =>
-  `${child.birthDate} ${searchable(`${child.firstName} ${child.lastName}`)}`;
 
 /** Ignores case, which in Greek includes the accents that capitals drop. */
 export const nameKey = (name: string) =>

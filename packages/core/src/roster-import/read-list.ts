@@ -1,4 +1,4 @@
-import { fullName } from '../children/names';
+import { childKey, fullName } from '../children/names';
 import { unique } from '../shared/collections';
 import type { LocalDate } from '../shared/dates';
 import { tidy } from '../shared/text';
@@ -8,7 +8,7 @@ import { faultInName } from './cells';
 import { canMakeChildren, suggestRoles } from './columns';
 import { addContact, readContacts, type ReadPhone, type Report } from './contacts';
 import { importFaults } from './faults';
-import { childKey, nameKey, needsOrder, splitName } from './names';
+import { nameKey, needsOrder, splitName } from './names';
 import {
   CONTACT_NUMBERS,
   contactRole,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LANGUAGES } from '../locales/languages';
+import { unique } from './collections';
 import { daysBetween, type DateRange, type LocalDate } from './dates';
 import { faults, type Fault } from './faults';
 import { tidy } from './text';
@@ -37,7 +38,7 @@ export const blankable = <Schema extends z.ZodType<unknown, string>>(schema: Sch
     .transform((value) => value?.trim() || null)
     .pipe(schema.nullable() as z.ZodType<z.output<Schema> | null, string | null>);
 
-export const email = z.string().trim().toLowerCase().max(254).check(z.email());
+export const email = z.string().overwrite(tidy).toLowerCase().max(254).check(z.email());
 
 export const localDate = z.iso.date().refine((date) => date >= '1900' && date < '2200', 'badDate') as z.ZodType<
   LocalDate,
@@ -53,6 +54,11 @@ export const localTime = z
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: ({ input }) => (input ? 'badTime' : 'required') });
 
 export const weekday = z.int().min(1).max(7);
+/** Some weekdays, each once and in order. */
+export const weekdays = z
+  .array(weekday)
+  .min(1)
+  .overwrite((days) => unique(days).sort());
 export const language = z.enum(LANGUAGES);
 export const byId = z.object({ id });
 

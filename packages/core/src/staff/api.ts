@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { byId, listOf } from '../shared/fields';
+import { seen } from '../shared/merge-edit';
 import { assignmentSchema, invitationSchema, invitedMemberSchema, memberSchema } from './schema';
 
 export const staffApi = {
@@ -25,7 +26,7 @@ export const staffApi = {
     summary: "Change a member's role, locations or classes",
     access: 'manager',
     params: byId,
-    body: assignmentSchema.partial(),
+    body: assignmentSchema.partial().extend({ seen }),
     response: memberSchema,
   }),
   reinvite: endpoint({

@@ -1,5 +1,6 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { COOKIE_SESSION_HEADER } from '@rollbook/core/accounts/schema';
+import { institutionApi } from '@rollbook/core/institution/api';
 import { staffApi } from '@rollbook/core/staff/api';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { readConfig } from '#platform/config';
@@ -59,6 +60,48 @@ describe('sign-up', () => {
     const both = await Promise.all([1, 2].map(() => post(accountsApi.signUp, newcomer({ inviteToken }), PROXIED)));
     expect(both.map((answer) => answer.status).sort()).toEqual([200, 403]);
   });
+});
+
+describe('where sign-up is closed', () => {
+  const setup = { name: 'Acorns', currency: 'EUR', locationName: 'Main', timeZone: 'UTC' };
+  const found = (account, changes = {}) =>
+    account.attempt(institutionApi.create, { body: { ...setup, ...changes }, headers: PROXIED });
+
+  it("tells a removed teacher so, who can create an institution only with an operator's link", async () => {
+    const { manager, addTeacher } = await server.daycare({ children: 0 });
+    const { email, memberId } = await addTeacher();
+    await manager.call(staffApi.remove, { params: { id: memberId } });
+    const token = tokenOf(await printedLink());
+    const teacher = client(server.url, (await signIn(email)).body);
+    expect(await teacher.call(accountsApi.standing, { headers: PROXIED })).toEqual({
+      mayFound: false,
+      removedFrom: 'Little Oaks',
+    });
+    expect((await found(teacher)).body.code).toBe('foundingClosed');
+    await teacher.call(accountsApi.join, { body: { token } });
+    expect((await found(teacher)).status).toBe(200);
+  });
+
+  it("lets an account from an operator's link create its institution, in a real currency", async () => {
+    const founder = await signUp(server.url, { inviteToken: tokenOf(await printedLink()) } as object);
+    expect((await found(founder, { currency: 'EUO' })).body.fields).toEqual({ currency: 'badCurrency' });
+    expect((await found(founder)).status).toBe(200);
+  });
+});
+
+it("changes one's own name and password, which signs out the other devices only", async () => {
+  const account = await signUp(server.url);
+  const elsewhere = client(server.url, (await signIn(account.email)).body);
+  await account.call(accountsApi.update, { body: { name: 'Marta Nová' } });
+  const change = (current) =>
+    account.attempt(accountsApi.changePassword, { body: { current, password: 'a new password' } });
+  expect((await change('a guess')).body.fields).toEqual({ current: 'wrongPassword' });
+  expect([(await change(PASSWORD)).status, (await change(PASSWORD)).status]).toEqual([204, 204]);
+  expect((await account.call(accountsApi.profile)).user.name).toBe('Marta Nová');
+  expect((await elsewhere.attempt(accountsApi.profile)).status).toBe(401);
+  expect([(await signIn(account.email)).status, (await signIn(account.email, 'a new password')).status]).toEqual([
+    401, 200,
+  ]);
 });
 
 describe('sessions', () => {

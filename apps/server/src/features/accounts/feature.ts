@@ -4,8 +4,10 @@ import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { canMail } from '#platform/outbox/mail';
 import { addressOf, spend } from '#platform/rate-limit';
+import { changePassword } from './change-password';
 import { cookieToken, dropCookie, handOver } from './cookie';
-import { acceptInvitation } from './join';
+import { loadStanding } from './founders';
+import { acceptLink } from './join';
 import { LIMITS } from './limits';
 import { describeLink } from './links';
 import { connectIdentity, isConnected, signInWithOidc } from './oidc/identities';
@@ -70,11 +72,23 @@ export const accounts: Feature = {
     route(accountsApi.resetPassword, async (call) => handOver(call, await resetPassword(call.app, call.body))),
 
     route(accountsApi.join, ({ app, caller, body, now }) =>
-      app.database.transaction((db) => acceptInvitation(db, body.token, caller, now)),
+      app.database.transaction((db) => acceptLink(db, body.token, caller, now)),
     ),
 
-    route(accountsApi.update, async ({ app, caller, body }) => {
-      await app.database.unscoped.updateTable('users').set(body).where('id', '=', caller.userId).execute();
-    }),
+    route(accountsApi.update, ({ app, caller: { userId, staff }, body }) =>
+      app.database.transaction(async (db) => {
+        if (!body.name && !body.language) throw faults.required({ field: 'language' });
+        await db.unscoped.updateTable('users').set(body).where('id', '=', userId).execute();
+        if (body.name && staff) db.notify({ institutionId: staff.institutionId, event: { type: 'workspace.changed' } });
+      }),
+    ),
+
+    route(accountsApi.language, ({ caller: { language } }) => Promise.resolve({ language })),
+
+    route(accountsApi.changePassword, ({ app, request, caller, body }) => changePassword(app, request, caller, body)),
+
+    route(accountsApi.standing, ({ app, request, caller }) =>
+      loadStanding(app.database, caller.userId, isSignUpOpen(app.config, request)),
+    ),
   ],
 };

@@ -3,6 +3,7 @@ import { institutionFaults } from '@rollbook/core/institution/schema';
 import { WriteScope, type Transaction } from '#platform/database/scope';
 import type { Account } from '#platform/http/callers';
 import { dropMail } from '#platform/outbox/mail-state';
+import { acceptSignUpLink } from './founders';
 import { INVITE_MAIL, readLink, spendLink } from './links';
 
 declare module '#platform/database/changes' {
@@ -11,6 +12,7 @@ declare module '#platform/database/changes' {
     memberJoining: { memberId: string; email: string };
   }
 }
+
 /** The link is the proof, so the account's address may differ from the invited one. The staff list then shows it. */
 export async function acceptInvitation(
   transaction: Transaction,
@@ -33,4 +35,15 @@ export async function acceptInvitation(
   await db.update('members').set({ userId, email, status: 'active' }).where('id', '=', memberId).execute();
   await dropMail(db, INVITE_MAIL, memberId);
   db.publish({ type: 'workspace.changed' });
+}
+
+/** Uses up an invitation or a sign-up link. */
+export async function acceptLink(
+  db: Transaction,
+  token: string,
+  account: Pick<Account, 'userId' | 'email'>,
+  now: Date,
+) {
+  if ((await readLink(db, token, now)).purpose === 'invite') await acceptInvitation(db, token, account, now);
+  else await acceptSignUpLink(db, token, account.userId, now);
 }

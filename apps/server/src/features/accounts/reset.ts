@@ -30,7 +30,14 @@ export async function mailResetLink(app: App, request: FastifyRequest, email: st
     const { url } = await makeLink(db, app, { purpose: 'reset', userId: user.id });
     const t = translator('resetMail', user.language);
     await queueMail(db, app, [
-      { topic: RESET_MAIL, subjectId: user.id, to: email, subject: t('subject'), text: t('text', { url }) },
+      {
+        topic: RESET_MAIL,
+        urgent: true,
+        subjectId: user.id,
+        to: email,
+        subject: t('subject'),
+        text: t('text', { url }),
+      },
     ]);
   });
 }

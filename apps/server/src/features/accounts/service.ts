@@ -7,9 +7,9 @@ import { isLoopback, type Config } from '#platform/config';
 import type { Transaction } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 import { addressOf, refund, spend } from '#platform/rate-limit';
-import { acceptInvitation } from './join';
+import { acceptLink } from './join';
 import { LIMITS } from './limits';
-import { readLink, spendLink } from './links';
+import { readLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
 import { startSession } from './sessions';
 import { findUser } from './users';
@@ -51,10 +51,7 @@ export async function createAccount(
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (user && linkToken)
-    await ((await readLink(db, linkToken, now)).purpose === 'invite'
-      ? acceptInvitation(db, linkToken, { userId: user.id, email: person.email }, now)
-      : spendLink(db, linkToken, 'signUp', now));
+  if (user && linkToken) await acceptLink(db, linkToken, { userId: user.id, email: person.email }, now);
   return user?.id;
 }
 
@@ -72,11 +69,8 @@ export async function signUp(app: App, request: FastifyRequest, input: z.output<
   });
 }
 
-export async function signInWithPassword(
-  app: App,
-  request: FastifyRequest,
-  { email, password, language }: z.output<typeof passwordSignInSchema>,
-) {
+/** The account, if this is its password. Only a wrong password counts against the limits. */
+export async function findByPassword(app: App, request: FastifyRequest, email: string, password: string) {
   const address = addressOf(request);
   // Narrowest first: a client that is shut out stops counting against the account's owner elsewhere.
   const counters = [
@@ -87,9 +81,22 @@ export async function signInWithPassword(
   for (const [limit, who] of counters) await spend(app, limit, who);
 
   const user = await findUser(app.database, email);
-  if (!(await passwordMatches(password, user?.passwordHash)) || !user) throw accountFaults.wrongCredentials();
-  for (const [limit, who] of counters) await refund(app, limit, who);
+  let isWrong = false;
+  try {
+    isWrong = !(await passwordMatches(password, user?.passwordHash));
+    return isWrong ? undefined : user;
+  } finally {
+    if (!isWrong) for (const [limit, who] of counters) await refund(app, limit, who);
+  }
+}
 
+export async function signInWithPassword(
+  app: App,
+  request: FastifyRequest,
+  { email, password, language }: z.output<typeof passwordSignInSchema>,
+) {
+  const user = await findByPassword(app, request, email, password);
+  if (!user) throw accountFaults.wrongCredentials();
   return app.database.transaction(async (db) => {
     // A reset that committed while the password was being checked must not leave a session of the old one behind.
     const unchanged = await db.unscoped

@@ -15,6 +15,11 @@ export const access = [
     input: ({ children }) => ({ params: { id: children[0].id }, body: children[0] }),
   },
   {
+    endpoint: childrenApi.book,
+    role: 'manager',
+    input: ({ children }) => ({ body: { childIds: [children[0].id], bookedDays: null, from: '2027-07-01' } }),
+  },
+  {
     endpoint: childrenApi.move,
     role: 'manager',
     input: async ({ addChild, bees }) => ({

@@ -9,9 +9,14 @@ export type Way = (typeof WAYS)[number];
 type Details = Pick<Contact, 'name'> & Partial<Pick<Contact, Way>>;
 export type Person = Contact & { linkHash: string | null };
 
-/** Two contacts are one person when the name matches, and so does the email or the phone. */
-export const keysOf = (contact: Details) =>
+const addressKeysOf = (contact: Details) =>
   WAYS.flatMap((way) => (contact[way] ? [`${contact[way]} ${caseless(contact.name)}`] : []));
+
+/** A list that names no parent leaves the email or phone in the name's place. */
+const isRealName = (name: string) => /\p{L}/u.test(name) && !name.includes('@');
+
+/** Two contacts are one person when a real name matches, and so does the email or the phone. An address alone joins nobody. */
+export const keysOf = (contact: Details) => (isRealName(contact.name) ? addressKeysOf(contact) : []);
 
 /** Works out which contacts are one person, among the stored parents and each other. It stores nothing. */
 export function contactBook(db: Scope) {
@@ -65,5 +70,7 @@ export async function earlierRecordsOf(db: Scope, parent: Contact) {
     .where((eb) => eb('email', '=', parent.email).or('phone', '=', parent.phone))
     .where('id', 'not in', db.from('childParents').select('parentId'))
     .execute();
-  return childless.filter((each) => each.id !== parent.id && keysOf(each).some((key) => keysOf(parent).includes(key)));
+  return childless.filter(
+    (each) => each.id !== parent.id && addressKeysOf(each).some((key) => addressKeysOf(parent).includes(key)),
+  );
 }

@@ -85,7 +85,7 @@ async function editParent(
 const isSomebodyElse = (held: Parent, typed: ContactInput) =>
   caseless(held.name) !== caseless(typed.name) && !WAYS.some((way) => held[way] && held[way] === typed[way]);
 
-/** Makes `contacts` the child's contacts in place of `held`. Answers whom to invite, and whose details may have changed. */
+/** Makes `contacts` the child's contacts in place of `held`. Answers their ids in order, whom to invite, and whose details may have changed. */
 export async function replaceContacts(
   db: WriteScope,
   child: { id: string; parents: Parent[] },
@@ -100,8 +100,8 @@ export async function replaceContacts(
     const held = child.parents.find((parent) => parent.id === contact.id);
     if (!held || isSomebodyElse(held, contact)) continue;
     // A corrected spelling can show this to be a sibling's contact, and the two are then joined.
-    const stillHerself = keysOf(contact).some((key) => keysOf(held).includes(key));
-    if (!stillHerself && book.find(contact)) continue;
+    const isSamePerson = keysOf(contact).some((key) => keysOf(held).includes(key));
+    if (!isSamePerson && book.find(contact)) continue;
     edited.set(contact, held.id);
     if (await editParent(db, held, contact)) invited.push(held.id);
   }
@@ -110,13 +110,8 @@ export async function replaceContacts(
   refuseClashes(contacts, clashes);
 
   await db.delete('childParents').where('childId', '=', child.id).execute();
-  await db.insert(
-    'childParents',
-    contactRows(
-      child.id,
-      contacts.map((contact) => edited.get(contact) ?? idOf.get(contact)),
-    ),
-  );
+  const parentIds = contacts.map((contact) => edited.get(contact) ?? idOf.get(contact));
+  await db.insert('childParents', contactRows(child.id, parentIds));
   for (const { id } of child.parents) if ((await childrenOfParents(db, [id])).length === 0) await endLink(db, id);
-  return { invited: unique([...invited, ...newParentIds]), changed: [...edited.values(), ...completedIds] };
+  return { parentIds, invited: unique([...invited, ...newParentIds]), changed: [...edited.values(), ...completedIds] };
 }

@@ -11,7 +11,7 @@ import type { Staff } from '#platform/http/callers';
 
 declare module '#platform/database/changes' {
   interface Changes {
-    /** These children's enrolments changed on `from` or later. */
+    /** These children's enrolments or booked days changed on `from` or later. */
     enrolmentsChanged: { childIds: string[]; from: LocalDate; now: Date };
   }
 }

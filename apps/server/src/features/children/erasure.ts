@@ -1,15 +1,16 @@
 import { chunks } from '@rollbook/core/shared/collections';
-import { deleteReferring, NO_NAME, type Erasure } from '#platform/erasure';
+import { BY_ID, deleteReferring, NO_NAME, type Erasure } from '#platform/erasure';
 
 const CHILDREN_PER_WRITE = 2;
 
 export const childErasure: Erasure = {
+  texts: [{ ...BY_ID, table: 'children', owners: 'children', text: ['careNote'] }],
   hide: {
     async child(db, id) {
       await db.delete('enrolments').where('childId', '=', id).execute();
       await db
         .update('children')
-        .set({ firstName: NO_NAME, lastName: NO_NAME, hidden: 1 })
+        .set({ firstName: NO_NAME, lastName: NO_NAME, careNote: null, hidden: 1 })
         .where('id', '=', id)
         .execute();
     },

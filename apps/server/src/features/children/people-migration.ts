@@ -1,4 +1,12 @@
-import type { Migration } from '#platform/database/migrations';
+import { sql } from 'kysely';
+import { partOf, type Migration } from '#platform/database/migrations';
+
+declare module '#platform/database/tables' {
+  interface Tables {
+    /** The accounts that came by a sign-up link and have not yet created their institution. */
+    founders: { userId: string };
+  }
+}
 
 export const peopleMigration: Migration = async (db) => {
   await db.schema.alterTable('children').addColumn('careNote', 'text').execute();
@@ -6,4 +14,11 @@ export const peopleMigration: Migration = async (db) => {
     .alterTable('children')
     .addColumn('bookings', 'text', (column) => column.notNull().defaultTo('[]'))
     .execute();
+  await db.schema
+    .createTable('founders')
+    .addColumn('userId', 'text', partOf('users'))
+    .addPrimaryKeyConstraint('founders_key', ['userId'])
+    .execute();
+  await sql`insert into founders ("userId")
+    select id from users where not exists (select 1 from members where "userId" = users.id)`.execute(db);
 };

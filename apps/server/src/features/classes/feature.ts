@@ -9,10 +9,10 @@ export const classes: Feature = {
   erasure: { erase: { institution: (app, { id }) => deleteReferring(app, ['classes', 'institutionId'], id) } },
   routes: [
     route(classesApi.list, async ({ db, caller, now }) => ({ items: await listClasses(db, caller, now) })),
-    route(classesApi.create, async ({ db, body }) => found((await addClasses(db, body.locationId, [body.name]))[0])),
-    route(classesApi.update, async ({ db, caller, params, body, now }) => {
-      await changeClass(db, caller, params.id, body, now);
-      return found((await listClasses(db, caller, now)).find((each) => each.id === params.id));
+    route(classesApi.create, async ({ db, caller, body: { id, ...input }, now }) => {
+      if (id && (await db.isStored('classes', id))) return changeClass(db, caller, id, input, now);
+      return found((await addClasses(db, input.locationId, [input.name], [id]))[0]);
     }),
+    route(classesApi.update, ({ db, caller, params, body, now }) => changeClass(db, caller, params.id, body, now)),
   ],
 };

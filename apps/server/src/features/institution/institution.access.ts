@@ -9,6 +9,7 @@ export const access = [
     own: true,
     input: () => ({ body: { name: 'Second', currency: 'EUR', locationName: 'Main', timeZone: 'UTC' } }),
   },
+  { endpoint: institutionApi.update, role: 'manager', own: true, input: () => ({ body: { name: 'Little Oaks' } }) },
   {
     endpoint: institutionApi.addLocation,
     role: 'manager',

@@ -4,6 +4,7 @@ import {
   institutionFaults,
   MONDAY_TO_FRIDAY,
   type Institution,
+  type InstitutionChange,
   type Location,
   type LocationInput,
   type setupSchema,
@@ -11,9 +12,12 @@ import {
 } from '@rollbook/core/institution/schema';
 import { withWeekdays } from '@rollbook/core/institution/weekdays';
 import { dateIn } from '@rollbook/core/shared/dates';
+import { faults } from '@rollbook/core/shared/faults';
+import { mergeEdit, type Seen } from '@rollbook/core/shared/merge-edit';
 import { MODULES } from '@rollbook/core/shared/modules';
 import { WriteScope, type Transaction } from '#platform/database/scope';
 import type { Account, Staff } from '#platform/http/callers';
+import { requireCurrency } from './atlas';
 import { requireLocation, toInstitution, toLocation } from './queries';
 import { insertInstitution } from './unscoped';
 
@@ -21,6 +25,8 @@ declare module '#platform/database/changes' {
   interface Changes {
     /** A location's closures, weekdays or time zone changed, or a class moved there. */
     calendarChanged: { locationId: string; now: Date };
+    /** The currency is about to change. A listener may refuse with `currencyInUse`. */
+    currencyChanging: { currency: string };
   }
 }
 
@@ -32,17 +38,26 @@ const weekdayColumns = ({ openWeekdays, earlierWeekdays }: Weekdays) => ({
 export async function addLocation(
   db: WriteScope,
   { openWeekdays = MONDAY_TO_FRIDAY, ...location }: Omit<LocationInput, 'openWeekdays'> & { openWeekdays?: number[] },
+  id: string = randomUUID(),
 ): Promise<Location> {
-  const row = { ...location, id: randomUUID(), ...weekdayColumns({ openWeekdays, earlierWeekdays: [] }) };
+  const row = { ...location, id, ...weekdayColumns({ openWeekdays, earlierWeekdays: [] }) };
   await db.insert('locations', [row]);
   db.publish({ type: 'workspace.changed' });
   return toLocation({ ...row, institutionId: db.institutionId });
 }
 
-export async function changeLocation(db: WriteScope, caller: Staff, id: string, input: LocationInput, now: Date) {
+export async function changeLocation(
+  db: WriteScope,
+  caller: Staff,
+  id: string,
+  edit: LocationInput & { seen?: Seen },
+  now: Date,
+) {
   await db.lock('institutions', db.institutionId);
   const held = await requireLocation(db, caller, id);
-  const weekdays = withWeekdays(held, input.openWeekdays, dateIn(input.timeZone, now));
+  const input = mergeEdit(held, edit, { openWeekdays: 'set' });
+  if (input.openWeekdays.length === 0) throw faults.chooseOne({ field: 'openWeekdays' });
+  const weekdays = withWeekdays(held, input.openWeekdays.sort(), dateIn(input.timeZone, now));
   await db
     .update('locations')
     .set({ ...input, ...weekdayColumns(weekdays) })
@@ -51,6 +66,19 @@ export async function changeLocation(db: WriteScope, caller: Staff, id: string, 
   await db.announce('calendarChanged', { locationId: id, now });
   db.publish({ type: 'workspace.changed' });
   return { ...held, ...input, ...weekdays };
+}
+
+export async function changeInstitution(db: WriteScope, change: InstitutionChange): Promise<Institution> {
+  await db.lock('institutions', db.institutionId);
+  const held = toInstitution(await db.institution());
+  const { name = held.name, currency = held.currency } = mergeEdit(held, change);
+  if (currency !== held.currency) {
+    requireCurrency(currency);
+    await db.announce('currencyChanging', { currency });
+  }
+  await db.updateInstitution({ name, currency });
+  db.publish({ type: 'workspace.changed' });
+  return { ...held, name, currency };
 }
 
 export async function createInstitution(

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { fullName } from '@rollbook/core/children/names';
+import { childKey, fullName } from '@rollbook/core/children/names';
 import type { Contact } from '@rollbook/core/children/schema';
-import { childKey, nameKey } from '@rollbook/core/roster-import/names';
+import { nameKey } from '@rollbook/core/roster-import/names';
 import type { ReadList } from '@rollbook/core/roster-import/read-list';
 import type { ListedChild, ListedContact, Problem } from '@rollbook/core/roster-import/schema';
 import { chunks, groupBy } from '@rollbook/core/shared/collections';

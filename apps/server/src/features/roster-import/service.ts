@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
+import { childKey } from '@rollbook/core/children/names';
 import type { Language } from '@rollbook/core/locales/languages';
-import { childKey, nameKey } from '@rollbook/core/roster-import/names';
+import { nameKey } from '@rollbook/core/roster-import/names';
 import type { ListedChild } from '@rollbook/core/roster-import/schema';
 import { chunks, unique } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';

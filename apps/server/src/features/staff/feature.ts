@@ -1,3 +1,4 @@
+import { mergeEdit } from '@rollbook/core/shared/merge-edit';
 import { staffApi } from '@rollbook/core/staff/api';
 import { staffFaults } from '@rollbook/core/staff/schema';
 import { makeResetLink } from '#features/accounts/reset';
@@ -21,7 +22,8 @@ export const staff: Feature = {
 
     route(staffApi.update, async ({ db, caller, params, body, now }) => {
       await lockStaff(db, caller);
-      await updateMember(db, await getMember(db, now, params.id), body);
+      const member = await getMember(db, now, params.id);
+      await updateMember(db, member, mergeEdit(member, body, { locationIds: 'set', classIds: 'set' }));
       return getMember(db, now, params.id);
     }),
 

@@ -5,6 +5,7 @@ import { staffFaults, type Assignment, type Member } from '@rollbook/core/staff/
 import { dropLinks } from '#features/accounts/links';
 import { endSessionsOf } from '#features/accounts/sessions';
 import { touchClasses } from '#features/classes/versions';
+import { endLinksMadeBy } from '#features/contacts/links';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 
@@ -45,7 +46,7 @@ async function stepDown(db: WriteScope, { id, role }: Pick<Member, 'id' | 'role'
   if (role !== 'manager') return;
   if (!(await managers(db).where('id', '<>', id).executeTakeFirst())) throw staffFaults.lastManager();
   await dropLinks(db, 'makerMemberId', id);
-  await db.update('parents').set({ linkHash: null, linkMakerId: null }).where('linkMakerId', '=', id).execute();
+  await endLinksMadeBy(db, id);
 }
 
 export async function addMember(db: WriteScope, { email, ...assignment }: Assignment & { email: string }) {

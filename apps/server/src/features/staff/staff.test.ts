@@ -127,8 +127,8 @@ describe('changing the staff', () => {
       false,
       true,
     ]);
-    expect(await findParent(server.app.database, copied)).toBeUndefined();
-    expect(await findParent(server.app.database, kept)).toBeDefined();
+    expect(await findParent(server.app.database, copied, server.app.clock())).toBeUndefined();
+    expect(await findParent(server.app.database, kept, server.app.clock())).toBeDefined();
   });
 
   it.each(WAYS_OUT)('keeps the last manager from being %s, also in a race', async (_, oust) => {

@@ -8,13 +8,14 @@ import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { useSession } from '@/src/state/session';
 import { space } from '@/src/theme/tokens';
+import { pickForSignIn } from './sign-in';
 
 let unsaved = false;
 
 /** The server writes mail in this language. Signing in saves it too. */
 function save() {
   unsaved = false;
-  if (!useSession.getState().profile) return;
+  if (!useSession.getState().profile) return pickForSignIn(currentLanguage());
   request(accountsApi.update, { body: { language: currentLanguage() } }).catch(() => (unsaved = true));
 }
 onEvent('resumed', () => unsaved && save());

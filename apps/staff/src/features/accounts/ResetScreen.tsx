@@ -6,17 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
-import { signInWith } from '@/src/services/session';
 import { Doorway } from './Doorway';
 import { PasswordField } from './fields';
 import { leaveLink, LinkGate } from './LinkGate';
+import { useEnterOnce } from './sign-in';
 
 function NewPassword({ token, email }: { token: string; email: string }) {
   const t = useT('accounts');
+  const enterOnce = useEnterOnce();
   const form = useForm({
     schema: passwordResetSchema,
     defaults: { token, password: '' },
-    onSubmit: (body) => signInWith(() => request(accountsApi.resetPassword, { body })).then(leaveLink),
+    onSubmit: (body) =>
+      enterOnce(() => request(accountsApi.resetPassword, { body }), { email, password: body.password }).then(leaveLink),
   });
   return (
     <Doorway title={t('choosePassword')}>

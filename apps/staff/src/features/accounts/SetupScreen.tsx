@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Landing } from '@/src/features/frame/Landing';
+import { CurrencySelect } from '@/src/features/institution/CurrencySelect';
 import { TimeZoneSelect } from '@/src/features/institution/TimeZoneSelect';
 import { useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
@@ -39,14 +40,9 @@ function SetupForm() {
           autoComplete="organization"
           autoCapitalize="words"
         />
-        <FormText
-          form={form}
-          name="currency"
-          label={t('currency')}
-          hint={t('currencyHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <FormField form={form} name="currency">
+          {(field) => <CurrencySelect {...field} />}
+        </FormField>
         <Text variant="label" level={2}>
           {t('firstLocation')}
         </Text>

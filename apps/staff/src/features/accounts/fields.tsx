@@ -32,18 +32,24 @@ export function EmailField<Values extends { email: string }>({
 
 interface PasswordProps<Values extends { password: string }> {
   form: Form<Values>;
+  name?: Path<Values>;
   label?: string;
   isNew?: boolean;
 }
 
-export function PasswordField<Values extends { password: string }>({ form, label, isNew }: PasswordProps<Values>) {
+export function PasswordField<Values extends { password: string }>({
+  form,
+  name,
+  label,
+  isNew,
+}: PasswordProps<Values>) {
   const t = useT('accounts');
   const [shown, setShown] = useState(false);
   return (
     <FormText
       {...AS_TYPED}
       form={form}
-      name={'password' as Path<Values>}
+      name={name ?? ('password' as Path<Values>)}
       label={label ?? t('password')}
       hint={isNew ? t('passwordHint') : undefined}
       secureTextEntry={!shown}

@@ -7,17 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { currentLanguage, useT } from '@/src/locales/language';
 import { request } from '@/src/services/http';
-import { signInWith } from '@/src/services/session';
 import { EmailField, PasswordField } from './fields';
-
-const withLanguage = <Body,>(body: Body) => ({ body: { ...body, language: currentLanguage() } });
+import { enter, requestSession, useEnterOnce } from './sign-in';
 
 export function PasswordSignInForm({ email = '' }: { email?: string }) {
   const t = useT('accounts');
   const form = useForm({
     schema: passwordSignInSchema,
     defaults: { provider: 'password', email, password: '' },
-    onSubmit: (body) => signInWith(() => request(accountsApi.signIn, withLanguage(body))),
+    onSubmit: (body) => enter(() => requestSession(body.email, body.password)),
   });
   return (
     <>
@@ -38,11 +36,15 @@ interface SignUpProps {
 
 export function SignUpForm({ action, email = '', inviteToken, onDone }: SignUpProps) {
   const t = useT('accounts');
+  const enterOnce = useEnterOnce();
   const form = useForm({
     schema: signUpSchema,
     defaults: { name: '', email, password: '' },
-    onSubmit: (body) =>
-      signInWith(() => request(accountsApi.signUp, withLanguage({ ...body, inviteToken }))).then(onDone),
+    async onSubmit(typed) {
+      const body = { ...typed, inviteToken, language: currentLanguage() };
+      await enterOnce(() => request(accountsApi.signUp, { body }), body);
+      onDone?.();
+    },
   });
   return (
     <>

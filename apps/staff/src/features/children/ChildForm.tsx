@@ -1,11 +1,9 @@
-import { childrenApi } from '@rollbook/core/children/api';
 import { fullName } from '@rollbook/core/children/names';
-import { newChildSchema, type Child, type ChildDetail, type Parent } from '@rollbook/core/children/schema';
+import { childInputSchema, type Child, type ChildDetail, type Parent } from '@rollbook/core/children/schema';
 import { useEffect, useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { FormActions } from '@/components/forms/FormActions';
 import { FormField, FormText } from '@/components/forms/FormField';
-import { useForm } from '@/components/forms/useForm';
+import { NOT_SAVED, useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DatePicker';
@@ -13,14 +11,15 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { goBack } from '@/src/features/frame/navigation';
-import { changeWorkspace } from '@/src/features/institution/change-workspace';
-import { useT } from '@/src/locales/language';
+import { useFormats, useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useLocation } from '@/src/state/workspace';
+import { BookedDaysField } from './BookedDays';
 import { ClassSelect } from './ClassSelect';
 import { ContactFields } from './ContactFields';
 import { ContactInvite } from './ContactInvite';
 import { Enrolments } from './Enrolments';
+import { useSaveChild } from './useSaveChild';
 
 const addressOf = ({ email, phone }: Parent) => [email, phone].filter(Boolean).join(' · ');
 
@@ -44,25 +43,30 @@ function InvitesDialog({ child, onClose }: { child: Child; onClose: () => void }
 export function ChildForm({ classId, child }: { classId: string; child?: ChildDetail }) {
   const t = useT('children');
   const today = useToday(useLocation().timeZone);
-  const [id] = useState(() => child?.id ?? uuid());
+  const formats = useFormats();
+  const [save, question] = useSaveChild(child?.id);
   const [saved, setSaved] = useState<Child>();
   const start = child?.enrolments[0]?.from;
+  const bookedFrom = child?.bookings.at(-1)?.from;
+  const bookingHint =
+    bookedFrom && bookedFrom > today ? t('bookedPlanned', { date: formats.date(bookedFrom) }) : t('bookedFromToday');
   const leave = ({ classId }: Child) => goBack(`/class/${classId}/children`);
 
   const form = useForm({
-    schema: newChildSchema,
+    schema: childInputSchema,
     defaults: {
       classId,
       firstName: child?.firstName ?? '',
       lastName: child?.lastName ?? '',
       birthDate: child?.birthDate ?? '',
       startsOn: child ? start : today,
+      bookedDays: child?.bookedDays ?? null,
+      careNote: child?.careNote ?? '',
       parents: child?.parents ?? [],
     },
-    async onSubmit({ classId, ...body }) {
-      const stored = await (child
-        ? changeWorkspace(childrenApi.update, { params: { id }, body })
-        : changeWorkspace(childrenApi.create, { body: { ...body, id, classId } }));
+    async onSubmit(values, seen) {
+      const stored = await save(values, seen);
+      if (!stored) return NOT_SAVED;
       const known = child?.parents.map(addressOf) ?? [];
       const parents = stored.parents.filter((parent) => !known.includes(addressOf(parent)));
       if (parents.length > 0) return setSaved({ ...stored, parents });
@@ -71,10 +75,12 @@ export function ChildForm({ classId, child }: { classId: string; child?: ChildDe
     },
   });
 
-  // A move made from this screen can change the first day.
-  const { setValue } = form;
+  // A move made from this screen can change the first day. What the manager has typed there stays.
+  const { resetField, getFieldState } = form;
   const editing = Boolean(child);
-  useEffect(() => void (editing && setValue('startsOn', start)), [editing, start, setValue]);
+  useEffect(() => {
+    if (editing && !getFieldState('startsOn').isDirty) resetField('startsOn', { defaultValue: start });
+  }, [editing, start, resetField, getFieldState]);
 
   return (
     <>
@@ -109,11 +115,18 @@ export function ChildForm({ classId, child }: { classId: string; child?: ChildDe
           </FormField>
         )}
       </Card>
+      <Card>
+        <FormField form={form} name="bookedDays">
+          {(field) => <BookedDaysField {...field} hint={child && bookingHint} />}
+        </FormField>
+        <FormText form={form} name="careNote" label={t('careNote')} hint={t('careNoteHint')} multiline />
+      </Card>
       {child && <Enrolments child={child} today={today} />}
       <ContactFields form={form} stored={child?.parents ?? []} />
       <Card>
         <FormActions form={form} />
       </Card>
+      {question}
       {saved && (
         <InvitesDialog
           child={saved}

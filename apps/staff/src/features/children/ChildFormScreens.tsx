@@ -1,14 +1,18 @@
 import { childrenApi } from '@rollbook/core/children/api';
+import { Callout } from '@/components/ui/Callout';
 import { LoadState } from '@/components/ui/Loaded';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
-import { useT } from '@/src/locales/language';
+import { useFaultText, useT } from '@/src/locales/language';
 import { useApi, useFresh } from '@/src/services/queries';
+import { useClass } from '@/src/state/workspace';
 import { ChildForm } from './ChildForm';
 
 export function NewChildScreen({ classId = '' }: { classId?: string }) {
+  const faultText = useFaultText();
+  const isArchived = useClass(classId)?.archived;
   return (
     <StaffScreen narrow title={useT('children')('add')} parent="/classes">
-      <ChildForm classId={classId} />
+      {isArchived ? <Callout text={faultText('classArchived')} /> : <ChildForm classId={classId} />}
     </StaffScreen>
   );
 }

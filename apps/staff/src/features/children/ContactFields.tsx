@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import plus from '@iconify-icons/mdi/plus';
 import trash from '@iconify-icons/mdi/trash-can-outline';
-import { MAX_CONTACTS, type ChildDetail, type newChildSchema } from '@rollbook/core/children/schema';
+import { MAX_CONTACTS, type ChildDetail, type childInputSchema } from '@rollbook/core/children/schema';
 import { LANGUAGE_TABLE, LANGUAGES } from '@rollbook/core/locales/languages';
 import { useFieldArray } from 'react-hook-form';
 import { FormField, FormText } from '@/components/forms/FormField';
@@ -17,7 +17,7 @@ import { ContactInvite } from './ContactInvite';
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_TABLE[value].name }));
 
 interface Props {
-  form: Form<z.input<typeof newChildSchema>>;
+  form: Form<z.input<typeof childInputSchema>>;
   stored: ChildDetail['parents'];
 }
 

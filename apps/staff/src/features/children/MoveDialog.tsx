@@ -1,5 +1,4 @@
 import { childrenApi } from '@rollbook/core/children/api';
-import { fullName, type Named } from '@rollbook/core/children/names';
 import { moveSchema } from '@rollbook/core/children/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { FormDialog } from '@/components/forms/FormDialog';
@@ -10,13 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
 import { useT } from '@/src/locales/language';
+import { ChosenChildren, type Chosen } from './ChosenChildren';
 import { ClassSelect } from './ClassSelect';
-
-const MOST_NAMED = 4;
 
 export interface Moving {
   kind: 'move' | 'leave' | 'comeBack';
-  who: (Named & { id: string })[];
+  who: Chosen;
   /** The class to offer first. */
   classId?: string;
 }
@@ -30,7 +28,6 @@ interface Props extends Moving {
 export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose }: Props) {
   const t = useT('children');
   const tCommon = useT('common');
-  const tClass = useT('classes');
   const leaving = kind === 'leave';
   const form = useForm({
     schema: moveSchema,
@@ -49,9 +46,7 @@ export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose }:
   });
   return (
     <FormDialog title={t(kind)} form={form} onClose={onClose}>
-      <Text variant="row">
-        {who.length > MOST_NAMED ? tClass('childCount', { count: who.length }) : who.map(fullName).join(', ')}
-      </Text>
+      <ChosenChildren who={who} />
       {!leaving && (
         <FormField form={form} name="classId">
           {(field) => <ClassSelect {...field} />}

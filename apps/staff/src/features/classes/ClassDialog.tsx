@@ -1,12 +1,14 @@
 import { classesApi } from '@rollbook/core/classes/api';
-import { newClassSchema, type Class, type ClassChange } from '@rollbook/core/classes/schema';
+import { classInputSchema, type Class, type ClassChange } from '@rollbook/core/classes/schema';
+import { searchable } from '@rollbook/core/shared/text';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
-import { useForm } from '@/components/forms/useForm';
+import { NOT_SAVED, useForm, useNewId } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
+import { useConfirm } from '@/components/ui/useConfirm';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
 import { useT } from '@/src/locales/language';
 import { chooseLocation, useLocation, useWorkspace } from '@/src/state/workspace';
@@ -29,14 +31,25 @@ function Archiving({ group, onDone }: { group: Class; onDone: () => void }) {
 export function ClassDialog({ group, onClose }: { group?: Class; onClose: () => void }) {
   const t = useT('classes');
   const tc = useT('common');
-  const { locations } = useWorkspace();
+  const { locations, classes } = useWorkspace();
+  const newId = useNewId();
+  const id = group?.id ?? newId;
+  const [confirm, question] = useConfirm();
   const location = useLocation();
   const form = useForm({
-    schema: newClassSchema,
+    schema: classInputSchema,
     defaults: { name: group?.name ?? '', locationId: group?.locationId ?? location.id },
-    async onSubmit(body) {
-      await (group ? update(group.id, body) : changeWorkspace(classesApi.create, { body }));
-      chooseLocation(body.locationId);
+    async onSubmit(body, seen) {
+      const isAlike = (other: Class) =>
+        other.locationId === body.locationId && searchable(other.name) === searchable(body.name);
+      const double = group && isAlike(group) ? undefined : classes.find((other) => other.id !== id && isAlike(other));
+      const text = double?.archived ? t('sameNameArchived') : undefined;
+      if (double && !(await confirm({ title: t('sameName', { name: double.name }), text, action: t('saveAnyway') })))
+        return NOT_SAVED;
+      const saved = await (group
+        ? update(id, { ...body, seen })
+        : changeWorkspace(classesApi.create, { body: { ...body, id } }));
+      chooseLocation(saved.locationId);
       onClose();
     },
   });
@@ -53,6 +66,7 @@ export function ClassDialog({ group, onClose }: { group?: Class; onClose: () => 
         )}
       </FormField>
       {group && <Archiving group={group} onDone={onClose} />}
+      {question}
     </FormDialog>
   );
 }

@@ -3,7 +3,7 @@ import { closureInputSchema, type Closure } from '@rollbook/core/closures/schema
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
-import { useForm } from '@/components/forms/useForm';
+import { useForm, useNewId } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DatePicker';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { useT } from '@/src/locales/language';
@@ -18,12 +18,13 @@ interface Props {
 
 export function ClosureDialog({ locationId, closure, today, onClose }: Props) {
   const t = useT('closures');
+  const id = useNewId();
   const form = useForm({
     schema: closureInputSchema,
     defaults: { name: closure?.name ?? '', from: closure?.from ?? '', to: closure?.to ?? '' },
-    async onSubmit(body) {
-      if (closure) await change(closuresApi.update, { params: { id: closure.id }, body });
-      else await change(closuresApi.create, { body: { ...body, locationId } });
+    async onSubmit(body, seen) {
+      if (closure) await change(closuresApi.update, { params: { id: closure.id }, body: { ...body, seen } });
+      else await change(closuresApi.create, { body: { ...body, id, locationId } });
       onClose();
     },
   });

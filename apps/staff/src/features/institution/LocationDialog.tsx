@@ -2,16 +2,14 @@ import { institutionApi } from '@rollbook/core/institution/api';
 import { locationInputSchema, type Location } from '@rollbook/core/institution/schema';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
-import { useForm } from '@/components/forms/useForm';
-import { Choices } from '@/components/ui/Choices';
+import { useForm, useNewId } from '@/components/forms/useForm';
 import { Select } from '@/components/ui/Select';
 import { useFormats, useT } from '@/src/locales/language';
 import { useLocation } from '@/src/state/workspace';
 import { changeWorkspace } from './change-workspace';
 import { TimeZoneSelect } from './TimeZoneSelect';
 import { useAtlas } from './useAtlas';
-
-const WEEK = [1, 2, 3, 4, 5, 6, 7];
+import { WeekdayChoices } from './WeekdayChoices';
 
 /** Edits `location`, or adds one that starts out like the chosen one. */
 export function LocationDialog({ location, onClose }: { location?: Location; onClose: () => void }) {
@@ -20,12 +18,14 @@ export function LocationDialog({ location, onClose }: { location?: Location; onC
   const chosen = useLocation();
   const { timeZone, country, openWeekdays } = location ?? chosen;
   const { timeZones = [], countries = [] } = useAtlas().data ?? {};
+  const id = useNewId();
   const form = useForm({
     schema: locationInputSchema,
     defaults: { name: location?.name ?? '', timeZone, country, openWeekdays },
-    async onSubmit(body) {
-      if (location) await changeWorkspace(institutionApi.updateLocation, { params: { id: location.id }, body });
-      else await changeWorkspace(institutionApi.addLocation, { body });
+    async onSubmit(body, seen) {
+      if (location)
+        await changeWorkspace(institutionApi.updateLocation, { params: { id: location.id }, body: { ...body, seen } });
+      else await changeWorkspace(institutionApi.addLocation, { body: { ...body, id } });
       onClose();
     },
   });
@@ -52,14 +52,7 @@ export function LocationDialog({ location, onClose }: { location?: Location; onC
         {(field) => <Select {...field} label={t('country')} hint={t('countryHint')} options={countryOptions} />}
       </FormField>
       <FormField form={form} name="openWeekdays">
-        {(field) => (
-          <Choices
-            {...field}
-            label={t('openWeekdays')}
-            hint={location && t('fromToday')}
-            options={WEEK.map((day) => ({ value: day, label: formats.weekday(day) }))}
-          />
-        )}
+        {(field) => <WeekdayChoices {...field} label={t('openWeekdays')} hint={location && t('fromToday')} />}
       </FormField>
     </FormDialog>
   );

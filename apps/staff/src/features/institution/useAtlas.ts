@@ -2,6 +2,6 @@ import { institutionApi } from '@rollbook/core/institution/api';
 import { useLanguage } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 
-/** Time zones and countries come from the server: Hermes cannot list or name them. */
+/** Time zones, countries and currencies come from the server: Hermes cannot list or name them. */
 export const useAtlas = () =>
   useApi(institutionApi.places, { query: { language: useLanguage() } }, { staleTime: Infinity });

@@ -10,7 +10,7 @@ import { space } from '@/src/theme/tokens';
 interface Props {
   child: Named & { id: string };
   detail: string;
-  /** Undefined unless children are being chosen for a move. */
+  /** Undefined unless children are being chosen. */
   chosen?: boolean;
   onToggle: (id: string) => void;
 }

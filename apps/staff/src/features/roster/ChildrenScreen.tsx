@@ -8,6 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { BookingDialog } from '@/src/features/children/BookedDays';
 import { MoveDialog, type Moving } from '@/src/features/children/MoveDialog';
 import { ImportButton } from '@/src/features/classes/ImportButton';
 import { ClassScreen } from '@/src/features/frame/ClassScreen';
@@ -28,6 +29,7 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
   const { current, later, left, register, leavers } = useRoster(group.id, today);
   const [chosen, setChosen] = useState<string[]>();
   const [moving, setMoving] = useState<Moving>();
+  const [booking, setBooking] = useState(false);
   const toggle = useCallback(
     (id: string) => setChosen((ids = []) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id])),
     [],
@@ -83,7 +85,7 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
           onPress={() => setMoving({ kind: 'comeBack', who, classId: mayAdd ? group.id : undefined })}
         />
       ) : (
-        <Row>
+        <Row wrap>
           <Button grow label={t('move')} disabled={who.length === 0} onPress={() => setMoving({ kind: 'move', who })} />
           <Button
             grow
@@ -91,6 +93,13 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
             label={t('leave')}
             disabled={who.length === 0}
             onPress={() => setMoving({ kind: 'leave', who })}
+          />
+          <Button
+            grow
+            kind="secondary"
+            label={t('bookedDays')}
+            disabled={who.length === 0}
+            onPress={() => setBooking(true)}
           />
         </Row>
       )}
@@ -102,7 +111,7 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
     </>
   );
 
-  function onMoved() {
+  function onChanged() {
     setChosen(undefined);
     register.refetch();
   }
@@ -134,7 +143,8 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
             ))}
         </>
       )}
-      {moving && <MoveDialog {...moving} today={today} onMoved={onMoved} onClose={() => setMoving(undefined)} />}
+      {moving && <MoveDialog {...moving} today={today} onMoved={onChanged} onClose={() => setMoving(undefined)} />}
+      {booking && <BookingDialog who={who} today={today} onBooked={onChanged} onClose={() => setBooking(false)} />}
     </ClassScreen>
   );
 }

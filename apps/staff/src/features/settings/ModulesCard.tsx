@@ -12,7 +12,7 @@ import { useModule } from '@/src/state/workspace';
 function ModuleSwitch({ name }: { name: ModuleName }) {
   const t = useT('settings');
   const label = useT('menu')(name);
-  const { run, busy, failure } = useAction();
+  const { run, failure } = useAction();
   const save = (enabled: boolean) => changeWorkspace(settingsApi.switchModule, { params: { name }, body: { enabled } });
   return (
     <>
@@ -20,7 +20,6 @@ function ModuleSwitch({ name }: { name: ModuleName }) {
         label={label}
         detail={name === 'billing' ? t('billingPauses') : undefined}
         value={useModule(name)}
-        disabled={busy}
         onChange={(enabled) => run(() => save(enabled))}
       />
       {failure}

@@ -24,15 +24,30 @@ interface Props {
 function WithAccount({ token, invitation, profile: { user, workspace } }: Props & { profile: Profile }) {
   const t = useT('accounts');
   const { run, busy, failure } = useAction();
-  // The profile is read after a failure too: only the reply may have been lost.
-  const join = () => request(accountsApi.join, { body: { token } }).finally(refreshProfile).then(leaveLink);
+
+  async function join() {
+    try {
+      await request(accountsApi.join, { body: { token } });
+      await refreshProfile();
+    } catch (error) {
+      // Only the reply may have been lost, now or at an earlier attempt.
+      if (!(await refreshProfile()).workspace) throw error;
+    }
+    leaveLink();
+  }
+
   return (
     <>
       <Text>{t('signedInAs', user)}</Text>
       {workspace && !busy && <Callout text={t('belongsTo', { institution: workspace.institution.name })} />}
       {failure}
-      {invitation && (!workspace || busy) ? (
-        <Button kind="main" label={t('join')} busy={busy} onPress={() => run(join)} />
+      {!workspace || busy ? (
+        <Button
+          kind="main"
+          label={t(invitation ? 'join' : 'createInstitution')}
+          busy={busy}
+          onPress={() => run(join)}
+        />
       ) : (
         <Button kind="secondary" label={t('continue')} onPress={leaveLink} />
       )}

@@ -29,7 +29,7 @@ export function MemberDialog({ member, onClose }: { member: Member; onClose: () 
   const form = useForm({
     schema: assignmentSchema,
     defaults: { role, locationIds, classIds },
-    onSubmit: (body) => changeWorkspace(staffApi.update, { params, body }).then(onClose),
+    onSubmit: (values, seen) => changeWorkspace(staffApi.update, { params, body: { ...values, seen } }).then(onClose),
   });
   const demoting = useWatch({ control: form.control, name: 'role' }) === 'teacher' && role === 'manager' && joined;
 

@@ -2,11 +2,12 @@ import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import { staffApi } from '@rollbook/core/staff/api';
 import type { Member } from '@rollbook/core/staff/schema';
 import { useState } from 'react';
-import { Grid, Row, useWide } from '@/components/layout/Flex';
+import { Column, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
+import { Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
@@ -26,26 +27,55 @@ function place(member: Member, workspace: Membership) {
   const locations = workspace.locations.filter(
     ({ id }) => member.locationIds.includes(id) || classes.some((each) => each.locationId === id),
   );
-  return { member, classes, locations };
+  return { id: member.id, member, classes, locations };
 }
 
 const namesOf = (things: { name: string }[]) => things.map((each) => each.name).join(', ');
 
-function MemberRow({ member, classes, locations, onPress }: ReturnType<typeof place> & { onPress: () => void }) {
+type Placed = ReturnType<typeof place>;
+
+function MemberList({ rows, onOpen }: { rows: Placed[]; onOpen: (row: Placed) => void }) {
   const t = useT('staff');
-  const facts =
-    member.role === 'manager'
-      ? [t('manager'), t('allLocations'), namesOf(classes)]
-      : [t('teacher'), namesOf(locations), namesOf(classes) || t('noClass')];
+  const tMenu = useT('menu');
+  const tCommon = useT('common');
+  const wide = useWide();
+  const where = ({ member, locations }: Placed) => (member.role === 'manager' ? t('allLocations') : namesOf(locations));
+  const taught = ({ member, classes }: Placed) => namesOf(classes) || (member.role === 'manager' ? '' : t('noClass'));
+  if (wide) {
+    return (
+      <Table
+        label={tMenu('staff')}
+        items={rows}
+        onPress={onOpen}
+        columns={[
+          { title: t('name'), main: true, share: 3, cell: ({ member }) => nameOf(member) },
+          { title: tCommon('email'), share: 4, cell: ({ member }) => (member.name ? member.email : '') },
+          { title: t('role'), share: 2, cell: ({ member }) => t(member.role) },
+          { title: t('locations'), share: 2, cell: where },
+          { title: tMenu('classes'), share: 2, cell: taught },
+          { title: t('status'), share: 3, cell: ({ member }) => <MemberStatus member={member} /> },
+        ]}
+      />
+    );
+  }
   return (
-    <ListRow title={nameOf(member)} detail={facts.filter(Boolean).join(' · ')} onPress={onPress}>
-      {member.name && (
-        <Text variant="small" color="hint">
-          {member.email}
-        </Text>
-      )}
-      <MemberStatus member={member} />
-    </ListRow>
+    <Column gap="sm">
+      {rows.map((row) => (
+        <ListRow
+          key={row.id}
+          title={nameOf(row.member)}
+          detail={[t(row.member.role), where(row), taught(row)].filter(Boolean).join(' · ')}
+          onPress={() => onOpen(row)}
+        >
+          {row.member.name && (
+            <Text variant="small" color="hint">
+              {row.member.email}
+            </Text>
+          )}
+          <MemberStatus member={row.member} />
+        </ListRow>
+      ))}
+    </Column>
   );
 }
 
@@ -80,11 +110,7 @@ export function MembersScreen() {
         {() => (
           <>
             {!alone && (wide ? <Row>{invite}</Row> : invite)}
-            <Grid>
-              {rows.map((row) => (
-                <MemberRow key={row.member.id} {...row} onPress={() => setOpenId(row.member.id)} />
-              ))}
-            </Grid>
+            <MemberList rows={rows} onOpen={({ id }) => setOpenId(id)} />
             {alone && <EmptyState text={t('empty')}>{invite}</EmptyState>}
           </>
         )}

@@ -1,13 +1,14 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { oidcFaults } from '@rollbook/core/accounts/oidc';
+import { language } from '@rollbook/core/shared/fields';
 import { Platform } from 'react-native';
 import * as z from 'zod';
 import { currentLanguage } from '@/src/locales/language';
 import { request } from '@/src/services/http';
 import { change } from '@/src/services/queries';
-import { signInWith } from '@/src/services/session';
 import { readStored, removeStored, writeStored } from '@/src/services/storage';
 import { useSession } from '@/src/state/session';
+import { enter, pickedLanguage } from '../sign-in';
 import { visitProvider } from './visit';
 
 /** On the disk, as a browser unloads the app meanwhile and a phone may. */
@@ -18,6 +19,7 @@ const begunSchema = z.object({
   inviteToken: z.string().optional(),
   /** The account that is connecting the provider. Without one it is a sign-in. */
   userId: z.string().optional(),
+  language: language.optional(),
 });
 export type Begun = z.output<typeof begunSchema>;
 
@@ -31,15 +33,22 @@ export async function finish(begun: Begun | undefined, answer: string) {
   if (!begun || !answer || begun.userId !== useSession.getState().profile?.user.id) throw oidcFaults.signInExpired();
   const { attempt, inviteToken, userId } = begun;
   if (userId) return change(accountsApi.connectIdentity, { body: { attempt, answer } });
-  const body = { provider: 'oidc' as const, attempt, answer, inviteToken, language: currentLanguage() };
-  await signInWith(() => request(accountsApi.signIn, { body }));
+  const body = { provider: 'oidc' as const, attempt, answer, inviteToken, language: begun.language };
+  await enter(() => request(accountsApi.signIn, { body }));
 }
 
 /** Signs in with the provider, or connects it to the signed-in account. False when it goes on at `/provider`. */
 export async function goToProvider(inviteToken?: string): Promise<boolean> {
   const device = Platform.OS === 'web' ? 'web' : 'phone';
   const { url, attempt } = await request(accountsApi.startOidc, { body: { device } });
-  await writeStored(KEY, { attempt, inviteToken, userId: useSession.getState().profile?.user.id });
+  const userId = useSession.getState().profile?.user.id;
+  // An invitation usually makes a new account, which starts in the language on screen.
+  await writeStored(KEY, {
+    attempt,
+    inviteToken,
+    userId,
+    language: inviteToken ? currentLanguage() : pickedLanguage(),
+  });
   const answer = await visitProvider(url).catch(async (error: unknown) => {
     await removeStored(KEY);
     throw error;
