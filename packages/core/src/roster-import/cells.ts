@@ -1,8 +1,10 @@
 import { line } from '../shared/fields';
 import { readTypedDate } from '../shared/typed-date';
 
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const NOTHING = /^([\p{Pd}?._/`=*]+|#?n\/a|null|none|nincs|není|nemá|δεν έχει)$/iu;
+
+const SURNAME = 'Null';
 
 /** A cell without what spreadsheets wrap around its text, and empty where it says "nothing". Line breaks stay. */
 export function cleanCell(cell: string): string {
@@ -10,8 +12,11 @@ export function cleanCell(cell: string): string {
     .replace(INVISIBLE, '')
     .trim()
     .replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
-  return NOTHING.test(text) ? '' : text;
+  return NOTHING.test(text) && text !== SURNAME ? '' : text;
 }
+
+/** `Null` is also a family name, so it counts as nothing only outside the columns of names. */
+export const withoutNull = (cell: string) => (cell === SURNAME ? '' : cell);
 
 const ANY_YEAR = 2099;
 

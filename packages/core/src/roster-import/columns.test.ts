@@ -28,7 +28,7 @@ it.each([
   ['Pupil;Mother;Father;Email;Email', 'fullName 1.name 2.name 1.email 2.email'],
   ['Child;Mum;Home phone;Mobile;Dad;Mobile', 'fullName 1.name 1.otherPhone 1.phone 2.name 2.phone'],
   ['Child;Parent 1;Parent 2;Phone 1;Phone 2;Email 2', 'fullName 1.name 2.name 1.phone 2.phone 2.email'],
-  ['Child;Parent;Phone;Phone 2', 'fullName 1.name 1.phone 1.otherPhone'],
+  ['Child;Parent;Phone;Phone 2', 'fullName 1.name 1.phone 1.secondPhone'],
   ['Child;Parent name;Parent phone;Guardian name;Guardian phone', 'fullName 1.name 1.phone 2.name 2.phone'],
   [
     'Child;Primary contact;Primary contact cell;Emergency contact;Emergency phone',

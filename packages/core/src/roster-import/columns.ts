@@ -1,7 +1,18 @@
 import { groupBy } from '../shared/collections';
+import { weekdaysOfHeaders } from './booked-days';
 import { looksLikeDate, looksLikePhone } from './cells';
 import { isAdult, readLabel, type Label } from './labels';
-import { CONTACT_NUMBERS, contactRole, type ChildField, type ContactField, type Role } from './schema';
+import {
+  CONTACT_NUMBERS,
+  contactRole,
+  dayRole,
+  FAMILY_FIELDS,
+  familyRole,
+  type ChildField,
+  type ContactField,
+  type Role,
+  type Way,
+} from './schema';
 
 type Labelled = Label & { at: number };
 
@@ -13,7 +24,14 @@ interface Adult {
 }
 
 const keyOf = ({ who, number }: Label) => `${who ?? 'parent'}${number ?? 1}`;
-const isWay = ({ field }: Label) => field === 'email' || field === 'phone';
+
+/** A mother and a father are of one kind. A guardian or an emergency contact after them has the columns that follow. */
+const kindOf = (adult?: Adult) => adult?.key.replace(/\d/, '').replace('father', 'mother');
+const isName = ({ field }: Label) => ['person', 'name', 'fullName', 'firstName', 'lastName'].includes(field);
+
+/** A header such as `Home` or `Business` may stand over a place or a name, which would be a bad phone in every row. */
+const holdsOnlyWords = (samples: string[]) =>
+  samples.length > 0 && !samples.some((cell) => /@|(\d\D{0,2}){6}/.test(cell));
 
 function fieldByContent(samples: string[]) {
   const mostly = (test: (cell: string) => boolean) => samples.filter(test).length > samples.length / 2;
@@ -27,7 +45,13 @@ function childColumns(labels: Labelled[]): Partial<Record<ChildField, Labelled>>
     .filter((label) => !isAdult(label) && (label.number ?? 1) === 1)
     .sort((a, b) => Number(b.who === 'child') - Number(a.who === 'child') || a.rank - b.rank);
   const find = (field: Label['field']) => own.find((label) => label.field === field);
-  const rest = { birthDate: find('birthDate'), className: find('className') };
+  const rest = {
+    birthDate: find('birthDate'),
+    className: find('className'),
+    site: find('site'),
+    bookedDays: find('bookedDays'),
+    careNote: find('careNote'),
+  };
   const lastName = find('lastName');
   const firstName = find('firstName') ?? find('name');
   const fullName = find('fullName') ?? find('name') ?? find('person');
@@ -53,8 +77,12 @@ function namedAdults(labels: Labelled[]): Adult[] {
   return adults;
 }
 
-/** Gives email or phone columns to adults: by the header's own words, else in order, else to the nearest on the left. */
-function attach(adults: Adult[], labels: Labelled[], field: 'email' | 'phone') {
+/**
+ * Gives email or phone columns to adults: by the header's own words, else in order, else to the nearest on the left.
+ * Answers the column, if any, that stands after several adults and could be any one's.
+ */
+function attach(adults: Adult[], labels: Labelled[], field: Way) {
+  let unowned: { label: Labelled; between: Adult[] } | undefined;
   const told = labels.filter(isAdult);
   const firstAdult = Math.min(...adults.map((adult) => adult.at), ...told.map((label) => label.at));
   // A plain `Email` before the adults' columns, beside a `Parent email`, is the child's own.
@@ -68,13 +96,19 @@ function attach(adults: Adult[], labels: Labelled[], field: 'email' | 'phone') {
         owners = numbered ? [numbered] : field === 'phone' && !label.who ? adults : [];
       }
       const inOrder = owners.length === group.length && group.every(({ rank }) => rank === label.rank);
-      let owner = inOrder ? owners[index] : (owners.filter(({ at }) => at < label.at).pop() ?? owners[0]);
+      const before = owners.filter(({ at }) => at < label.at);
+      const between = before.filter((adult) => !adult.columns[field] && kindOf(adult) === kindOf(before.at(-1)));
+      const isOpen = isLoose && !label.number && group.length === 1;
+      if (isOpen && between.length > 1) return void (unowned = { label, between });
+      let owner = inOrder ? owners[index] : (before.at(-1) ?? owners[0]);
       if (!owner) adults.push((owner = { key: keyOf(label), at: label.at, columns: {} }));
       const held = owner.columns[field];
       if (!held || label.rank < held.rank) owner.columns[field] = label;
-      if (held && field === 'phone') owner.columns.otherPhone ??= label.rank < held.rank ? held : label;
+      const spare = label.number === 2 && !label.who && label.rank === held?.rank ? 'secondPhone' : 'otherPhone';
+      if (held && field === 'phone') owner.columns[spare] ??= label.rank < held.rank ? held : label;
     });
   }
+  return unowned;
 }
 
 /** The role of each column, from its header and some of its cells. Names are never told from cells alone. */
@@ -83,10 +117,10 @@ export function suggestRoles(headers: string[], samples: string[][], hasHeader: 
     const label = hasHeader ? readLabel(header) : null;
     const content = fieldByContent(samples[at] ?? []);
     if (!hasHeader) return content ? [{ who: null, number: null, field: content, rank: 0, at }] : [];
-    if (!label) return [];
+    if (!label || (label.field === 'phone' && holdsOnlyWords(samples[at] ?? []))) return [];
     return [{ ...label, at, field: label.field === 'person' && isAdult(label) ? (content ?? 'person') : label.field }];
   });
-  const roles: Role[] = headers.map(() => null);
+  const roles: Role[] = weekdaysOfHeaders(headers).map((day) => (day ? dayRole(day) : null));
   const child = childColumns(labels);
   // Of several unnamed date columns, any could be the date of birth.
   if (!hasHeader && labels.filter(({ field }) => field === 'birthDate').length > 1) delete child.birthDate;
@@ -96,17 +130,20 @@ export function suggestRoles(headers: string[], samples: string[][], hasHeader: 
     !label.who &&
     !roles[label.at] &&
     Object.values(child).some((own) => own?.field === label.field && own.rank === label.rank);
-  const names = labels.filter((label) => !isWay(label) && label.field !== 'birthDate' && label.field !== 'className');
+  const names = labels.filter(isName);
   const adults = namedAdults(names.filter((label) => isAdult(label) || repeatsChildName(label)));
-  for (const field of ['email', 'phone'] as const) {
-    attach(
+  const sharing = new Set<Adult>();
+  for (const field of FAMILY_FIELDS) {
+    const unowned = attach(
       adults,
       labels.filter((label) => label.field === field),
       field,
     );
+    if (unowned) roles[unowned.label.at] = familyRole(field);
+    unowned?.between.forEach((adult) => sharing.add(adult));
   }
   adults
-    .filter(({ columns }) => columns.email ?? columns.phone)
+    .filter((adult) => adult.columns.email ?? adult.columns.phone ?? sharing.has(adult))
     .sort((a, b) => a.at - b.at)
     .slice(0, CONTACT_NUMBERS.length)
     .forEach(({ columns }, index) => {

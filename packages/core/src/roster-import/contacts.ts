@@ -4,16 +4,16 @@ import { email as emailSchema } from '../shared/fields';
 import { tidy } from '../shared/text';
 import { faultInName } from './cells';
 import { nameKey } from './names';
-import type { ContactField, ListedContact } from './schema';
+import type { ListedContact } from './schema';
 
 /** Gives E.164, or null. */
 export type ReadPhone = (typed: string) => string | null;
 export type Report = (code: string, value: string) => void;
 
-const LONGEST_CELL = 400;
-const EMAIL = /[^\s<>()[\],;:/|"]+@[^\s<>()[\],;:/|"]+/g;
-const PHONE = /\(?\+?\(?\d[\d\s().\p{Pd}/]{5,}\d/gu;
-const BETWEEN_NAMES = /[;/|&+\n]|\s(?:and|a|és|και)\s/;
+export const LONGEST_CELL = 400;
+export const EMAIL = /[^\s<>()[\],;:/|"]+@[^\s<>()[\],;:/|"]+/g;
+export const PHONE = /\(?\+?\(?\d[\d\s().\p{Pd}/]{5,}\d/gu;
+export const BETWEEN_NAMES = /[;/|&+\n]|\s(?:and|a|és|και)\s/;
 
 function readNumber(typed: string, readPhone: ReadPhone) {
   // A cell that became a number has lost its plus, and may have gained decimals.
@@ -49,18 +49,18 @@ function emailsIn(text: string, report: Report) {
   });
 }
 
+export interface ContactCells {
+  name: string;
+  email: string;
+  phone: string;
+}
+
 /** The people in one contact's cells. A cell may hold several, and an address or number may sit beside a name. */
 export function readContacts(
-  cell: (field: ContactField) => string,
+  { name: nameCell, email: emailCell, phone: phoneCell }: ContactCells,
   readPhone: ReadPhone,
   report: Report,
 ): ListedContact[] {
-  const [given, family] = [cell('firstName'), cell('lastName')];
-  const nameCell =
-    given && family
-      ? `${given} ${family}`
-      : `${cell('name') || given} ${` ${cell('name')} `.includes(` ${family} `) ? '' : family}`;
-  const [emailCell, phoneCell] = [cell('email'), cell('phone') || cell('otherPhone')];
   const all = `${emailCell} ${phoneCell} ${nameCell}`;
   if (!all.trim()) return [];
   if (all.length > LONGEST_CELL) return (report('tooLong', all), []);

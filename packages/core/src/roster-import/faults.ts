@@ -22,4 +22,9 @@ export const importFaults = defineFaults({
   knownInOtherClass: 422,
   knownButLeft: 422,
   extraContact: 422,
+  otherSite: 422,
+  badDays: 422,
+  sharedAddress: 422,
+  knownByOtherName: 422,
+  knownWithOtherCare: 422,
 });

@@ -7,7 +7,19 @@ export interface Label {
   /** As in `Parent 2`. */
   number: number | null;
   /** `person` is a header such as `Mother`, which names no detail. */
-  field: 'person' | 'name' | 'fullName' | 'firstName' | 'lastName' | 'birthDate' | 'className' | 'email' | 'phone';
+  field:
+    | 'person'
+    | 'name'
+    | 'fullName'
+    | 'firstName'
+    | 'lastName'
+    | 'birthDate'
+    | 'className'
+    | 'site'
+    | 'bookedDays'
+    | 'careNote'
+    | 'email'
+    | 'phone';
   /** Among columns of one kind the lowest is preferred: a mobile to a landline, a class to a room. */
   rank: number;
 }
@@ -17,10 +29,17 @@ type Has = (...meanings: Meaning[]) => boolean;
 function fieldOf(has: Has, who: Label['who']): Label['field'] | null {
   const isAdult = who !== null && who !== 'child';
   const isName = has('name', 'given', 'family', 'full');
+  // `Nursery phone` and `Business name` are about the daycare, and no contact of the child's.
+  if (has('site'))
+    return isAdult || has('email', 'phone', 'mobile', 'landline', 'address', 'number', 'class', 'group')
+      ? null
+      : 'site';
+  if (has('care')) return 'careNote';
+  if (has('booked')) return isAdult || has('number') ? null : 'bookedDays';
   if (has('email')) return 'email';
   if (has('phone', 'mobile') || (has('contact') && has('number'))) return 'phone';
   if (has('address', 'number')) return null;
-  if (has('landline')) return isAdult || !has('class', 'group') ? 'phone' : null;
+  if (has('landline')) return !isName && (isAdult || !has('class', 'group')) ? 'phone' : null;
   if (has('birth')) return isAdult || isName ? null : 'birthDate';
   if (has('date')) return null;
   if (has('class', 'group')) return isAdult ? null : 'className';

@@ -32,10 +32,13 @@ const TOTAL = /^(totals?|sum|count|celkem|pocet|osszesen|letszam|συνολο|σ
 const isTotal = (cells: string[]) =>
   TOTAL.test(searchable(filled(cells)[0] ?? '')) && !holdsData(cells) && !/\d{5}/.test(cells.join());
 
+/** A row of data may hold words of these kinds too, as in `Mother` or `Nursery`. */
+const ALSO_IN_CELLS = ['person', 'className', 'site', 'bookedDays'];
+
 export function isHeader(cells: string[]): boolean {
   if (holdsData(cells)) return false;
   const fields = filled(cells).flatMap((cell) => readLabel(cell)?.field ?? []);
-  return fields.length >= 2 && fields.some((field) => field !== 'person' && field !== 'className');
+  return fields.length >= 2 && fields.some((field) => !ALSO_IN_CELLS.includes(field));
 }
 
 /** The class in `Class: Bees`, whether that is one cell or two. */

@@ -28,6 +28,10 @@ const WORDS = {
   date: 'date day datum dat den dne dátuma idő ideje időpontja ημερομηνία ημερ ημ νία ημνία',
   class: 'class classroom homeroom třída třídy třídu osztály osztálya csoport csoportja τμήμα τμήματος',
   group: 'group room form section cohort skupina oddělení τάξη τάξης ομάδα',
+  site: `site location branch campus centre center building nursery daycare setting pobočka pracoviště budova školka
+    telephely tagóvoda tagintézmény épület helyszín παράρτημα τοποθεσία κτίριο σταθμός`,
+  booked: `booked days weekdays schedule dny docházka docházky foglalt napok ημέρες μέρες προσέλευσης`,
+  care: 'carenote',
   email: 'email emails mail emailová emailu mailová emailje ímél ηλεκτρονικό ηλεκτρονική ηλεκτρονικού μέιλ',
   phone: `phone phones telephone tel ph telefon telefonu telefony telefonní telefonja
     τηλέφωνο τηλέφωνα τηλεφώνου τηλ`,
@@ -67,6 +71,7 @@ const PHRASES: [RegExp, string][] = [
   [/\b(parent|guardian|contact) b\b|(?:^| )β (κηδεμον\S+|γονε\S+)|(κηδεμον\S+|γονε\S+) β$/, ' $1$2$3 2'],
   [/(first|given|christian|krestni|last|family|csaladi) ?(names?|jmeno|neve?)\b/g, '$1'],
   [/\bname (first|last)$/, '$1'],
+  [/care notes?|poznamka k peci|gondozasi megjegyzes|σημειωση φροντιδασ/, 'carenote'],
   [/μικρο ονομα/, 'μικρο'],
 ];
 

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { childKey, fullName } from '@rollbook/core/children/names';
-import type { Contact } from '@rollbook/core/children/schema';
+import type { Child, Contact } from '@rollbook/core/children/schema';
 import { nameKey } from '@rollbook/core/roster-import/names';
 import type { ReadList } from '@rollbook/core/roster-import/read-list';
 import type { ListedChild, ListedContact, Problem } from '@rollbook/core/roster-import/schema';
@@ -39,16 +39,16 @@ export async function findDifferences(db: Scope, list: ReadList, { childIds, cla
       book.enter(contact).differing.map((way): Difference => ['contactDiffers', `${contact.name}: ${contact[way]}`]),
     );
 
-  function ofKnownChild(
-    child: ListedChild,
-    contacts: Contact[],
-    enrolments: { classId: string; to: LocalDate | null }[],
-  ) {
+  function ofKnownChild(child: ListedChild, stored: Child, enrolments: { classId: string; to: LocalDate | null }[]) {
     const name = fullName(child);
     const ahead = enrolments.filter(({ to }) => to === null || to >= today);
     const differences = child.parents
-      .filter((listed) => !contacts.some((held) => holds(held, listed)))
+      .filter((listed) => !stored.parents.some((held) => holds(held, listed)))
       .map((listed): Difference => ['knownWithoutContact', `${name}: ${describe(listed)}`]);
+    if (childKey(stored) !== childKey(child)) differences.push(['knownByOtherName', `${fullName(stored)}: ${name}`]);
+    const daysDiffer = child.bookedDays && child.bookedDays.join() !== stored.bookedDays?.join();
+    if (daysDiffer || (child.careNote && child.careNote !== stored.careNote))
+      differences.push(['knownWithOtherCare', name]);
     if (ahead.length === 0) differences.unshift(['knownButLeft', name]);
     else if (child.className && !ahead.some(({ classId }) => classKeys.get(classId) === nameKey(child.className)))
       differences.unshift(['knownInOtherClass', `${name}: ${child.className}`]);
@@ -62,13 +62,12 @@ export async function findDifferences(db: Scope, list: ReadList, { childIds, cla
       id: childIds.get(childKey(child)),
     }));
     const ids = batch.flatMap(({ id }) => id ?? []);
-    const contacts = new Map((await loadChildren(db, ids)).map(({ id, parents }) => [id, parents]));
+    const held = new Map<string | undefined, Child>((await loadChildren(db, ids)).map((child) => [child.id, child]));
     const enrolments = groupBy(ids.length > 0 ? await enrolmentsOf(db, ids) : [], (enrolment) => enrolment.childId);
     await book.load(batch.flatMap(({ child, id }) => (id ? [] : child.parents)));
     for (const { child, place, id } of batch) {
-      const differences = id
-        ? ofKnownChild(child, contacts.get(id) ?? [], enrolments.get(id) ?? [])
-        : ofNewChild(child);
+      const stored = held.get(id);
+      const differences = stored ? ofKnownChild(child, stored, enrolments.get(stored.id) ?? []) : ofNewChild(child);
       if (place) problems.push(...differences.map(([code, value]) => ({ ...place, code, value, skipped: false })));
     }
     await setImmediate();

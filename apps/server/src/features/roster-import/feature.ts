@@ -1,10 +1,13 @@
+import { childKey } from '@rollbook/core/children/names';
 import { rosterImportApi } from '@rollbook/core/roster-import/api';
 import { nameKey } from '@rollbook/core/roster-import/names';
 import { unique } from '@rollbook/core/shared/collections';
 import { dateIn } from '@rollbook/core/shared/dates';
+import { listLocations } from '#features/institution/queries';
 import type { Feature } from '#platform/feature';
 import { found, slowRoute } from '#platform/http/route';
 import { findDifferences } from './differences';
+import { findLookalikes } from './lookalikes';
 import { readInWorker } from './reader';
 import { findKnown, loadRoll, openClasses, storeChildren } from './service';
 import { readUpload } from './upload';
@@ -13,10 +16,10 @@ export const rosterImport: Feature = {
   routes: [
     slowRoute(rosterImportApi.run, async ({ app, db, caller, request, now }) => {
       const { fields, bytes } = await readUpload(request);
-      const { locationId, classId, encoding, dateOrder, nameOrder, mapping } = fields;
-      const { timeZone, country } = found(
-        await db.from('locations').select(['timeZone', 'country']).where('id', '=', locationId).executeTakeFirst(),
-      );
+      const { locationId, classId, sameChild = {} } = fields;
+      const locations = await listLocations(db, caller);
+      const { timeZone, country } = found(locations.find(({ id }) => id === locationId));
+      const otherLocations = locations.filter(({ id }) => id !== locationId).map(({ name }) => name);
       const today = dateIn(timeZone, now);
       const classes = await openClasses(db, locationId);
       const chosen = classId ? found(classes.find(({ id }) => id === classId)) : undefined;
@@ -24,9 +27,13 @@ export const rosterImport: Feature = {
 
       const list = await readInWorker({
         bytes,
-        settings: { encoding, dateOrder, nameOrder, mapping, today, country, classNames, className: chosen?.name },
+        settings: { ...fields, otherLocations, today, country, classNames, className: chosen?.name },
       });
       const roll = await loadRoll(db);
+      const lookalikes = await findLookalikes(db, list.children, roll.ids);
+      for (const { id, index } of lookalikes)
+        if (sameChild[id]) roll.ids.set(childKey(found(list.children[index])), id);
+      if (lookalikes.some(({ id }) => sameChild[id] === undefined)) list.questions.push({ field: 'sameChild' });
       const known = await findKnown(roll, list.children);
       const differences = await findDifferences(db, list, { childIds: roll.ids, classes, today });
       const [isKnown, existing] = [new Set(known), new Set(classNames.map(nameKey))];
@@ -39,7 +46,7 @@ export const rosterImport: Feature = {
       const mayStore = fields.commit && list.questions.length === 0;
       const stored = mayStore ? await storeChildren(app.database, target, roll, list.children) : null;
       const { places: _, problems, ...rest } = list;
-      return { ...rest, problems: [...problems, ...differences], known, newClasses, stored };
+      return { ...rest, problems: [...problems, ...differences], known, lookalikes, newClasses, stored };
     }),
   ],
 };

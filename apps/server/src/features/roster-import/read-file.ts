@@ -3,15 +3,11 @@ import { readList, type ListSettings, type ReadList } from '@rollbook/core/roste
 import { loadPhoneReader } from '#features/children/phones';
 import { decode, encodingQuestion, readText } from './text-file';
 
-export interface FileSettings extends ListSettings {
-  encoding?: string;
-}
-
 const ZIP = '504b0304';
 /** Old or locked Excel files, PDF, JPEG and PNG. */
 const OTHER_FORMATS = /^(d0cf11e0|25504446|ffd8ff|89504e47)/;
 
-export async function readFile(bytes: Buffer, settings: FileSettings): Promise<ReadList> {
+export async function readFile(bytes: Buffer, settings: ListSettings): Promise<ReadList> {
   const phones = await loadPhoneReader();
   const readPhone = (typed: string) => phones(typed, settings.country);
   const signature = bytes.toString('hex', 0, 4);

@@ -3,16 +3,15 @@ import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { importFaults } from '@rollbook/core/roster-import/faults';
-import type { ReadList } from '@rollbook/core/roster-import/read-list';
+import type { ListSettings, ReadList } from '@rollbook/core/roster-import/read-list';
 import type { ListedChild, Problem } from '@rollbook/core/roster-import/schema';
 import { Fault } from '@rollbook/core/shared/faults';
 import pLimit from 'p-limit';
 import { DIST } from '#platform/config';
-import type { FileSettings } from './read-file';
 
 export interface Job {
   bytes: Uint8Array;
-  settings: FileSettings;
+  settings: ListSettings;
 }
 
 /** The long lists cross as pieces of JSON: cloning them in one go would stall the main thread. */

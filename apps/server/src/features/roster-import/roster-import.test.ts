@@ -153,3 +153,38 @@ it('answers 413 to a client that is still sending', async () => {
   upload.destroy();
   expect(response.statusCode).toBe(413);
 });
+
+it('asks about one address under many families, and it joins none of them', async () => {
+  const { run, roll } = await daycare();
+  const rows = ['Adler', 'Baker', 'Carter', 'Dunn', 'Evans'].map(
+    (name) => `Kim,${name},25.3.2022,Bees,office@example.com`,
+  );
+  const file = HEADER.replace('\n', ',Mother email\n') + rows.join('\n');
+  expect(await run(file, { commit: true })).toMatchObject({ questions: [{ field: 'sharedAddress' }], stored: null });
+  const dropped = await run(file, { sharedAddress: 'drop' });
+  expect([dropped.children.flatMap(({ parents }) => parents), dropped.problems.length]).toEqual([[], 5]);
+  await run(file, { commit: true, sharedAddress: 'keep' });
+  expect(new Set((await roll()).flatMap(({ parentIds }) => parentIds)).size).toBe(5);
+});
+
+it('asks whether a corrected name is the same child, and knows both apostrophes', async () => {
+  const { run, roll } = await daycare();
+  const listOf = (...names) =>
+    HEADER.replace('\n', ',Parent,Email,Days,Care note\n') +
+    names.map((name) => `${name},25.3.2022,Bees,Una,una@example.com,Mon/Wed,Nuts`).join('\n');
+  await run(listOf("Niamh,O'Brien"), { commit: true });
+  expect(await roll()).toMatchObject([{ bookedDays: [1, 3], careNote: 'Nuts' }]);
+  expect(await run(listOf('Niamh,O’Brien', 'Twin,O’Brien'))).toMatchObject({ known: [0], questions: [], problems: [] });
+
+  const corrected = listOf("Neve,O'Brien");
+  const preview = await run(corrected, { commit: true });
+  expect(preview).toMatchObject({
+    questions: [{ field: 'sameChild' }],
+    lookalikes: [{ firstName: 'Niamh' }],
+    stored: null,
+  });
+  const answer = (same) =>
+    run(corrected, { commit: true, sameChild: JSON.stringify({ [preview.lookalikes[0].id]: same }) });
+  expect(await answer(true)).toMatchObject({ stored: { added: 0 }, problems: [{ code: 'knownByOtherName' }] });
+  expect((await answer(false)).stored.added).toBe(1);
+});

@@ -17,7 +17,7 @@ async function readParts(request: FastifyRequest) {
     if ((size += piece.length) > LIMITS.bytes) throw importFaults.listTooLarge();
     pieces.push(piece);
   };
-  const limits = { fileSize: LIMITS.bytes + 1, fieldSize: LIMITS.bytes + 1, files: 1, fields: 16 };
+  const limits = { fileSize: LIMITS.bytes + 1, fieldSize: LIMITS.bytes + 1, files: 1, fields: 32 };
   let hasFile = false;
   for await (const part of request.parts({ limits })) {
     hasFile ||= part.type === 'file' || part.fieldname === 'file';

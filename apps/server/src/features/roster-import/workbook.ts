@@ -3,10 +3,11 @@ import { LIMITS } from '@rollbook/core/roster-import/schema';
 import type { Sheet } from '@rollbook/core/roster-import/tables';
 import { utcDateOf } from '@rollbook/core/shared/dates';
 import { Fault } from '@rollbook/core/shared/faults';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { fillMergedCells, sheetSources } from './merged-cells';
 
+const SETTINGS = 'xl/workbook.xml';
 const FILLED_ROW = /<\/(v|is)><\/c><\/row>/g;
 
 /** Unpacks into buffers of the declared sizes, so that an archive which lies about them gains nothing. */
@@ -25,9 +26,16 @@ function unpack(bytes: Buffer) {
   return parts;
 }
 
+/** The reader knows the 1904 date system only as Excel writes it. LibreOffice writes `true`, which the standard allows too. */
+function spellDateSystem(parts: Record<string, Uint8Array>) {
+  const settings = strFromU8(parts[SETTINGS] ?? new Uint8Array());
+  parts[SETTINGS] = strToU8(settings.replace(/\bdate1904\s*=\s*["']true["']/, 'date1904="1"'));
+}
+
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     const parts = unpack(bytes);
+    spellDateSystem(parts);
     const sheets = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 })));
     const sources = sheetSources(parts);
     return sheets.map(({ sheet, data }, index) => {

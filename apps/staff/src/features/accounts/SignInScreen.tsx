@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
+import { ChangeServerButton } from '@/src/features/frame/ChangeServerButton';
 import { Landing } from '@/src/features/frame/Landing';
 import { useFaultText, useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
@@ -28,6 +29,7 @@ function WaysIn() {
           )}
           <Button kind="plain" label={t('forgot')} onPress={() => setView('forgot')} />
           {options?.signUpOpen === false && <Text center>{t('byInvitation')}</Text>}
+          <ChangeServerButton />
         </>
       )}
       {view === 'createAccount' && <SignUpForm action={t('createAccount')} />}

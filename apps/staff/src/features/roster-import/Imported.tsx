@@ -28,7 +28,7 @@ export function Imported({ frame, result }: { frame: StaffScreenProps; result: I
 
   async function invite() {
     for (const parentIds of chunks(waiting, INVITES_PER_CALL)) {
-      const sent = await request(contactsApi.invite, { body: { parentIds } });
+      const sent = await request(contactsApi.invite, { body: { parentIds, keepLinks: true } });
       setInvites((before) => ({
         waiting: before.waiting.slice(parentIds.length),
         emailed: before.emailed + sent.emailed,

@@ -1,8 +1,12 @@
+import { WEEK } from '@rollbook/core/institution/schema';
 import {
   CHILD_FIELDS,
   CONTACT_FIELDS,
   CONTACT_NUMBERS,
   contactRole,
+  dayRole,
+  FAMILY_FIELDS,
+  familyRole,
   type Column,
   type ImportResult,
   type Role,
@@ -15,7 +19,7 @@ import { Card } from '@/components/ui/Card';
 import type { Option } from '@/components/ui/Choices';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { useT } from '@/src/locales/language';
+import { useFormats, useT } from '@/src/locales/language';
 
 interface Props {
   list: ImportResult;
@@ -28,6 +32,7 @@ const tableOf = ({ id }: Column) => id.split('.')[0];
 export function Mapping({ list, changes, onChange }: Props) {
   const t = useT('rosterImport');
   const tCommon = useT('common');
+  const formats = useFormats();
   const [opened, setOpened] = useState(false);
   const isAsked = list.questions.some(({ field }) => field === 'mapping');
   const columns = list.columns.map((column) => ({
@@ -47,11 +52,15 @@ export function Mapping({ list, changes, onChange }: Props) {
         label: t('ofContact', { number, field: t(`role.${field}`) }),
       })),
     ),
+    ...FAMILY_FIELDS.map((way) => ({ value: familyRole(way), label: t('ofFamily', { field: t(`role.${way}`) }) })),
+    ...WEEK.map((day) => ({ value: dayRole(day), label: t('onDay', { day: formats.weekday(day) }) })),
   ];
 
-  /** The column that had this role gives it up. */
+  /** The column that had this role gives it up. A care note may come from several columns. */
   function assign(column: Column, role: Role) {
-    const rivals = columns.filter((other) => role && other.role === role && tableOf(other) === tableOf(column));
+    const rivals = columns.filter(
+      (other) => role && role !== 'careNote' && other.role === role && tableOf(other) === tableOf(column),
+    );
     setOpened(true);
     onChange({ ...changes, ...Object.fromEntries(rivals.map(({ id }) => [id, null])), [column.id]: role });
   }

@@ -80,14 +80,17 @@ export function Preview({ list: { children, known, newClasses } }: { list: Impor
       <Some
         items={children}
         first={30}
-        row={({ firstName, lastName, birthDate, className, parents }, index) => (
+        row={({ firstName, lastName, birthDate, className, parents, bookedDays, careNote }, index) => (
           <ListRow
             key={index}
             inset
             title={`${lastName}, ${firstName}`}
-            detail={[formats.date(birthDate), className].filter(Boolean).join(' · ')}
+            detail={[formats.date(birthDate), className, bookedDays?.map((day) => formats.weekday(day)).join(', ')]
+              .filter(Boolean)
+              .join(' · ')}
             aside={isKnown.has(index) && <Pill label={t('known')} />}
           >
+            {careNote && <Text variant="small">{`${t('role.careNote')}: ${careNote}`}</Text>}
             {parents.map(({ name, email, phone }, position) => (
               <Text key={position} variant="small" color="hint">
                 {[name, email, phone].filter(Boolean).join(' · ')}

@@ -3,7 +3,7 @@ import type { Location } from '@rollbook/core/institution/schema';
 import type { ImportResult } from '@rollbook/core/roster-import/schema';
 import { localDate } from '@rollbook/core/shared/fields';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +17,7 @@ import { useFaultText, useT } from '@/src/locales/language';
 import { refetch } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { ClassChoice } from './ClassChoice';
+import { Lookalikes } from './Lookalikes';
 import { Mapping } from './Mapping';
 import { Preview, Problems } from './Preview';
 import { Questions } from './Questions';
@@ -39,6 +40,7 @@ export function Review({ frame, source, location, classId, onChangeSource, onSto
   const [answers, setAnswers] = useState<Answers>({ classId });
   const [startsOn, setStartsOn] = useState<string>(today);
   const storing = useAction();
+  const newAtFirstAttempt = useRef<number>(undefined);
   const fields = { ...answers, locationId: location.id };
   const answer = (changed: Answers) => setAnswers({ ...answers, ...changed });
 
@@ -55,13 +57,16 @@ export function Review({ frame, source, location, classId, onChangeSource, onSto
   const count = list ? list.children.length - list.known.length : 0;
   const hasStart = localDate.safeParse(startsOn).success;
   // A preview read by an unanswered question's first option would look like a guess.
-  const isRead = asks.every((field) => field === 'classId');
+  const isRead = asks.every((field) => field === 'classId' || field === 'sameChild');
 
   const store = () =>
     storing.run(async () => {
-      const result = await sendList(source, { ...fields, startsOn, commit: 'true' });
+      // An attempt whose reply was lost may have stored the children, and the next then finds that they are all here.
+      const earlier = newAtFirstAttempt.current ?? 0;
+      newAtFirstAttempt.current ??= count;
+      const { stored, ...result } = await sendList(source, { ...fields, startsOn, commit: 'true' });
       void refetch();
-      if (result.stored) onStored(result);
+      if (stored) onStored({ ...result, stored: { ...stored, added: Math.max(stored.added, earlier) } });
       else await query.refetch();
     });
 
@@ -94,7 +99,10 @@ export function Review({ frame, source, location, classId, onChangeSource, onSto
         aside={<Button kind="secondary" label={t('change')} disabled={storing.busy} onPress={onChangeSource} />}
       />
       <LoadState query={query} />
-      {list && <Questions list={list} answers={answers} onAnswer={answer} />}
+      {list && <Questions list={list} location={location.name} answers={answers} onAnswer={answer} />}
+      {list && isRead && (
+        <Lookalikes list={list} answers={answers.sameChild} onChange={(sameChild) => answer({ sameChild })} />
+      )}
       {list && list.columns.length > 0 && (
         <Mapping list={list} changes={answers.mapping} onChange={(mapping) => answer({ mapping })} />
       )}
