@@ -29,6 +29,8 @@ test('a teacher invites ten parents, sees four answer, and reminds the other six
   for (const parent of parents.slice(0, 4))
     await parent.call(eventsApi.parentAnswer, { params, body: { answer: 'yes' } });
   await expect(shown(page, 'Yes 4')).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText([/^Pat AdlerAnna Adler/, /Baker/, /Carter/, /Dunn/]);
+  await expect(shown(page, /^Not emailed: 10 of the invited/)).toBeVisible();
   await button(page, 'Remind non-responders').dblclick();
   await expect(shown(page, '6 messages sent to parents’ pages. Not emailed.')).toBeVisible();
   await expect(shown(page, 'No answer 6')).toBeVisible();
@@ -44,6 +46,18 @@ test('a teacher invites ten parents, sees four answer, and reminds the other six
   await expect(shown(page, 'No 1')).toBeVisible();
 
   await button(page, 'Edit event').click();
+  await field(page, 'Start date').fill(addDays(today(), -8));
+  await field(page, 'RSVP deadline').fill(addDays(today(), -8));
+  await button(page, 'Save').click();
+  await button(page.getByRole('dialog', { name: 'Save an event in the past?' }), 'Cancel').click();
+  await field(page, 'Start date').fill(addDays(today(), 8));
+  await field(page, 'RSVP deadline').fill(addDays(today(), 8));
+  await button(page, 'Save').click();
+  await button(page.getByRole('dialog', { name: 'Move it to another day?' }), 'Save').click();
+  await expect(shown(page, 'No answer 10')).toBeVisible();
+  await expect(shown(page, /^Answers close .*, 15:00$/)).toBeVisible();
+
+  await button(page, 'Edit event').click();
   await field(page, 'RSVP deadline').fill(addDays(today(), -1));
   await button(page, 'Save').click();
   await expect(button(page, 'Remind non-responders')).toBeDisabled();
@@ -52,4 +66,16 @@ test('a teacher invites ten parents, sees four answer, and reminds the other six
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(shown(page, /^No upcoming events/)).toBeVisible();
+});
+
+test('Remind is disabled when the deadline passes on an open screen', async ({ page, product }) => {
+  const { manager, bees } = await product.daycare({ children: 1 });
+  const at = (time) => `${today()}T${time}`;
+  const body = { classIds: [bees.id], title: 'Tea', start: at('15:00'), end: at('16:00'), rsvpDeadline: at('08:05') };
+  const { id } = await manager.call(eventsApi.create, { body });
+  await signIn(page, manager, null);
+  await page.goto(`/event/${id}`);
+  await expect(button(page, 'Remind non-responders')).toBeEnabled();
+  await product.skipAhead(6 * 60_000);
+  await expect(button(page, 'Remind non-responders')).toBeDisabled({ timeout: 20_000 });
 });

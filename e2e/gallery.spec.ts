@@ -1,6 +1,6 @@
 import { galleryApi } from '@rollbook/core/gallery/api';
 import { sampleImage, sampleVideo } from '../apps/server/testing/media';
-import { button, expect, expectAccessible, field, shown, signIn, test } from './support';
+import { appIsKept, button, expect, expectAccessible, field, shown, signIn, test } from './support';
 
 const photo = async (name, width = 640) => ({ name, mimeType: 'image/jpeg', buffer: await sampleImage(width, 480) });
 
@@ -77,7 +77,10 @@ test('a teacher fills an album for one child, and only that family sees it', asy
   await widthOf(page.locator('img')).toBe(1600);
 });
 
-test('an upload is tried four times, then waits for Retry', async ({ page, product }) => {
+test('an upload is tried four times, then waits for Retry; one made offline arrives once after a restart', async ({
+  page,
+  product,
+}) => {
   const { manager, bees } = await product.daycare();
   const album = await manager.call(galleryApi.create, { body: { classId: bees.id, title: 'Winter' } });
   await signIn(page, manager, null);
@@ -86,11 +89,36 @@ test('an upload is tried four times, then waits for Retry', async ({ page, produ
   let attempts = 0;
   await page.route('**/api/media', (route) => (++attempts <= 4 ? route.abort() : route.continue()));
   await fromLibrary(page, page, await photo('snow.jpg'));
-  await expect(shown(page, 'Uploading')).toBeVisible();
+  await expect(shown(page, /^(Uploading|Pending)$/)).toBeVisible();
   await expect(shown(page, 'Failed')).toBeVisible();
   expect(attempts).toBe(4);
   await button(page, 'Retry').click();
   await widthOf(button(page, 'Photo 1').locator('img')).toBe(640);
+
+  await appIsKept(page);
+  await page.route(
+    '**/api/albums/*/items',
+    async (route) => {
+      await route.fetch();
+      await product.stop();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await fromLibrary(page, page, [await photo('sledge.jpg'), await photo('hill.jpg')]);
+  await expect
+    .poll(() =>
+      fetch(`${product.url}/api/health`).then(
+        () => 'up',
+        () => 'down',
+      ),
+    )
+    .toBe('down');
+  await page.reload();
+  await expect(shown(page, '1 more is waiting')).toBeVisible();
+  await product.start();
+  await expect(shown(page, /^(Uploading|Pending|1 more is waiting)$/)).toHaveCount(0, { timeout: 15_000 });
+  await expect(shown(page, '3 of 100')).toBeVisible();
 
   await button(page, 'Edit album').click();
   await button(page, 'Delete album').click();

@@ -115,3 +115,17 @@ test('offline posts and edits are Pending, survive a reload with their files, an
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(cards(page)).toHaveText(inOrder.slice(1));
 });
+
+test('a manager posts to all classes at once, and reaches New post from the keyboard', async ({ page, product }) => {
+  const { manager, bees, addClass, addChild, parentOf } = await product.daycare({ children: 1 });
+  const owl = await addChild((await addClass('Owls')).id);
+  await manager.call(postsApi.create, { body: { classId: bees.id, type: 'text', body: 'Bring boots' } });
+  await signIn(page, manager, null);
+  await compose(page, 'Text');
+  await button(page, 'All classes').click();
+  await field(page, 'Message').fill('Closed on Friday');
+  await button(page, 'Publish').click();
+  await expect.poll(async () => (await (await parentOf(owl)).call(postsApi.parentList)).items).toHaveLength(1);
+  await expect(cards(page)).toHaveText([/Bees, Owls.*Closed on Friday/, /Bring boots/]);
+  await expect(page.getByRole('main').getByRole('button', { name: /post$/ }).first()).toHaveAccessibleName('New post');
+});

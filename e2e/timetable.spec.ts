@@ -36,7 +36,7 @@ test('a teacher builds a timetable, starts a remote lesson and marks it offline'
   const dialog = page.getByRole('dialog');
   async function addLesson(start, end, subject, url = '') {
     await button(page, 'Add lesson').click();
-    await button(dialog, 'Mon').click();
+    await button(dialog, 'Wed').click();
     await field(page, 'Start').fill(start);
     await field(page, 'End').fill(end);
     await field(page, 'Subject').fill(subject);
@@ -65,7 +65,7 @@ test('a teacher builds a timetable, starts a remote lesson and marks it offline'
   await appIsKept(page);
   await context.setOffline(true);
   await page.reload();
-  await button(page, 'Mon').click();
+  await button(page, 'Wed').click();
   await button(page, /^Music/).click();
   await button(dialog, /attendance/i).click();
   await expect(button(page, '09:00 Music')).toHaveAttribute('aria-pressed', 'true');
@@ -75,7 +75,7 @@ test('a teacher builds a timetable, starts a remote lesson and marks it offline'
   const [music] = (await manager.call(timetableApi.list)).items;
   await manager.call(timetableApi.update, { params: music, body: { ...music, weekday: 2 } });
   await context.setOffline(false);
-  const date = latestWeekday(1, today());
+  const date = today();
   const records = () => manager.call(attendanceApi.records, { query: { classId: bees.id, from: date, to: date } });
   await expect
     .poll(records)
@@ -84,7 +84,7 @@ test('a teacher builds a timetable, starts a remote lesson and marks it offline'
   await expectMarked(page, children[0], 'Present');
 
   await page.goto(`/class/${bees.id}/timetable`);
-  await button(page, 'Mon').click();
+  await button(page, 'Wed').click();
   await button(page, 'Edit: Painting').click();
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog', { name: /off the timetable/ }), 'Delete').click();
@@ -98,7 +98,8 @@ test.describe('on a laptop in another time zone', () => {
 
   test('the calendar shows lessons, events and holidays, and opens each', async ({ page, product }) => {
     const { bees, manager, location, addClass, addTeacher } = await product.daycare({ children: 1 });
-    const [owls, { memberId: teacherId }] = [await addClass('Owls'), await addTeacher()];
+    const owls = await addClass('Owls');
+    const { memberId: teacherId } = await addTeacher([bees.id, owls.id]);
     const monday = latestWeekday(1, addDays(monthOf(today(), 1).from, 13));
     const tuesday = addDays(monday, 1);
     for (const [{ id: classId }, weekday, startTime, endTime, subject] of [
@@ -111,7 +112,7 @@ test.describe('on a laptop in another time zone', () => {
       body: { locationId: location.id, from: tuesday, to: tuesday, name: 'Founders Day' },
     });
     const event = await manager.call(eventsApi.create, {
-      body: { classIds: [bees.id], title: 'Picnic', start: `${monday}T07:30`, end: `${monday}T08:30` },
+      body: { classIds: [bees.id], title: 'Picnic', start: `${monday}T09:30`, end: `${monday}T10:30` },
     });
     await manager.call(institutionApi.addLocation, { body: { ...location, name: 'Žižkov' } });
     const long = (date) => formatsFor('en').date(date, 'long');
@@ -121,7 +122,7 @@ test.describe('on a laptop in another time zone', () => {
     await button(page, 'Next month').click();
     await button(page, /Picnic, 2 lessons$/).click();
     await expect(shown(page, '09:00–10:00 · Bees')).toBeVisible();
-    await expect(shown(page, '07:30–08:30 · Event')).toBeVisible();
+    await expect(shown(page, '09:30–10:30 · Event')).toBeVisible();
     await expectAccessible(page);
     await button(page, /^Painting/).click();
     await expect(shown(page, 'Owls · Tereza Teacher')).toBeVisible();
@@ -129,7 +130,7 @@ test.describe('on a laptop in another time zone', () => {
     await button(page, 'Close').click();
 
     await button(page, 'Week').click();
-    await expect(dayOf(monday).getByRole('button')).toHaveText([/^Picnic/, /^Music/, /^Painting/]);
+    await expect(dayOf(monday).getByRole('button')).toHaveText([/^Music/, /^Picnic/, /^Painting/]);
     await expect(dayOf(tuesday).getByRole('button')).toHaveText([/^Founders Day/]);
     await expectAccessible(page);
     await button(page, /^Founders Day/).click();
@@ -137,7 +138,16 @@ test.describe('on a laptop in another time zone', () => {
     await button(page, 'Close').click();
     await button(page, 'All classes').click();
     await button(page.getByRole('dialog'), 'Bees').click();
-    await expect(dayOf(monday).getByRole('button')).toHaveText([/^Picnic/, /^Music/]);
+    await expect(dayOf(monday).getByRole('button')).toHaveText([/^Music/, /^Picnic/]);
+    await page.reload();
+    await expect(dayOf(monday).getByRole('button')).toHaveText([/^Music/, /^Picnic/]);
+
+    await appIsKept(page);
+    await page.context().setOffline(true);
+    await page.reload();
+    await expect(dayOf(monday).getByRole('button')).toHaveText([/^Music/]);
+    await expect(dayOf(tuesday).getByRole('button')).toHaveText([/^Founders Day/]);
+    await page.context().setOffline(false);
     await button(page, /^Picnic/).click();
     await expect(page).toHaveURL(`/event/${event.id}`);
 
@@ -146,5 +156,10 @@ test.describe('on a laptop in another time zone', () => {
     await button(page.getByRole('dialog'), 'Žižkov').click();
     await expect(dayOf(monday)).toContainText('Nothing planned');
     await expect(dayOf(tuesday)).toContainText('Nothing planned');
+
+    await page.goto(`/class/${bees.id}/timetable`);
+    await expect(page.getByRole('group', { name: 'Monday' })).toContainText('Music');
+    await expect(page.getByRole('group', { name: 'Tuesday' })).toContainText('Gym');
+    await expectAccessible(page);
   });
 });

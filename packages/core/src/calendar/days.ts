@@ -5,10 +5,10 @@ import type { Weekdays } from '../institution/schema';
 import { groupBy } from '../shared/collections';
 import { addDays, eachDay, isWithin, weekdayOf, type DateRange, type LocalDate } from '../shared/dates';
 import type { Slot } from '../timetable/schema';
-import { latestWeekday } from '../timetable/times';
+import { latestWeekday, minuteOfDay, type Times } from '../timetable/times';
 
 export interface CalendarSources {
-  closures: Closure[];
+  closures: Omit<Closure, 'locationId'>[];
   events: SchoolEvent[];
   slots: Slot[];
 }
@@ -43,3 +43,16 @@ export function calendarDays(range: DateRange, location: Weekdays, sources: Cale
     };
   });
 }
+
+/** An event of several days has only the times that fall on this one. */
+const timesOn = ({ local: { start, end } }: SchoolEvent, date: LocalDate): Times => ({
+  startTime: start.date === date ? start.time : '00:00',
+  endTime: end.date === date ? end.time : '24:00',
+});
+
+/** A day's events and lessons as one list, by their start. An event comes before a lesson that starts with it. */
+export const inTimeOrder = ({ date, events, slots }: Omit<CalendarDay, 'open' | 'closures'>) =>
+  [
+    ...events.map((event) => ({ kind: 'event' as const, event, times: timesOn(event, date) })),
+    ...slots.map((slot) => ({ kind: 'slot' as const, slot, times: slot })),
+  ].sort((a, b) => minuteOfDay(a.times.startTime) - minuteOfDay(b.times.startTime));

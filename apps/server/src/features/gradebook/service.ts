@@ -23,13 +23,14 @@ interface Call {
   now: Date;
 }
 
-/** The lock keeps a grade from arriving while the scale changes. */
+/** Begins a change, of which open gradebooks hear if it commits. The lock keeps a grade from arriving while the scale changes. */
 async function lockAssessment({ db, caller, now }: Call, id: string): Promise<Assessment> {
   await db.lock('assessments', id);
   const assessment = found(
     await db.from('assessments').select(ASSESSMENT_COLUMNS).where('id', '=', id).executeTakeFirst(),
   );
   await requireClass(db, caller, assessment.classId, now);
+  db.publish({ type: 'gradebook.changed', classId: assessment.classId });
   return assessment;
 }
 
@@ -44,6 +45,7 @@ export async function addAssessment(
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning(ASSESSMENT_COLUMNS)
     .executeTakeFirst();
+  if (created) db.publish({ type: 'gradebook.changed', classId });
   // Otherwise this is a retry whose first answer was lost, and the form may have been changed in between.
   return created ?? editAssessment(call, id, input);
 }

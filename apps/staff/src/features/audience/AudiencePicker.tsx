@@ -1,4 +1,3 @@
-import { isEnrolled } from '@rollbook/core/attendance/records';
 import { fullName, namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import { WHOLE_CLASS, type Audience } from '@rollbook/core/shared/audience';
 import type { LocalDate } from '@rollbook/core/shared/dates';
@@ -24,7 +23,10 @@ function Children({ classId, today, value: { childIds }, onChange, error }: Prop
   return (
     <Loaded query={useRegister(classId, { from: today, to: today })}>
       {({ children }) => {
-        const listed = children.filter((child) => isEnrolled(child, today) || childIds.includes(child.id));
+        // A class's audience includes the children who will start in it.
+        const listed = children.filter(
+          ({ id, spans }) => spans.some(({ to }) => !to || to >= today) || childIds.includes(id),
+        );
         const namesakes = namesakesIn(listed);
         const options = sortedByName(listed, formats).map((child) => ({
           value: child.id,

@@ -1,14 +1,17 @@
 import calendarToday from '@iconify-icons/mdi/calendar-today';
 import menuDown from '@iconify-icons/mdi/menu-down';
 import { weekOf } from '@rollbook/core/calendar/days';
-import { monthOf, type LocalDate } from '@rollbook/core/shared/dates';
+import { monthOf } from '@rollbook/core/shared/dates';
+import { id as anId, localDate } from '@rollbook/core/shared/fields';
 import { useState } from 'react';
+import * as z from 'zod';
 import { Row } from '@/components/layout/Flex';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionDialog } from '@/components/ui/Select';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
+import { useAddressState } from '@/src/services/address-state';
 import { useToday } from '@/src/state/clock';
 import { useClasses, useLocation } from '@/src/state/workspace';
 import { MonthView } from './MonthView';
@@ -23,9 +26,9 @@ export function CalendarScreen() {
   const tShell = useT('menu');
   const today = useToday(useLocation().timeZone);
   const classes = useClasses();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('month');
-  const [chosen, setChosen] = useState<LocalDate>();
-  const [classId, setClassId] = useState('');
+  const [view, setView] = useAddressState('view', z.enum(VIEWS), 'month');
+  const [chosen, setChosen] = useAddressState('date', localDate);
+  const [classId, setClassId] = useAddressState('classId', anId, '');
   const [filtering, setFiltering] = useState(false);
   const date = chosen ?? today;
   // A class of another location filters nothing.

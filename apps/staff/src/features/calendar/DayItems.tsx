@@ -1,5 +1,4 @@
-import type { CalendarDay } from '@rollbook/core/calendar/days';
-import type { SchoolEvent } from '@rollbook/core/events/schema';
+import { inTimeOrder, type CalendarDay } from '@rollbook/core/calendar/days';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import type { Slot } from '@rollbook/core/timetable/schema';
 import { timesText } from '@rollbook/core/timetable/times';
@@ -36,7 +35,7 @@ function Item({ kind, title, detail, tight, onPress }: ItemProps) {
     <Touch onPress={onPress} style={[styles.item, tight && styles.tight, { backgroundColor: colors[tint] }]}>
       {!tight && <Icon icon={icon} size={20} color={ink} />}
       <Column grow style={styles.texts}>
-        <Text variant={tight ? 'body' : 'row'} color="navy">
+        <Text variant={tight ? 'strong' : 'row'} color="navy">
           {title}
         </Text>
         <Text variant="small">{detail}</Text>
@@ -66,10 +65,6 @@ function SlotItem({ slot, date, tight }: { slot: Slot; date: LocalDate; tight: b
     </>
   );
 }
-
-/** An event of several days shows only the times that fall on this one. */
-const timesOn = ({ local: { start, end } }: SchoolEvent, date: LocalDate) =>
-  timesText({ startTime: start.date === date ? start.time : '00:00', endTime: end.date === date ? end.time : '24:00' });
 
 interface Props {
   day: CalendarDay;
@@ -107,19 +102,20 @@ export function DayItems({ day, tight = false, brief }: Props) {
           onPress={() => setClosureId(id)}
         />
       ))}
-      {events.map((event) => (
-        <Item
-          key={event.id}
-          kind="events"
-          tight={tight}
-          title={event.title}
-          detail={`${timesOn(event, date)}${tight ? '\n' : ' · '}${t('event')}`}
-          onPress={() => router.push(`/event/${event.id}`)}
-        />
-      ))}
-      {slots.slice(0, shown).map((slot) => (
-        <SlotItem key={slot.id} slot={slot} date={date} tight={tight} />
-      ))}
+      {inTimeOrder({ date, events, slots: slots.slice(0, shown) }).map((entry) =>
+        entry.kind === 'slot' ? (
+          <SlotItem key={entry.slot.id} slot={entry.slot} date={date} tight={tight} />
+        ) : (
+          <Item
+            key={entry.event.id}
+            kind="events"
+            tight={tight}
+            title={entry.event.title}
+            detail={`${timesText(entry.times)}${tight ? '\n' : ' · '}${t('event')}`}
+            onPress={() => router.push(`/event/${entry.event.id}`)}
+          />
+        ),
+      )}
       {slots.length > shown && (
         <Button
           kind="plain"

@@ -40,6 +40,7 @@ export function WeekView({ query, date, today, onChange }: ViewProps) {
             style={[styles.day, columns && styles.column]}
           >
             <Text
+              variant="strong"
               level={2}
               color={day.date === today ? 'brightGold' : 'navy'}
               style={[styles.heading, day.date === today && styles.today]}

@@ -7,12 +7,30 @@ import { timetableApi } from '@rollbook/core/timetable/api';
 import { minuteOfDay } from '@rollbook/core/timetable/times';
 import { useEffect, useMemo } from 'react';
 import type { Loadable } from '@/components/ui/Loaded';
+import { useRegisters } from '@/src/features/attendance/sync/hooks';
+import { isOffline } from '@/src/services/api-error';
 import { useApi, usePagedApi } from '@/src/services/queries';
+import { useToday } from '@/src/state/clock';
+import { useOnline } from '@/src/state/connection';
 import { useClasses, useLocation, useModule } from '@/src/state/workspace';
 
 const NONE: never[] = [];
 
-/** The days of a period at the chosen location, for one class or all. Coming back to the screen fetches them again. */
+/** The lessons and closures in the device's copies of these classes' registers. */
+function useHeld(classIds: string[]) {
+  const { data: registers } = useRegisters(classIds, useToday(useLocation().timeZone));
+  return useMemo(() => {
+    const closures = registers?.[0]?.closures;
+    return (
+      closures && {
+        closures,
+        slots: registers.flatMap(({ classId, slots }) => slots.map((slot) => ({ ...slot, classId }))),
+      }
+    );
+  }, [registers]);
+}
+
+/** The days of a period at the chosen location, for one class or all. Coming back to the screen fetches them again. Offline, what was not fetched comes from the registers, which hold no events. */
 export function useCalendar({ from, to }: DateRange, classId: string | undefined): Loadable<CalendarDay[]> {
   const location = useLocation();
   const classes = useClasses();
@@ -32,9 +50,14 @@ export function useCalendar({ from, to }: DateRange, classId: string | undefined
     if (hasNextPage && !isFetching && !error) void fetchNextPage();
   }, [hasNextPage, isFetching, error, fetchNextPage, loaded]);
 
-  const closures = closureQuery.data?.items;
-  const slots = hasSlots ? slotQuery.data?.items : NONE;
-  const events = hasEvents ? (hasNextPage ? undefined : loaded) : NONE;
+  const queries = [closureQuery, ...(hasSlots ? [slotQuery] : []), ...(hasEvents ? [eventQuery] : [])];
+  const failure = queries.find((query) => query.error)?.error;
+  const offline = !useOnline() || isOffline(failure);
+  const held = useHeld(offline && focused ? classes.map(({ id }) => id) : NONE);
+
+  const closures = closureQuery.data?.items ?? held?.closures;
+  const slots = hasSlots ? (slotQuery.data?.items ?? held?.slots) : NONE;
+  const events = hasEvents ? ((hasNextPage ? undefined : loaded) ?? (held && NONE)) : NONE;
   const data = useMemo(() => {
     if (!closures || !slots || !events) return undefined;
     const rank = new Map(classes.map(({ id }, at) => [id, at]));
@@ -48,10 +71,9 @@ export function useCalendar({ from, to }: DateRange, classId: string | undefined
     });
   }, [from, to, location, classes, classId, closures, slots, events]);
 
-  const queries = [closureQuery, ...(hasSlots ? [slotQuery] : []), ...(hasEvents ? [eventQuery] : [])];
   return {
     data,
-    error: queries.find((query) => query.error)?.error,
+    error: failure ?? (held && 'offline'),
     isFetching: queries.some((query) => query.isFetching),
     refetch: () => queries.forEach((query) => void query.refetch()),
   };

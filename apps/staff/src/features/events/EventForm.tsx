@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { eventsApi } from '@rollbook/core/events/api';
-import { eventInputSchema, type SchoolEvent } from '@rollbook/core/events/schema';
+import { joinMoment } from '@rollbook/core/events/rules';
+import { eventInputSchema, type EventDetail } from '@rollbook/core/events/schema';
+import { dateIn } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,25 +18,24 @@ import { DateField } from '@/components/ui/DatePicker';
 import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
+import { useConfirm } from '@/components/ui/useConfirm';
 import { goBack } from '@/src/features/frame/navigation';
-import { useT } from '@/src/locales/language';
+import { useFormats, useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
-import { useToday } from '@/src/state/clock';
+import { serverNow, useToday } from '@/src/state/clock';
 import { useClasses, useLocation, useWorkspace } from '@/src/state/workspace';
 
 const typedMoment = z.object({ date: z.string().trim(), time: z.string().trim() });
 type Moment = z.input<typeof typedMoment>;
 const BLANK: Moment = { date: '', time: '' };
 
-const joined = ({ date, time }: Moment) => `${date}T${time}`;
-
 /** The endpoint's schema, with each moment typed as a date and a time. */
 const formSchema = eventInputSchema.extend({
-  start: typedMoment.transform(joined).pipe(eventInputSchema.shape.start),
-  end: typedMoment.transform(joined).pipe(eventInputSchema.shape.end),
+  start: typedMoment.transform(joinMoment).pipe(eventInputSchema.shape.start),
+  end: typedMoment.transform(joinMoment).pipe(eventInputSchema.shape.end),
   rsvpDeadline: typedMoment
     .transform(({ date, time }): string | null | undefined =>
-      date || time ? joined({ date, time: time || '23:59' }) : null,
+      date || time ? joinMoment({ date, time: time || '23:59' }) : null,
     )
     .pipe(eventInputSchema.shape.rsvpDeadline),
 });
@@ -73,14 +74,33 @@ function MomentField({ name, value, onChange, error }: MomentProps) {
   );
 }
 
+/** What to ask before saving a new start: it lies in the past, or it clears the answers. */
+function useQuestion(event: EventDetail | undefined) {
+  const t = useT('events');
+  const action = useT('common')('save');
+  const formats = useFormats();
+  const here = useLocation();
+  const [opened] = useState(event);
+  const timeZone = opened?.timeZone ?? here.timeZone;
+  return (start: Moment) => {
+    if (opened && joinMoment(start) === joinMoment(opened.local.start)) return undefined;
+    const now = serverNow();
+    const clock = { date: dateIn(timeZone, now), time: formats.instant(now, 'time', timeZone) };
+    if (joinMoment(start) < joinMoment(clock)) return { title: t('pastTitle'), text: t('pastText'), action };
+    if (!opened || start.date === opened.local.start.date) return undefined;
+    const notEmailed = opened.notEmailed > 0 && t('notEmailed', { total: opened.notEmailed });
+    return { title: t('moveTitle'), text: [t('moveText'), notEmailed].filter(Boolean).join('\n\n'), action };
+  };
+}
+
 /** Adds an event for `classIds`, or edits `event`. */
-export function EventForm({ classIds, event }: { classIds: string[]; event?: SchoolEvent }) {
+export function EventForm({ classIds, event }: { classIds: string[]; event?: EventDetail }) {
   const t = useT('events');
   const shared = useT('common');
   const [id] = useState(() => event?.id ?? uuid());
   const optional = (key: 'place' | 'description') => shared('optional', { label: t(key) });
 
-  const form = useForm({
+  const typed = useForm({
     schema: formSchema,
     defaults: {
       classIds,
@@ -91,15 +111,23 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Sch
       description: event?.description ?? '',
       rsvpDeadline: event?.local.rsvpDeadline ?? BLANK,
     },
-    async onSubmit(body) {
+    async onSubmit(body, seen) {
       if (event) {
-        await change(eventsApi.update, { params: { id }, body });
+        await change(eventsApi.update, { params: { id }, body: { ...body, seen } });
         return goBack(`/event/${id}`);
       }
       await change(eventsApi.create, { body: { ...body, id } });
       router.replace(`/event/${id}`);
     },
   });
+
+  const [confirm, question] = useConfirm();
+  const questionAbout = useQuestion(event);
+  async function submit() {
+    const asked = (await typed.trigger()) && questionAbout(typed.getValues('start'));
+    if (!asked || (await confirm(asked))) typed.submit();
+  }
+  const form = { ...typed, submit: () => void submit() };
 
   const here = useClasses();
   // An invited class may be archived by now, or at another location than the switcher shows.
@@ -149,6 +177,7 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Sch
         </Text>
         <FormActions form={form} label={event ? undefined : t('invite')} />
       </Card>
+      {question}
     </>
   );
 }

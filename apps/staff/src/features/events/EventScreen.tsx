@@ -15,14 +15,15 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Icon, type IconData } from '@/components/ui/Icon';
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { unlessGone } from '@/src/backlog/gone';
 import { goBack } from '@/src/features/frame/navigation';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useLanguage, useT } from '@/src/locales/language';
 import { useEvent } from '@/src/services/events';
-import { change, useApi } from '@/src/services/queries';
+import { change, refetch, useApi } from '@/src/services/queries';
 import { useWorkspace } from '@/src/state/workspace';
 import { Answers } from './Answers';
-import { useAudience } from './useAudience';
+import { useClassNames } from '@/src/features/audience/useClassNames';
 
 function Fact({ icon, text }: { icon: IconData; text: string }) {
   return (
@@ -36,11 +37,15 @@ function Fact({ icon, text }: { icon: IconData; text: string }) {
 function Details({ event }: { event: EventDetail }) {
   const t = useT('events');
   const language = useLanguage();
-  const audience = useAudience();
+  const audience = useClassNames();
   const { id, title, place, description } = event;
 
+  const deleteText = [t('deleteText'), event.notEmailed > 0 && t('notEmailed', { total: event.notEmailed })]
+    .filter(Boolean)
+    .join('\n\n');
+
   async function remove() {
-    await change(eventsApi.remove, { params: { id } });
+    await change(eventsApi.remove, { params: { id } }).catch(unlessGone);
     goBack('/events');
   }
 
@@ -56,7 +61,7 @@ function Details({ event }: { event: EventDetail }) {
       {event.editable ? (
         <Card>
           <Button kind="secondary" icon={pencil} label={t('edit')} onPress={() => router.push(`/event/${id}/edit`)} />
-          <DeleteButton title={t('deleteTitle', { title })} text={t('deleteText')} onDelete={remove} />
+          <DeleteButton title={t('deleteTitle', { title })} text={deleteText} onDelete={remove} />
         </Card>
       ) : (
         <Callout tone="neutral" text={t('shared')} />
@@ -71,7 +76,8 @@ export function EventScreen({ id }: { id: string }) {
   const { classes } = useWorkspace();
   const followed = query.data?.classIds.find((classId) => classes.some((each) => each.id === classId));
   useEvent('rsvp.changed', ({ eventId, classId }) => {
-    if (eventId === id && classId === (followed ?? classId)) void query.refetch();
+    if (eventId === id && classId === (followed ?? classId))
+      [eventsApi.get, eventsApi.guests].forEach((endpoint) => void refetch(endpoint));
   });
   return (
     <StaffScreen narrow title={useT('events')('event')} parent="/events">

@@ -3,7 +3,7 @@ import plus from '@iconify-icons/mdi/plus';
 import { eventsApi } from '@rollbook/core/events/api';
 import { whenText } from '@rollbook/core/events/text';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,9 +12,10 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useLanguage, useT } from '@/src/locales/language';
+import { useAddressState } from '@/src/services/address-state';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
-import { useAudience } from './useAudience';
+import { useClassNames } from '@/src/features/audience/useClassNames';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -22,8 +23,8 @@ export function EventsScreen() {
   const t = useT('events');
   const words = useT('eventWords');
   const language = useLanguage();
-  const audience = useAudience();
-  const [when, setWhen] = useState<(typeof PERIODS)[number]>('upcoming');
+  const audience = useClassNames();
+  const [when, setWhen] = useAddressState('when', z.enum(PERIODS), 'upcoming');
   const query = usePagedApi(eventsApi.list, { query: { locationId: useLocation().id, when } });
   const add = <Button icon={plus} label={t('add')} onPress={() => router.push('/event/new')} />;
   const tabs = (

@@ -92,9 +92,9 @@ export function AlbumDialog({ group, album, onClose, onCreated, children }: Prop
   const form = useForm({
     schema: albumFormSchema,
     defaults: { title: album?.title ?? '', wholeClass: album?.wholeClass ?? true, childIds: album?.childIds ?? [] },
-    async onSubmit(body) {
+    async onSubmit(body, seen) {
       const saved = album
-        ? await change(galleryApi.update, { params: { id }, body })
+        ? await change(galleryApi.update, { params: { id }, body: { ...body, seen } })
         : await change(galleryApi.create, {
             body: { ...body, id, classId: group.id, coverMediaId: await cover.upload() },
           });

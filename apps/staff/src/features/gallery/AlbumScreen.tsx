@@ -18,6 +18,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Touch } from '@/components/ui/Touch';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { unlessGone } from '@/src/backlog/gone';
 import { useAudienceText } from '@/src/features/audience/AudiencePicker';
 import { WithClass } from '@/src/features/frame/ClassScreen';
 import { goBack } from '@/src/features/frame/navigation';
@@ -35,17 +36,18 @@ import { AlbumDialog } from './AlbumDialog';
 import { AlbumViewer } from './AlbumViewer';
 import { Tiles } from './Tiles';
 import { UploadList } from './UploadList';
-import { addUploads, discardUploadsOf, useUploads } from './uploads';
+import { addUploads, discard, useUploads } from './uploads';
 
 function DeleteAlbum({ album: { id, classId, title }, onDone }: { album: Album; onDone: () => void }) {
   const t = useT('gallery');
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
+  const uploads = useUploads(id);
   async function remove() {
     const asked = { title: t('deleteTitle', { title }), text: t('deleteText'), action: t('deleteAlbum'), danger: true };
     if (!(await confirm(asked))) return;
-    await request(galleryApi.remove, { params: { id } });
-    discardUploadsOf(id);
+    await request(galleryApi.remove, { params: { id } }).catch(unlessGone);
+    await Promise.all(uploads.map(discard));
     void refetch(galleryApi.list);
     onDone();
     goBack(`/class/${classId}/gallery`);
@@ -71,7 +73,9 @@ function Adding({ album, group }: { album: Album; group: LocatedClass }) {
   const grow = !useWide();
   const count = album.mediaIds.length;
   const room = MAX_ALBUM_ITEMS - count - uploads.length;
-  const add = (picking: Promise<LocalFile[]>) => void picking.then((files) => addUploads(album.id, files));
+  const [notKept, setNotKept] = useState<unknown>();
+  const add = (picking: Promise<LocalFile[]>) =>
+    void picking.then((files) => addUploads(album, files)).then(setNotKept, setNotKept);
   return (
     <>
       <Card
@@ -106,6 +110,7 @@ function Adding({ album, group }: { album: Album; group: LocatedClass }) {
           <Callout tone="neutral" text={faultText({ code: 'albumFull', values: { most: MAX_ALBUM_ITEMS } })} />
         )}
         {picker.notice}
+        {notKept !== undefined && <Callout tone="bad" text={faultText(notKept)} />}
       </Card>
       <UploadList uploads={uploads} />
       {count + uploads.length === 0 && <EmptyState icon={imageMultiple} text={t('noItems')} />}
@@ -155,11 +160,13 @@ export function AlbumScreen({ albumId }: { albumId: string }) {
   const title = useT('menu')('gallery');
   const query = useApi(galleryApi.get, { params: { id: albumId } });
   const album = query.data;
+  const uploads = useUploads(albumId);
   const loadState = <LoadState query={query} />;
   if (!album) {
     return (
       <StaffScreen title={title} parent="/classes">
         {loadState}
+        <UploadList uploads={uploads} />
       </StaffScreen>
     );
   }

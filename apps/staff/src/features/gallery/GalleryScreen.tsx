@@ -30,10 +30,11 @@ const open = ({ id }: Album) => router.push(`/album/${id}`);
 
 function AlbumCard({ album }: { album: Album }) {
   const words = useT('media');
+  const pending = useT('common')('pending');
   const count = useT('albumWords')('items', { count: album.mediaIds.length });
   const audience = useAudienceText()(album);
   const uploads = useUploads(album.id);
-  const failed = uploads.some((each) => each.error);
+  const failed = uploads.some((each) => each.fault);
   return (
     <Touch onPress={() => open(album)} style={[cardStyle, styles.card]}>
       <View style={styles.cover}>
@@ -50,7 +51,7 @@ function AlbumCard({ album }: { album: Album }) {
         <Text variant="small">{`${count}\n${audience}`}</Text>
         {uploads.length > 0 && (
           <Row>
-            <Pill tone={failed ? 'bad' : 'waiting'} label={words(failed ? 'failed' : 'uploading')} />
+            <Pill tone={failed ? 'bad' : 'waiting'} label={failed ? words('failed') : pending} />
           </Row>
         )}
       </Column>

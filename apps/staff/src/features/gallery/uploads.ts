@@ -1,86 +1,99 @@
 import { galleryApi } from '@rollbook/core/gallery/api';
-import { Platform } from 'react-native';
+import type { Album } from '@rollbook/core/gallery/schema';
+import { useMemo } from 'react';
+import * as z from 'zod';
 import { create } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { dropFile } from '@/src/features/media/device-files';
-import type { LocalFile } from '@/src/features/media/local-file';
-import { uploadWithRetries } from '@/src/features/media/upload';
-import { ApiError } from '@/src/services/api-error';
+import { createOutbox, type Waiting } from '@/src/backlog/outbox';
+import { runningQueue } from '@/src/backlog/running';
+import { dropFile, keepFile } from '@/src/features/media/device-files';
+import { localFileSchema, type LocalFile } from '@/src/features/media/local-file';
+import { retryDelay, uploadMedia } from '@/src/features/media/upload';
+import type { ApiError } from '@/src/services/api-error';
 import { request } from '@/src/services/http';
 import { queryClient, refetch } from '@/src/services/queries';
-import { useSession } from '@/src/state/session';
+import { keep } from '@/src/services/queue/device';
+import { syncFaults } from '@/src/services/queue/faults';
+import { device } from '@/src/services/queue/this-device';
 
-/** A file on its way into an album. It goes on while other screens are open. */
-export interface Upload {
-  albumId: string;
-  file: LocalFile;
-  progress: number;
-  /** Set once the server has the file, so that Retry does not send it twice. */
-  mediaId?: string;
-  error?: unknown;
+/** A file on its way into an album. This is a stored format. */
+const uploadSchema = z.object({
+  format: z.literal(1),
+  id: z.string(),
+  albumId: z.string(),
+  albumTitle: z.string(),
+  file: localFileSchema,
+});
+type QueuedUpload = z.output<typeof uploadSchema>;
+export type Upload = Waiting<QueuedUpload>;
+
+/** The file that is going up, and how far it is from 0 to 1. */
+export const useProgress = create(() => ({ fileId: '', share: 0 }));
+
+/** Holds the server's id for the file, so that a restart after a lost reply does not add it to the album twice. */
+const uploadedKey = (file: LocalFile) => `uploaded/${file.id}`;
+
+async function upload(file: LocalFile, signal: AbortSignal) {
+  const { id } = await uploadMedia(file, (share) => useProgress.setState({ fileId: file.id, share }), signal).finally(
+    () => useProgress.setState({ fileId: '' }),
+  );
+  await keep(device, uploadedKey(file), id).catch(() => undefined);
+  return id;
 }
 
-const useQueue = create<{ uploads: Upload[] }>(() => ({ uploads: [] }));
-const all = () => useQueue.getState().uploads;
-
-let sending: { id: string; stop: AbortController } | undefined;
-
-const amend = (id: string, change: Partial<Upload>) =>
-  useQueue.setState({ uploads: all().map((each) => (each.file.id === id ? { ...each, ...change } : each)) });
-
-export function discard({ file }: Upload) {
-  if (sending?.id === file.id) sending.stop.abort();
-  useQueue.setState({ uploads: all().filter((each) => each.file.id !== file.id) });
-  void dropFile(file);
-}
-
-async function send(upload: Upload, signal: AbortSignal) {
-  const { albumId: id, file } = upload;
-  const mediaId =
-    upload.mediaId ?? (await uploadWithRetries(file, (progress) => amend(file.id, { progress }), signal)).id;
-  amend(file.id, { mediaId });
-  if (signal.aborted) return;
-  await request(galleryApi.addItems, { params: { id }, body: { mediaIds: [mediaId] } });
+async function send(queued: QueuedUpload, signal: AbortSignal): Promise<void> {
+  const { albumId: id, file } = queued;
+  const earlier = await device.disk.get(uploadedKey(file));
+  const mediaIds = [earlier ?? (await upload(file, signal))];
+  try {
+    await request(galleryApi.addItems, { params: { id }, body: { mediaIds } }, { signal });
+  } catch (error) {
+    // The server drops an upload that nothing has claimed for long.
+    if (!earlier || (error as ApiError).code !== 'fileGone') throw error;
+    await device.disk.remove(uploadedKey(file));
+    return send(queued, signal);
+  }
   // The row stays until the album on screen shows the item.
   await queryClient.invalidateQueries({ queryKey: [galleryApi.get.path, { params: { id } }] });
-}
-
-/** One file at a time, so that the album keeps the order in which they were picked. */
-async function drain() {
-  if (sending) return;
-  for (let next; (next = all().find((each) => !each.error));) {
-    sending = { id: next.file.id, stop: new AbortController() };
-    try {
-      await send(next, sending.stop.signal);
-      discard(next);
-    } catch (error) {
-      const isGone = error instanceof ApiError && error.code === 'fileGone';
-      amend(next.file.id, { error, ...(isGone && { mediaId: undefined }) });
-    }
-  }
-  sending = undefined;
   void refetch(galleryApi.list);
 }
 
-export function addUploads(albumId: string, files: LocalFile[]) {
-  useQueue.setState({ uploads: [...all(), ...files.map((file) => ({ albumId, file, progress: 0 }))] });
-  void drain();
+const uploads = runningQueue((given) =>
+  createOutbox(
+    {
+      name: 'uploads',
+      schema: uploadSchema,
+      subjectOf: ({ file }) => file.id,
+      send,
+      mayRetry: (error, failures) => retryDelay(error, failures) !== undefined,
+      cleanUp: ({ file }) => Promise.allSettled([dropFile(file), device.disk.remove(uploadedKey(file))]),
+      onSentElsewhere: () => refetch(galleryApi.get),
+    },
+    given,
+  ),
+);
+
+export const startUploadQueue = uploads.start;
+
+/** Resolves once the files are kept on the device. They go one at a time, in the order in which they were picked. */
+export async function addUploads(album: Album, files: LocalFile[]) {
+  const queue = uploads.current();
+  for (const file of files) {
+    await keepFile(file).catch(() => {
+      throw syncFaults.storageFull();
+    });
+    await queue.add({ format: 1, albumId: album.id, albumTitle: album.title, file });
+  }
 }
 
-export function retry({ file }: Upload) {
-  amend(file.id, { error: undefined, progress: 0 });
-  void drain();
+export const retry = ({ item }: Upload) => uploads.current().add(item);
+
+export const discard = ({ item }: Upload) => uploads.current().discard(item);
+
+/** One album's unsent files, or those of all. */
+export function useUploads(albumId?: string): Upload[] {
+  const unsent = uploads.useStore((state) => state.unsent);
+  return useMemo(
+    () => [...unsent.values()].filter(({ item }) => !albumId || item.albumId === albumId),
+    [unsent, albumId],
+  );
 }
-
-export const discardUploadsOf = (albumId: string) =>
-  all()
-    .filter((each) => each.albumId === albumId)
-    .forEach(discard);
-
-export const useUploads = (albumId: string) =>
-  useQueue(useShallow(({ uploads }) => uploads.filter((each) => each.albumId === albumId)));
-
-useSession.subscribe((now, before) => now.profile?.user.id !== before.profile?.user.id && all().forEach(discard));
-
-if (Platform.OS === 'web')
-  window.addEventListener('beforeunload', (event) => all().length > 0 && event.preventDefault());

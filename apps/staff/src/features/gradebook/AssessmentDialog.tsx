@@ -8,6 +8,7 @@ import { useForm } from '@/components/forms/useForm';
 import { Choice } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DatePicker';
 import { DeleteButton } from '@/components/ui/DeleteButton';
+import { unlessGone } from '@/src/backlog/gone';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
@@ -27,8 +28,8 @@ export function AssessmentDialog({ group, assessment, onClose }: Props) {
   const form = useForm({
     schema: assessmentInputSchema,
     defaults: { name: assessment?.name ?? '', date: assessment?.date ?? today, scale: assessment?.scale ?? 'num10' },
-    async onSubmit(body) {
-      if (assessment) await change(gradebookApi.update, { params: { id }, body });
+    async onSubmit(body, seen) {
+      if (assessment) await change(gradebookApi.update, { params: { id }, body: { ...body, seen } });
       else await change(gradebookApi.create, { body: { ...body, id, classId: group.id } });
       onClose();
     },
@@ -46,7 +47,7 @@ export function AssessmentDialog({ group, assessment, onClose }: Props) {
         <DeleteButton
           title={t('deleteTitle', { name: assessment.name })}
           text={t('deleteText')}
-          onDelete={() => change(gradebookApi.remove, { params: { id } }).then(onClose)}
+          onDelete={() => change(gradebookApi.remove, { params: { id } }).catch(unlessGone).then(onClose)}
         />
       )}
     </FormDialog>

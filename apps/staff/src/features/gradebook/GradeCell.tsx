@@ -7,7 +7,7 @@ import { useLanguage, useT } from '@/src/locales/language';
 import { font } from '@/src/theme/fonts';
 import { colors, radii } from '@/src/theme/tokens';
 import type { Cursor } from './cursor';
-import { keyOf, nameOf, type Cell, type Drafts } from './drafts';
+import { keyOf, nameOf, useShown, type Cell, type Drafts } from './drafts';
 
 const STEPS: Record<string, [columns: number, rows: number] | undefined> = {
   ArrowUp: [0, -1],
@@ -31,33 +31,34 @@ export const GradeCell = memo(function GradeCell({ assessment, child, grade, hei
   const key = keyOf(cell);
   const draft = useStore(drafts.store, (all) => all[key]);
   const chosen = useStore(cursor.store, (state) => state.key === key);
-  const failed = draft?.state === 'failed';
-  const stored = gradeText(grade?.value ?? '', language);
+  const [value, comment] = [useShown(cell, grade, 'value'), useShown(cell, grade, 'comment')];
+  const failed = draft ? Boolean(draft.fault) : value.failed;
 
   const choose = () => cursor.choose(key);
-  const move = (columns: number, rows: number) => (drafts.commit(cell) ? cursor.move(cell, columns, rows) : choose());
+  const move = (columns: number, rows: number) =>
+    drafts.commit(cell) ? cursor.move(cell, columns, rows, draft?.typing) : choose();
 
   return (
     <View style={[styles.cell, { height }]}>
       <TextInput
         ref={(input) => cursor.register(key, input)}
-        aria-label={grade?.comment ? `${nameOf(cell)}, ${t('comment')}: ${grade.comment}` : nameOf(cell)}
+        aria-label={comment.text ? `${nameOf(cell)}, ${t('comment')}: ${comment.text}` : nameOf(cell)}
         aria-invalid={failed}
-        value={draft?.text ?? stored}
+        value={draft?.text ?? gradeText(value.text ?? '', language)}
         inputMode="none"
         showSoftInputOnFocus={false}
         autoComplete="off"
         autoCorrect={false}
-        {...(Platform.OS === 'web' ? { onClick: choose } : { selectTextOnFocus: true })}
+        {...(Platform.OS === 'web' ? { onClick: choose } : { selectTextOnFocus: true, onPress: choose })}
         blurOnSubmit={false}
         maxLength={MAX_TYPED_LENGTH}
-        onChangeText={(text) => drafts.type(cell, text)}
-        onFocus={choose}
+        onChangeText={(text) => drafts.type(cell, text, value.seen)}
+        onFocus={() => cursor.focused(key)}
         onBlur={() => drafts.commit(cell)}
         onSubmitEditing={() => move(0, 1)}
         onKeyPress={(event) => {
           const { key: pressed } = event.nativeEvent;
-          if (pressed === 'Escape' && draft?.state !== 'saving') drafts.discard(cell);
+          if (pressed === 'Escape') drafts.discard(cell);
           const step = STEPS[pressed];
           if (!step) return;
           event.preventDefault();
@@ -66,12 +67,12 @@ export const GradeCell = memo(function GradeCell({ assessment, child, grade, hei
         style={[
           styles.input,
           assessment.scale === 'qualifier' && styles.word,
-          draft?.state === 'saving' && styles.saving,
+          (value.pending || comment.pending) && styles.pending,
           chosen && styles.chosen,
           failed && styles.failed,
         ]}
       />
-      {Boolean(grade?.comment) && <View style={styles.commented} />}
+      {Boolean(comment.text) && <View style={styles.commented} />}
     </View>
   );
 });
@@ -79,7 +80,7 @@ export const GradeCell = memo(function GradeCell({ assessment, child, grade, hei
 const styles = StyleSheet.create({
   cell: { borderBottomWidth: 1, borderColor: colors.divider },
   input: {
-    ...font(900),
+    ...font(700),
     flex: 1,
     width: '100%',
     padding: 0,
@@ -89,8 +90,8 @@ const styles = StyleSheet.create({
     fontSize: 16,
     textAlign: 'center',
   },
-  word: { ...font(700), fontSize: 13 },
-  saving: { color: colors.waiting, backgroundColor: colors.waitingTint },
+  word: { fontSize: 13 },
+  pending: { color: colors.waiting, backgroundColor: colors.waitingTint },
   chosen: { borderColor: colors.navy },
   failed: { color: colors.bad, backgroundColor: colors.badTint, textDecorationLine: 'line-through' },
   commented: {

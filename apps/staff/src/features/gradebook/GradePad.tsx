@@ -15,13 +15,18 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useLanguage, useT } from '@/src/locales/language';
 import type { Cursor } from './cursor';
-import { keyOf, nameOf, saveGrade, type Cell, type Drafts } from './drafts';
+import { keyOf, nameOf, queueChange, useShown, type Cell, type Drafts } from './drafts';
 
-function CommentDialog({ cell, grade, onClose }: { cell: Cell; grade: Grade | undefined; onClose: () => void }) {
+interface GradedCell extends Cell {
+  grade: Grade | undefined;
+}
+
+function CommentDialog({ cell, onClose }: { cell: GradedCell; onClose: () => void }) {
+  const [shown] = useState(useShown(cell, cell.grade, 'comment'));
   const form = useForm({
     schema: gradeInputSchema.pick({ comment: true }),
-    defaults: { comment: grade?.comment ?? '' },
-    onSubmit: (body) => saveGrade(cell, body).then(onClose),
+    defaults: { comment: shown.text ?? '' },
+    onSubmit: ({ comment = null }) => queueChange(cell, 'comment', comment, shown.seen).then(onClose),
   });
   return (
     <FormDialog title={nameOf(cell)} form={form} onClose={onClose}>
@@ -40,23 +45,22 @@ interface Props {
   cursor: Cursor;
 }
 
-/** The chosen cell's scale as keys. One tap gives the grade and moves on to the next child. */
-export function GradePad({ assessments, roster, drafts, cursor }: Props) {
+interface KeysProps extends Pick<Props, 'drafts' | 'cursor'> {
+  cell: GradedCell;
+  /** The cell that Comment opens. */
+  commented: GradedCell;
+  onComment: () => void;
+}
+
+function Keys({ cell, commented, drafts, cursor, onComment }: KeysProps) {
   const t = useT('gradebook');
   const language = useLanguage();
   const wide = useWide();
-  const [commenting, setCommenting] = useState(false);
-  const chosen = useStore(cursor.store, (state) => state.key);
-  const cell = assessments
-    .flatMap((assessment) => roster.map((child) => ({ assessment, child })))
-    .find((each) => keyOf(each) === chosen);
-  if (!cell) return <Text center>{t('hint')}</Text>;
-
-  const { assessment, child } = cell;
-  const grade = assessment.grades.find(({ childId }) => childId === child.id);
+  const { assessment, child, grade } = cell;
+  const [shown, comment] = [useShown(cell, grade, 'value'), useShown(cell, grade, 'comment')];
   const give = (text: string) => {
-    drafts.save(cell, text);
-    cursor.move(cell, 0, text ? 1 : 0);
+    drafts.save(cell, text, shown.seen);
+    cursor.move(cell, 0, text ? 1 : 0, true);
   };
   return (
     <Column gap="sm">
@@ -66,26 +70,60 @@ export function GradePad({ assessments, roster, drafts, cursor }: Props) {
             {fullName(child)}
           </Text>
           <Text variant="small" numberOfLines={1}>
-            {[assessment.name, grade?.comment].filter(Boolean).join(' · ')}
+            {[assessment.name, comment.text].filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <IconButton icon={commentIcon} label={t('comment')} onPress={() => setCommenting(true)} />
+        <Chip
+          icon={commentIcon}
+          label={commented.child.firstName}
+          aria-label={`${t('comment')}: ${fullName(commented.child)}`}
+          onPress={onComment}
+          style={styles.comment}
+        />
         <IconButton icon={backspace} label={t('clear')} onPress={() => give('')} />
       </Row>
-      <Row wrap gap="xs">
+      {/* New keys for each cell, so that a double tap does not grade the next child too. */}
+      <Row key={keyOf(cell)} wrap gap="xs">
         {SCALE_VALUES[assessment.scale].map((value) => (
           <Chip
             key={value}
             label={gradeText(value, language)}
-            selected={value === grade?.value}
+            selected={value === shown.text}
             onPress={() => give(gradeText(value, language))}
             style={[styles.key, !wide && { flexBasis: KEY_WIDTHS[assessment.scale] }]}
           />
         ))}
       </Row>
-      {commenting && <CommentDialog cell={cell} grade={grade} onClose={() => setCommenting(false)} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ about: { flex: 1, minWidth: 0 }, key: { flexGrow: 1, paddingHorizontal: 6 } });
+/** The chosen cell's scale as keys. One tap gives the grade and moves on, while Comment stays with the child just graded. */
+export function GradePad({ assessments, roster, ...editing }: Props) {
+  const t = useT('gradebook');
+  const [commenting, setCommenting] = useState<GradedCell>();
+  const { key, graded } = useStore(editing.cursor.store);
+  const cells = assessments.flatMap((assessment) => roster.map((child) => ({ assessment, child })));
+  function cellAt(wanted: string | undefined): GradedCell | undefined {
+    const found = cells.find((each) => keyOf(each) === wanted);
+    return found && { ...found, grade: found.assessment.grades.find(({ childId }) => childId === found.child.id) };
+  }
+  const cell = cellAt(key);
+  const commented = cellAt(graded) ?? cell;
+  return (
+    <>
+      {cell && commented ? (
+        <Keys {...editing} cell={cell} commented={commented} onComment={() => setCommenting(commented)} />
+      ) : (
+        <Text center>{t('hint')}</Text>
+      )}
+      {commenting && <CommentDialog cell={commenting} onClose={() => setCommenting(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { flex: 1, minWidth: 0 },
+  comment: { maxWidth: '38%' },
+  key: { flexGrow: 1, paddingHorizontal: 6 },
+});

@@ -4,17 +4,20 @@ import { sortedByName } from '@rollbook/core/children/names';
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import type { Assessment } from '@rollbook/core/gradebook/schema';
 import { useEffect, useState } from 'react';
+import * as z from 'zod';
 import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
 import { ClassScreen } from '@/src/features/frame/ClassScreen';
 import { useFormats, useT } from '@/src/locales/language';
+import { useAddressState } from '@/src/services/address-state';
+import { useEvent } from '@/src/services/events';
 import { useApi } from '@/src/services/queries';
-import { useWorkspace, type LocatedClass } from '@/src/state/workspace';
+import { type LocatedClass } from '@/src/state/workspace';
 import { AssessmentDialog } from './AssessmentDialog';
 import { createCursor } from './cursor';
-import { draftsOf } from './drafts';
+import { createDrafts } from './drafts';
 import { GradeGrid } from './GradeGrid';
 import { GradePad } from './GradePad';
 import { Unsaved } from './Unsaved';
@@ -23,15 +26,20 @@ export function GradebookScreen({ group }: { group: LocatedClass }) {
   const t = useT('gradebook');
   const formats = useFormats();
   /** The `next` of each newer page. */
-  const [passed, setPassed] = useState<string[]>([]);
+  const [pages, setPages] = useAddressState('pages', z.string(), '');
+  const passed = pages
+    .split(',')
+    .filter((page) => page && gradebookApi.list.query.shape.cursor.safeParse(page).success);
+  const setPassed = (cursors: string[]) => setPages(cursors.join());
   const query = useApi(gradebookApi.list, { query: { classId: group.id, cursor: passed.at(-1) } });
   const [editing, setEditing] = useState<{ assessment?: Assessment }>();
   const [cursor] = useState(createCursor);
-  const drafts = draftsOf(useWorkspace().memberId, group.id);
+  const [drafts] = useState(createDrafts);
   const { items: assessments = [], children = [], next } = query.data ?? {};
   const roster = sortedByName(children, formats);
   useEffect(() => cursor.lay({ assessments, children: roster }));
-  useEffect(() => drafts.watch(), [drafts]);
+  useEffect(() => drafts.commitAll, [drafts]);
+  useEvent('gradebook.changed', ({ classId }) => void (classId === group.id && query.refetch()));
 
   const grid = { assessments, roster, drafts, cursor };
   const blank = query.data && assessments.length === 0 && passed.length === 0;
@@ -40,15 +48,16 @@ export function GradebookScreen({ group }: { group: LocatedClass }) {
     setEditing({});
   };
   const add = !group.archived && <Button icon={plus} label={t('add')} onPress={startAdding} />;
-  const footer = assessments.length > 0 && roster.length > 0 && (
+  const hasCells = assessments.length > 0 && roster.length > 0;
+  const unsaved = <Unsaved classId={group.id} drafts={drafts} />;
+  const footer = hasCells && (
     <Column grow gap="sm" onLayout={cursor.reveal}>
-      <Unsaved drafts={drafts} />
+      {unsaved}
       <GradePad {...grid} />
     </Column>
   );
-
-  return (
-    <ClassScreen group={group} tab="gradebook" footer={footer}>
+  const above = (
+    <Column>
       {blank ? (
         <EmptyState icon={school} text={t('empty')}>
           {add}
@@ -63,12 +72,14 @@ export function GradebookScreen({ group }: { group: LocatedClass }) {
         </Row>
       )}
       <LoadState query={query} />
-      {assessments.length > 0 && (
-        <>
-          <GradeGrid {...grid} onEdit={(assessment) => setEditing({ assessment })} />
-          {roster.length === 0 && <EmptyState text={t('noChildren')} />}
-        </>
-      )}
+      {!hasCells && unsaved}
+      {assessments.length > 0 && roster.length === 0 && <EmptyState text={t('noChildren')} />}
+    </Column>
+  );
+
+  return (
+    <ClassScreen group={group} tab="gradebook" footer={footer} scroll={false}>
+      <GradeGrid {...grid} above={above} onEdit={(assessment) => setEditing({ assessment })} />
       {editing && (
         <AssessmentDialog group={group} assessment={editing.assessment} onClose={() => setEditing(undefined)} />
       )}

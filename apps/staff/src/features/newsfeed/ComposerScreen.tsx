@@ -6,9 +6,7 @@ import { FormActions } from '@/components/forms/FormActions';
 import { FormField } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
-import { Choice } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
-import { Select } from '@/components/ui/Select';
 import { goBack } from '@/src/features/frame/navigation';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { dropFile, keepFile } from '@/src/features/media/device-files';
@@ -17,13 +15,12 @@ import { useT } from '@/src/locales/language';
 import { syncFaults } from '@/src/services/queue/faults';
 import { useClasses } from '@/src/state/workspace';
 import { Attachments } from './Attachments';
+import { ClassesField } from './ClassesField';
 import { AudienceField, draftSchema, WordingFields } from './PostFields';
 import { postQueue } from './queue/store';
 
-const MOST_CHIPS = 6;
-
 export function ComposerScreen({ type }: { type: WrittenType }) {
-  const [t, word, shared] = [useT('newsfeed'), useT('postWords'), useT('common')];
+  const [t, word] = [useT('newsfeed'), useT('postWords')];
   // Fixed at the start, so that the chosen class stays on screen if the location changes under the form.
   const [classes] = useState(useClasses());
   const [files, setFiles] = useState<LocalFile[]>([]);
@@ -36,6 +33,7 @@ export function ComposerScreen({ type }: { type: WrittenType }) {
     defaults: {
       type,
       classId: classes.length === 1 ? classes[0]?.id : '',
+      otherClassIds: [],
       wholeClass: type !== 'feedback',
       childIds: [],
       body: '',
@@ -43,13 +41,16 @@ export function ComposerScreen({ type }: { type: WrittenType }) {
       mediaIds: [],
       recording: false,
     },
-    async onSubmit({ classId, body, url, childIds }) {
+    async onSubmit({ classId, otherClassIds, body, url, childIds }) {
       for (const file of files) {
         await keepFile(file).catch(() => {
           throw syncFaults.storageFull();
         });
       }
-      await postQueue().publish({ id: uuid(), classId, type, body, url, ...audienceOf({ childIds }) }, files);
+      await postQueue().publish(
+        { id: uuid(), classId, otherClassIds, type, body, url, ...audienceOf({ childIds }) },
+        files,
+      );
       owned.clear();
       goBack('/newsfeed');
     },
@@ -72,24 +73,11 @@ export function ComposerScreen({ type }: { type: WrittenType }) {
     );
   }
 
-  const ClassControl = classes.length > MOST_CHIPS ? Select : Choice;
   const takes = POST_FILES[type];
   return (
     <StaffScreen narrow title={t('newPost')} parent="/newsfeed">
       <Card>
-        <FormField form={form} name="classId">
-          {({ onChange, ...field }) => (
-            <ClassControl
-              {...field}
-              label={shared('class')}
-              options={classes.map(({ id, name }) => ({ value: id, label: name }))}
-              onChange={(classId) => {
-                if (classId !== field.value) setValue('childIds', []);
-                onChange(classId);
-              }}
-            />
-          )}
-        </FormField>
+        <ClassesField form={form} classes={classes} several={type !== 'feedback'} />
         <AudienceField form={form} />
       </Card>
       <Card label={word(type)}>

@@ -24,7 +24,7 @@ export function EditPostDialog({ post, onClose }: { post: FeedItem['post']; onCl
         ...(body !== post.body && { body }),
         ...(url !== post.url && { url }),
         ...((listed(childIds) !== listed(post.childIds) || post.wholeClass !== (childIds.length === 0)) &&
-          audienceOf({ childIds })),
+          audienceOf({ childIds: [...childIds].sort() })),
       };
       if (Object.keys(change).length > 0) await postQueue().edit(queued, change);
       onClose();

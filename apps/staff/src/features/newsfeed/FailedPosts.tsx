@@ -5,7 +5,10 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useFaultText, useT } from '@/src/locales/language';
+import { BacklogRow } from '@/src/backlog/BacklogRow';
+import { useClashText } from '@/src/backlog/useClashText';
+import { goToSection } from '@/src/features/frame/navigation';
+import { useT } from '@/src/locales/language';
 import type { Unsent } from './queue/entry';
 import { postQueue, usePostQueue } from './queue/store';
 
@@ -13,7 +16,8 @@ import { postQueue, usePostQueue } from './queue/store';
 export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) {
   const t = useT('newsfeed');
   const shared = useT('common');
-  const cause = useFaultText()(fault);
+  const cause = useClashText()(fault, fault?.theirs?.body);
+  const useMine = useT('sync')('useMine');
   const [confirm, question] = useConfirm();
   const { run, failure } = useAction();
 
@@ -29,7 +33,11 @@ export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) 
         text={t(entry.deletes ? 'notDeleted' : entry.publishes ? 'notPublished' : 'notChanged', { cause })}
       >
         <Row wrap>
-          <Button grow label={shared('retry')} onPress={() => run(() => postQueue().retry(entry.post.id))} />
+          <Button
+            grow
+            label={fault?.theirs ? useMine : shared('retry')}
+            onPress={() => run(() => postQueue().retry(entry.post.id))}
+          />
           <Button grow kind="secondary" label={shared('discard')} onPress={() => run(discard)} />
         </Row>
       </Callout>
@@ -51,4 +59,19 @@ export function FailedPosts() {
       <FailureNotice unsent={unsent} />
     </Card>
   ));
+}
+
+export function UnsentPosts() {
+  const t = useT('sync');
+  const unsent = [...usePostQueue((state) => state.unsent).values()];
+  return (
+    <>
+      <BacklogRow
+        title={t('posts', { count: unsent.length })}
+        unsent={unsent}
+        onPress={() => goToSection('/newsfeed')}
+      />
+      <FailedPosts />
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import lock from '@iconify-icons/mdi/lock-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import trash from '@iconify-icons/mdi/trash-can-outline';
 import { isWritten, mayChangePost } from '@rollbook/core/newsfeed/schema';
-import { postTime } from '@rollbook/core/newsfeed/text';
+import { postLabel, postTime } from '@rollbook/core/newsfeed/text';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
@@ -17,8 +17,9 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useAudienceText } from '@/src/features/audience/AudiencePicker';
+import { useClassNames } from '@/src/features/audience/useClassNames';
 import { useLanguage, useT } from '@/src/locales/language';
-import { serverNow } from '@/src/state/clock';
+import { serverNow, useClock } from '@/src/state/clock';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { FailureNotice } from './FailedPosts';
@@ -33,8 +34,9 @@ interface Props extends Omit<FeedItem, 'id'> {
 }
 
 function Heading({ post, unsent }: Omit<Props, 'onEdit'>) {
-  const word = useT('postWords');
   const language = useLanguage();
+  const label = useClock((now) => postLabel(post, language, now));
+  const classNames = useClassNames();
   const [pending, failed] = [useT('common')('pending'), useT('media')('failed')];
   return (
     <Row gap="md">
@@ -43,12 +45,12 @@ function Heading({ post, unsent }: Omit<Props, 'onEdit'>) {
       </View>
       <View style={styles.titles}>
         <Row spread wrap gap="xs">
-          <Text variant="label">{word(post.type)}</Text>
+          <Text variant="label">{label}</Text>
           {unsent && <Pill label={unsent.fault ? failed : pending} tone={unsent.fault ? 'bad' : 'waiting'} />}
         </Row>
         {post.className ? (
-          <Text variant="heading" level={2}>
-            {post.className}
+          <Text variant="heading" level={2} numberOfLines={3}>
+            {post.otherClassIds.length > 0 ? classNames([post.classId, ...post.otherClassIds]) : post.className}
           </Text>
         ) : null}
         <Text variant="small" color="hint">{`${post.authorName} · ${postTime(post, language, serverNow())}`}</Text>

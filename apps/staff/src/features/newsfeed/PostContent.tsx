@@ -1,4 +1,5 @@
 import { whenText } from '@rollbook/core/events/text';
+import { isLessonOver } from '@rollbook/core/newsfeed/schema';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import type { LocalFile } from '@/src/features/media/local-file';
 import { FilePreview, MediaView } from '@/src/features/media/MediaView';
 import { useLanguage, useT } from '@/src/locales/language';
 import { openLink } from '@/src/services/open-link';
-import { useModule } from '@/src/state/workspace';
+import { useClock } from '@/src/state/clock';
 import { space } from '@/src/theme/tokens';
 import { POST_ICONS } from './post-icons';
 import type { FeedItem } from './useFeed';
@@ -35,7 +36,7 @@ function Body({ text }: { text: string }) {
 
 function EventRow({ event }: { event: NonNullable<Post['event']> }) {
   const detail = [whenText(event, useLanguage()), event.place].filter(Boolean).join(' · ');
-  const open = useModule('events') ? () => router.push(`/event/${event.id}`) : undefined;
+  const open = () => router.push(`/event/${event.id}`);
   return <ListRow inset title={event.title} detail={detail} onPress={open} />;
 }
 
@@ -49,6 +50,7 @@ function WebLink({ url, isLesson }: { url: string; isLesson: boolean }) {
 
 /** A post's words, link and files. `files` are those still on the device. */
 export function PostContent({ post, files = [] }: { post: Post; files?: LocalFile[] }) {
+  const isOver = useClock((now) => isLessonOver(post, now));
   if (post.event) return <EventRow event={post.event} />;
   const views =
     post.media.length > 0
@@ -57,7 +59,7 @@ export function PostContent({ post, files = [] }: { post: Post; files?: LocalFil
   return (
     <>
       {post.body ? <Body text={post.body} /> : null}
-      {post.url && <WebLink url={post.url} isLesson={post.type === 'lessonLive'} />}
+      {post.url && !isOver && <WebLink url={post.url} isLesson={post.type === 'lessonLive'} />}
       {post.type === 'photo' ? (
         <View style={styles.photos}>
           {views.map((view, index) => (

@@ -14,10 +14,14 @@ export const draftSchema = newPostSchema.safeExtend({ recording: z.boolean().opt
 export type PostForm = Form<z.input<typeof draftSchema>>;
 
 export function AudienceField({ form }: { form: PostForm }) {
-  const [classId, wholeClass = false] = useWatch({ control: form.control, name: ['classId', 'wholeClass'] });
+  const [classId, otherClassIds = [], wholeClass = false] = useWatch({
+    control: form.control,
+    name: ['classId', 'otherClassIds', 'wholeClass'],
+  });
   const here = useLocation();
   const today = useToday((useClass(classId)?.location ?? here).timeZone);
-  if (!classId) return null;
+  // Several classes get a post whole. A choice of children stays on screen, so that it never widens unseen.
+  if (!classId || (otherClassIds.length > 0 && wholeClass)) return null;
   return (
     <FormField form={form} name="childIds">
       {({ value = [], onChange, error }) => {

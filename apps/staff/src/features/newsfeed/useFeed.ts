@@ -1,5 +1,5 @@
 import { POSTS_PER_PAGE, postsApi } from '@rollbook/core/newsfeed/api';
-import { postSchema, type Post } from '@rollbook/core/newsfeed/schema';
+import { isPostShown, postSchema, type Post } from '@rollbook/core/newsfeed/schema';
 import { useEffect, useMemo, useState } from 'react';
 import * as z from 'zod';
 import { useEvent } from '@/src/services/events';
@@ -35,7 +35,7 @@ function overlaid(post: FeedItem['post'], unsent: Unsent | undefined): FeedItem 
 
 /** The chosen location's posts, with what this device has not yet sent laid over them. */
 export function useFeed() {
-  const { user, classes } = useWorkspace();
+  const { user, classes, institution } = useWorkspace();
   const location = useLocation();
   const query = usePagedApi(postsApi.list, { query: { locationId: location.id } });
   const posts = useLastSeen(`${CACHE_PREFIX}feed/${user.id}/${location.id}`, query.data);
@@ -48,7 +48,9 @@ export function useFeed() {
 
   const data = useMemo(() => {
     const classOf = new Map(classes.map((each) => [each.id, each]));
-    const listed = (posts ?? []).filter((post) => classOf.has(post.classId));
+    const listed = (posts ?? []).filter(
+      (post) => classOf.has(post.classId) && isPostShown(post, institution.enabledModules),
+    );
     const waiting = [...unsent.values()].flatMap((each): FeedItem[] => {
       const { post, at, deletes } = each.entry;
       const itsClass = classOf.get(post.classId);
@@ -66,12 +68,12 @@ export function useFeed() {
         editedAt: null,
       };
       return [
-        { id: post.id, post: { ...post, ...origin, ...blank, authorName: user.name, createdAt: at }, unsent: each },
+        { id: post.id, post: { ...blank, ...post, ...origin, authorName: user.name, createdAt: at }, unsent: each },
       ];
     });
     if (!posts && waiting.length === 0) return undefined;
     return [...waiting.reverse(), ...listed.map((post) => overlaid(post, unsent.get(post.id)))];
-  }, [posts, unsent, classes, location, user]);
+  }, [posts, unsent, classes, location, user, institution]);
 
   const { error, isFetching, hasNextPage, fetchNextPage } = query;
   return { data, error, isFetching, hasNextPage, fetchNextPage, refetch: query.refetch };

@@ -7,7 +7,7 @@ import { Column } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useFormats, useT } from '@/src/locales/language';
+import { useFaultText, useFormats, useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useModule, type LocatedClass } from '@/src/state/workspace';
 import { StartLesson } from './StartLesson';
@@ -25,6 +25,7 @@ interface Props {
 export function SlotDetail({ group, slot, day, date, onClose }: Props) {
   const t = useT('timetable');
   const formats = useFormats();
+  const faultText = useFaultText();
   const today = useToday(group.location.timeZone);
   const hasRegister = useModule('attendance') && date <= today;
 
@@ -44,7 +45,13 @@ export function SlotDetail({ group, slot, day, date, onClose }: Props) {
           </Text>
         )}
       </Column>
-      {slot.remoteUrl && !group.archived && <StartLesson id={slot.id} url={slot.remoteUrl} />}
+      {slot.remoteUrl &&
+        !group.archived &&
+        (date === today ? (
+          <StartLesson id={slot.id} url={slot.remoteUrl} />
+        ) : (
+          <Text color="hint">{faultText('lessonNotToday')}</Text>
+        ))}
       {hasRegister && (
         <Button
           kind="secondary"

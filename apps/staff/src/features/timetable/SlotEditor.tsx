@@ -13,6 +13,7 @@ import { Field } from '@/components/ui/Field';
 import { LoadState } from '@/components/ui/Loaded';
 import { Select } from '@/components/ui/Select';
 import { TimeField } from '@/components/ui/TimeField';
+import { unlessGone } from '@/src/backlog/gone';
 import { useFormats, useT } from '@/src/locales/language';
 import { change, useApi } from '@/src/services/queries';
 import { useWorkspace, type LocatedClass } from '@/src/state/workspace';
@@ -50,8 +51,8 @@ export function SlotEditor({ group, slot, weekday, onChanged, onClose }: Props) 
       teacherId: slot ? (slot.teacherId ?? '') : usualTeacher,
       remoteUrl: slot?.remoteUrl ?? '',
     },
-    async onSubmit(body) {
-      if (slot) await change(timetableApi.update, { params: { id: slot.id }, body });
+    async onSubmit(body, seen) {
+      if (slot) await change(timetableApi.update, { params: { id: slot.id }, body: { ...body, seen } });
       else await change(timetableApi.create, { body: { ...body, id, classId: group.id } });
       onChanged(body.weekday);
     },
@@ -96,7 +97,7 @@ export function SlotEditor({ group, slot, weekday, onChanged, onClose }: Props) 
           title={t('deleteTitle', { subject: slot.subject })}
           text={t('deleteText')}
           onDelete={async () => {
-            await change(timetableApi.remove, { params: { id: slot.id } });
+            await change(timetableApi.remove, { params: { id: slot.id } }).catch(unlessGone);
             onChanged(slot.weekday);
           }}
         />

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { storedFaultSchema } from '@/src/backlog/outbox';
 import { localFileSchema } from '../../media/local-file';
 
 /* These are stored formats. They stand apart from the API's schemas, whose rules may tighten in a later release. */
@@ -13,6 +14,7 @@ const editable = z.object({
 const queuedPostSchema = editable.extend({
   id: z.string(),
   classId: z.string(),
+  otherClassIds: z.array(z.string()).optional(),
   type: z.enum(['text', 'link', 'audio', 'document', 'video', 'photo', 'feedback', 'event', 'lessonLive']),
 });
 export type QueuedPost = z.output<typeof queuedPostSchema>;
@@ -27,6 +29,8 @@ export const entrySchema = z.object({
   publishes: z.boolean(),
   files: z.array(localFileSchema),
   change: editable.partial().nullable(),
+  /** What each of the edits in `change` saw on screen, oldest first. Without any, the change overwrites. */
+  seen: z.array(editable).optional(),
   deletes: z.boolean(),
 });
 export type Entry = z.output<typeof entrySchema>;
@@ -35,7 +39,7 @@ export const failureSchema = z.object({
   format: z.literal(1),
   id: z.string(),
   entry: entrySchema,
-  fault: z.object({ code: z.string(), values: z.record(z.string(), z.union([z.string(), z.number()])).optional() }),
+  fault: storedFaultSchema,
 });
 
 export interface Unsent {

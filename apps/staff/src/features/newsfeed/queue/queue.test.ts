@@ -170,3 +170,34 @@ test('whatever replies are lost, the server ends with each post once, as last wo
   );
   await fc.assert(property, { seed: 1, numRuns: 25 });
 });
+
+test("holds back an edit that meets a colleague's, but not one that meets its own whose reply was lost", async () => {
+  const { net, start, post } = await tablet();
+  const [queue, draft] = [start(), post('Boots')];
+  const params = { id: draft.id };
+  const stored = async () => (await oaks.manager.call(postsApi.read, { params })).body;
+  const settled = () => until(() => expect(queue.unsent().size).toBe(0));
+  await queue.publish(draft, []);
+  await settled();
+
+  for (const [before, after] of [
+    ['Boots', 'Boots'],
+    ['Boots', 'Gloves'],
+  ]) {
+    net.fault = () => ((net.online = false), 'lostReply');
+    await queue.edit({ ...draft, body: before }, { body: 'Hats' });
+    await until(async () => expect(await stored()).toBe('Hats'));
+    await queue.edit({ ...draft, body: 'Hats' }, { body: after });
+    Object.assign(net, { online: true, fault: () => undefined });
+    await settled();
+    expect(await stored()).toBe(after);
+  }
+
+  await oaks.manager.call(postsApi.update, { params, body: { body: 'Scarves' } });
+  await queue.edit({ ...draft, body: 'Gloves' }, { body: 'Mittens' });
+  await until(() => expect(queue.unsent().get(draft.id).fault).toMatchObject({ theirs: { body: 'Scarves' } }));
+  expect(await stored()).toBe('Scarves');
+  await queue.retry(draft.id);
+  await settled();
+  expect(await stored()).toBe('Mittens');
+});

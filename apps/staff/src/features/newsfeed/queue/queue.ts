@@ -1,4 +1,6 @@
 import { isWritten, type NewPost, type PostChange } from '@rollbook/core/newsfeed/schema';
+import { clashSchema } from '@rollbook/core/shared/merge-edit';
+import { storedFaultOf } from '@/src/backlog/outbox';
 import type { Device } from '@/src/services/queue/device';
 import { syncFaults } from '@/src/services/queue/faults';
 import { createLane, type Delivery } from '@/src/services/queue/lane';
@@ -27,6 +29,8 @@ interface Options {
   userId: string;
   onChange: () => void;
 }
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 export type PostQueue = ReturnType<typeof createPostQueue>;
 
@@ -75,7 +79,21 @@ export function createPostQueue({ device, transport, userId, onChange }: Options
     }
   }
 
-  async function send({ post, publishes, change, deletes }: Entry) {
+  /** The server may hold one of the earlier edits in `change`, which is no clash with a colleague. */
+  async function sendChange(id: string, change: PostChange, seen: Record<string, unknown>[]) {
+    // A field is sent with a value that it replaces, or the server would take it for untouched.
+    const replaced = Object.entries(change).flatMap(([field, value]) =>
+      seen.flatMap((each) => (isSame(each[field], value) ? [] : [[field, each[field]] as const])).slice(0, 1),
+    );
+    await transport.edit(id, { ...change, seen: Object.fromEntries(replaced) }).catch((error: ApiError) => {
+      const clash = clashSchema.safeParse(error.body).data;
+      const wasSeen = ([field, value]: [string, unknown]) => seen.some((each) => isSame(each[field], value));
+      if (!clash || !Object.entries(clash.theirs).every(wasSeen)) throw error;
+      return transport.edit(id, { ...change, seen: clash.seen });
+    });
+  }
+
+  async function send({ post, publishes, change, seen = [], deletes }: Entry) {
     if (deletes) {
       return transport.remove(post.id).catch((error: ApiError) => {
         if (error.code !== 'notFound') throw error;
@@ -84,7 +102,7 @@ export function createPostQueue({ device, transport, userId, onChange }: Options
     if (publishes && isWritten(post.type))
       await transport.publish({ ...post, type: post.type, mediaIds: current.mediaIds });
     // The server may hold an earlier wording whose reply was lost, and answers a repeat with that.
-    if (change) await transport.edit(post.id, change);
+    if (change) await sendChange(post.id, change, publishes ? [] : seen);
   }
 
   /** Takes the entries out of the lane, and with them the failures that they replace. */
@@ -96,13 +114,13 @@ export function createPostQueue({ device, transport, userId, onChange }: Options
   }
 
   async function afterError(error: Partial<ApiError>, entry: Entry, entries: Entry[]): Promise<Delivery> {
-    const { status, code = 'unexpected', fields = {}, values } = error;
+    const { status } = error;
     if (stopped || status === 401) return 'pause';
     if (entriesOf(entry.post.id).at(-1)?.id !== entry.id) return 'retry';
     awaitsNetwork = status === 0 && !(await transport.isReachable());
     if (awaitsNetwork) return 'retry';
     if (transport.mayRetry(error, ++current.failed)) return 'retry';
-    const fault = { code: Object.values(fields)[0] ?? code, values };
+    const fault = storedFaultOf(error);
     const outdated = failuresOf(entry.post.id);
     await failures.append({ format: 1, id: device.newId(), entry, fault });
     return finish(entries, outdated);
@@ -159,12 +177,17 @@ export function createPostQueue({ device, transport, userId, onChange }: Options
     /** Resolves once the post is on disk. Its files must have been kept. */
     publish: (post: QueuedPost, files: LocalFile[]) => amend(post, { files, publishes: true }),
     /** Only what the person changed is sent, so that an old copy never undoes a colleague's change to the rest. */
-    edit: (post: QueuedPost, change: PostChange) =>
-      amend({ ...post, ...change }, { change: { ...unsent().get(post.id)?.entry.change, ...change } }),
+    edit(post: QueuedPost, change: NonNullable<Entry['change']>) {
+      const earlier = unsent().get(post.id)?.entry;
+      const { body, url, wholeClass, childIds } = post;
+      const seen = [...(earlier?.seen ?? []), { body, url, wholeClass, childIds: [...childIds].sort() }];
+      return amend({ ...post, ...change }, { change: { ...earlier?.change, ...change }, seen });
+    },
 
+    /** After a clash, this overwrites the colleague's change. */
     async retry(postId: string) {
       const failed = unsent().get(postId);
-      if (failed?.fault) await append(failed.entry);
+      if (failed?.fault) await append(failed.fault.theirs ? { ...failed.entry, seen: [] } : failed.entry);
     },
 
     /** Gives up a failed entry. A new post is deleted too, as the server may have it and only the replies were lost. */

@@ -1,23 +1,29 @@
-import { faults } from '@rollbook/core/shared/faults';
-import { create } from 'zustand';
-import { usePostBacklog } from '@/src/state/post-backlog';
+import { postsApi } from '@rollbook/core/newsfeed/api';
+import { runningQueue, wakeQueues } from '@/src/backlog/running';
+import { dropFile } from '@/src/features/media/device-files';
+import { retryDelay, uploadMedia } from '@/src/features/media/upload';
+import { request } from '@/src/services/http';
+import { refetch } from '@/src/services/queries';
 import type { Unsent } from './entry';
-import type { PostQueue } from './queue';
+import { createPostQueue, type PostQueue, type PostTransport } from './queue';
 
-/** The signed-in user's queue, and what it holds by post id. */
-export const usePostQueue = create<{ queue?: PostQueue; unsent: ReadonlyMap<string, Unsent> }>(() => ({
-  unsent: new Map(),
-}));
+const transport: Omit<PostTransport, 'isReachable'> = {
+  upload: async (...upload) => (await uploadMedia(...upload)).id,
+  publish: (body) => request(postsApi.create, { body }),
+  edit: (id, body) => request(postsApi.update, { params: { id }, body }),
+  remove: (id) => request(postsApi.remove, { params: { id } }),
+  mayRetry: (error, failures) => retryDelay(error, failures) !== undefined,
+  showSent: () => refetch(postsApi.list),
+  dropFile,
+};
 
-usePostQueue.subscribe(({ unsent }) => {
-  const failed = [...unsent.values()].filter((each) => each.fault).length;
-  usePostBacklog.setState({ pending: unsent.size - failed, failed });
-});
+/** The signed-in user's queue. `usePostQueue` has what it holds by post id. */
+export const {
+  useStore: usePostQueue,
+  start: startPostQueue,
+  current: postQueue,
+} = runningQueue<Unsent, PostQueue>(({ isReachable, ...given }) =>
+  createPostQueue({ ...given, transport: { ...transport, isReachable } }),
+);
 
-export const retryPosts = () => usePostQueue.getState().queue?.wake();
-
-export function postQueue(): PostQueue {
-  const { queue } = usePostQueue.getState();
-  if (!queue) throw faults.unauthorized();
-  return queue;
-}
+export const retryPosts = wakeQueues;

@@ -2,7 +2,7 @@ import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 
 /** Names the classes that the member knows, and counts the others. */
-export function useAudience() {
+export function useClassNames() {
   const t = useT('events');
   const formats = useFormats();
   const { classes } = useWorkspace();

@@ -1,0 +1,1 @@
+export { startQueues } from '@/src/features/newsfeed/queue/start';
