@@ -11,6 +11,8 @@ export class Violation extends Error {
 }
 
 export const cellOf = ({ childId, date }) => `${childId} ${date}`;
+export const namedBy = (draft): string[] =>
+  draft.marks?.map((mark) => mark.childId) ?? draft.childIds ?? (draft.childId ? [draft.childId] : []);
 export const said = (mark) => (mark?.status ? `${mark.status} ${mark.reason ?? ''} ${mark.note ?? ''}` : 'not marked');
 
 /**
@@ -19,6 +21,7 @@ export const said = (mark) => (mark?.status ? `${mark.status} ${mark.reason ?? '
  */
 export function createLedger(children) {
   const writes = new Map<string, { hand: string; editId: string; stamp: number; untouched: boolean }>();
+  const judged = [];
   const placeToday = new Map<string, string>(children.map((child) => [child.id, child.classId]));
   const placeOn = (childId, date) =>
     date >= DAYS.today ? placeToday.get(childId) : children.find((child) => child.id === childId).classId;
@@ -62,13 +65,17 @@ export function createLedger(children) {
 
   return {
     placeOn,
+    /** The values that edits after this one left in a cell. */
+    valuesSince: (tap, cell: string) =>
+      judged.slice(judged.indexOf(tap) + 1).flatMap(({ values }) => values.get(cell) ?? []),
     move: (childId: string, classId: string) => void placeToday.set(childId, classId),
 
     /** Checks an edit's first application. Returns what its author must be told. */
     judge(tap, before, after): string[] {
       const { draft, hand, id } = tap;
       if (draft.kind === 'decide') return judgeDecision(tap, before, after);
-      const named = draft.marks?.map((mark) => mark.childId) ?? draft.childIds ?? [draft.childId];
+      const named = namedBy(draft);
+      judged.push(Object.assign(tap, { values: new Map() }));
       const told = [];
       const changed = new Set<string>();
       for (const { id: childId } of children) {
@@ -84,6 +91,7 @@ export function createLedger(children) {
         if (said(stored) !== verdict.value) throw new Violation('wrong value', { draft, stored });
         writes.set(cell, { hand, editId: id, stamp: stored.stamp, untouched: true });
         changed.add(cell);
+        tap.values.set(cell, verdict.value);
       }
       for (const [cell, stored] of after.marks) {
         if (!changed.has(cell) && said(stored) !== said(before.marks.get(cell))) {

@@ -1,4 +1,4 @@
-import { cellOf, createLedger, said, Violation } from './ledger';
+import { cellOf, createLedger, namedBy, said, Violation } from './ledger';
 import { DAYS } from './school';
 import { CACHE, type Tab, type Tablet } from './tablet';
 
@@ -16,6 +16,8 @@ interface Tap {
   /** What the server's last answer obliges the app to tell the teacher. Undefined until there is one. */
   owed?: string[];
   dismissed: Set<string>;
+  /** The marks that the server held for the children that it names, right after it was applied. */
+  marks?: any[];
 }
 
 const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
@@ -24,10 +26,10 @@ const dayRange = (date) => ({ from: date, to: date });
 const labelOf = (notice) =>
   notice.conflict ? `${notice.conflict.kind} ${notice.conflict.childId}` : `refused ${notice.childId ?? 'all'}`;
 
-/** Watches the taps, the wire, the database and the screens, and records the first broken promise. */
 const MARKS = `select "childId", "classId", date, "slotId", "markStatus" as status, "markReason" as reason, "markNote" as note,
   "wentHome", stamp, "userId", "deviceId", "fillId" from "attendanceRecords" where stamp is not null`;
 
+/** Watches the taps, the wire, the database and the screens, and records the first broken promise. */
 export function createOracle(world) {
   const { school } = world;
   const ledger = createLedger(school.children);
@@ -62,10 +64,10 @@ export function createOracle(world) {
     return draft.date > DAYS.today || !world.access.get(user).includes(classId);
   }
 
-  function judge(tap: Tap, { status, body }, before, after) {
-    if (tap.applied || status !== 200) {
+  function judge(tap: Tap, body, before, after) {
+    if (tap.applied || body.refusal) {
       if (!unchanged(before, after)) fail('applied twice', tap.draft);
-      if (status === 200) return;
+      if (!body.refusal) return;
       if (tap.applied || !(tap.owed || mayBeRefused(tap, before.requests)))
         fail('wrongly refused', { draft: tap.draft, body });
       tap.owed = ['refused all'];
@@ -76,10 +78,43 @@ export function createOracle(world) {
     if ([...taps.values()].some((later) => later.applied && later.follows.includes(tap)))
       fail('out of order', tap.draft);
     tap.applied = true;
+    const refused = new Set(body.refused.map(({ childId }) => childId));
+    tap.marks = namedBy(tap.draft).flatMap(
+      (childId) => (!refused.has(childId) && after.marks.get(cellOf({ childId, date: tap.draft.date }))) || [],
+    );
     tap.owed = ledger.judge(tap, before, after).sort();
     const told = [...body.conflicts.map((conflict) => labelOf({ conflict })), ...body.refused.map(labelOf)].sort();
     if (!same(told, tap.owed)) fail('false or missing conflict', { draft: tap.draft, told, owed: tap.owed });
     for (const label of ['applied', ...told]) world.count(label.split(' ')[0]);
+  }
+
+  /** Whether the same hand has since had another say on what a conflict was about. */
+  function isOvertaken(tap: Tap, label: string, counts: (later: Tap) => boolean) {
+    const [kind, childId] = label.split(' ');
+    const all = [...taps.values()];
+    const sort = ({ kind }) => (kind === 'fill' ? 'mark' : kind);
+    const isAbout = ({ draft }: Tap) =>
+      draft.kind === 'undoFill'
+        ? draft.fillId === tap.id
+        : sort(draft) === sort(tap.draft) &&
+          draft.requestId === tap.draft.requestId &&
+          (draft.requestId || (draft.date === tap.draft.date && namedBy(draft).includes(childId)));
+    const isLater = (later: Tap) => all.indexOf(later) > all.indexOf(tap);
+    return (
+      kind !== 'refused' &&
+      all.some((later) => later.hand === tap.hand && isLater(later) && counts(later) && isAbout(later))
+    );
+  }
+
+  /** A notice is not owed once it is overtaken, or a colleague has stored the very value that it was about. */
+  function isMoot(tap: Tap, label: string) {
+    const [, childId] = label.split(' ');
+    const wanted = said(tap.draft.marks?.find((mark) => mark.childId === childId) ?? { status: 'present' });
+    const values = ledger.valuesSince(tap, cellOf({ childId, date: tap.draft.date }));
+    return (
+      isOvertaken(tap, label, (later) => later.state !== 'unwritten') ||
+      (/^(lost|skipped)/.test(label) && values.includes(wanted))
+    );
   }
 
   /** A screen shows only its user's edits, and never goes back to an older mark than it has shown or been sent. */
@@ -104,7 +139,7 @@ export function createOracle(world) {
         for (const date of [DAYS.yesterday, DAYS.today]) {
           const cell = cellOf({ childId: child.id, date });
           const key = `${classId} ${cell}`;
-          if (!view || ledger.placeOn(child.id, date) !== classId) newest.delete(key);
+          if (!view || date < view.from || ledger.placeOn(child.id, date) !== classId) newest.delete(key);
           else if ((stamps.get(cell) ?? 0) < newest.get(key)) fail('went back in time', { cell });
           else raise(key, stamps.get(cell) ?? 0);
         }
@@ -114,6 +149,8 @@ export function createOracle(world) {
 
   return {
     ledger,
+    fail,
+    readDatabase,
     violation: () => violation,
 
     /** `id` is the one that the engine drew for the edit. */
@@ -140,24 +177,23 @@ export function createOracle(world) {
     /** The teacher has read the notice, and may now make it go. */
     read: (notice) => void taps.get(notice.entry.id).dismissed.add(labelOf(notice)),
 
-    sending(tab: Tab, id: string) {
-      if (taps.get(id).user !== tab.user) fail("another's edit", taps.get(id).draft);
-      if (tab.tablet.tabs.some((other) => other.sending && other.user === tab.user)) fail('two senders', id);
+    sending(tab: Tab, ids: string[]) {
+      for (const id of ids) if (taps.get(id).user !== tab.user) fail("another's edit", taps.get(id).draft);
+      if (tab.tablet.tabs.some((other) => other.sending && other.user === tab.user)) fail('two senders', ids);
       tab.sending = true;
     },
 
-    received: (tab: Tab, id: string, reply) => reply.marks && memoryOf(tab).replies.push({ id, marks: reply.marks }),
+    received(tab: Tab, ids: string[], reply) {
+      if (reply.results) memoryOf(tab).replies.push(...ids.map((id) => ({ id, marks: taps.get(id).marks ?? [] })));
+    },
 
-    async serve(id: string, call) {
-      const before = await readDatabase();
-      const answer = await call();
+    served(result, before, after) {
       try {
-        judge(taps.get(id), answer, before, await readDatabase());
+        judge(taps.get(result.id), result, before, after);
       } catch (error) {
         if (!(error instanceof Violation)) throw error;
         violation ??= error;
       }
-      return answer;
     },
 
     checkScreens() {
@@ -181,13 +217,21 @@ export function createOracle(world) {
         if (tap.tablet !== tab.tablet || tap.user !== tab.user || tap.state === 'unwritten') continue;
         if (!tap.owed && tap.state === 'pending') fail('vanished', tap.draft);
         const labels = shown.filter((notice) => notice.entry.id === tap.id).map(labelOf);
-        const untold = tap.owed?.filter((label) => !labels.includes(label) && !tap.dismissed.has(label));
+        const untold = tap.owed?.filter(
+          (label) => !labels.includes(label) && !tap.dismissed.has(label) && !isMoot(tap, label),
+        );
+        const outdated = labels.filter((label) => isOvertaken(tap, label, (later) => later.state === 'pending'));
+        if (outdated.length > 0) fail('outdated notice', { draft: tap.draft, outdated });
         if (untold?.length) fail('not told', { draft: tap.draft, untold });
         if (tap.owed && labels.some((label) => !tap.owed.includes(label)))
           fail('false notice', { ...tap.draft, labels });
       }
       if (tab.engine.snapshot().queue.items.length > 0) fail('stuck', tab.engine.snapshot().queue.items[0]);
 
+      await this.checkEqual(tab);
+    },
+
+    async checkEqual(tab: Tab) {
       const { marks, requests } = await readDatabase();
       for (const classId of school.classIds) {
         for (const date of Object.values(DAYS)) {

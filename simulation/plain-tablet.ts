@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { attendanceApi } from '@rollbook/core/attendance/api';
+import { syncApi } from '@rollbook/core/attendance/sync/api';
 import pLimit from 'p-limit';
 import { createEngine } from '../apps/staff/src/features/attendance/sync/engine/engine';
 
@@ -33,9 +33,6 @@ export function openTablet(teacher, device, failures = new Map<string, number>()
     failures.set(body.code, (failures.get(body.code) ?? 0) + 1);
     throw Object.assign(new Error(body.code), { status, body, code: body.code });
   }
-  const transport = {
-    sendEdit: (body) => call(attendanceApi.edit, { body }),
-    readRegister: (classId, query) => call(attendanceApi.register, { params: { classId }, query }),
-  };
+  const transport = { sync: (body) => call(syncApi.sync, { body }) };
   return createEngine({ device, transport, userId: teacher.userId, onChange: () => {} });
 }

@@ -1,5 +1,4 @@
 import type { Transport } from '../apps/staff/src/features/attendance/sync/engine/transport';
-import { ApiError } from '../apps/staff/src/services/api-error';
 import type { Device, Disk } from '../apps/staff/src/services/queue/device';
 import type { School } from './school';
 import { CACHE } from './tablet';
@@ -14,6 +13,7 @@ interface Parts {
 export interface Breakage {
   parts?: (parts: Parts, world) => Partial<Parts>;
   server?: (serve: () => Promise<any>, school: School) => Promise<any>;
+  restored?: (school: School) => Promise<unknown>;
 }
 
 const onDisk = (wrap: (disk: Disk, userId: string, world) => Partial<Disk>): Breakage => ({
@@ -22,27 +22,30 @@ const onDisk = (wrap: (disk: Disk, userId: string, world) => Partial<Disk>): Bre
   }),
 });
 
-const onSend = (wrap: (edit, send: Transport['sendEdit'], world) => Promise<unknown>): Breakage => ({
-  parts: ({ transport }, world) => ({
-    transport: { ...transport, sendEdit: (edit) => wrap(edit, transport.sendEdit, world) },
-  }),
+const onSync = (wrap: (body, send: (body) => Promise<any>, world) => Promise<unknown>): Breakage => ({
+  parts: ({ transport }, world) => ({ transport: { sync: (body) => wrap(body, transport.sync, world) } }),
+});
+
+const onEdit = (change: (edit, world) => object) =>
+  onSync((body, send, world) => send({ ...body, edits: body.edits.map((edit) => change(edit, world)) }));
+
+const onReply = (change: (reply, body, world) => unknown) =>
+  onSync((body, send, world) => send(body).then((reply) => (reply.results ? change(reply, body, world) : reply)));
+
+const madeUpReply = ({ edits, wanted }, refusal?: string) => ({
+  results: edits.map(({ id }) => ({ id, conflicts: [], refused: [], refusal })),
+  changes: wanted.map(() => ({ kind: 'unchanged' })),
 });
 
 const takenAsFinal = (status: number) =>
-  onSend((edit, send) =>
-    send(edit).catch((error) => {
-      throw error.status === status ? new ApiError(422, { id: edit.id, code: 'refused' }) : error;
-    }),
+  onSync((body, send) =>
+    send(body).catch((error) =>
+      error.status === status && body.edits.length > 0 ? madeUpReply(body, 'refused') : Promise.reject(error),
+    ),
   );
 
-const emptyReply = (id: string) => ({
-  id,
-  conflicts: [],
-  refused: [],
-  records: [],
-  marks: [],
-  requests: [],
-  versions: {},
+const beforeServing = (statement: string): Breakage => ({
+  server: (serve, school) => school.rows(statement).then(serve),
 });
 
 /** Each safeguard, how to defeat it, and the violations by which the oracle must notice. */
@@ -69,54 +72,71 @@ export const SAFEGUARDS: Record<string, Breakage & { caughtAs: RegExp }> = {
   },
   'the server remembers each edit': {
     caughtAs: /applied twice/,
-    server: (serve, school) => school.rows('delete from "attendanceEdits"').then(serve),
+    ...beforeServing('delete from "attendanceEdits"'),
   },
   'a mark carries its base': {
     caughtAs: /overwritten unseen/,
-    ...onSend((edit, send) => send({ ...edit, marks: edit.marks?.map((mark) => ({ ...mark, base: 2 ** 50 })) })),
+    ...onEdit((edit) => ({ ...edit, marks: edit.marks?.map((mark) => ({ ...mark, base: 2 ** 50 })) })),
   },
   "a device's own chain is no conflict": {
     caughtAs: /wrong value/,
-    ...onSend((edit, send, { time }) => send({ ...edit, deviceId: time.newId() })),
+    ...onEdit((edit, { time }) => ({ ...edit, deviceId: time.newId() })),
   },
   "only our reply with the edit's id is final": {
     caughtAs: /vanished|out of order/,
-    ...onSend((edit, send) => send(edit).then((reply) => (typeof reply === 'string' ? emptyReply(edit.id) : reply))),
+    ...onSync((body, send) =>
+      send(body).then((reply) => (typeof reply === 'string' && body.edits.length > 0 ? madeUpReply(body) : reply)),
+    ),
   },
   'a 401 pauses the queue': { caughtAs: /vanished|out of order/, ...takenAsFinal(401) },
   'a 5xx is tried again': { caughtAs: /vanished|out of order/, ...takenAsFinal(500) },
   'a refusal does not block the queue': {
     caughtAs: /vanished|not told|stuck/,
-    ...onSend((edit, send) => send(edit).catch(() => Promise.reject(new ApiError(0, { code: 'offline' })))),
+    ...onReply((reply) => (reply.results.some(({ refusal }) => refusal) ? {} : reply)),
   },
   'the reply is stored before the edit goes': {
     caughtAs: /went back in time/,
-    ...onSend((edit, send) => send(edit).then((reply: any) => (reply.id ? { ...reply, versions: {} } : reply))),
+    ...onReply((reply, body) => (body.edits.length > 0 ? { ...reply, changes: madeUpReply(body).changes } : reply)),
   },
   'a slow read never replaces a newer copy': {
     caughtAs: /went back in time/,
-    parts: ({ transport }, { school }) => ({
-      transport: {
-        ...transport,
-        async readRegister(classId, range) {
-          const register: any = await transport.readRegister(classId, range);
-          const [{ version }] = await school.rows(`select version from classes where id = '${classId}'`);
-          return register.marks ? { ...register, version } : register;
-        },
-      },
+    ...onReply(async (reply, { wanted }, { school }) => {
+      const versions = new Map(
+        (await school.rows('select id, version from classes')).map(({ id, version }) => [id, version]),
+      );
+      const pretending = (changes, index) => {
+        const version = versions.get(wanted[index].classId);
+        return { ...changes, version, register: changes.register && { ...changes.register, version } };
+      };
+      return { ...reply, changes: reply.changes.map(pretending) };
     }),
   },
   'registers are read again': {
     caughtAs: /differs from the server/,
-    parts({ transport }) {
-      const asked = new Set<string>();
-      function readRegister(classId, range) {
-        if (asked.has(classId + range.from)) return new Promise(() => {});
-        asked.add(classId + range.from);
-        return transport.readRegister(classId, range);
-      }
-      return { transport: { ...transport, readRegister } };
-    },
+    ...onSync(async (body, send) =>
+      body.edits.length === 0 &&
+      body.wanted.every(({ version }) => version) &&
+      !body.wanted.some(({ heldFrom }) => heldFrom)
+        ? madeUpReply(body)
+        : send(body),
+    ),
+  },
+  'a batch is applied in order': {
+    caughtAs: /out of order/,
+    ...onSync((body, send) => send({ ...body, edits: body.edits.toReversed() })),
+  },
+  'a batch that is too large is split': { caughtAs: /vanished|out of order/, ...takenAsFinal(413) },
+  'a mark records the version that wrote it': {
+    caughtAs: /differs from the server|went back in time/,
+    ...beforeServing('update "attendanceRecords" set version = null'),
+  },
+  'any other change makes devices reload': {
+    caughtAs: /differs from the server/,
+    ...beforeServing('update classes set "reloadVersion" = 0'),
+  },
+  'a restore makes devices reload': {
+    caughtAs: /differs from the server/,
+    restored: (school) => school.rows('update classes set "reloadVersion" = 0'),
   },
   'notices are stored': {
     caughtAs: /not told/,

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CompiledQuery } from 'kysely';
+import { attendance } from '../apps/server/src/features/attendance/feature';
 import { readConfig } from '../apps/server/src/platform/config';
 import { faultFor } from '../apps/server/src/platform/http/route';
 import { createServer, routes } from '../apps/server/src/server';
@@ -34,7 +35,23 @@ export async function openSchool() {
   await rows(`update "accessTokens" set "expiresAt" = '2100-01-01'`);
 
   const tables = (await rows(`select name from sqlite_schema where type = 'table'`)).map((table) => table.name);
-  for (const name of tables) await rows(`create temp table "first_${name}" as select * from "${name}"`);
+  async function save(label: string) {
+    for (const name of tables) {
+      await rows(`drop table if exists "${label}_${name}"`);
+      await rows(`create temp table "${label}_${name}" as select * from "${name}"`);
+    }
+  }
+  async function load(label: string) {
+    await rows('pragma foreign_keys = off');
+    await rows('begin');
+    for (const name of tables) {
+      await rows(`delete from "${name}"`);
+      await rows(`insert into "${name}" select * from "${label}_${name}"`);
+    }
+    await rows('commit');
+    await rows('pragma foreign_keys = on');
+  }
+  await save('first');
 
   return {
     classIds,
@@ -47,22 +64,38 @@ export async function openSchool() {
     async reset(clock: () => number) {
       elapsed = clock;
       app.database.signals.removeAllListeners('signal');
-      await rows('pragma foreign_keys = off');
-      await rows('begin');
-      for (const name of tables) {
-        await rows(`delete from "${name}"`);
-        await rows(`insert into "${name}" select * from "first_${name}"`);
-      }
-      await rows('commit');
-      await rows('pragma foreign_keys = on');
+      await load('first');
+    },
+
+    backUp: () => save('backup'),
+
+    /** Puts the backup's rows back and does what `rollbook restore` does next, short of ending sessions. */
+    async restore() {
+      await load('backup');
+      await rows('update classes set version = version + 10000');
+      const restored = { madeAt: app.clock().toISOString(), now: app.clock() };
+      await app.database.write(site.institution.id, (db) => attendance.on(app).restored(db, restored as never));
     },
 
     /** Runs a route as a user, from the token check to the commit. Only the socket is left out. */
-    async call(user, endpoint, input): Promise<{ status: number; body: any }> {
+    async call(user, endpoint, input, afterWrite?): Promise<{ status: number; body: any }> {
       const route = routes.find((each) => each.endpoint === endpoint);
       const request = { ...input, headers: { authorization: `Bearer ${user.tokens.accessToken}` } };
+      const write = async (id, work): Promise<any> => {
+        const result = await app.database.write(id, work);
+        await afterWrite?.();
+        return result;
+      };
       try {
-        return { status: 200, body: await route.handle({ app, now: app.clock(), request, reply: undefined }) };
+        return {
+          status: 200,
+          body: await route.handle({
+            app: { ...app, database: { ...app.database, write } },
+            now: app.clock(),
+            request,
+            reply: undefined,
+          }),
+        };
       } catch (error) {
         const fault = faultFor(error);
         if (fault.status >= 500) throw error;

@@ -1,5 +1,5 @@
 import { officeOf, teach } from './people';
-import type { School } from './school';
+import { DAYS, type School } from './school';
 import { createTablet, type Tablet } from './tablet';
 import { createWorld, type Options, type World } from './world';
 
@@ -46,6 +46,21 @@ function relayEvents(world: World) {
   });
 }
 
+/** Gives the function that puts the server back to this moment, under devices that know of later changes. */
+async function backUp(world: World) {
+  const { school, oracle, access } = world;
+  await school.backUp();
+  const earlierAccess = new Map(access);
+  const classes = school.children.map(({ id }) => [id, oracle.ledger.placeOn(id, DAYS.today)]);
+  return async () => {
+    world.count('restore');
+    await school.restore();
+    await world.broken.restored?.(school);
+    for (const [teacher, classIds] of earlierAccess) access.set(teacher, classIds);
+    for (const [childId, classId] of classes) oracle.ledger.move(childId, classId);
+  };
+}
+
 /** Runs one seed: a faulty morning on three devices, then calm, in which everybody returns to each device that they used. */
 export async function simulate(school: School, seed: number, options: Options = {}) {
   const world = createWorld(school, seed, options);
@@ -56,9 +71,12 @@ export async function simulate(school: School, seed: number, options: Options = 
   for (const teacher of school.teachers) tablets.push(createTablet(world, teacher));
   for (const tablet of tablets) tablet.open();
 
+  const backUpAt = time.chance(0.25) ? time.upTo(STEPS) : undefined;
+  let restore: (() => Promise<void>) | undefined;
   const mishaps = Object.entries(mishapsOf(world));
   for (let step = 0; step < (options.steps ?? STEPS) && !oracle.violation(); step++) {
     await run(time.upTo(time.pick([20, 400, 5000])));
+    if (step === backUpAt) restore = await backUp(world);
     const tablet = time.pick(tablets);
     if (time.chance(0.3)) {
       const [name, happen] = time.pick(mishaps);
@@ -84,6 +102,12 @@ export async function simulate(school: School, seed: number, options: Options = 
     }
     visiting = tablets.filter((_, index) => returning[index].length > 0);
     for (const tablet of visiting) switchUser(world, tablet, returning[tablets.indexOf(tablet)].pop());
+  }
+  if (restore && !oracle.violation()) {
+    await restore();
+    for (const tablet of tablets) tablet.resume();
+    await time.runFor(CALM_MS, () => undefined);
+    for (const tab of tablets.flatMap((tablet) => tablet.tabs)) await oracle.checkEqual(tab);
   }
   return { violation: oracle.violation(), counts: world.counts };
 }

@@ -109,6 +109,10 @@ export function createTablet(world: World, firstUser) {
     user: firstUser,
     tabs: [] as Tab[],
     offline: false,
+    /** It speaks to the server as release 0.1.0 did. */
+    isOld: time.chance(0.15),
+    /** A proxy on its way refuses larger batches. */
+    mostEdits: time.pick([2, Infinity, Infinity]),
     capacity: Infinity,
     /** The day that the device takes for today. */
     today: new Date(START + skew).toISOString().slice(0, 10),
@@ -125,7 +129,7 @@ export function createTablet(world: World, firstUser) {
       tablet.tabs.push(tab);
       tellClasses(tab);
       const [classId] = world.access.get(tab.user);
-      if (classId && time.chance(0.3)) tab.engine.watch(classId, { from: DAYS.longAgo, to: DAYS.longAgo });
+      if (classId && time.chance(0.3)) tab.engine.watch([classId], { from: DAYS.longAgo, to: DAYS.longAgo });
     },
 
     /** The socket has reconnected, or the app has come to the front. */

@@ -2,6 +2,7 @@ import { oidcMigration } from '#features/accounts/oidc/migration';
 import { attendanceMigration } from '#features/attendance/migration';
 import { recordsMigration } from '#features/attendance/records/migration';
 import { requestsMigration } from '#features/attendance/requests/migration';
+import { changesMigration } from '#features/attendance/sync/migration';
 import { billingMigration } from '#features/billing/migration';
 import { officeMigration } from '#features/billing/office-migration';
 import { chatMigration } from '#features/chat/migration';
@@ -38,6 +39,7 @@ export const migrations: Migrations = {
   '0290-deletion': deletionMigration,
   '0300-attendance-records': recordsMigration,
   '0301-hidden-children': hiddenChildrenMigration,
+  '0302-changes-since': changesMigration,
   '0310-operations': operationsMigration,
   '0311-people': peopleMigration,
   '0312-parent-links': parentLinksMigration,

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { attendanceApi } from '@rollbook/core/attendance/api';
 import { editSchema, type DayEdit, type Decision, type Edit } from '@rollbook/core/attendance/edit-schema';
 import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
 import { dayOf } from '@rollbook/core/attendance/register/day-list';
 import { attendanceFaults, type Register } from '@rollbook/core/attendance/schema';
-import { dateIn, isWithin } from '@rollbook/core/shared/dates';
-import { faults } from '@rollbook/core/shared/faults';
+import { syncApi } from '@rollbook/core/attendance/sync/api';
+import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
+import { dateIn, END_OF_TIME, isWithin } from '@rollbook/core/shared/dates';
+import { Fault, faults } from '@rollbook/core/shared/faults';
 import type { Tables } from './tables';
 
 /** The register and its edits. Gives the means to act as a colleague or a parent. */
@@ -74,14 +75,29 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
       emit({ type: 'attendance.changed', classId: outcome.classId, version: ++version });
     }
     const { classId, ...outcome } = outcomes.get(edit.id);
-    const date = edit.kind === 'decide' ? '1900-01-01' : edit.date;
-    const { marks, requests } = registerOf(classId, { from: date, to: date });
-    // The app derives records from the marks and requests, and never reads the reply's.
-    return { id: edit.id, ...outcome, records: [], marks, requests, versions: { [classId]: version } };
+    return { id: edit.id, ...outcome };
   }
 
-  on(attendanceApi.register, ({ params, query }) => registerOf(params.classId, query));
-  on(attendanceApi.edit, ({ body }) => apply(body, tables.user.id));
+  function resultOf(edit) {
+    try {
+      return apply(editSchema.parse(edit), tables.user.id);
+    } catch (error) {
+      if (!(error instanceof Fault)) throw error;
+      return { id: edit.id, conflicts: [], refused: [], refusal: error.code };
+    }
+  }
+
+  function changesOf({ classId, from, to = END_OF_TIME }) {
+    if (!tables.classes.some((each) => each.id === classId)) return { kind: 'forbidden' };
+    const register = registerOf(classId, { from, to });
+    return { kind: 'full', register: { ...register, marks: packMarks(register.marks) } };
+  }
+
+  on(syncApi.sync, ({ body }) => ({
+    results: body.edits.map(resultOf),
+    changes: body.wanted.map(changesOf),
+    serverTime: tables.now().toISOString(),
+  }));
 
   return {
     editAsColleague: (edit) => apply(editSchema.parse({ id: randomUUID(), deviceId: 'other', ...edit }), colleagueId),

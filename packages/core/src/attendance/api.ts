@@ -4,7 +4,7 @@ import { id, listOf, localDate, rangeOfAtMost } from '../shared/fields';
 import { editReplySchema, editSchema } from './edit-schema';
 import { attendanceRecordSchema, registerSchema } from './schema';
 
-const MAX_REGISTER_DAYS = 62;
+export const MAX_REGISTER_DAYS = 62;
 export const MAX_RECORD_DAYS = 400;
 
 const period = z.object({ from: localDate, to: localDate });

@@ -56,6 +56,7 @@ export const editSchema = z.discriminatedUnion('kind', [
     note: blankable(text(MAX_NOTE_LENGTH)),
   }),
 ]);
+export const EDIT_KINDS: string[] = editSchema.options.map((option) => option.shape.kind.value);
 export type Edit = z.output<typeof editSchema>;
 export type EditInput = z.input<typeof editSchema>;
 export type Decision = Extract<Edit, { kind: 'decide' }>;

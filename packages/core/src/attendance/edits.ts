@@ -31,7 +31,8 @@ const PRESENT: MarkValue = { status: 'present', reason: null, note: null };
 export const valueOf = ({ status, reason, note }: MarkValue): MarkValue =>
   status === null ? CLEARED : { status, reason: status === 'absent' ? reason : null, note };
 
-const sameValue = (a: MarkValue, b: MarkValue) => a.status === b.status && a.reason === b.reason && a.note === b.note;
+export const sameValue = (a: MarkValue, b: MarkValue) =>
+  a.status === b.status && a.reason === b.reason && a.note === b.note;
 
 const heldBy = (mark: Mark) => ({
   childId: mark.childId,

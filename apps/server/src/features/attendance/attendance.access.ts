@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { syncApi } from '@rollbook/core/attendance/sync/api';
 
 const day = { from: '2027-03-01', to: '2027-03-01' };
 
 export const access = [
+  {
+    endpoint: syncApi.sync,
+    role: 'staff',
+    own: true,
+    input: ({ bees }) => ({ body: { wanted: [{ classId: bees.id, from: day.from }] } }),
+  },
   {
     endpoint: attendanceApi.register,
     role: 'staff',

@@ -1,6 +1,7 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
 import { classFaults } from '@rollbook/core/classes/schema';
 import { requireClass } from '#features/classes/access';
+import { reloadEverywhere } from '#features/classes/versions';
 import type { Feature } from '#platform/feature';
 import { route, slowRoute } from '#platform/http/route';
 import { attendanceErasure } from './erasure';
@@ -10,18 +11,21 @@ import { loadRegister } from './register/queries';
 import { refitChildren, refitLocation } from './requests/refit';
 import { requestRoutes } from './requests/routes';
 import { applyEdit } from './sync/edits';
+import { syncRoute } from './sync/route';
 
 export const attendance: Feature = {
   erasure: attendanceErasure,
   on: () => ({
     enrolmentsChanged: (db, { childIds, from, now }) => refitChildren(db, childIds, now, from),
     calendarChanged: (db, { locationId, now }) => refitLocation(db, locationId, now),
+    restored: async (db) => void (await reloadEverywhere(db)),
     // Past sheets show the closures and weekdays of the class's location, so another location would rewrite them.
     async classRelocating(db, { classId, today }) {
       if (await hasRecordsBefore(db, classId, today)) throw classFaults.classHasPast({ field: 'locationId' });
     },
   }),
   routes: [
+    syncRoute,
     ...requestRoutes,
     ...historyRoutes,
     route(attendanceApi.register, async ({ db, caller, params, query, now }) =>

@@ -40,20 +40,22 @@ export function SyncScreen() {
   const t = useT('sync');
   const shared = useT('common');
   const wording = useWording();
-  const { online, pendingCount, posts, lastSyncAt, conflicts, notSaved } = useSyncState();
+  const { online, pendingCount, posts, lastSyncAt, conflicts, notSaved, mustUpdate } = useSyncState();
   const unsent = useUnsent();
   const sending = useEngine(({ snapshot }) => snapshot?.isSending);
 
   function retry() {
     void probe();
     retryPosts();
-    useEngine.getState().engine?.resume();
+    useEngine.getState().engine?.retry();
   }
 
   return (
     <StaffScreen narrow title={t('title')} parent={homeFor(useWorkspace())}>
       <Card title={useSyncSummary().whole}>
-        <Text variant="long">{t(online && pendingCount === 0 ? 'nothingWaits' : 'keptHere')}</Text>
+        <Text variant="long">
+          {t(mustUpdate ? 'updateAbout' : online && pendingCount === 0 ? 'nothingWaits' : 'keptHere')}
+        </Text>
         <Text variant="small">{lastSyncAt ? t('lastSync', { when: wording.time(lastSyncAt) }) : t('neverSynced')}</Text>
         <Button label={t('retryNow')} busy={sending && unsent.length > 0} onPress={retry} />
       </Card>

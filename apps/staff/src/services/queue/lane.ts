@@ -8,18 +8,22 @@ import { backoff, keep, keysUnder, parseStored, type Device } from './device';
  */
 export type Delivery = 'done' | 'retry' | 'pause' | 'hold';
 
-export interface LaneOptions<Item> {
+/** `failures` counts the oldest item's failed attempts since the app started. A rejection counts as `retry`. */
+type Sender<Item> =
+  | { deliver: (item: Item, failures: number) => Promise<Delivery> }
+  /** It takes as many of the oldest items as it likes, and answers for each of those in order. */
+  | { deliverSome: (items: Item[]) => Promise<Delivery[]> };
+
+export type LaneOptions<Item> = Sender<Item> & {
   device: Device;
   userId: string;
   name: string;
   /** Reads every stored format that was ever released. */
   schema: z.ZodType<Item>;
-  /** `failures` counts this item's failed attempts since the app started. A rejection counts as `retry`. */
-  deliver: (item: Item, failures: number) => Promise<Delivery>;
   /** Awaited before items that another tab has delivered leave the lane. */
   onDeliveredElsewhere: (items: Item[]) => Promise<void>;
   onChange: () => void;
-}
+};
 
 const POSITION_DIGITS = 10;
 
@@ -33,7 +37,7 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
   /** In key order. Undefined stands for a value that this release cannot read. */
   let mirror = new Map<string, Item | undefined>();
   let contents = { items: [] as Item[], unreadable: [] as string[] };
-  let failed = { id: '', count: 0 };
+  let failed = { id: '', count: 0, early: 0, earlyAt: -Infinity };
   let sending = false;
   let wanted = false;
   let stopped = false;
@@ -63,47 +67,74 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
     publish();
   }
 
-  async function drop(key: string) {
-    await disk.remove(key);
-    mirror.delete(key);
-    publish();
+  async function drop(keys: string[]) {
+    try {
+      for (const key of keys) {
+        await disk.remove(key);
+        mirror.delete(key);
+      }
+    } finally {
+      publish();
+    }
   }
 
-  const release = (id: string) =>
+  /** The oldest goes first, so that a kill leaves the later ones to be repeated. */
+  const release = (...ids: string[]) =>
     turn(async () => {
-      for (const [key, item] of mirror) if (item?.id === id) await drop(key);
+      const leaving = new Set(ids);
+      await drop([...mirror].flatMap(([key, item]) => (item && leaving.has(item.id) ? [key] : [])));
     });
 
   async function drain(): Promise<Delivery> {
     for (;;) {
       await turn(scan);
-      const [oldest] = contents.items;
+      const { items } = contents;
+      const [oldest] = items;
       if (!oldest || stopped) return 'done';
-      if (failed.id !== oldest.id) failed = { id: oldest.id, count: 0 };
-      const delivery = await options.deliver(oldest, failed.count);
-      if (delivery === 'done') await release(oldest.id);
-      else if (delivery === 'hold') {
-        held.add(oldest.id);
-        publish();
-      } else return delivery;
+      if (failed.id !== oldest.id) failed = { id: oldest.id, count: 0, early: 0, earlyAt: -Infinity };
+      const deliveries =
+        'deliver' in options ? [await options.deliver(oldest, failed.count)] : await options.deliverSome(items);
+      const idsOf = (wanted: Delivery) => items.filter((_, index) => deliveries[index] === wanted).map(({ id }) => id);
+      for (const id of idsOf('hold')) held.add(id);
+      await release(...idsOf('done'));
+      const halt = deliveries.find((delivery) => delivery === 'retry' || delivery === 'pause');
+      if (halt) return halt;
     }
   }
 
   async function send() {
     sending = true;
-    while (wanted && !stopped) {
+    while (wanted && !stopped && !cancelRetry) {
       wanted = false;
-      cancelRetry?.();
       const delivery = await device.lock(prefix, drain).catch(() => 'retry');
-      if (delivery === 'retry' && !stopped) cancelRetry = device.after(backoff(++failed.count), wake);
+      if (delivery !== 'retry' || stopped) continue;
+      cancelRetry = device.after(backoff(++failed.count), sendNow);
+      if (wanted) cutWaitShort();
     }
     sending = false;
     options.onChange();
   }
 
+  /** Sends without waiting for the back-off, as when a person asks for it. */
+  function sendNow() {
+    cancelRetry?.();
+    cancelRetry = undefined;
+    wake();
+  }
+
+  /** Reconnecting ends the wait. Since a proxy that fails every edit looks like that too, it has a back-off of its own. */
+  function cutWaitShort() {
+    const now = device.now().getTime();
+    if (Math.abs(now - failed.earlyAt) < backoff(failed.early)) return;
+    Object.assign(failed, { early: failed.early + 1, earlyAt: now });
+    cancelRetry?.();
+    cancelRetry = undefined;
+  }
+
   function wake() {
     wanted = true;
-    if (sending) return;
+    if (cancelRetry) cutWaitShort();
+    if (sending || cancelRetry) return;
     void send();
     options.onChange();
   }
@@ -113,6 +144,7 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
     contents: () => contents,
     isSending: () => sending,
     wake,
+    sendNow,
     release,
 
     /** Reads the lane from disk, where another tab may have changed it. */
@@ -128,7 +160,7 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
         await keep(device, key, JSON.stringify(item));
         mirror.set(key, item);
         publish();
-        wake();
+        if (!cancelRetry) wake();
       }),
 
     /** Takes an unreadable value out of the lane. Its text stays on the device. */
@@ -136,7 +168,7 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
       turn(async () => {
         const text = await disk.get(key);
         if (text !== null) await keep(device, `aside/${key}`, text);
-        await drop(key);
+        await drop([key]);
       }),
 
     stop() {

@@ -32,6 +32,8 @@ declare module '#platform/database/tables' {
       userId: string | null;
       deviceId: string | null;
       fillId: string | null;
+      /** The class's version when the mark was last written. */
+      version: number | null;
     };
   }
 }

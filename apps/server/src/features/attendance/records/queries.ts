@@ -24,6 +24,10 @@ const rowsOfClass = (db: Scope, args: DateRange & { classId: string }, inLesson:
 
 const ofClass = prepared((db, args: DateRange & { classId: string }) => rowsOfClass(db, args).select(RECORD_COLUMNS));
 
+const writtenSince = prepared((db, args: DateRange & { classId: string; version: number }) =>
+  rowsOfClass(db, args).select(RECORD_COLUMNS).where('version', '>', args.version),
+);
+
 const ofChildren = prepared((db, args: DateRange & { childIds: string }) =>
   rowsIn(db, args)
     .select(RECORD_COLUMNS)
@@ -45,6 +49,14 @@ const heldElsewhere = prepared((db, args: DateRange & { classId: string }) =>
 /** The rows that a class holds, tombstones included. */
 export const loadClassRows = (db: Scope, classId: string, { from, to }: DateRange): Promise<RecordRow[]> =>
   ofClass(db, { classId, from, to });
+
+/** The rows of a class whose marks were written after a version. */
+export const loadRowsSince = (
+  db: Scope,
+  classId: string,
+  { from, to }: DateRange,
+  version: number,
+): Promise<RecordRow[]> => writtenSince(db, { classId, from, to, version });
 
 /** These children's rows, whichever class holds them. */
 export const loadChildRows = (db: Scope, childIds: string[], { from, to }: DateRange): Promise<RecordRow[]> =>

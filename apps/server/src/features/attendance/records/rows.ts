@@ -5,7 +5,7 @@ import { flag, type Tables } from '#platform/database/tables';
 
 export const WHOLE_DAY = '';
 
-export type RecordRow = Omit<Tables['attendanceRecords'], 'institutionId'>;
+export type RecordRow = Omit<Tables['attendanceRecords'], 'institutionId' | 'version'>;
 export type RecordKey = Pick<RecordRow, 'childId' | 'date' | 'slotId'>;
 
 export const KEY_COLUMNS = ['childId', 'date', 'slotId'] as const;

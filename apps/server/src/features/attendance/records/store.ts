@@ -25,19 +25,23 @@ import {
 
 const NUMBERS: string[] = ['inLesson', 'wentHome', 'stamp'];
 
-const upsert = prepared((db, args: { rows: string }) => {
+const upsert = prepared((db, args: { rows: string; version: number | null }) => {
   const cells = RECORD_COLUMNS.map((name, at) => cell(at, NUMBERS.includes(name) ? 'bigint' : 'text'));
   const values = Object.fromEntries(VALUE_COLUMNS.map((name) => [name, sql.ref(`excluded.${name}`)]));
+  const version = sql<number>`coalesce(excluded.version, "attendanceRecords".version)`;
   return db
-    .insertJsonRows('attendanceRecords', RECORD_COLUMNS, args.rows, cells)
-    .onConflict((conflict) => conflict.columns(KEY_COLUMNS).doUpdateSet(values));
+    .insertJsonRows('attendanceRecords', [...RECORD_COLUMNS, 'version'], args.rows, [
+      ...cells,
+      sql`cast(${args.version} as integer)`,
+    ])
+    .onConflict((conflict) => conflict.columns(KEY_COLUMNS).doUpdateSet({ ...values, version }));
 });
 
-/** Stores rows. One with neither a record nor a mark's tombstone is deleted. */
-export async function storeRows(db: WriteScope, rows: RecordRow[]) {
+/** Stores rows. One with neither a record nor a mark's tombstone is deleted. Give the class's version with new marks. */
+export async function storeRows(db: WriteScope, rows: RecordRow[], version: number | null = null) {
   const isEmpty = (row: RecordRow) => row.status === null && row.stamp === null;
   const kept = rows.filter((row) => !isEmpty(row)).map((row) => RECORD_COLUMNS.map((name) => row[name]));
-  if (kept.length > 0) await upsert(db, { rows: JSON.stringify(kept) });
+  if (kept.length > 0) await upsert(db, { rows: JSON.stringify(kept), version });
   for (const { childId, date, slotId } of rows.filter(isEmpty))
     await db
       .delete('attendanceRecords')

@@ -61,7 +61,7 @@ async function readDay(db: Scope, edit: DayEdit) {
   };
 }
 
-type DayState = Awaited<ReturnType<typeof readDay>>;
+type DayState = Awaited<ReturnType<typeof readDay>> & { versions: Record<string, number> };
 
 /** Stores marks with their records, and gives the present rows of the children concerned. */
 async function storeMarks(db: WriteScope, edit: DayEdit, state: DayState, marks: Mark[], today: LocalDate, now: Date) {
@@ -72,7 +72,7 @@ async function storeMarks(db: WriteScope, edit: DayEdit, state: DayState, marks:
     const [stored, enrolledIn] = [state.stored.get(mark.childId), state.enrolledIn.get(mark.childId)];
     return dayRow(key, { stored, enrolledIn, mark, request }, today) ?? [];
   });
-  await storeRows(db, rows);
+  await storeRows(db, rows, state.versions[edit.classId]);
   if (!edit.slotId) return [...byChild([...state.stored.values(), ...rows], WHOLE_DAY).values()];
 
   // A lesson's first mark makes the class's requests count in it, and clearing its last mark ends that.
@@ -133,7 +133,7 @@ const outcomeOf = (day: Day, { conflicts, refused }: DayOutcome): Outcome => ({
 export async function editDay(db: WriteScope, caller: Staff, edit: DayEdit, now: Date): Promise<Applied> {
   const { userId } = caller;
   const { today } = await requireClass(db, caller, edit.classId, now);
-  const state = await readLocked(db, () => readDay(db, edit));
+  const state = await readLocked(db, () => readDay(db, edit), 'marks');
   const { day, versions } = state;
   let rows = [...state.stored.values()];
 

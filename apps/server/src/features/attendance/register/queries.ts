@@ -1,5 +1,6 @@
 import { isEnrolled } from '@rollbook/core/attendance/records';
-import type { RegisterChild, Register } from '@rollbook/core/attendance/schema';
+import type { Register, RegisterChild } from '@rollbook/core/attendance/schema';
+import type { Weekdays } from '@rollbook/core/institution/schema';
 import { groupBy, unique } from '@rollbook/core/shared/collections';
 import { earliest, END_OF_TIME, type DateRange, type LocalDate } from '@rollbook/core/shared/dates';
 import type { ClassAccess } from '#features/classes/access';
@@ -70,7 +71,11 @@ async function loadRegisterChildren(
 }
 
 /** The version was read before the rest, so a copy never claims to be newer than it is. */
-export async function loadRegister(db: Scope, group: ClassAccess, { from, to }: DateRange): Promise<Register> {
+export async function loadRegister(
+  db: Scope,
+  group: Pick<ClassAccess, 'id' | 'version' | 'locationId' | keyof Weekdays>,
+  { from, to }: DateRange,
+): Promise<Register> {
   const classId = group.id;
   const requests = await loadRegisterRequests(db, classId, from);
   const rows = await loadClassRows(db, classId, { from, to });

@@ -25,7 +25,9 @@ import { saveTextFile } from '@/src/services/save-file';
 import { useToday } from '@/src/state/clock';
 import { useWorkspace, type LocatedClass } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
+import { syncTimeOf } from '../sync/engine/registers';
 import { useRegister } from '../sync/hooks';
+import { useEngine } from '../sync/store';
 import { SyncPill } from '../sync/SyncPill';
 import { createSharedScroll } from './shared-scroll';
 import { SheetGrid } from './SheetGrid';
@@ -92,7 +94,9 @@ export function MonthScreen({ group, date }: { group: LocatedClass; date: LocalD
     const title = `${group.name} · ${formats.date(month.from, 'month')}`;
     const place = `${institution.name} · ${group.location.name}`;
     // Offline, the page must not look newer than the copy that it was made from.
-    const asOf = register ? dateIn(group.location.timeZone, new Date(register.syncedAt)) : today;
+    const source = useEngine.getState().snapshot?.sourceFor(group.id, month);
+    const syncedAt = source && syncTimeOf(source);
+    const asOf = syncedAt ? dateIn(group.location.timeZone, new Date(syncedAt)) : today;
     return printHtml({ html: sheetHtml(printed, { title, place, asOf }, formats), name, landscape: true });
   }
 

@@ -10,6 +10,8 @@ const draftSchema = z.object({
   slotId: id.nullable(),
   /** Absent was tapped and no reason has been chosen. */
   absent: z.boolean().optional(),
+  /** The mark's stamp when Absent was tapped, so that a colleague's mark made since then is not overwritten unseen. */
+  base: z.number().nullable().optional(),
   /** The reasons stay up while the chosen one is on its way to the disk. */
   showsReasons: z.boolean().optional(),
   note: z.string().optional(),

@@ -40,7 +40,9 @@ export function actOn(store: RegisterStore, childId: string) {
   /** Stores a value and leaves the row as `after`. If storing fails, what was typed comes back. */
   function write(value: MarkValue, after: Draft | undefined) {
     setDraft(key, after);
-    const marks = [{ childId, ...value, base: mark?.stamp ?? null, seenRequestId: request?.id ?? null }];
+    const hesitated = value.status === 'absent' && draft?.absent && draft.base !== undefined;
+    const base = (hesitated ? draft.base : mark?.stamp) ?? null;
+    const marks = [{ childId, ...value, base, seenRequestId: request?.id ?? null }];
     const tapped = { key, status: value.status };
     store.setState({ tapped });
     void submit({ kind: 'mark', ...day, marks }).then((editId) => {
@@ -76,7 +78,7 @@ export function actOn(store: RegisterStore, childId: string) {
     present: () => write({ status: 'present', reason: null, note: noteFor('present') }, undefined),
     absent() {
       feelTap();
-      open({ ...day, ...draft, absent: standing?.status !== 'absent', showsReasons: true });
+      open({ ...day, ...draft, absent: standing?.status !== 'absent', base: mark?.stamp ?? null, showsReasons: true });
     },
     choose: (reason: Reason) => write({ status: 'absent', reason, note: noteFor('absent') }, settled),
     type: (note: string) => setDraft(key, { ...day, ...draft, note, noteUnsent: true }),

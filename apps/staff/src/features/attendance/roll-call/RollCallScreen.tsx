@@ -107,7 +107,7 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
 
   const header = (
     <Column gap="sm">
-      <NotCounted classes={missing} />
+      {arriving ? <Spinner /> : <NotCounted classes={missing} />}
       {stale && <Callout text={shared('stale')} />}
       {unsaved && <Callout tone="bad" text={t('ticksNotKept')} />}
       {syncedAt && (
@@ -151,6 +151,7 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
         <Spinner />
       ) : (
         <FlatList
+          testID={`roll-call-of-${rows.length}`}
           data={lines}
           extraData={ticks}
           initialNumToRender={20}

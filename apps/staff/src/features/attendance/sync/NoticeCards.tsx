@@ -7,9 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useFaultText, useT } from '@/src/locales/language';
 import { colors, space, tones, type Tone } from '@/src/theme/tokens';
-import type { EditDraft, Entry } from './engine/entry';
+import type { EditDraft } from './engine/entry';
 import type { ConflictNotice, NotSaved } from './engine/notices';
 import { draftOfMine, draftOfUnsaved } from './engine/remedies';
+import type { Entry } from './engine/stored';
 import { submitEdit } from './hooks';
 import { useEngine } from './store';
 import { dotted, useWording } from './useWording';
@@ -69,6 +70,20 @@ export function ConflictCard({ notice }: { notice: ConflictNotice }) {
   const word = useT('attendanceWords');
   const wording = useWording();
   const { id, entry, conflict } = notice;
+  if (conflict.kind === 'unknown') {
+    return (
+      <NoticeCard
+        id={id}
+        tone="waiting"
+        headline={t('unknown')}
+        entry={entry}
+        childId={conflict.childId}
+        remedy={{ label: '', draft: undefined }}
+      >
+        <Text>{t('yours', { value: wording.what(entry, conflict.childId) })}</Text>
+      </NoticeCard>
+    );
+  }
   const say = (value: typeof conflict.mine) => (typeof value === 'string' ? word(value) : wording.value(value));
   return (
     <NoticeCard

@@ -21,10 +21,7 @@ const OFFLINE = new ApiError(0, { code: 'offline' });
 /** Keeps these classes fetched and current for these days. */
 export function useWatch(classIds: readonly string[], { from, to }: DateRange) {
   const engine = useEngine((state) => state.engine);
-  useEffect(() => {
-    const watchers = classIds.map((classId) => engine?.watch(classId, { from, to }));
-    return () => watchers.forEach((unwatch) => unwatch?.());
-  }, [engine, classIds, from, to]);
+  useEffect(() => engine?.watch(classIds, { from, to }), [engine, classIds, from, to]);
 }
 
 /** Those of the classes that the device holds, or has fetched, for these days. */
@@ -39,8 +36,11 @@ export function useViews(classIds: readonly string[], range: DateRange): Loadabl
     useShallow(({ snapshot }) => {
       const missing = ids.flatMap((classId) => snapshot?.sourceFor(classId, range) ?? []).filter((each) => !each.copy);
       const failure = missing.find((source) => source.error !== undefined)?.error;
-      const fetching = missing.some((source) => source.fetching);
-      return { error: failure ?? (fetching && !online ? OFFLINE : undefined), isFetching: fetching };
+      const fetching = missing.some((source) => source.error === undefined || source.fetching);
+      return {
+        error: failure ?? (fetching && !online && !snapshot?.isLoading ? OFFLINE : undefined),
+        isFetching: fetching,
+      };
     }),
   );
 
@@ -94,8 +94,19 @@ export function useSyncState() {
     [unsent],
   );
   const lastSyncAt = useEngine(({ snapshot }) => snapshot?.lastSyncAt ?? null);
+  const isBehind = useEngine(({ snapshot }) => snapshot?.isBehind ?? true);
+  const mustUpdate = useEngine(({ snapshot }) => snapshot?.mustUpdate ?? false);
   const pendingCount = pendingRows + posts.pending;
-  return { online: useOnline(), pendingCount, posts, lastSyncAt, conflicts: useConflicts(), notSaved: useNotSaved() };
+  return {
+    online: useOnline(),
+    pendingCount,
+    posts,
+    lastSyncAt,
+    isBehind,
+    mustUpdate,
+    conflicts: useConflicts(),
+    notSaved: useNotSaved(),
+  };
 }
 
 /** The children whose presence on that day is the subject of a notice that the teacher has not yet answered. */

@@ -1,18 +1,21 @@
 import type { Workspace } from '@rollbook/core/accounts/schema';
-import { attendanceApi } from '@rollbook/core/attendance/api';
+import { syncApi } from '@rollbook/core/attendance/sync/api';
 import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
 import { device } from '@/src/services/queue/this-device';
+import { hearServerTime } from '@/src/state/clock';
 import { useSession } from '@/src/state/session';
 import { createEngine } from './engine/engine';
 import type { Transport } from './engine/transport';
 import { announceChange, setEngine, useEngine } from './store';
 
 const transport: Transport = {
-  sendEdit: (body) => request(attendanceApi.edit, { body }),
-  readRegister: (classId, { from, to }) =>
-    request(attendanceApi.register, { params: { classId }, query: { from, to } }),
+  async sync(body) {
+    const reply = await request(syncApi.sync, { body });
+    hearServerTime(reply.serverTime);
+    return reply;
+  },
 };
 
 const classesOf = ({ classes, locations }: Workspace) =>

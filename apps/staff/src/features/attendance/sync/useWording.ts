@@ -3,7 +3,7 @@ import type { MarkValue } from '@rollbook/core/attendance/schema';
 import { unique } from '@rollbook/core/shared/collections';
 import { useFormats, useT } from '@/src/locales/language';
 import { useLocation, useWorkspace } from '@/src/state/workspace';
-import type { Entry } from './engine/entry';
+import type { Entry } from './engine/stored';
 
 const MOST_NAMES = 3;
 

@@ -1,9 +1,9 @@
-import { UNFINISHED_DAYS, unfinishedDays } from '@rollbook/core/attendance/month-sheet/sheet';
+import { unfinishedDays } from '@rollbook/core/attendance/month-sheet/sheet';
 import { isOpen } from '@rollbook/core/attendance/records';
 import { dayList, tallyOf } from '@rollbook/core/attendance/register/day-list';
 import type { Register } from '@rollbook/core/attendance/schema';
 import type { Class } from '@rollbook/core/classes/schema';
-import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
+import type { LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
 import { memo, useMemo } from 'react';
 import { Column } from '@/components/layout/Flex';
@@ -11,7 +11,6 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useFormats, useT } from '@/src/locales/language';
-import { useViews } from '../sync/hooks';
 import { ShortList } from './ShortList';
 
 interface LineProps {
@@ -79,25 +78,15 @@ export function UnfinishedRegisters({ classes, registers, today }: Props) {
   const t = useT('today');
   const shared = useT('tally');
   const formats = useFormats();
-  // With many classes the device keeps fewer days than this list covers, and the rest are fetched.
-  const from = addDays(today, -UNFINISHED_DAYS);
-  const short = [...registers.values()].filter((register) => register.from > from);
-  const older = useViews(
-    short.map(({ classId }) => classId),
-    { from, to: addDays(today, -1) },
-  ).data;
   const unfinished = useMemo(
     () =>
       classes
         .flatMap((group) => {
           const register = registers.get(group.id);
-          if (!register) return [];
-          const fetched = older?.find(({ classId }) => classId === group.id);
-          const earlier = fetched ? unfinishedOf(fetched, today).filter(({ date }) => date < register.from) : [];
-          return [...earlier, ...unfinishedOf(register, today)].map((day) => ({ group, ...day }));
+          return register ? unfinishedOf(register, today).map((day) => ({ group, ...day })) : [];
         })
         .sort((a, b) => b.date.localeCompare(a.date)),
-    [classes, registers, older, today],
+    [classes, registers, today],
   );
   if (unfinished.length === 0) return null;
   return (

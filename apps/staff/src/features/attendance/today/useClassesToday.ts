@@ -1,12 +1,27 @@
+import type { RegisterChild } from '@rollbook/core/attendance/schema';
 import { locationDay } from '@rollbook/core/attendance/today/location-day';
 import { sortedByName } from '@rollbook/core/children/names';
 import type { Class } from '@rollbook/core/classes/schema';
 import { dateIn } from '@rollbook/core/shared/dates';
+import type { Formats } from '@rollbook/core/shared/format';
 import { useMemo } from 'react';
 import { useFormats } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useOnline } from '@/src/state/connection';
+import { syncTimeOf } from '../sync/engine/registers';
+import type { RegisterView } from '../sync/engine/view';
 import { useRegisters } from '../sync/hooks';
+import { useEngine } from '../sync/store';
+
+/** Sorting is slow, and a register's children keep their identity until they change. */
+const sortedChildren = new WeakMap<RegisterChild[], { formats: Formats; sorted: RegisterChild[] }>();
+
+function inNameOrder(register: RegisterView, formats: Formats): RegisterView {
+  const known = sortedChildren.get(register.children);
+  const sorted = known?.formats === formats ? known.sorted : sortedByName(register.children, formats);
+  sortedChildren.set(register.children, { formats, sorted });
+  return { ...register, children: sorted };
+}
 
 /** Today's state of some classes of one location, from this device's copies. Rows come by class, then by name. */
 export function useClassesToday(classes: Class[], timeZone: string) {
@@ -15,26 +30,26 @@ export function useClassesToday(classes: Class[], timeZone: string) {
   const classIds = useMemo(() => classes.map((each) => each.id), [classes]);
   const query = useRegisters(classIds, today);
   const { data } = query;
-
   const state = useMemo(() => {
     const registers = new Map(data?.map((register) => [register.classId, register]));
-    const ordered = classes.flatMap((each) => {
-      const register = registers.get(each.id);
-      return register ? [{ ...register, children: sortedByName(register.children, formats) }] : [];
-    });
-    // The oldest copy says how far the whole can be trusted.
-    const syncedAt = ordered.map((register) => register.syncedAt).sort()[0];
     return {
       registers,
-      syncedAt,
-      stale: syncedAt !== undefined && dateIn(timeZone, new Date(syncedAt)) < today,
-      rows: locationDay(ordered, today),
+      rows: locationDay(
+        (data ?? []).map((register) => inNameOrder(register, formats)),
+        today,
+      ),
       missing: classes.filter((each) => !registers.has(each.id)),
     };
-  }, [data, classes, formats, today, timeZone]);
-
+  }, [data, classes, formats, today]);
+  // The oldest copy says how far the whole can be trusted.
+  const syncedAt = useEngine(({ snapshot }) => {
+    const sources = classIds.flatMap((classId) => snapshot?.sourceFor(classId, { from: today, to: today }) ?? []);
+    return sources.flatMap((source) => syncTimeOf(source) ?? []).sort()[0];
+  });
+  const stale = syncedAt !== undefined && dateIn(timeZone, new Date(syncedAt)) < today;
+  const isLoading = useEngine(({ snapshot }) => snapshot?.isLoading ?? true);
   const online = useOnline();
-  /** The missing classes may yet arrive. */
-  const arriving = query.isFetching && online;
-  return { ...state, today, query, arriving };
+  /** The missing classes may yet arrive, from the disk or from the server. */
+  const arriving = state.missing.length > 0 && (isLoading || (query.isFetching && online));
+  return { ...state, today, syncedAt, stale, query, arriving };
 }

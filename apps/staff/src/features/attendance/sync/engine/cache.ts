@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { keysUnder, parseStored, type Device } from '@/src/services/queue/device';
-import { copySchema, type Copy } from './copy';
+import { copySchema, type Copy } from './stored';
 
 /** The copies on disk, one key a class. Tabs share them, so each change happens under a lock. */
 export function createCache(device: Device, userId: string) {

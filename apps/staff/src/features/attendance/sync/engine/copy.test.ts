@@ -1,62 +1,96 @@
-import { addDays } from '@rollbook/core/shared/dates';
+import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
+import { addDays, eachDay, weekdayOf } from '@rollbook/core/shared/dates';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { allowanceOf, pack, withStored } from './copy';
+import { expect, it } from 'vitest';
+import { allowanceOf, DAYS_KEPT, pack, withChanges } from './copy';
+import { copySchema, syncReplySchema } from './stored';
 
 const TODAY = '2027-03-15';
-const seeded = { seed: 1, numRuns: 8 };
-const id = () => crypto.randomUUID();
+const DAYS = eachDay({ from: addDays(TODAY, -DAYS_KEPT), to: TODAY }).filter((date) => weekdayOf(date) <= 5);
+const uuid = () => crypto.randomUUID();
 
-function copyOf(childCount, days, marksADay = 1): any {
-  const contact = { id: id(), name: 'Alexandra Papadopoulou', email: 'alexandra@example.com', phone: '+306912345678' };
-  const children = Array.from({ length: childCount }, () => ({
-    id: id(),
-    firstName: 'Konstantinos',
-    lastName: 'Papadopoulos',
+function classOf(size, firstName = 'Jiří') {
+  const [classId, userId, deviceId] = [uuid(), uuid(), uuid()];
+  const children = Array.from({ length: size }, () => ({
+    id: uuid(),
+    firstName,
+    lastName: 'Dvořák',
     birthDate: '2022-05-04',
     spans: [{ from: '2026-09-01', to: null }],
-    contacts: [contact, contact],
+    lastDay: null,
+    contacts: [{ id: uuid(), name: 'Šárka Dvořáková', email: 'sarka@example.com', phone: '+420601555000' }],
   }));
-  const mark = { status: 'present', reason: null, note: null, wentHome: false, stamp: 1804060803955, slotId: null };
-  const ids = { classId: id(), userId: id(), deviceId: id(), fillId: id() };
-  const marks = Array.from({ length: (days + 1) * marksADay }, (_, index) =>
-    children.map((child) => ({ ...mark, ...ids, childId: child.id, date: addDays(TODAY, -(index % (days + 1))) })),
-  ).flat();
-  const register = { version: 1, from: addDays(TODAY, -days), to: TODAY, children, marks, requests: [] };
-  return { format: 1, isComplete: true, syncedAt: '2027-03-15T08:00:00.000Z', register };
+  const marks = DAYS.flatMap((date) => {
+    const fillId = uuid();
+    const stamp = Date.parse(date);
+    return children.map(({ id }) => ({
+      childId: id,
+      classId,
+      date,
+      slotId: null,
+      status: 'present',
+      reason: null,
+      note: null,
+      wentHome: true,
+      stamp,
+      userId,
+      deviceId,
+      fillId,
+    }));
+  });
+  const calendar = { openWeekdays: [1, 2, 3, 4, 5], earlierWeekdays: [], closures: [], slots: [] };
+  const register = {
+    classId,
+    version: 7,
+    from: DAYS[0],
+    to: TODAY,
+    children,
+    marks,
+    keptDays: [],
+    requests: [],
+    ...calendar,
+  };
+  return copySchema.parse({ format: 2, register, syncedAt: `${TODAY}T07:00:00.000Z` });
 }
 
-test('every class of a manager of up to 60 fits the storage budget, with all of today', () => {
-  const sizes = fc.array(fc.integer({ min: 0, max: 35 }), { minLength: 1, maxLength: 60, size: 'max' });
+const reread = (text) => copySchema.parse(JSON.parse(text));
+
+it('keeps two weeks of 150 classes within the budget, in characters that WebKit counts once', () => {
+  const copy = classOf(24);
+  const text = pack(copy, allowanceOf(24, Array(150).fill({ childCount: 24 })), TODAY);
+  expect(text).toMatch(/^[ -~]+$/);
+  expect(reread(text)).toEqual(copy);
+});
+
+it('drops the oldest days until a copy fits, but never today', () => {
+  const copy = classOf(24);
   fc.assert(
-    fc.property(sizes, (counts) => {
-      const classes = counts.map((childCount) => ({ childCount }));
-      let total = 0;
-      for (const { childCount } of classes) {
-        const { size, days } = allowanceOf(childCount, classes);
-        const text = pack(copyOf(childCount, days), size, TODAY);
-        expect(JSON.parse(text).register.marks.filter((mark) => mark.date === TODAY)).toHaveLength(childCount);
-        total += text.length;
-      }
-      expect(total).toBeLessThan(2_500_000);
+    fc.property(fc.integer({ min: 1000, max: 30_000 }), (size) => {
+      const text = pack(copy, size, TODAY);
+      const { from, marks } = reread(text).register;
+      expect(text.length <= size || from === TODAY).toBe(true);
+      expect(marks).toEqual(copy.register.marks.filter((mark) => mark.date >= from));
     }),
-    seeded,
+    { seed: 1, numRuns: 30 },
   );
 });
 
-test('a class with many lessons gives up isComplete days, oldest first', () => {
-  const { size, days } = allowanceOf(30, [{ childCount: 30 }]);
-  const text = pack(copyOf(30, days, 8), size, TODAY);
-  const { from, marks } = JSON.parse(text).register;
-  expect(text.length).toBeLessThanOrEqual(size);
-  expect(from > addDays(TODAY, -days) && from < TODAY).toBe(true);
-  expect(marks.filter((mark) => mark.date <= from)).toHaveLength(240);
+it("reads a later release's fields, reasons and kinds as the nearest that it knows", () => {
+  const { register } = classOf(1);
+  const marks = packMarks([{ ...register.marks[0], status: 'absent', reason: 'dentist' as never }]);
+  const reply = syncReplySchema.parse({
+    weather: 'fine',
+    results: [{ id: 'edit', conflicts: [{ kind: 'asleep', childId: 'zoe' }], refused: [] }],
+    changes: [{ kind: 'full', register: { ...register, marks, meals: [] } }, { kind: 'patch' }],
+  });
+  expect(reply.results[0].conflicts).toEqual([{ kind: 'unknown', childId: 'zoe' }]);
+  expect(reply.changes).toMatchObject([{ register: { marks: [{ reason: 'other' }] } }, null]);
 });
 
-test("another tab's later copy that has a gap takes no mark away", () => {
-  const mine = copyOf(2, 0);
-  const [kept, replaced] = mine.register.marks;
-  const later = { ...replaced, status: null, stamp: replaced.stamp + 1 };
-  const stored = { ...mine, isComplete: false, register: { ...mine.register, version: 3, marks: [later] } };
-  expect(withStored(mine, stored)).toMatchObject({ isComplete: false, register: { version: 3, marks: [later, kept] } });
+it('never lets a late answer replace a newer register', () => {
+  const { register } = classOf(1);
+  const asked = { classId: register.classId, from: DAYS[0], version: 5 };
+  expect(withChanges(register, asked, { kind: 'full', register: { ...register, version: 6 } })).toBe(register);
+  expect(withChanges(register, asked, { kind: 'marks', version: 6, marks: [] })).toBe(register);
+  expect(withChanges(register, { ...asked, version: 8 }, { kind: 'marks', version: 9, marks: [] })).toBeUndefined();
 });

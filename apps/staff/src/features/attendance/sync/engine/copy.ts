@@ -1,85 +1,71 @@
-import type { EditReply } from '@rollbook/core/attendance/edit-schema';
-import { registerSchema } from '@rollbook/core/attendance/schema';
-import { addDays, isWithin, type LocalDate } from '@rollbook/core/shared/dates';
-import { instant } from '@rollbook/core/shared/fields';
-import * as z from 'zod';
-import { idOf, markKey, upsert, upsertMarks } from './view';
-
-/** The last that the device heard of a class. */
-const copyFields = z.object({
-  format: z.literal(1),
-  register: registerSchema,
-  /** False when the copy holds the reply of its `version` but misses somebody's change before it. */
-  isComplete: z.boolean(),
-  syncedAt: instant,
-});
-/** Release 0.1.0 stored `isComplete` as `whole`. */
-export const copySchema = z.preprocess(
-  (stored: { whole?: boolean }) => ({ isComplete: stored.whole, ...stored }),
-  copyFields,
-);
-export type Copy = z.output<typeof copySchema>;
+import type { Register } from '@rollbook/core/attendance/schema';
+import type { Wanted } from '@rollbook/core/attendance/sync/api';
+import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
+import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
+import type { Copy, ReadChanges } from './stored';
+import { idOf, upsert, upsertMarks } from './view';
 
 /** In characters. Browsers allow about 5 million for everything, and Android 6 MB with 2 MB for one value. */
-const BUDGET = { all: 2_400_000, perClass: 400_000, value: 900_000 };
-const TYPICAL = { child: 700, mark: 350 };
-const MOST_DAYS = 14;
+const BUDGET = { all: 3_600_000, value: 900_000 };
 
-/** A class's share of the budget, and how many past days it is likely to hold. */
+/** How many days before today a device keeps. */
+export const DAYS_KEPT = 14;
+
+/** A class's share of the budget. */
 export function allowanceOf(childCount: number, classes: readonly { childCount: number }[]) {
   const weight = (count: number) => count + 2;
   const total = classes.reduce((sum, each) => sum + weight(each.childCount), 0);
-  const size = Math.min(BUDGET.perClass, (BUDGET.all * weight(childCount)) / total);
-  const days = Math.floor((size / weight(childCount) - TYPICAL.child) / TYPICAL.mark) - 1;
-  return { size, days: Math.max(0, Math.min(MOST_DAYS, days)) };
+  return Math.min(BUDGET.value, (BUDGET.all * weight(childCount)) / total);
 }
+
+/** WebKit counts two bytes for every character of a value once one of them is beyond Latin-1, so those are escaped. */
+const asciiJson = (value: unknown) =>
+  JSON.stringify(value).replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+/** The register without its days before `from`. */
+export const startingAt = (register: Register, from: LocalDate): Register =>
+  from > register.from ? { ...register, from, marks: register.marks.filter((mark) => mark.date >= from) } : register;
 
 /** The copy as text, without as many of its oldest days as it takes to fit. Today always stays. */
 export function pack(copy: Copy, size: number, today: LocalDate): string | undefined {
-  let { from, marks } = copy.register;
-  let text = JSON.stringify(copy);
-  while (text.length > size && from < today) {
-    const room = (marks.length * size) / text.length;
-    do {
-      from = addDays(from, 1);
-      marks = marks.filter((mark) => mark.date >= from);
-    } while (marks.length > room && from < today);
-    text = JSON.stringify({ ...copy, register: { ...copy.register, from, marks } });
+  for (let { register } = copy; ; register = startingAt(register, addDays(register.from, 1))) {
+    const text = asciiJson({ ...copy, register: { ...register, marks: packMarks(register.marks) } });
+    if (text.length <= size || register.from >= today) return text.length > BUDGET.value ? undefined : text;
   }
-  return text.length > BUDGET.value ? undefined : text;
 }
 
-/** The copy with what a reply says of its class. Every reply raises the version by one, so a gap is somebody else's. */
-export function withReply(copy: Copy, reply: EditReply, ownClass: boolean, now: Date): Copy {
-  const { register } = copy;
-  const version = reply.versions[register.classId] ?? 0;
-  if (version <= register.version) return copy;
-  const listed = new Set(register.children.map(idOf));
-  const marks = reply.marks.filter(
-    (mark) => listed.has(mark.childId) && isWithin(mark.date, { ...register, to: null }),
-  );
-  const requests = reply.requests.filter((request) => listed.has(request.childId));
-  const isComplete = copy.isComplete && ownClass && version === register.version + 1;
+/**
+ * The register with the answer to `asked` worked in, or undefined where the answer does not fit the register held.
+ * Answers may arrive in any order, and one that is older than the register changes nothing.
+ */
+export function withChanges(held: Register | undefined, asked: Wanted, changes: ReadChanges): Register | undefined {
+  const isAsAsked = held?.version === asked.version;
+  if (changes.kind === 'full') {
+    // The version of a server that was put back may be lower than the one that the device asked with.
+    return !held || isAsAsked || changes.register.version >= held.version ? changes.register : held;
+  }
+  if (!held || held.version < (asked.version ?? Infinity)) return undefined;
+  if (changes.kind === 'marks') {
+    if (changes.version <= held.version) return held;
+    const { from } = held;
+    // A copy that has grown backwards since it asked would miss the changes to its new days.
+    const covered = startingAt(held, asked.from);
+    return {
+      ...covered,
+      version: changes.version,
+      marks: upsertMarks(
+        covered.marks,
+        changes.marks.filter((mark) => mark.date >= from),
+      ),
+    };
+  }
+  if (changes.kind !== 'earlier' || changes.register.version < held.version) return held;
+  const { register } = changes;
+  if (held.from > (asked.heldFrom ?? asked.from)) return undefined;
+  const kept = startingAt(held, register.from);
   return {
-    ...copy,
-    isComplete,
-    syncedAt: isComplete ? now.toISOString() : copy.syncedAt,
-    register: {
-      ...register,
-      version,
-      marks: upsertMarks(register.marks, marks),
-      requests: upsert(register.requests, requests, idOf),
-    },
+    ...register,
+    children: upsert(held.children, register.children, idOf),
+    marks: upsertMarks(kept.marks, register.marks),
   };
-}
-
-/** This tab's copy with the one that another tab stored. A copy that is not complete may lack marks that this one has. */
-export function withStored(mine: Copy | undefined, stored: Copy): Copy {
-  if (!mine) return stored;
-  const lead = stored.register.version - mine.register.version;
-  if (lead < 0 || (lead === 0 && !stored.isComplete)) return mine;
-  if (stored.isComplete) return stored;
-  const stamps = new Map(stored.register.marks.map((mark) => [markKey(mark), mark.stamp]));
-  const later = mine.register.marks.filter((mark) => mark.stamp > (stamps.get(markKey(mark)) ?? -1));
-  return { ...stored, register: { ...stored.register, marks: upsertMarks(stored.register.marks, later) } };
 }

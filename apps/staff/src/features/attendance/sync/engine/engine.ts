@@ -1,16 +1,20 @@
 import { editSchema, type Edit } from '@rollbook/core/attendance/edit-schema';
+import type { Register } from '@rollbook/core/attendance/schema';
+import type { Wanted } from '@rollbook/core/attendance/sync/api';
 import { unique } from '@rollbook/core/shared/collections';
-import type { DateRange } from '@rollbook/core/shared/dates';
+import { latest, type DateRange } from '@rollbook/core/shared/dates';
 import { parseInput } from '@rollbook/core/shared/fields';
 import pLimit from 'p-limit';
+import { ApiError } from '@/src/services/api-error';
 import { keep, type Device } from '@/src/services/queue/device';
 import { syncFaults } from '@/src/services/queue/faults';
 import { createLane, type Delivery } from '@/src/services/queue/lane';
-import type { Copy } from './copy';
-import { entryFor, entrySchema, keysOf, type EditDraft, type Entry } from './entry';
-import { createNotices, type NotSaved, type Outcome } from './notices';
+import { entryFor, keysOf, type EditDraft } from './entry';
+import { createNoticeFilter, isReplacedBy, isSettledIn } from './notice-rules';
+import { createNotices, type NotSaved } from './notices';
 import { createRegisters } from './registers';
-import { answerTo, type Transport } from './transport';
+import { entrySchema, type Copy, type Entry, type SyncReply } from './stored';
+import { createBatcher, exchange, type Transport } from './transport';
 import { replay, shareParts, type RegisterView } from './view';
 
 interface Options {
@@ -41,11 +45,34 @@ const startsWith = <Item>(items: readonly Item[], first: readonly Item[]) =>
 export function createEngine({ device, transport, userId, onChange }: Options) {
   const deviceId = identify(device);
   const submissions = pLimit(1);
-  const views = new Map<string, { copy: Copy; entries: Entry[]; view: RegisterView }>();
+  const views = new Map<string, { register: Register; entries: Entry[]; view: RegisterView }>();
+  const shownNotices = createNoticeFilter();
+  const batcher = createBatcher();
   let awaitsReply = false;
+  let mustUpdate = false;
   let stopped = false;
 
-  const registers = createRegisters({ device, transport, userId, awaitsReply: () => awaitsReply, onChange });
+  async function call(edits: Edit[], wanted: Wanted[]) {
+    try {
+      const reply = await exchange(transport, edits, wanted);
+      mustUpdate = reply.changes.includes(null);
+      return reply;
+    } catch (error) {
+      mustUpdate ||= (error as Partial<ApiError>).code === 'updateApp';
+      throw error;
+    }
+  }
+
+  const registers = createRegisters({
+    device,
+    userId,
+    read: (wanted) => call([], wanted),
+    awaitsReply: () => awaitsReply,
+    onChange() {
+      dismissSettled();
+      onChange();
+    },
+  });
   const notices = createNotices({ device, userId, onSettled: (id): Promise<void> => lane.release(id), onChange });
   const lane = createLane({
     device,
@@ -53,33 +80,65 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     name: 'attendance',
     schema: entrySchema,
     onChange,
-    async deliver(entry) {
+    deliverSome(entries) {
       awaitsReply = true;
-      return deliver(entry).finally(() => {
+      return deliver(batcher.take(entries)).finally(() => {
         awaitsReply = false;
         registers.checkSoon();
       });
     },
     async onDeliveredElsewhere(entries) {
       await notices.load();
-      for (const classId of unique(entries.flatMap((entry) => entry.classId ?? []))) await registers.reload(classId);
+      const classIds = unique(entries.flatMap((entry) => entry.classId ?? []));
+      await registers.reload(classIds);
+      // That tab may have found no room for its copies.
+      for (const classId of classIds) registers.hint(classId, Infinity);
     },
   });
 
-  /** Stores what the reply says before the edit goes, so that a kill at any point only repeats the edit. */
-  async function deliver(entry: Entry): Promise<Delivery> {
+  /** Stores the changes and the notices before the edits go, so that a kill at any point only repeats edits. */
+  async function deliver(entries: Entry[]): Promise<Delivery[]> {
     await notices.flush();
-    // A kill came between storing its notice and deleting it. Sent again, it might get a different answer.
+    const edits = entries.map(({ edit }) => edit);
+    let reply: SyncReply;
+    try {
+      reply = await registers.sendWith(new Set(entries.map(({ classId }) => classId)), (wanted) => call(edits, wanted));
+    } catch (error) {
+      const { status } = error as Partial<ApiError>;
+      if (status === 413 && batcher.shrink(entries)) return [];
+      return [status === 401 ? 'pause' : 'retry'];
+    }
+    const deliveries: Delivery[] = [];
+    for (const [index, entry] of entries.entries()) {
+      const result = reply.results[index];
+      if (stopped || !result) return [...deliveries, 'pause'];
+      deliveries.push(await takeResult(entry, result));
+    }
+    return deliveries;
+  }
+
+  async function takeResult(
+    entry: Entry,
+    { conflicts, refusal, ...result }: SyncReply['results'][number],
+  ): Promise<Delivery> {
+    await dismiss(notices.contents().conflicts.filter((notice) => isReplacedBy(notice, entry)));
+    // A kill came between storing its notice and deleting it, and the teacher may have answered part of the notice since.
     if (notices.isStored(entry.id)) return 'done';
-    const answer = await answerTo(entry.edit, transport);
-    if ('again' in answer) return answer.again;
-    if ('reply' in answer) await registers.takeReply(answer.reply, entry.classId);
-    if (stopped) return 'pause';
-    const { conflicts, refused }: Pick<Outcome, 'conflicts' | 'refused'> =
-      'reply' in answer ? answer.reply : { conflicts: [], refused: [{ childId: null, code: answer.refusal }] };
+    const refused = refusal ? [{ childId: null, code: refusal }] : result.refused;
     if (conflicts.length + refused.length === 0) return 'done';
-    if ('refusal' in answer) registers.refresh((source) => source.classId === entry.classId);
     return (await notices.add({ format: 1, entry, conflicts, refused })) ? 'done' : 'hold';
+  }
+
+  async function dismiss(rows: { id: string }[]) {
+    if (rows.length > 0) await notices.dismiss(rows.map(({ id }) => id));
+  }
+
+  /** A notice goes once the colleague's mark has become what the teacher wanted. */
+  function dismissSettled() {
+    const settled = notices
+      .contents()
+      .conflicts.filter((notice) => registers.copies().some(({ register }) => isSettledIn(notice, register)));
+    dismiss(settled).catch(() => undefined);
   }
 
   /** Every day of the copy that covers `range`. It is the same object for as long as nothing in it changes. */
@@ -94,27 +153,27 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     const entries = queued.filter((entry) => entry.classId === classId || entry.edit.kind === 'decide');
     const last = views.get(key);
     // A tap replays only itself, however long the queue has grown.
-    const soFar = last?.copy === copy && startsWith(entries, last.entries) ? last : undefined;
+    const soFar = last?.register === copy.register && startsWith(entries, last.entries) ? last : undefined;
     if (soFar?.entries.length === entries.length) return soFar.view;
-    const { register, syncedAt } = copy;
-    const to = range.to > register.to ? range.to : register.to;
-    const start = soFar?.view ?? { ...register, to, syncedAt, pending: new Set<string>() };
+    const { register } = copy;
+    const start = soFar?.view ?? { ...register, to: latest([range.to, register.to]), pending: new Set<string>() };
     const next = shareParts(last?.view, replay(start, entries.slice(soFar?.entries.length), userId));
-    views.set(key, { copy, entries, view: next });
+    views.set(key, { register, entries, view: next });
     return next;
   }
 
   /** All that screens may read, fixed at this moment. */
   function snapshot() {
-    const sourceFor = registers.snapshot();
+    const { sourceFor, ...state } = registers.snapshot();
     const queue = lane.contents();
     return {
+      ...state,
+      mustUpdate,
       queue,
       sourceFor,
       view: (classId: string, range: DateRange) => viewOf(sourceFor(classId, range)?.copy, queue.items, classId, range),
-      notices: notices.contents(),
+      notices: shownNotices(notices.contents(), queue.items),
       isSending: lane.isSending(),
-      lastSyncAt: registers.copies().reduce((last, { syncedAt }) => (syncedAt > last ? syncedAt : last), '') || null,
     };
   }
 
@@ -134,7 +193,7 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
       const unsaved = row.entry?.edit.kind === entry.edit.kind ? keysOf(row.entry, row.childId) : [];
       return unsaved.length > 0 && unsaved.every((key) => keys.has(key));
     });
-    if (replaced.length > 0) notices.dismiss(replaced.map((row) => row.id)).catch(() => undefined);
+    dismiss(replaced).catch(() => undefined);
   }
 
   async function submit(draft: EditDraft): Promise<string> {
@@ -164,17 +223,22 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     userId,
     snapshot,
     resume,
+    /** Tries again without waiting for any back-off. */
+    retry() {
+      lane.sendNow();
+      resume();
+    },
     setClasses: registers.setClasses,
     hint: registers.hint,
     submit: (draft: EditDraft) => submissions(() => submit(draft)),
     refetch: (classIds: string[]) => registers.refresh((source) => classIds.includes(source.classId)),
 
     /** Keeps a range fetched and current until the returned function is called. */
-    watch(classId: string, range: DateRange) {
-      const unwatch = registers.watch(classId, range);
+    watch(classIds: readonly string[], range: DateRange) {
+      const unwatch = registers.watch(classIds, range);
       return () => {
         unwatch();
-        views.delete(`${classId}/${range.from}/${range.to}`);
+        for (const classId of classIds) views.delete(`${classId}/${range.from}/${range.to}`);
       };
     },
 
@@ -183,7 +247,7 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
 
     /** Call it with each key that another tab writes or removes. */
     async storageChanged(key: string) {
-      if (key.startsWith(registers.prefix)) await registers.reload(key.slice(registers.prefix.length));
+      if (key.startsWith(registers.prefix)) await registers.reload([key.slice(registers.prefix.length)]);
       else if (key.startsWith(notices.prefix)) await notices.load();
       // That tab may close before it has sent its edit.
       else if (key.startsWith(lane.prefix)) await lane.load().then(lane.wake);

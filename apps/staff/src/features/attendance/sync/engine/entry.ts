@@ -1,25 +1,13 @@
-import { editSchema, type Edit, type EditInput } from '@rollbook/core/attendance/edit-schema';
+import * as z from 'zod';
+import type { Edit, EditInput } from '@rollbook/core/attendance/edit-schema';
 import { childrenNamedBy } from '@rollbook/core/attendance/edits';
 import type { Register } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import { id, instant, localDate } from '@rollbook/core/shared/fields';
-import * as z from 'zod';
+import type { Entry } from './stored';
 
 type Unsigned<Each> = Each extends unknown ? Omit<Each, 'id' | 'deviceId' | 'userId'> : never;
 export type EditDraft = Unsigned<EditInput>;
-
-/** A queued edit as it is stored. It names what it touches, since it may outlive the cache and the user's access. */
-export const entrySchema = z.object({
-  format: z.literal(1),
-  id,
-  at: instant,
-  edit: editSchema,
-  classId: id.nullable(),
-  days: z.object({ from: localDate, to: localDate }).nullable(),
-  children: z.array(z.object({ id, name: z.string() })),
-});
-export type Entry = z.output<typeof entrySchema>;
 
 export const pendingKey = (childId: string, date: LocalDate, slotId: string | null | undefined) =>
   `${childId}/${date}/${slotId ?? ''}`;
@@ -57,3 +45,5 @@ export function entryFor(edit: Edit, register: Register | undefined, at: Date): 
     days: request ? { from: request.from, to: request.to } : null,
   };
 }
+
+export { entrySchema } from './stored';

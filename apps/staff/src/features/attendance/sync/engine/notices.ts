@@ -1,23 +1,12 @@
 import * as z from 'zod';
-import { conflictSchema, type Conflict } from '@rollbook/core/attendance/edit-schema';
-import { id } from '@rollbook/core/shared/fields';
 import pLimit from 'p-limit';
 import { keep, keysUnder, parseStored, type Device } from '@/src/services/queue/device';
-import { entrySchema, type Entry } from './entry';
-
-/** What did not go as the teacher meant it in one edit. A null `childId` stands for the whole edit. */
-const outcomeSchema = z.object({
-  format: z.literal(1),
-  entry: entrySchema,
-  conflicts: z.array(conflictSchema),
-  refused: z.array(z.object({ childId: id.nullable(), code: z.string() })),
-});
-export type Outcome = z.output<typeof outcomeSchema>;
+import { outcomeSchema, type Entry, type KnownConflict, type Outcome } from './stored';
 
 export interface ConflictNotice {
   id: string;
   entry: Entry;
-  conflict: Conflict;
+  conflict: KnownConflict;
 }
 
 export interface NotSaved {

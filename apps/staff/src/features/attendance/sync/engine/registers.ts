@@ -1,10 +1,10 @@
-import type { EditReply } from '@rollbook/core/attendance/edit-schema';
-import { registerSchema } from '@rollbook/core/attendance/schema';
-import { addDays, dateIn, type DateRange } from '@rollbook/core/shared/dates';
+import type { Wanted } from '@rollbook/core/attendance/sync/api';
+import { addDays, dateIn, latest, type DateRange } from '@rollbook/core/shared/dates';
+import { ApiError } from '@/src/services/api-error';
 import { backoff, type Device } from '@/src/services/queue/device';
 import { createCache } from './cache';
-import { allowanceOf, pack, withReply, withStored, type Copy } from './copy';
-import { isForbidden, type Transport } from './transport';
+import { allowanceOf, DAYS_KEPT, pack, withChanges } from './copy';
+import type { Copy, ReadChanges, SyncReply } from './stored';
 import { shareParts } from './view';
 
 export interface VisibleClass {
@@ -20,113 +20,155 @@ export interface Source {
   range?: DateRange;
   copy?: Copy;
   error?: unknown;
-  /** It must be read again, whatever its version. */
+  /** When the server last confirmed the copy. */
+  checkedAt?: string;
+  /** The server must be asked about it, whatever its version. */
   due: boolean;
-  fetching: boolean;
-  /** The newest version that the server has announced since the last read began. */
+  /** The newest version that the server has announced since it was last asked. */
   heard: number;
-  /** The newest version taken in since the last read began. That read must not go below it. */
-  floor: number;
+  fetching: boolean;
 }
 
 interface Options {
   device: Device;
-  transport: Transport;
   userId: string;
-  /** An edit is on its way, whose reply may make a read needless. */
+  /** Makes one call, with no edits. */
+  read: (wanted: Wanted[]) => Promise<SyncReply>;
+  /** Edits are on their way, and their reply may make a read needless. */
   awaitsReply: () => boolean;
   onChange: () => void;
 }
 
-const PARALLEL_READS = 3;
-const GATHER_HINTS_MS = 150;
-const DAYS_AHEAD = 30;
+const SOURCES_PER_CHECK = 200;
+const FULL_COPIES_PER_CALL = 50;
+/** With more classes than this, today's lists are fetched before the earlier days, and hints are gathered for longer. */
+const FEW_CLASSES = 4;
+const GATHER_HINTS_MS = { few: 150, many: 1000 };
+/** A device that has lagged for this long says so. */
+const LAG_SHOWN_MS = 2500;
+/** A copy that has not changed is stored again after this long, for the sake of its time. */
+const RESTAMP_MS = 60 * 60_000;
 
-const newSource = (classId: string, range?: DateRange): Source =>
-  ({ classId, range, due: true, fetching: false, heard: 0, floor: 0 }) as const;
-
-const isBehind = ({ copy, heard }: Source) => !copy?.isComplete || copy.register.version < heard;
+const newSource = (classId: string, range?: DateRange): Source => ({
+  classId,
+  range,
+  due: true,
+  heard: 0,
+  fetching: false,
+});
+const rangeKey = (classId: string, { from, to }: DateRange) => `${classId}/${from}/${to}`;
+const isStale = ({ copy, due, heard }: Source) => due || heard > (copy?.register.version ?? 0);
 
 /** Keeps the server's copy of every class current, in memory and on disk. */
-export function createRegisters({ device, transport, userId, awaitsReply, onChange }: Options) {
+export function createRegisters({ device, userId, read, awaitsReply, onChange }: Options) {
   const cache = createCache(device, userId);
   const sources = new Map<string, Source>();
   const watched = new Set<{ classId: string; range: DateRange }>();
-  const timers = new Map<'hints' | 'retry', () => void>();
+  const timers = new Map<'hints' | 'retry' | 'lag', () => void>();
   let classes: VisibleClass[] = [];
   let failures = 0;
   let loading = 0;
+  let reading = false;
+  let lagging = false;
   let stopped = false;
 
-  const rangeKey = (classId: string, { from, to }: DateRange) => `${classId}/${from}/${to}`;
-  const sourcesOf = (classId: string) => [...sources.values()].filter((source) => source.classId === classId);
-  const isCurrent = (source: Source) => !stopped && sourcesOf(source.classId).includes(source);
+  const all = () => [...sources.values()];
+  const isCurrent = (source: Source) =>
+    !stopped && sources.get(source.range ? rangeKey(source.classId, source.range) : source.classId) === source;
+  const classOf = (classId: string) => classes.find((each) => each.id === classId);
+  const todayAt = (classId: string) => dateIn(classOf(classId)?.timeZone ?? 'UTC', device.now());
+  const firstKeptDay = (classId: string) => addDays(todayAt(classId), -DAYS_KEPT);
+  const lacksEarlierDays = ({ range, copy, classId }: Source) =>
+    !range && copy !== undefined && copy.register.from > firstKeptDay(classId);
 
-  function planFor(classId: string) {
-    const { childCount = 0, timeZone = 'UTC' } = classes.find((each) => each.id === classId) ?? {};
-    const today = dateIn(timeZone, device.now());
-    const { size, days } = allowanceOf(childCount, classes);
-    return { size, today, range: { from: addDays(today, -days), to: addDays(today, DAYS_AHEAD) } };
+  function later(timer: 'hints' | 'retry' | 'lag', ms: number, run: () => void) {
+    if (stopped || timers.has(timer)) return;
+    timers.set(
+      timer,
+      device.after(ms, () => {
+        timers.delete(timer);
+        run();
+      }),
+    );
+  }
+
+  function cancel(timer: 'retry' | 'lag') {
+    timers.get(timer)?.();
+    timers.delete(timer);
   }
 
   /** Nobody can mark a future day, so the recent copy answers for every day from its first. */
   function recentFor(classId: string, range: DateRange, among = sources) {
     const recent = among.get(classId);
-    return recent && range.from >= (recent.copy?.register ?? planFor(classId).range).from ? recent : undefined;
+    if (!recent) return undefined;
+    if (recent.copy && range.from >= recent.copy.register.from) return recent;
+    // Its earlier days are still to come.
+    return range.from >= firstKeptDay(classId) ? { ...recent, copy: undefined } : undefined;
+  }
+
+  function wantedOf({ classId, range, copy }: Source, withEarlierDays: boolean): Wanted {
+    const version = copy?.format === 2 ? copy.register.version : undefined;
+    if (range) return { classId, ...range, version };
+    const [first, heldFrom] = [firstKeptDay(classId), copy?.register.from ?? todayAt(classId)];
+    if (!withEarlierDays || heldFrom <= first) return { classId, from: latest([first, heldFrom]), version };
+    return { classId, from: first, heldFrom, version };
   }
 
   function take(source: Source, copy: Copy) {
     source.copy = { ...copy, register: shareParts(source.copy?.register, copy.register) };
-    source.floor = Math.max(source.floor, copy.register.version);
   }
 
-  /** Takes in what another tab has stored, then makes the change and stores it. */
-  function update(source: Source, change?: () => Copy | undefined) {
-    return cache.exclusively(async () => {
-      const stored = source.range ? undefined : await cache.readIfNew(source.classId);
-      if (!isCurrent(source)) return;
-      if (stored) take(source, withStored(source.copy, stored));
-      const changed = change?.();
-      if (changed) take(source, changed);
-      onChange();
-      if (!changed || source.range) return;
-      const { size, today } = planFor(source.classId);
-      await cache.write(source.classId, pack(changed, size, today));
-    });
+  /** Takes in what another tab has stored. */
+  async function takeStored(source: Source) {
+    const stored = source.range ? undefined : await cache.readIfNew(source.classId);
+    if (stored && isCurrent(source) && stored.register.version > (source.copy?.register.version ?? 0))
+      take(source, stored);
   }
 
-  async function read(source: Source) {
-    Object.assign(source, { due: false, fetching: true, heard: 0, floor: 0 });
-    try {
-      const answer = await transport.readRegister(source.classId, source.range ?? planFor(source.classId).range);
-      const register = registerSchema.parse(answer);
-      await update(source, () => {
-        source.error = undefined;
-        if (register.version < source.floor) return void (source.due = true);
-        return { format: 1, register, isComplete: true, syncedAt: device.now().toISOString() };
-      });
-      failures = 0;
-    } catch (error) {
-      source.error = error;
-      if (isForbidden(error)) await withdraw(source.classId, error).catch(() => undefined);
-      else later('retry', backoff(++failures), () => refresh((each) => each.error !== undefined));
+  async function takeChanges(source: Source, asked: Wanted, changes: ReadChanges | null) {
+    if (!changes) return void (source.error = new ApiError(0, { code: 'updateApp' }));
+    if (changes.kind === 'forbidden') {
+      Object.assign(source, { copy: undefined, error: new ApiError(403, { code: 'forbidden' }) });
+      return cache.write(source.classId, undefined);
     }
-    source.fetching = false;
-    fetchWhatIsDue();
+    await takeStored(source);
+    if (!isCurrent(source)) return;
+    const before = source.copy;
+    const register = withChanges(before?.register, asked, changes);
+    if (!register) return void (source.due = true);
+    const syncedAt = device.now().toISOString();
+    Object.assign(source, { error: undefined, checkedAt: syncedAt });
+    if (register === before?.register && Date.parse(syncedAt) - Date.parse(before.syncedAt) < RESTAMP_MS) return;
+    const copy = { format: register === before?.register ? before.format : 2, register, syncedAt } as const;
+    take(source, copy);
+    if (source.range) return;
+    const size = allowanceOf(classOf(source.classId)?.childCount ?? 0, classes);
+    await cache.write(source.classId, pack(copy, size, todayAt(source.classId)));
   }
 
-  async function withdraw(classId: string, error: unknown) {
-    for (const source of sourcesOf(classId)) Object.assign(source, { copy: undefined, error });
-    await cache.exclusively(() => cache.write(classId, undefined));
-  }
-
-  function later(timer: 'hints' | 'retry', ms: number, run: () => void) {
-    if (stopped || timers.has(timer)) return;
-    const cancel = device.after(ms, () => {
-      timers.delete(timer);
-      run();
-    });
-    timers.set(timer, cancel);
+  /** Makes a call that asks about these sources, and resolves once its changes are in memory and on disk. */
+  async function ask(asked: Source[], withEarlierDays: boolean, call: Options['read']): Promise<SyncReply> {
+    const questions = asked.map((source) => ({
+      source,
+      wanted: wantedOf(source, withEarlierDays),
+      wasStale: isStale(source),
+    }));
+    for (const source of asked) Object.assign(source, { due: false, heard: 0, fetching: true });
+    try {
+      const reply = await call(questions.map(({ wanted }) => wanted));
+      await cache.exclusively(async () => {
+        for (const [index, { source, wanted }] of questions.entries())
+          if (isCurrent(source)) await takeChanges(source, wanted, reply.changes[index] ?? null);
+      });
+      return reply;
+    } catch (error) {
+      for (const { source, wasStale } of questions)
+        if (wasStale || withEarlierDays) Object.assign(source, { error, due: true });
+      throw error;
+    } finally {
+      for (const source of asked) source.fetching = false;
+      onChange();
+    }
   }
 
   /** Gives each watched range that no recent copy covers a source of its own, and drops those that nobody watches. */
@@ -141,43 +183,96 @@ export function createRegisters({ device, transport, userId, awaitsReply, onChan
     for (const [key, source] of sources) if (source.range && !keys.has(key)) sources.delete(key);
   }
 
-  function fetchWhatIsDue() {
+  /** What one call should ask about: the screen's classes first, then today's lists, then earlier days. */
+  function nextToRead() {
+    const onScreen = new Set([...watched].map((each) => each.classId));
+    const stale = all()
+      .filter((source) => isStale(source) && (source.due || !awaitsReply()))
+      .sort((a, b) => Number(onScreen.has(b.classId)) - Number(onScreen.has(a.classId)));
+    let room = FULL_COPIES_PER_CALL;
+    const some = stale.filter((source) => source.copy?.format === 2 || room-- > 0).slice(0, SOURCES_PER_CHECK);
+    if (some.length > 0) return { some, withEarlierDays: classes.length <= FEW_CLASSES };
+    const short = all().filter((source) => lacksEarlierDays(source) && !source.error);
+    return { some: short.slice(0, FULL_COPIES_PER_CALL), withEarlierDays: true };
+  }
+
+  function followLag() {
+    if (reading || all().some(isStale))
+      return later('lag', LAG_SHOWN_MS, () => {
+        lagging = true;
+        onChange();
+      });
+    cancel('lag');
+    lagging = false;
+  }
+
+  function readWhatIsDue() {
     if (stopped || loading > 0) return;
     followWatchers();
-    const onScreen = new Set([...watched].map((each) => each.classId));
-    const all = [...sources.values()].sort((a, b) => Number(onScreen.has(b.classId)) - Number(onScreen.has(a.classId)));
-    let free = PARALLEL_READS - all.filter((source) => source.fetching).length;
-    for (const source of all) {
-      const needed = source.due || (source.error === undefined && isBehind(source) && !awaitsReply());
-      if (needed && !source.fetching && (source.range || free-- > 0)) void read(source);
+    const { some, withEarlierDays } = nextToRead();
+    if (!reading && !timers.has('retry') && some.length > 0) {
+      reading = true;
+      ask(some, withEarlierDays, read)
+        .then(
+          () => void (failures = 0),
+          () => later('retry', backoff(++failures), readWhatIsDue),
+        )
+        .finally(() => {
+          reading = false;
+          // Hints that came meanwhile wait for their turn, so that a busy morning costs one call a second.
+          cancel('lag');
+          lagging = failures > 0;
+          if (all().some((source) => source.due || lacksEarlierDays(source))) readWhatIsDue();
+          else checkSoon();
+        });
     }
+    followLag();
     onChange();
   }
 
+  const checkSoon = () => later('hints', GATHER_HINTS_MS[classes.length > FEW_CLASSES ? 'many' : 'few'], readWhatIsDue);
+
   function refresh(wanted: (source: Source) => boolean = () => true) {
-    for (const source of sources.values()) if (wanted(source)) source.due = true;
-    fetchWhatIsDue();
+    for (const source of all()) if (wanted(source)) source.due = true;
+    cancel('retry');
+    readWhatIsDue();
   }
 
-  const checkSoon = () => later('hints', GATHER_HINTS_MS, fetchWhatIsDue);
-
-  async function reload(classId: string) {
-    const recent = sources.get(classId);
-    if (recent) await update(recent);
-    checkSoon();
-  }
+  const reload = (classIds: string[]) =>
+    cache.exclusively(async () => {
+      for (const source of classIds.flatMap((classId) => sources.get(classId) ?? [])) await takeStored(source);
+      onChange();
+    });
 
   return {
     prefix: cache.prefix,
     refresh,
     reload,
     checkSoon,
-    copies: () => [...sources.values()].flatMap((source) => source.copy ?? []),
-    /** Gives a way to find the source for some days, as it is at this moment. */
+    copies: () => all().flatMap((source) => source.copy ?? []),
+
+    /** Makes a call that carries edits to these classes, and takes in the changes that follow from them. */
+    sendWith: (classIds: ReadonlySet<string | null>, call: Options['read']) =>
+      ask(
+        all()
+          .filter((source) => classIds.has(source.classId))
+          .slice(0, SOURCES_PER_CHECK),
+        false,
+        call,
+      ),
+
     snapshot() {
       const held = new Map([...sources].map(([key, source]) => [key, { ...source }]));
-      return (classId: string, range: DateRange) =>
-        recentFor(classId, range, held) ?? held.get(rangeKey(classId, range));
+      return {
+        /** The source for some days, as it is at this moment. */
+        sourceFor: (classId: string, range: DateRange) =>
+          recentFor(classId, range, held) ?? held.get(rangeKey(classId, range)),
+        /** The stored copies are still being read, so a class that is missing may yet appear. */
+        isLoading: loading > 0,
+        /** The device knows that the server has something which it lacks. */
+        isBehind: lagging || all().some(({ range, copy, error }) => !range && !copy && !error),
+        lastSyncAt: all().reduce((last, source) => [last, syncTimeOf(source) ?? ''].sort()[1] ?? '', '') || null,
+      };
     },
 
     /** Caches these classes, and wipes every other. */
@@ -186,48 +281,39 @@ export function createRegisters({ device, transport, userId, awaitsReply, onChan
       for (const [key, { classId, range }] of sources) {
         if (!(range ? visible : classes).some((each) => each.id === classId)) sources.delete(key);
       }
-      const added = classes.filter((each) => !sources.get(each.id)?.copy);
-      for (const { id } of added) sources.set(id, newSource(id));
+      const added = classes.map(({ id }) => id).filter((id) => !sources.get(id)?.copy);
+      for (const id of added) sources.set(id, newSource(id));
       loading += 1;
       const pruned = cache.exclusively(async () => {
         if (!stopped) await cache.keepOnly([...sources.keys()], true);
       });
-      await Promise.allSettled([pruned, ...added.map((each) => reload(each.id))]);
+      await Promise.allSettled([pruned, reload(added)]);
       loading -= 1;
-      fetchWhatIsDue();
+      readWhatIsDue();
     },
 
-    watch(classId: string, range: DateRange) {
-      const watcher = { classId, range };
-      watched.add(watcher);
-      fetchWhatIsDue();
+    watch(classIds: readonly string[], range: DateRange) {
+      const watchers = classIds.map((classId) => ({ classId, range }));
+      for (const watcher of watchers) watched.add(watcher);
+      readWhatIsDue();
       return () => {
-        watched.delete(watcher);
+        for (const watcher of watchers) watched.delete(watcher);
         checkSoon();
       };
     },
 
     hint(classId: string, version: number) {
-      for (const source of sourcesOf(classId)) source.heard = Math.max(source.heard, version);
+      for (const source of all()) if (source.classId === classId) source.heard = Math.max(source.heard, version);
       checkSoon();
-    },
-
-    async takeReply(reply: EditReply, editedClassId: string | null) {
-      for (const [classId, version] of Object.entries(reply.versions)) {
-        for (const source of sourcesOf(classId)) {
-          source.floor = Math.max(source.floor, version);
-          await update(source, () => {
-            const next = source.copy && withReply(source.copy, reply, classId === editedClassId, device.now());
-            return next === source.copy ? undefined : next;
-          });
-        }
-      }
     },
 
     async stop(wipe: boolean) {
       stopped = true;
-      timers.forEach((cancel) => cancel());
+      timers.forEach((stop) => stop());
       if (wipe) await cache.exclusively(() => cache.keepOnly([], false));
     },
   };
 }
+
+/** When the server last confirmed a source's copy. */
+export const syncTimeOf = ({ copy, checkedAt }: Source) => copy && (checkedAt ?? copy.syncedAt);

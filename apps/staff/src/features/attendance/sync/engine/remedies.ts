@@ -9,8 +9,12 @@ export function draftOfMine({ entry: { edit }, conflict }: ConflictNotice): Edit
   return { kind: 'mark', classId: edit.classId, date: edit.date, slotId: edit.slotId, marks };
 }
 
+/** Causes that no later attempt can get past. */
+const FINAL = ['requestWithdrawn', 'notYourEdit', 'childTwice', 'unknownSlot'];
+
 /** The part of an edit that was not saved, to send once more. */
-export function draftOfUnsaved({ entry, childId }: NotSaved): EditDraft | undefined {
+export function draftOfUnsaved({ entry, childId, code }: NotSaved): EditDraft | undefined {
+  if (FINAL.includes(code)) return undefined;
   const edit = entry?.edit;
   if (childId && edit?.kind === 'fill') return { ...edit, childIds: [childId] };
   if (childId && edit?.kind === 'mark')

@@ -1,27 +1,39 @@
-import { editReplySchema, type Edit, type EditReply } from '@rollbook/core/attendance/edit-schema';
-import type { DateRange } from '@rollbook/core/shared/dates';
-import type { ApiError } from '@/src/services/api-error';
+import type { Edit } from '@rollbook/core/attendance/edit-schema';
+import { PROTOCOL, type Wanted } from '@rollbook/core/attendance/sync/api';
+import { ApiError } from '@/src/services/api-error';
+import { syncReplySchema, type Entry, type SyncReply } from './stored';
 
-/** Calls to the server as the engine's user. A failure rejects with an `ApiError`. */
+/** Calls the server as the engine's user. A failure rejects with an `ApiError`. */
 export interface Transport {
-  sendEdit: (edit: Edit) => Promise<unknown>;
-  readRegister: (classId: string, range: DateRange) => Promise<unknown>;
+  sync: (body: { protocol: number; edits: Edit[]; wanted: Wanted[] }) => Promise<unknown>;
 }
 
-/** By our own code, since a network's filter may answer 403 too. */
-export const isForbidden = (error: unknown) => (error as Partial<ApiError>).code === 'forbidden';
+/** Only our own JSON that answers for each edit by its id counts. Anything else may be a captive portal or a proxy. */
+export async function exchange(transport: Transport, edits: Edit[], wanted: Wanted[]): Promise<SyncReply> {
+  const reply = syncReplySchema.safeParse(await transport.sync({ protocol: PROTOCOL, edits, wanted })).data;
+  const isOurs =
+    reply?.changes.length === wanted.length && edits.every(({ id }, index) => reply.results[index]?.id === id);
+  if (!reply || !isOurs) throw new ApiError(0, { code: 'offline' });
+  return reply;
+}
 
-export type Answer = { reply: EditReply } | { refusal: string } | { again: 'retry' | 'pause' };
+const MOST_EDITS = 100;
+const MOST_CHARACTERS = 200_000;
 
-/** Only our own JSON with the edit's id is final. Anything else may be a captive portal or a proxy. */
-export async function answerTo(edit: Edit, transport: Transport): Promise<Answer> {
-  try {
-    const reply = editReplySchema.safeParse(await transport.sendEdit(edit)).data;
-    return reply?.id === edit.id ? { reply } : { again: 'retry' };
-  } catch (error) {
-    const { status = 0, body } = error as Partial<ApiError>;
-    if (status === 401) return { again: 'pause' };
-    if (body?.id !== edit.id || status < 400 || status === 429 || status >= 500) return { again: 'retry' };
-    return { refusal: Object.values(body.fields ?? {})[0] ?? body.code };
-  }
+/** Decides how many edits go in one call. A proxy may allow less than our server does, so a 413 halves it. */
+export function createBatcher() {
+  let most = MOST_EDITS;
+  return {
+    take(entries: Entry[]): Entry[] {
+      let size = 0;
+      const fits = (entry: Entry, index: number) =>
+        (size += JSON.stringify(entry.edit).length) <= MOST_CHARACTERS || index === 0;
+      return entries.slice(0, most).filter(fits);
+    },
+    /** Answers whether a smaller batch is worth trying at once. */
+    shrink(sent: Entry[]) {
+      most = Math.ceil(sent.length / 2);
+      return sent.length > 1;
+    },
+  };
 }

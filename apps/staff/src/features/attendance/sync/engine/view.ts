@@ -3,9 +3,10 @@ import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
 import { dayOf } from '@rollbook/core/attendance/register/day-list';
 import type { AbsenceRequest, Mark, Register } from '@rollbook/core/attendance/schema';
 import { isWithin } from '@rollbook/core/shared/dates';
-import { keysOf, pendingKey, type Entry } from './entry';
+import { keysOf, pendingKey } from './entry';
+import type { Entry } from './stored';
 
-export type RegisterView = Register & { pending: ReadonlySet<string>; syncedAt: string };
+export type RegisterView = Register & { pending: ReadonlySet<string> };
 
 export const markKey = (mark: Mark) => pendingKey(mark.childId, mark.date, mark.slotId);
 export const idOf = (item: { id: string }) => item.id;
