@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { attendanceApi } from '@rollbook/core/attendance/api';
 import { editSchema, type DayEdit, type Decision, type Edit } from '@rollbook/core/attendance/edit-schema';
 import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
 import { dayOf } from '@rollbook/core/attendance/register/day-list';
@@ -93,6 +94,7 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
     return { kind: 'full', register: { ...register, marks: packMarks(register.marks) } };
   }
 
+  on(attendanceApi.edit, ({ body }) => apply(body, tables.user.id));
   on(syncApi.sync, ({ body }) => ({
     results: body.edits.map(resultOf),
     changes: body.wanted.map(changesOf),

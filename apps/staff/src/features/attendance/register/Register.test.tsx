@@ -1,18 +1,18 @@
 import '@/testing/hermes';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attendanceApi } from '@rollbook/core/attendance/api';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import * as rowStatus from './RowStatus';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { syncApi } from '@rollbook/core/attendance/sync/api';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { useEngine } from '../sync/store';
 import { setLanguage } from '@/src/locales/language';
 import { setClockOffset } from '@/src/state/clock';
 import { renderSignedIn } from '@/testing/render';
 import { startStandIn } from '@/testing/stand-in';
 import { AttendanceTab } from '../AttendanceTab';
+import { useEngine } from '../sync/store';
 import { restoreDrafts } from './drafts';
-import * as rowStatus from './RowStatus';
 
 jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => undefined),
@@ -249,7 +249,7 @@ it('draws only the tapped row again, and sends only that child with the stamp th
   await tap(BENCE, 'Present');
   await expectStored(api, `Bence ${TODAY} present`);
   expect(new Set(drawn.mock.calls.map(([props]) => props.row.child.id))).toEqual(new Set([bence.id]));
-  expect(api.callsTo(attendanceApi.edit).map((call) => call.body.marks)).toMatchObject([
+  expect(api.callsTo(syncApi.sync).flatMap((call) => call.body.edits.map((edit) => edit.marks))).toMatchObject([
     [{ childId: bence.id, base: stamp }],
   ]);
 });
