@@ -16,7 +16,7 @@ declare module '#platform/database/tables' {
       hidden: string | null;
       /** Until then the process that took the request has it to itself. */
       claimedUntil: string;
-      /** SQLite's file has been rewritten since it was done. */
+      /** The spare room in SQLite's file has been wiped since it was done. */
       compacted: Flag;
     };
   }

@@ -1,19 +1,18 @@
-import { emptyWriteAheadLog, rewriteFile } from '#platform/database/sqlite-upkeep';
+import { wipeSpareRoom } from '#platform/database/sqlite-upkeep';
 import type { Job } from '#platform/jobs';
 import { allRequests, updateRequests } from './unscoped';
 
 /**
  * SQLite overwrites a deleted row, but not a copy that it left in a page's spare room when it once moved that row.
- * Only rewriting the file removes those. That holds the database, so it waits for the night after an erasure.
+ * This wipes those within the hour after an erasure.
  */
 export const compactionJob: Job = {
   name: 'compaction',
-  schedule: '47 2 * * *',
+  schedule: '47 * * * *',
   async run({ database }) {
     if (database.engine !== 'sqlite') return;
     const erased = await allRequests(database).where('status', '=', 'done').where('compacted', '=', 0).execute();
-    if (erased.length === 0) return;
-    await rewriteFile(database);
+    if (erased.length === 0 || !(await wipeSpareRoom(database))) return;
     await updateRequests(database)
       .set({ compacted: 1 })
       .where(
@@ -22,6 +21,5 @@ export const compactionJob: Job = {
         erased.map(({ id }) => id),
       )
       .execute();
-    await emptyWriteAheadLog(database);
   },
 };
