@@ -22,13 +22,13 @@ const countPosts = (db: Scope, coverage: Coverage) =>
     .groupBy('date')
     .execute();
 
-function countAnswers(db: Scope, coverage: Coverage) {
+function countAnswers(db: Scope, coverage: Coverage, now: Date) {
   const events = db
     .from('events')
     .select('events.id')
     .where((eb) => eb.between('firstDay', coverage.from, coverage.to))
     .where((eb) => eb.between('start', addDays(coverage.from, -1), addDays(coverage.to, 2)));
-  const guests = invitees(db)
+  const guests = invitees(db, now)
     .innerJoin('classes', 'classes.id', 'eventClasses.classId')
     .where('eventClasses.eventId', 'in', events)
     .where('classes.locationId', 'in', coverage.locationIds);
@@ -41,13 +41,17 @@ function countAnswers(db: Scope, coverage: Coverage) {
     .execute();
 }
 
-export async function activityReport(db: Scope, { locationIds, ...period }: Coverage): Promise<ActivityReport> {
+export async function activityReport(
+  db: Scope,
+  { locationIds, ...period }: Coverage,
+  now: Date,
+): Promise<ActivityReport> {
   const postsOn = new Map<LocalDate, number>();
   const answers = { yes: 0, no: 0, noAnswer: 0 };
   for (const month of monthsIn(period)) {
     const coverage = { locationIds, ...month };
     for (const { date, count } of await countPosts(db, coverage)) postsOn.set(date, count);
-    for (const { answer, count } of await countAnswers(db, coverage)) answers[answer ?? 'noAnswer'] += count;
+    for (const { answer, count } of await countAnswers(db, coverage, now)) answers[answer ?? 'noAnswer'] += count;
     await letOthersRun();
   }
   const weeks = weeksIn(period).map((week) => ({

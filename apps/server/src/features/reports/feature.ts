@@ -25,7 +25,7 @@ export const reports: Feature = {
     }),
 
     route(reportsApi.activity, async ({ db, caller, query, now }) =>
-      activityReport(db, await coverageOf(db, caller, query, now)),
+      activityReport(db, await coverageOf(db, caller, query, now), now),
     ),
   ],
 };

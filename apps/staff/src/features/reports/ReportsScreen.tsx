@@ -5,8 +5,9 @@ import { reportHtml } from '@rollbook/core/reports/report-html';
 import type { Section } from '@rollbook/core/reports/sections';
 import { monthOf, type DateRange } from '@rollbook/core/shared/dates';
 import { faultOf } from '@rollbook/core/shared/fields';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
 import { Row } from '@/components/layout/Flex';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { Button } from '@/components/ui/Button';
@@ -19,11 +20,14 @@ import { Loaded } from '@/components/ui/Loaded';
 import { useAction } from '@/components/ui/useAction';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFaultText, useFormats, useT } from '@/src/locales/language';
+import { useAddressState } from '@/src/services/address-state';
 import { printHtml } from '@/src/services/print';
 import { useToday } from '@/src/state/clock';
 import { useLocation, useModule, useWorkspace } from '@/src/state/workspace';
 import { SectionCard } from './SectionCard';
 import { useReport, type ReportKind } from './useReport';
+
+const KINDS = ['financial', 'activity'] as const;
 
 /** Until a date is chosen, a report covers this many months, the current one included. */
 const MONTHS: Record<ReportKind, number> = { financial: 6, activity: 3 };
@@ -51,16 +55,19 @@ export function ReportsScreen() {
   const location = useLocation();
   const today = useToday(location.timeZone);
   const billing = useModule('billing');
-  const [tab, setTab] = useState<ReportKind>('financial');
-  const [typed, setTyped] = useState<{ from?: string; to?: string }>({});
-  // Choosing another location in the header ends "All locations".
-  const [allFrom, setAllFrom] = useState<string>();
+  const [tab, setTab] = useAddressState('report', z.enum(KINDS), 'financial');
+  const [from, setFrom] = useAddressState('from', z.string());
+  const [to, setTo] = useAddressState('to', z.string());
+  // It holds the location that was in the header, so choosing another there ends "All locations".
+  const [allFrom, setAllFrom] = useAddressState('all', z.string());
   const all = allFrom === location.id;
-  if (allFrom && !all) setAllFrom(undefined);
+  useEffect(() => {
+    if (allFrom && !all) setAllFrom(undefined);
+  }, [allFrom, all, setAllFrom]);
   const exporting = useAction();
 
   const kind = billing ? tab : 'activity';
-  const dates = { from: monthOf(today, 1 - MONTHS[kind]).from, to: today, ...typed };
+  const dates = { from: from ?? monthOf(today, 1 - MONTHS[kind]).from, to: to ?? today };
   const parsed = reportQuery.safeParse({ ...dates, locationId: all ? undefined : location.id });
   const errors = parsed.error && faultOf(parsed.error).fields;
   // A tab stays mounted, so coming back to it must fetch again.
@@ -76,7 +83,7 @@ export function ReportsScreen() {
 
   const tabs = billing && (
     <ChipStrip>
-      {(['financial', 'activity'] as const).map((each) => (
+      {KINDS.map((each) => (
         <Chip key={each} label={t(each)} selected={each === kind} onPress={() => setTab(each)} />
       ))}
     </ChipStrip>
@@ -92,7 +99,7 @@ export function ReportsScreen() {
                 value={dates[end]}
                 today={today}
                 error={errors?.[end] && faultText(errors[end])}
-                onChange={(value) => setTyped({ ...typed, [end]: value })}
+                onChange={end === 'from' ? setFrom : setTo}
               />
             </View>
           ))}
