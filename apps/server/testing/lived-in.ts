@@ -74,8 +74,12 @@ export async function livedIn(server) {
   }
 
   const lesson = { classId, weekday: 1, startTime: '10:00', endTime: '10:45', teacherId: teacher.memberId };
-  await manager.call(timetableApi.create, { body: { ...lesson, subject: names } });
+  const slot = await manager.call(timetableApi.create, { body: { ...lesson, weekday: 2, subject: names } });
+  await manager.call(timetableApi.update, { params: slot, body: { ...lesson, subject: names } });
   const times = { start: '2027-03-12T15:00', end: '2027-03-12T17:00' };
+  await oaks.addChild(classId, { startsOn: march(22), parents: [] });
+  const cancelled = await manager.call(eventsApi.create, { body: { ...times, classIds: [classId], title: names } });
+  await manager.call(eventsApi.remove, { params: { id: cancelled.id } });
   const event = await manager.call(eventsApi.create, {
     body: { ...times, classIds: [classId], title: names, place: names, description: text },
   });

@@ -1,4 +1,4 @@
-import type { Person } from '@rollbook/core/billing/redact';
+import type { Person, Redactor } from '@rollbook/core/deletion/redact';
 import type { DeletionRequest } from '@rollbook/core/deletion/schema';
 import { sql, type RawBuilder } from 'kysely';
 import type { App } from './app';
@@ -10,8 +10,15 @@ export const NO_NAME = '–';
 
 export type SubjectKind = DeletionRequest['kind'];
 
-/** What a deletion request took out of sight. `familyIds` are the children whose invoices may use a first name alone. */
-export type Hidden = Person & { familyIds?: string[] };
+/** What a deletion request took out of sight. */
+export interface Hidden extends Person {
+  /** The children whose invoices may use a first name alone. */
+  familyIds?: string[];
+  /** Other spellings under which the person was invoiced. */
+  formerNames?: string[];
+}
+
+export const peopleOf = (hidden: Hidden): Person[] => [hidden, ...(hidden.formerNames ?? []).map((name) => ({ name }))];
 
 /** Who or what is being erased, within one institution. */
 export interface Subject {
@@ -19,6 +26,10 @@ export interface Subject {
   id: string;
   institutionId: string;
   hidden: Hidden;
+  /** Takes the subject out of a text, and spares everybody else of the institution. */
+  redactor: Redactor;
+  /** The children and parents who bear the very same name. */
+  namesakeIds: string[];
 }
 
 /** Columns of typed text, read a few owners at a time through the index on `by`. */
@@ -34,7 +45,7 @@ export type TypedText = {
   };
 }[keyof Tables];
 
-export const BY_CHILD = { by: 'childId', owners: 'children', ownersPerRead: 10 } as const;
+export const BY_CHILD = { by: 'childId', owners: 'children', ownersPerRead: 100 } as const;
 export const BY_CLASS = { by: 'classId', owners: 'classes', ownersPerRead: 1 } as const;
 export const BY_ID = { by: 'id', ownersPerRead: 500 } as const;
 
@@ -44,7 +55,7 @@ export const BY_ID = { by: 'id', ownersPerRead: 500 } as const;
  */
 export interface Erasure {
   /** Runs in the transaction that records the request. It receives the subject's id. */
-  hide?: Partial<Record<SubjectKind, (db: WriteScope, id: string) => Promise<unknown>>>;
+  hide?: Partial<Record<SubjectKind, (db: WriteScope, id: string, hidden: Hidden) => Promise<unknown>>>;
   /** Works in short transactions that can be repeated, so an erasure that was cut off simply starts again. */
   erase?: Partial<Record<SubjectKind, (app: App, subject: Subject) => Promise<unknown>>>;
   /** Where other people may have typed the subject's name, email or phone. */

@@ -3,7 +3,12 @@ import { endpoint } from '../shared/endpoint';
 import { byId, id, listOf } from '../shared/fields';
 import {
   confirmationSchema,
-  INVOICE_STATUSES,
+  billableChildSchema,
+  draftsToSendSchema,
+  invoiceFilterSchema,
+  newPlansSchema,
+  nextNumberSchema,
+  summarySchema,
   invoiceChangeSchema,
   invoiceDetailSchema,
   invoiceSchema,
@@ -11,6 +16,7 @@ import {
   newPlanSchema,
   ownInvoiceSchema,
   paymentSchema,
+  planChangeSchema,
   planSchema,
   settingsInputSchema,
   settingsSchema,
@@ -18,7 +24,9 @@ import {
 
 /** `cursor` repeats the `next` of the previous page. */
 export const pageSchema = z.object({ cursor: z.coerce.number().int().min(0).max(2e9).optional() });
-const placed = pageSchema.extend({ locationId: id.optional() });
+const placed = z.object({ locationId: id.optional() });
+
+export const LARGEST_PAGE = 500;
 
 const office = { access: 'manager', module: 'billing' } as const;
 const step = { ...office, method: 'POST', params: byId, response: invoiceSchema } as const;
@@ -29,8 +37,27 @@ export const invoicesApi = {
     method: 'GET',
     path: '/invoices',
     summary: 'Invoices, latest first, after bringing their status and reminders up to date',
-    query: placed.extend({ status: z.enum(INVOICE_STATUSES).optional() }),
+    query: invoiceFilterSchema.extend({
+      ...pageSchema.shape,
+      limit: z.coerce.number().int().min(1).max(LARGEST_PAGE).optional(),
+    }),
     response: listOf(invoiceSchema),
+  }),
+  summary: endpoint({
+    ...office,
+    method: 'GET',
+    path: '/invoice-summary',
+    summary: 'The count and totals of all the invoices that the same filter lists',
+    query: invoiceFilterSchema,
+    response: summarySchema,
+  }),
+  sendDrafts: endpoint({
+    ...office,
+    method: 'POST',
+    path: '/invoice-mailings',
+    summary: 'Send the listed drafts, oldest first. A repeat sends only those that are left',
+    body: draftsToSendSchema,
+    response: z.object({ sent: z.int() }),
   }),
   get: endpoint({
     ...office,
@@ -79,7 +106,7 @@ export const invoicesApi = {
   parentList: endpoint({
     method: 'GET',
     path: '/parent/invoices',
-    summary: 'The issued invoices that the parent is the payer of, latest first',
+    summary: 'The issued invoices that the parent is or was the payer of, latest first',
     access: 'parent',
     module: 'billing',
     query: pageSchema,
@@ -93,8 +120,31 @@ export const plansApi = {
     method: 'GET',
     path: '/billing-plans',
     summary: 'Billing plans, latest first',
-    query: placed,
+    query: placed.extend({ ...pageSchema.shape, childId: id.optional() }),
     response: listOf(planSchema),
+  }),
+  children: endpoint({
+    ...office,
+    method: 'GET',
+    path: '/billable-children',
+    summary: "A location's children who have not left, and whether each has an active plan",
+    query: placed.required(),
+    response: listOf(billableChildSchema),
+  }),
+  createMany: endpoint({
+    ...office,
+    method: 'POST',
+    path: '/billing-plan-batches',
+    summary: 'Add the same plan for many children. A repeat with the same id adds nothing twice',
+    body: newPlansSchema,
+    response: z.object({ ids: z.array(id) }),
+  }),
+  remove: endpoint({
+    ...office,
+    method: 'DELETE',
+    path: '/billing-plans/:id',
+    summary: 'Delete a plan. The invoices that it made stay',
+    params: byId,
   }),
   get: endpoint({
     ...office,
@@ -118,7 +168,7 @@ export const plansApi = {
     path: '/billing-plans/:id',
     summary: 'Edit, pause or resume a plan',
     params: byId,
-    body: newPlanSchema.omit({ id: true }),
+    body: planChangeSchema,
     response: planSchema,
   }),
 };
@@ -137,6 +187,14 @@ export const billingSettingsApi = {
     path: '/billing-settings',
     summary: 'Set the prefix and the seller and bank text of the invoices still to be sent',
     body: settingsInputSchema,
+    response: settingsSchema,
+  }),
+  confirmNumber: endpoint({
+    ...office,
+    method: 'POST',
+    path: '/billing-settings/next-number',
+    summary: 'Say which number comes next, which ends the hold on sending after a restore',
+    body: nextNumberSchema,
     response: settingsSchema,
   }),
 };

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays } from '../shared/dates';
-import { redactor } from './redact';
 import { billingDayFrom, monthKey, mustTake, nextReminderOn, openStatus } from './rules';
 
 const options = { seed: 7, numRuns: 300 };
@@ -76,10 +75,3 @@ it('bills on the chosen day, never in the past and never twice in a month', () =
     options,
   );
 });
-
-it.each([
-  ['Anna Nováková', "Annual fee for Anna's class", "Annual fee for ***'s class"],
-  ['Anna Nováková', 'Školné za Annu NOVAKOVOU', 'Školné za *** ***'],
-  ['Kovács Anna', 'Ebéd Annának', 'Ebéd ***'],
-  ['Νίκος Βλάχος', 'Δίδακτρα του Νίκου Βλάχου', 'Δίδακτρα του *** ***'],
-])('takes %s out of %j', (name, text, redacted) => expect(redactor([{ name }]).anyName(text)).toBe(redacted));

@@ -62,20 +62,22 @@ export const monthKey = (date: LocalDate) => date.slice(0, 7);
 interface Schedule {
   dayOfMonth: number;
   billedMonth: string | null;
+  firstMonth?: string | null;
 }
 
 /** A plan's first day on or after `from`, in a month later than any that it has billed. */
-export function billingDayFrom({ dayOfMonth, billedMonth }: Schedule, from: LocalDate): LocalDate {
+export function billingDayFrom({ dayOfMonth, billedMonth, firstMonth }: Schedule, from: LocalDate): LocalDate {
   for (let offset = 0; ; offset++) {
     const day = addDays(monthOf(from, offset).from, dayOfMonth - 1);
-    if (day >= from && monthKey(day) > (billedMonth ?? '')) return day;
+    if (day >= from && monthKey(day) > (billedMonth ?? '') && monthKey(day) >= (firstMonth ?? '')) return day;
   }
 }
 
 /** The next day of a plan that is saved today. If this month's invoice was still to come, an earlier day does not lose it. */
 export function rescheduled(schedule: Schedule, pending: LocalDate | null, today: LocalDate): LocalDate {
   const next = billingDayFrom(schedule, today);
-  return pending && monthKey(pending) === monthKey(today) && monthKey(next) > monthKey(today) ? today : next;
+  const isOwed = pending && monthKey(pending) === monthKey(today) && monthKey(today) >= (schedule.firstMonth ?? '');
+  return isOwed && monthKey(next) > monthKey(today) ? today : next;
 }
 
 type Stays = readonly Pick<Enrolment, 'from' | 'to'>[];
@@ -85,6 +87,10 @@ export function hasLeftBy(stays: Stays, date: LocalDate): boolean {
   return !last || (last.to !== null && last.to < date);
 }
 
-/** A plan may bill ahead of a child's first day, but not after a leaving, even if the child comes back later. */
-export const isBillable = (stays: Stays, date: LocalDate) =>
-  stays.some((stay, position) => isWithin(date, stay) || (position === 0 && date < stay.from));
+export const isBillable = (stays: Stays, date: LocalDate) => stays.some((stay) => isWithin(date, stay));
+
+/** The first of a plan's days, from `day` on, on which the child is enrolled. Null if the child has left by then. */
+export function nextBillableDay(schedule: Schedule, stays: Stays, day: LocalDate | null): LocalDate | null {
+  while (day && !isBillable(stays, day)) day = hasLeftBy(stays, day) ? null : billingDayFrom(schedule, addDays(day, 1));
+  return day;
+}

@@ -4,7 +4,7 @@ import type { LocalDate } from '../shared/dates';
 import { formatsFor } from '../shared/format';
 import { formatMoney, formatQuantity } from '../shared/money';
 import type { Line } from './lines';
-import type { InvoiceStatus, OwnInvoice } from './schema';
+import type { InvoiceSheet, InvoiceStatus } from './schema';
 
 export const STATUS_TONES = {
   draft: 'neutral',
@@ -19,7 +19,7 @@ export const describeFigures = ({ qty, unitPrice }: Line, currency: string, lang
   `${formatQuantity(qty, language)} × ${formatMoney(unitPrice, currency, language)}`;
 
 /** Whom an invoice is for, and its dates. What it lacks is left out. */
-export function factsOf(invoice: OwnInvoice, language: Language): { label: string; value: string }[] {
+export function factsOf(invoice: InvoiceSheet, language: Language): { label: string; value: string }[] {
   const t = translator('invoiceWords', language);
   const { date } = formatsFor(language);
   const { childName, payerName, planMonth, issueDate, dueDate, paidOn } = invoice;

@@ -6,7 +6,7 @@ import { LANGUAGE_TABLE, type Language } from '../locales/languages';
  * Quantities and unit prices may have a third decimal.
  */
 
-const PLAIN = /^(\d*)(?:[.,](\d{0,3}))?$/;
+const PLAIN = /^(\d*)(?:[.,](\d{0,3})0*)?$/;
 /** Thousands set apart by spaces, or by a mark that cannot be the decimal one: the other follows, or it repeats. */
 const GROUPED = [
   /^\d{1,3}(\s)\d{3}(?:\s\d{3})*(?:[.,]\d*)?$/,
@@ -15,7 +15,7 @@ const GROUPED = [
 
 /**
  * A number as people type it, with at least `decimals` decimals. A lone comma or point is the decimal mark.
- * Null for anything else, which includes a sign and a fourth decimal.
+ * Null for anything else, which includes a sign and a fourth decimal other than zero.
  */
 export function readDecimal(typed: string, decimals = 0): string | null {
   const text = typed.trim().replace(/\s/g, ' ');
@@ -25,6 +25,14 @@ export function readDecimal(typed: string, decimals = 0): string | null {
   const kept = fraction.replace(/0+$/, '').padEnd(decimals, '0');
   return `${whole.replace(/^0+/, '') || '0'}${kept && `.${kept}`}`;
 }
+
+const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** Whether the lone mark of a figure such as `1,500` may set thousands apart as well as decimals. */
+export const readsTwoWays = (typed: string) => TWO_WAYS.test(typed.trim());
+
+/** A figure that can be read only with its mark as the decimal one: `1.125` becomes `1.1250`. */
+export const asDecimal = (figure: string) => (readsTwoWays(figure) ? `${figure.trim()}0` : figure);
 
 function thousandths(decimal: string): BigInteger {
   const [whole, fraction = ''] = decimal.split('.');
@@ -51,7 +59,10 @@ const formatters = new Map<string, Intl.NumberFormat>();
 /** A double holds 15 digits exactly, which is more than an invoice may have. */
 function format(decimal: string, language: Language, currency?: string) {
   const key = `${language} ${currency}`;
-  const money = currency ? ({ style: 'currency', currency, minimumFractionDigits: 2 } as const) : {};
+  const money = {
+    ...(currency && ({ style: 'currency', currency } as const)),
+    minimumFractionDigits: currency === undefined ? 0 : 2,
+  };
   const formatter =
     formatters.get(key) ??
     new Intl.NumberFormat(LANGUAGE_TABLE[language].locale, { ...money, maximumFractionDigits: 3 });
@@ -61,5 +72,8 @@ function format(decimal: string, language: Language, currency?: string) {
 
 /** Two decimals in every currency, and the third of a unit price that has one. */
 export const formatMoney = (amount: string, currency: string, language: Language) => format(amount, language, currency);
+
+/** An amount with no currency, for a column whose heading names it. */
+export const formatAmount = (amount: string, language: Language) => format(amount, language, '');
 
 export const formatQuantity = (quantity: string, language: Language) => format(quantity, language);

@@ -1,69 +1,26 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Line } from '@rollbook/core/billing/lines';
-import { redactor, type Person } from '@rollbook/core/billing/redact';
 import type { Wording } from '@rollbook/core/billing/schema';
-import { fullName } from '@rollbook/core/children/names';
-import { chunks } from '@rollbook/core/shared/collections';
 import type { Database } from '#platform/database/database';
 import type { Scope, WriteScope } from '#platform/database/scope';
-import type { Tables } from '#platform/database/tables';
 import { forgetMessages, rewriteUnsent } from '#platform/outbox/forget';
 import { recallMail } from './mail';
 import { loadSettings, storeSettings } from './settings';
-import { linesOf, lockBilling, type InvoiceRow } from './store';
+import { BATCH_SIZE, inBatches, linesOf, lockBilling, type InvoiceRow, type PlanRow } from './store';
 
-/** `people` adds names that are stored no longer, and `familyIds` children whose contacts are stored no longer. */
-type Erased = { childIds?: string[]; parentIds?: string[]; familyIds?: string[]; people?: Person[] } | 'all';
 type Redact = (text: string) => string;
 
-const ROWS_PER_WRITE = 250;
-
 /** Who is being erased, and how to take them out of a row's text. */
-async function identify(db: Scope, erased: Erased) {
-  const all = erased === 'all';
-  const { childIds = [], parentIds = [], familyIds = [], people: unstored = [] } = all ? {} : erased;
-  const among = (ids: (string | null)[]) => (id: string | null) => all || ids.includes(id);
-  const [isChild, isParent] = [among(childIds), among(parentIds)];
-  const children = await db.from('children').select(['id', 'firstName', 'lastName']).execute();
-  const parents = await db.from('parents').select(['id', 'name', 'email', 'phone']).execute();
-  const staff = db.from('members').innerJoin('users', 'users.id', 'members.userId');
-  const users = all ? await staff.select(['name', 'users.email']).execute() : [];
-  const issuedAs: Person[] = [];
-  for (const [owners, column, name] of [
-    [children.filter(({ id }) => isChild(id)), 'childId', 'childName'],
-    [parents.filter(({ id }) => isParent(id)), 'parentId', 'payerName'],
-  ] as const) {
-    for (const ids of chunks(
-      owners.map(({ id }) => id),
-      ROWS_PER_WRITE,
-    )) {
-      const rows = await db.from('invoices').select(name).distinct().where(column, 'in', ids).execute();
-      issuedAs.push(...rows.map((row) => ({ name: row[name] ?? '' })));
-      await yieldToRequests();
-    }
-  }
-  const people: Person[] = [
-    ...children.filter(({ id }) => isChild(id)).map((child) => ({ name: fullName(child) })),
-    ...parents.filter(({ id }) => isParent(id)),
-    ...users,
-    ...issuedAs,
-    ...unstored,
-  ];
-
-  // A sibling's invoice may name them too: "Discount, as Anna's brother".
-  const contacts = await db.from('childParents').select(['childId', 'parentId']).execute();
-  const kin = new Set(
-    contacts.flatMap((each) => (isChild(each.childId) || isParent(each.parentId) ? each.parentId : [])),
-  );
-  const family = new Set<string | null>(contacts.filter((each) => kin.has(each.parentId)).map((each) => each.childId));
-  for (const id of familyIds) family.add(id);
-  const { anyName, fullNames } = redactor(people);
-  const redactFor = ({ childId, parentId }: Pick<InvoiceRow, 'childId' | 'parentId'>): Redact =>
-    isChild(childId) || isParent(parentId) || family.has(childId) ? anyName : fullNames;
-  return { isChild, isParent, redactFor, fullNames };
+export interface Erased {
+  isChild: (id: string | null) => boolean;
+  isParent: (id: string | null) => boolean;
+  redactFor: (row: Pick<InvoiceRow, 'childId' | 'parentId'>) => Redact;
+  /** For text that is about nobody in particular. */
+  fullNames: Redact;
+  seller: Redact;
 }
 
-type People = Awaited<ReturnType<typeof identify>>;
+const ROWS_PER_READ = 2000;
 
 const redactLines = (lines: Line[], redact: Redact) =>
   lines.map((line) => ({ ...line, description: redact(line.description) }));
@@ -82,9 +39,9 @@ async function redactQueuedMail(db: WriteScope, row: InvoiceRow, redact: Redact)
   );
 }
 
-async function anonymizeRow(db: WriteScope, row: InvoiceRow, people: People, seller: (text: string) => string) {
-  const redact = people.redactFor(row);
-  const [ofChild, ofPayer] = [people.isChild(row.childId), people.isParent(row.parentId)];
+async function anonymizeRow(db: WriteScope, row: InvoiceRow, erased: Erased) {
+  const redact = erased.redactFor(row);
+  const [ofChild, ofPayer] = [erased.isChild(row.childId), erased.isParent(row.parentId)];
   if (ofChild && row.number === null) return void (await db.delete('invoices').where('id', '=', row.id).execute());
   if (ofChild) await recallMail(db, row.id);
   if (ofPayer) {
@@ -98,8 +55,8 @@ async function anonymizeRow(db: WriteScope, row: InvoiceRow, people: People, sel
   const change: Partial<InvoiceRow> = {
     lines: JSON.stringify(redactLines(linesOf(row), redact)),
     paymentRef: row.paymentRef && redact(row.paymentRef),
-    seller: row.seller && seller(row.seller),
-    ...(ofChild && { childId: null, childName: null }),
+    seller: row.seller && erased.seller(row.seller),
+    ...(ofChild && { childId: null, childName: null, nextReminderOn: null }),
     ...(ofPayer && { parentId: null, payerName: null, nextReminderOn: null }),
   };
   if (change.lines !== row.lines) await redactQueuedMail(db, row, redact);
@@ -107,7 +64,7 @@ async function anonymizeRow(db: WriteScope, row: InvoiceRow, people: People, sel
     await db.update('invoices').set(change).where('id', '=', row.id).execute();
 }
 
-async function anonymizeCorrections(db: WriteScope, invoiceIds: string[], people: People) {
+async function anonymizeCorrections(db: WriteScope, invoiceIds: string[], erased: Erased) {
   const entries = await db
     .from('invoiceLog')
     .innerJoin('invoices', 'invoices.id', 'invoiceLog.invoiceId')
@@ -117,63 +74,89 @@ async function anonymizeCorrections(db: WriteScope, invoiceIds: string[], people
     .execute();
   for (const entry of entries) {
     const said = JSON.parse(entry.before ?? '{}') as Wording;
-    const ofPayer = people.isParent(said.parentId);
+    const ofPayer = erased.isParent(said.parentId);
     // Until this correction the invoice's mail went to the erased payer.
     if (ofPayer) await forgetMessages(db, entriesOf(db, entry.invoiceId).where('id', '<', entry.id));
-    const lines = redactLines(said.lines, people.redactFor(ofPayer ? { ...entry, ...said } : entry));
+    const lines = redactLines(said.lines, erased.redactFor(ofPayer ? { ...entry, ...said } : entry));
     const before = JSON.stringify({ ...said, lines, ...(ofPayer && { parentId: null, payerName: null }) });
     if (before !== entry.before) await db.update('invoiceLog').set({ before }).where('id', '=', entry.id).execute();
   }
 }
 
-async function anonymizePlan(db: WriteScope, plan: Tables['billingPlans'], people: People) {
-  const lines = JSON.stringify(redactLines(linesOf(plan), people.redactFor(plan)));
-  if (lines !== plan.lines) await db.update('billingPlans').set({ lines }).where('id', '=', plan.id).execute();
+/** Takes people out of these invoices, which keep their numbers, dates and amounts. An erased child's drafts go. */
+export async function anonymizeInvoices(db: WriteScope, ids: string[], erased: Erased) {
+  if (ids.length === 0) return;
+  await anonymizeCorrections(db, ids, erased);
+  for (const row of await db.from('invoices').selectAll().where('id', 'in', ids).execute())
+    await anonymizeRow(db, row, erased);
 }
 
-/** The institution's next rows, by the index on their position. */
-const pageOf = (db: Scope, table: 'invoices' | 'billingPlans', after: number) =>
-  db.scan(table).selectAll().where('position', '>', after).orderBy('position').limit(ROWS_PER_WRITE).execute();
+export async function anonymizePlans(db: WriteScope, ids: string[], erased: Erased) {
+  if (ids.length === 0) return;
+  const plans: PlanRow[] = await db.from('billingPlans').selectAll().where('id', 'in', ids).execute();
+  for (const plan of plans) {
+    const lines = JSON.stringify(redactLines(linesOf(plan), erased.redactFor(plan)));
+    if (lines !== plan.lines) await db.update('billingPlans').set({ lines }).where('id', '=', plan.id).execute();
+  }
+}
+
+const TYPED = { invoices: ['lines', 'paymentRef', 'seller'], billingPlans: ['lines'] } as const;
+type Texts = Pick<InvoiceRow, 'lines'> & Partial<Pick<InvoiceRow, 'paymentRef' | 'seller'>>;
+
+/** The rows for which `isWanted` holds, a few at a time. Most invoices say the same, so each wording is looked at once. */
+async function* rowsWhere(db: Scope, table: keyof typeof TYPED, isWanted: (texts: Texts) => boolean) {
+  const positions = db.scan(table).select('position').orderBy('position', 'desc').limit(1);
+  const last = (await positions.executeTakeFirst())?.position ?? 0;
+  for (let after = 0; after < last; after += ROWS_PER_READ) {
+    const page = db
+      .scan(table)
+      .select([...TYPED[table]])
+      .where('position', '>', after)
+      .where('position', '<=', after + ROWS_PER_READ);
+    if ((await page.distinct().execute()).some(isWanted))
+      yield (await page.select('id').execute()).filter(isWanted).map(({ id }) => id);
+    await yieldToRequests();
+  }
+}
+
+/** The invoices with an earlier wording for which `isWanted` holds. */
+async function* correctedWhere(db: Scope, isWanted: (before: Wording) => boolean) {
+  const corrections = db.scan('invoiceLog').select(['id', 'invoiceId', 'before']).where('before', 'is not', null);
+  for (let after: string | undefined = ''; after !== undefined; await yieldToRequests()) {
+    const page = corrections
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(BATCH_SIZE * 10);
+    const entries: { id: string; invoiceId: string; before: string | null }[] = await page.execute();
+    yield entries.flatMap(({ invoiceId, before }) =>
+      isWanted(JSON.parse(before ?? '{}') as Wording) ? invoiceId : [],
+    );
+    after = entries.at(-1)?.id;
+  }
+}
 
 /**
- * Takes people out of the institution's invoices, which keep their numbers, dates and amounts. Call it while the people
- * are still stored. An erased child's drafts go. With `all`, the seller's text goes too, since it may name anyone.
- * It works in short transactions of its own, and can be repeated.
+ * Takes full names out of the rest of the institution's billing, or with `everyRow` visits each row. It reads without a
+ * lock, and writes only what changes, in short transactions that can be repeated.
  */
-export async function anonymizeInvoices(database: Database, institutionId: string, erased: Erased) {
-  const people = await identify(database.read(institutionId), erased);
-  const sellers = new Map<string, string>();
-  const seller = (text: string) => {
-    if (!sellers.has(text)) sellers.set(text, erased === 'all' ? '' : people.fullNames(text));
-    return sellers.get(text) ?? '';
-  };
-  const locked = <Result>(work: (db: WriteScope) => Promise<Result>) =>
-    database.write(institutionId, (db) => lockBilling(db).then(() => work(db)));
-
-  async function inPages<Table extends 'invoices' | 'billingPlans'>(
-    table: Table,
-    work: (db: WriteScope, rows: Tables[Table][]) => Promise<void>,
-  ) {
-    const step = (after: number) =>
-      locked(async (db) => {
-        const rows = (await pageOf(db, table, after)) as Tables[Table][];
-        if (rows.length > 0) await work(db, rows);
-        return rows.at(-1)?.position;
-      });
-    for (let after: number | undefined = 0; after !== undefined;) after = await step(after);
+export async function anonymizeEverywhere(database: Database, institutionId: string, erased: Erased, everyRow = false) {
+  const reader = database.read(institutionId);
+  const changes = (text: string | null | undefined) => Boolean(text && erased.fullNames(text) !== text);
+  const namedIn = (lines: Line[]) => lines.some(({ description }) => changes(description));
+  const isWanted = (row: Texts) => everyRow || namedIn(linesOf(row)) || changes(row.paymentRef) || changes(row.seller);
+  async function rewrite(found: AsyncGenerator<string[]>, work: typeof anonymizeInvoices) {
+    for await (const ids of found) await inBatches(database, institutionId, ids, (db, some) => work(db, some, erased));
   }
 
   // New invoices are made from these two, so they come first.
-  await locked(async (db) => storeSettings(db, { seller: seller((await loadSettings(db)).seller) }));
-  await inPages('billingPlans', async (db, plans) => {
-    for (const plan of plans) await anonymizePlan(db, plan, people);
+  await database.write(institutionId, async (db) => {
+    await lockBilling(db);
+    await storeSettings(db, { seller: erased.seller((await loadSettings(db)).seller) });
   });
-  await inPages('invoices', async (db, rows) => {
-    await anonymizeCorrections(
-      db,
-      rows.map(({ id }) => id),
-      people,
-    );
-    for (const row of rows) await anonymizeRow(db, row, people, seller);
-  });
+  await rewrite(rowsWhere(reader, 'billingPlans', isWanted), anonymizePlans);
+  await rewrite(
+    correctedWhere(reader, ({ lines, parentId }) => namedIn(lines) || (parentId !== null && erased.isParent(parentId))),
+    anonymizeInvoices,
+  );
+  await rewrite(rowsWhere(reader, 'invoices', isWanted), anonymizeInvoices);
 }

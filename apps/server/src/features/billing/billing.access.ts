@@ -30,6 +30,20 @@ export const access = [
   },
   { endpoint: invoicesApi.parentList, role: 'parent', own: true, input: async (world) => void (await issued(world)) },
   { endpoint: plansApi.list, role: 'manager', input: here },
+  { endpoint: invoicesApi.summary, role: 'manager', input: here },
+  {
+    endpoint: invoicesApi.sendDrafts,
+    role: 'manager',
+    input: ({ location }) => ({ body: { locationId: location.id, through: 1000 } }),
+  },
+  { endpoint: plansApi.children, role: 'manager', input: here },
+  {
+    endpoint: plansApi.createMany,
+    role: 'manager',
+    input: ({ children }) => ({ body: { childIds: [children[0].id], lines, dayOfMonth: 5, allowSecond: true } }),
+  },
+  { endpoint: plansApi.remove, role: 'manager', input: planned },
+  { endpoint: billingSettingsApi.confirmNumber, role: 'manager', own: true, input: () => ({ body: { sequence: 9 } }) },
   { endpoint: plansApi.get, role: 'manager', input: planned },
   { endpoint: plansApi.create, role: 'manager', input: plan },
   {

@@ -1,5 +1,7 @@
+import { billingFaults } from '@rollbook/core/billing/faults';
 import { totalOf, type Line } from '@rollbook/core/billing/lines';
 import { invoiceNumber, nextReminderOn } from '@rollbook/core/billing/rules';
+import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
 import { toMinor } from '@rollbook/core/shared/money';
 import type { WriteScope } from '#platform/database/scope';
 import { payerOf, type Family } from './families';
@@ -14,7 +16,7 @@ export interface Draft {
 }
 
 type Order = Pick<InvoiceRow, 'id' | 'childId' | 'parentId' | 'dueDate'> &
-  Partial<Pick<InvoiceRow, 'planId' | 'planMonth'>> & { lines: Line[]; family: Family };
+  Partial<Pick<InvoiceRow, 'planId' | 'planMonth' | 'daysUntilDue' | 'missedDay'>> & { lines: Line[]; family: Family };
 
 /** Drafts that are not stored yet. */
 export async function draftsOf(db: WriteScope, orders: Order[]): Promise<Draft[]> {
@@ -25,6 +27,8 @@ export async function draftsOf(db: WriteScope, orders: Order[]): Promise<Draft[]
     row: {
       planId: null,
       planMonth: null,
+      daysUntilDue: null,
+      missedDay: null,
       ...order,
       ...chargeColumns(lines),
       institutionId: db.institutionId,
@@ -48,23 +52,41 @@ export async function draftsOf(db: WriteScope, orders: Order[]): Promise<Draft[]
   }));
 }
 
+/** The due date that a draft would go out with today. */
+export const dueDateOf = ({ dueDate, daysUntilDue }: InvoiceRow, today: LocalDate) =>
+  daysUntilDue === null ? dueDate : addDays(today, daysUntilDue);
+
+/** Nobody is chased for nothing: an invoice for 0.00 is paid as soon as it is sent. */
+export const settledIfFree = ({ total }: InvoiceRow, today: LocalDate): Partial<InvoiceRow> =>
+  total === 0 ? { status: 'paid', paidOn: today, nextReminderOn: null } : {};
+
 /** Takes the next numbers, and answers these drafts as sent invoices for the caller to store in the same transaction. */
 export async function issue(db: WriteScope, drafts: Draft[]): Promise<InvoiceRow[]> {
-  const { prefix, seller, sequence } = await loadSettings(db);
+  if (drafts.length === 0) return [];
+  const { prefix, seller, sequence, held } = await loadSettings(db);
+  if (held) throw billingFaults.sendingHeld();
   await storeSettings(db, { sequence: sequence + drafts.length });
   return drafts.map(({ row, family }, index) => {
     const payer = payerOf(family, row.parentId);
+    const dueDate = dueDateOf(row, family.today);
+    // Where a plan's invoice is due at once, the invoice itself is that day's reminder.
+    const remindedOn = row.daysUntilDue === 0 ? family.today : null;
     return {
       ...row,
       status: 'sent',
       number: invoiceNumber(prefix, sequence + index + 1),
       issueDate: family.today,
+      dueDate,
+      daysUntilDue: null,
+      missedDay: null,
       locationId: family.locationId,
       childName: family.childName,
       parentId: payer?.id ?? null,
       payerName: payer?.name ?? null,
       seller,
-      nextReminderOn: nextReminderOn(row),
+      remindedOn,
+      nextReminderOn: nextReminderOn({ ...row, dueDate, remindedOn }),
+      ...settledIfFree(row, family.today),
     };
   });
 }

@@ -56,3 +56,20 @@ export function requirePayer(family: Family, parentId: string | null | undefined
   if (parentId && payer?.id !== parentId) throw requestFaults.notAContact({ field: 'parentId' });
   return payer;
 }
+
+/** Those of these invoices whose payer is still one of the child's contacts. Any other payer is told nothing. */
+export async function withPresentPayer<Invoice extends { childId: string | null; parentId: string | null }>(
+  db: Scope,
+  invoices: Invoice[],
+): Promise<(Invoice & { parentId: string })[]> {
+  const childIds = invoices.flatMap(({ childId }) => childId ?? []);
+  if (childIds.length === 0) return [];
+  const contacts = await db
+    .from('childParents')
+    .select(['childId', 'parentId'])
+    .where('childId', 'in', childIds)
+    .execute();
+  return invoices.filter((invoice): invoice is Invoice & { parentId: string } =>
+    contacts.some(({ childId, parentId }) => childId === invoice.childId && parentId === invoice.parentId),
+  );
+}

@@ -1,21 +1,23 @@
 import { amountOf } from '@rollbook/core/billing/lines';
-import type { LogEntry, OwnInvoice, Wording } from '@rollbook/core/billing/schema';
+import type { InvoiceSheet, LogEntry, Wording } from '@rollbook/core/billing/schema';
 import { describeFigures, factsOf } from '@rollbook/core/billing/text';
+import { places } from '@rollbook/core/contacts/places';
 import type { Language } from '@rollbook/core/locales/languages';
 import { translator } from '@rollbook/core/locales/translator';
 import { formatMoney } from '@rollbook/core/shared/money';
 import { v7 as risingId } from 'uuid';
+import { mailParents, type ParentMail } from '#features/contacts/mail';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
 import { forgetMessages } from '#platform/outbox/forget';
-import { canMail, queueMail } from '#platform/outbox/mail';
-import { MAIL_TOPIC, toOwnInvoice } from './queries';
+import { withPresentPayer } from './families';
+import { MAIL_TOPIC, toSheet } from './queries';
 import type { InvoiceRow } from './store';
 
 type Kind = LogEntry['kind'];
 
 /** Every mail holds the whole invoice, so a reminder makes up for a first mail that never arrived. */
-function letterOf(kind: Kind, invoice: OwnInvoice, institution: string, language: Language) {
+function letterOf(kind: Kind, invoice: InvoiceSheet, institution: string, language: Language) {
   const t = translator('invoiceMail', language);
   const { currency } = invoice;
   const money = (amount: string) => formatMoney(amount, currency, language);
@@ -29,7 +31,7 @@ function letterOf(kind: Kind, invoice: OwnInvoice, institution: string, language
       (line) => `${line.description}: ${describeFigures(line, currency, language)} = ${money(amountOf(line))}`,
     ),
     [`${translator('invoiceWords', language)('total')}: ${money(invoice.total)}`],
-    [invoice.seller || institution],
+    [invoice.seller],
   ];
   const text = paragraphs.map((lines) => lines.filter(Boolean).join('\n')).filter(Boolean);
   return { subject: `${title} – ${institution}`, text: text.join('\n\n') };
@@ -41,33 +43,40 @@ interface Occasion {
   /** Null for what the job does. */
   userId: string | null;
   before?: Wording;
+  formerPayerId?: string | null;
 }
 
 /** Logs what happened to these invoices, and mails each to its payer if the payer has an address. */
-export async function announce(db: WriteScope, app: App, rows: InvoiceRow[], { kind, now, userId, before }: Occasion) {
-  const entries = rows.map((row) => ({ id: risingId(), row }));
-  const shared = { kind, userId, at: now.toISOString(), before: before ? JSON.stringify(before) : null };
+export async function announce(db: WriteScope, app: App, rows: InvoiceRow[], occasion: Occasion) {
+  const { kind, now, userId, before, formerPayerId = null } = occasion;
+  const logged = rows.map((row) => ({ ...row, entryId: risingId() }));
+  const shared = { kind, userId, formerPayerId, at: now.toISOString(), before: before ? JSON.stringify(before) : null };
   await db.insert(
     'invoiceLog',
-    entries.map(({ id, row }) => ({ ...shared, id, invoiceId: row.id })),
+    logged.map(({ id, entryId }) => ({ ...shared, id: entryId, invoiceId: id })),
   );
-  const parentIds = rows.flatMap((row) => row.parentId ?? []);
-  if (!canMail(app) || parentIds.length === 0) return;
+  const mails = (await withPresentPayer(db, logged)).map((row): ParentMail => ({
+    parentId: row.parentId,
+    topic: MAIL_TOPIC,
+    subjectId: row.entryId,
+    place: places.invoice(row.id),
+    write: (language, { institution }) => letterOf(kind, toSheet(row), institution, language),
+  }));
+  await mailParents(db, app, mails);
+}
 
-  const { name } = await db.institution();
-  const parents = await db.from('parents').select(['id', 'email', 'language']).where('id', 'in', parentIds).execute();
-  const payers = new Map(parents.map((parent) => [parent.id, parent]));
-  const mails = entries.flatMap(({ id, row }) => {
-    const payer = payers.get(row.parentId ?? '');
-    if (!payer?.email) return [];
-    return {
-      topic: MAIL_TOPIC,
-      subjectId: id,
-      to: payer.email,
-      ...letterOf(kind, toOwnInvoice(row), name, payer.language),
-    };
-  });
-  await queueMail(db, app, mails);
+/** Tells a payer who is still one of the child's contacts that somebody else now pays this invoice. */
+export async function tellFormerPayer(db: WriteScope, app: App, before: InvoiceRow) {
+  const mails = (await withPresentPayer(db, [before])).map(({ id, parentId, number }): ParentMail => ({
+    parentId,
+    topic: 'invoiceTransfer',
+    place: places.invoice(id),
+    write(language, { institution }) {
+      const text = translator('invoiceMail', language)('transferred', { number: number ?? '' });
+      return { subject: `${text} – ${institution}`, text };
+    },
+  }));
+  await mailParents(db, app, mails);
 }
 
 /** Mail that still waits for the mail server must not go out once it is no longer true. */

@@ -5,8 +5,18 @@ import type { Flag, Owned } from '#platform/database/tables';
 
 declare module '#platform/database/tables' {
   interface Tables {
-    /** `id` is the institution's. `resumedAt` is when Billing was last switched on. */
-    billingSettings: Owned & { id: string; prefix: string; seller: string; sequence: number; resumedAt: string | null };
+    billingSettings: Owned & {
+      /** The institution's. */
+      id: string;
+      prefix: string;
+      seller: string;
+      sequence: number;
+      /** When Billing was last switched on, and when a backup was last restored. */
+      resumedAt: string | null;
+      restoredAt: string | null;
+      /** Nothing is sent until a manager confirms the next number. */
+      held: Flag;
+    };
     billingPlans: Owned & {
       id: string;
       position: number;
@@ -21,6 +31,8 @@ declare module '#platform/database/tables' {
       nextOn: LocalDate | null;
       /** `YYYY-MM` of its latest invoice. */
       billedMonth: string | null;
+      /** `YYYY-MM`, before which it bills nothing. */
+      firstMonth: string | null;
     };
     /** An invoice outlives its child, its payer and its institution, so `institutionId` is no foreign key here. */
     invoices: Owned & {
@@ -38,6 +50,10 @@ declare module '#platform/database/tables' {
       total: number;
       currency: string;
       dueDate: LocalDate;
+      /** On a plan's draft, whose due date counts from Send. */
+      daysUntilDue: number | null;
+      /** On a draft that a plan made long after its day: that day. Editing or sending the draft empties it. */
+      missedDay: LocalDate | null;
       /** From here to `seller`: set at Send, and null before. Erasure empties the names. */
       number: string | null;
       issueDate: LocalDate | null;
@@ -63,6 +79,8 @@ declare module '#platform/database/tables' {
       userId: string | null;
       /** JSON, for a correction: what the invoice said until then. */
       before: string | null;
+      /** The payer who did not hear of this correction or any later one, and so still sees `before`. */
+      formerPayerId: string | null;
     };
   }
 }

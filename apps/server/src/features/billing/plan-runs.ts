@@ -24,14 +24,19 @@ function catchUp(plan: PlanRow, { enrolments, today }: Family, since: LocalDate 
   return { days, schedule: { nextOn, billedMonth } };
 }
 
+/** Today at the location that is furthest ahead. */
+export async function latestToday(db: Scope, now: Date) {
+  const locations = await db.from('locations').select('timeZone').execute();
+  const todays = locations.map(({ timeZone }) => dateIn(timeZone, now));
+  return todays.sort().at(-1) ?? dateIn('UTC', now);
+}
+
 /** The plans whose day has come at any of the institution's locations. */
 export async function duePlanIds(db: Scope, now: Date) {
-  const locations = await db.from('locations').select('timeZone').execute();
-  const todays = locations.map(({ timeZone }) => dateIn(timeZone, now)).sort();
   const due = await db
     .from('billingPlans')
     .select(['id', 'position'])
-    .where('nextOn', '<=', todays.at(-1) ?? null)
+    .where('nextOn', '<=', await latestToday(db, now))
     .execute();
   return due.sort((a, b) => a.position - b.position).map(({ id }) => id);
 }
@@ -44,13 +49,20 @@ export async function runPlans(db: WriteScope, app: App, ids: string[], now: Dat
     plans.map((plan) => plan.childId),
     now,
   );
-  const { resumedAt } = await loadSettings(db);
+  const { resumedAt, restoredAt, held } = await loadSettings(db);
   const runs = plans.flatMap((plan) => {
     const family = families.get(plan.childId);
     if (!family) return [];
     const since = resumedAt ? dateIn(family.timeZone, new Date(resumedAt)) : undefined;
     const run = catchUp(plan, family, since);
-    return run.schedule.nextOn === plan.nextOn ? [] : { plan, family, ...run };
+    if (run.schedule.nextOn === plan.nextOn) return [];
+    const [first = family.today] = run.days;
+    // A clock that is wrong looks just like a long outage, so a manager has to look at what it brings.
+    const isLongMissed = billingDayFrom({ ...plan, billedMonth: monthKey(first) }, first) <= family.today;
+    // The family may already have an invoice for that day, which the restored backup does not know of.
+    const isBeforeRestore = restoredAt !== null && first <= dateIn(family.timeZone, new Date(restoredAt));
+    const sends = plan.autoSend === 1 && !held && !isLongMissed && !isBeforeRestore;
+    return { plan, family, isLongMissed, sends, ...run };
   });
   if (runs.length === 0) return;
 
@@ -64,21 +76,22 @@ export async function runPlans(db: WriteScope, app: App, ids: string[], now: Dat
   }
   const drafts = await draftsOf(
     db,
-    runs.flatMap(({ plan, family, days }) =>
+    runs.flatMap(({ plan, family, days, isLongMissed }) =>
       days.map((day) => ({
         id: randomUUID(),
         family,
         childId: plan.childId,
         parentId: plan.parentId,
         lines: linesOf(plan),
-        // Counted from today, so that an outage takes no days from the payer.
         dueDate: addDays(family.today, plan.daysUntilDue),
+        daysUntilDue: plan.daysUntilDue,
+        missedDay: isLongMissed ? day : null,
         planId: plan.id,
         planMonth: monthKey(day),
       })),
     ),
   );
-  const sending = new Set<string | null>(plans.filter((plan) => plan.autoSend).map((plan) => plan.id));
+  const sending = new Set<string | null>(runs.filter(({ sends }) => sends).map(({ plan }) => plan.id));
   const sent = await issue(
     db,
     drafts.filter(({ row }) => sending.has(row.planId)),

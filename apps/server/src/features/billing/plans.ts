@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { billingFaults } from '@rollbook/core/billing/faults';
 import { totalOf } from '@rollbook/core/billing/lines';
-import { hasLeftBy, rescheduled } from '@rollbook/core/billing/rules';
-import type { NewPlan, Plan } from '@rollbook/core/billing/schema';
-import { chunks } from '@rollbook/core/shared/collections';
+import { hasLeftBy, monthKey, nextBillableDay, rescheduled } from '@rollbook/core/billing/rules';
+import type { BillableChild, NewPlan, NewPlans, Plan, PlanChange } from '@rollbook/core/billing/schema';
+import { chunks, unique } from '@rollbook/core/shared/collections';
+import { dateIn } from '@rollbook/core/shared/dates';
+import { faults } from '@rollbook/core/shared/faults';
+import { mergeEdit } from '@rollbook/core/shared/merge-edit';
+import { v5 as derivedId } from 'uuid';
+import { enrolledFrom } from '#features/enrolments/queries';
 import type { App } from '#platform/app';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import { flag } from '#platform/database/tables';
 import { found } from '#platform/http/route';
-import { loadFamilies, requireFamily, requirePayer } from './families';
+import { loadFamilies, requireFamily, requirePayer, type Family } from './families';
 import { duePlanIds, runPlans } from './plan-runs';
 import { storeSettings } from './settings';
-import { BATCH_SIZE, linesOf, lockBilling, nextPosition, PAGE_SIZE, pageOf, type PlanRow } from './store';
+import { BATCH_SIZE, inBatches, linesOf, lockBilling, nextPosition, PAGE_SIZE, pageOf, type PlanRow } from './store';
 import { billingJob } from './upkeep';
 
 async function toPlans(db: Scope, rows: PlanRow[], now: Date): Promise<Plan[]> {
@@ -23,7 +28,7 @@ async function toPlans(db: Scope, rows: PlanRow[], now: Date): Promise<Plan[]> {
   return rows.flatMap((row) => {
     const family = families.get(row.childId);
     if (!family) return [];
-    const { id, childId, parentId, dayOfMonth, daysUntilDue, nextOn } = row;
+    const { id, childId, parentId, dayOfMonth, daysUntilDue, firstMonth, nextOn } = row;
     const lines = linesOf(row);
     const childLeft = hasLeftBy(family.enrolments, family.today);
     return {
@@ -38,7 +43,9 @@ async function toPlans(db: Scope, rows: PlanRow[], now: Date): Promise<Plan[]> {
       autoSend: row.autoSend === 1,
       active: nextOn !== null && !childLeft,
       childLeft,
-      nextOn: nextOn && !hasLeftBy(family.enrolments, nextOn) ? nextOn : null,
+      stopped: nextOn === null,
+      firstMonth,
+      nextOn: nextBillableDay(row, family.enrolments, nextOn),
     };
   });
 }
@@ -52,7 +59,7 @@ export const loadPlan = async (db: Scope, id: string, now: Date) =>
 /** A plan is listed at the location of its child's latest class. */
 export async function listPlans(
   db: Scope,
-  { locationId, cursor }: { locationId?: string; cursor?: number },
+  { locationId, childId, cursor }: { locationId?: string; childId?: string; cursor?: number },
   now: Date,
 ) {
   let plans = db
@@ -63,6 +70,7 @@ export async function listPlans(
     .orderBy('position', 'desc')
     .limit(PAGE_SIZE + 1);
   if (cursor !== undefined) plans = plans.where('position', '<', cursor);
+  if (childId) plans = plans.where('childId', '=', childId);
   if (locationId) {
     plans = plans.where((eb) =>
       eb(
@@ -80,43 +88,98 @@ export async function listPlans(
   return { items: await toPlans(db, rows, now), next };
 }
 
-async function columnsOf(db: WriteScope, input: NewPlan, held: PlanRow | undefined, now: Date) {
+const activePlans = (db: Scope) => db.from('billingPlans').where('nextOn', 'is not', null);
+
+export async function listBillableChildren(db: Scope, location: { id: string; timeZone: string }, now: Date) {
+  const rows = await db
+    .from('classes')
+    .innerJoin('children', 'children.classId', 'classes.id')
+    .select(['children.id', 'classId', 'firstName', 'lastName', 'birthDate'])
+    .select((eb) => eb('children.id', 'in', activePlans(db).select('childId')).as('hasPlan'))
+    .where('locationId', '=', location.id)
+    .where('children.id', 'in', enrolledFrom(db, dateIn(location.timeZone, now)).select('childId'))
+    .execute();
+  return { items: rows.map((row): BillableChild => ({ ...row, hasPlan: Boolean(row.hasPlan) })) };
+}
+
+function columnsOf(input: NewPlan, held: PlanRow | undefined, family: Family) {
   const { childId, dayOfMonth, daysUntilDue, active } = input;
+  const { today } = family;
   if (held && childId !== held.childId) throw billingFaults.childIsFixed({ field: 'childId' });
-  const family = await requireFamily(db, childId, now);
   requirePayer(family, input.parentId);
-  if (active && hasLeftBy(family.enrolments, family.today)) throw billingFaults.childHasLeft({ field: 'childId' });
-  const billedMonth = held?.billedMonth ?? null;
+  if (active && hasLeftBy(family.enrolments, today)) throw billingFaults.childHasLeft({ field: 'childId' });
+  const { firstMonth = held?.firstMonth ?? null } = input;
+  const chosenMonth = firstMonth === held?.firstMonth ? null : firstMonth;
+  if (chosenMonth && chosenMonth < monthKey(today)) throw billingFaults.firstMonthPassed({ field: 'firstMonth' });
+  const schedule = { dayOfMonth, firstMonth, billedMonth: held?.billedMonth ?? null };
+  const startsNow = chosenMonth === monthKey(today) && (schedule.billedMonth ?? '') < chosenMonth;
   return {
+    ...schedule,
     childId,
-    dayOfMonth,
     daysUntilDue,
-    billedMonth,
     parentId: input.parentId ?? held?.parentId ?? null,
     lines: JSON.stringify(input.lines),
     autoSend: flag(input.autoSend),
-    nextOn: active ? rescheduled({ dayOfMonth, billedMonth }, held?.nextOn ?? null, family.today) : null,
+    nextOn: active ? rescheduled(schedule, startsNow ? today : (held?.nextOn ?? null), today) : null,
   };
 }
 
-export async function changePlan(db: WriteScope, app: App, id: string, input: NewPlan, now: Date) {
+export async function changePlan(db: WriteScope, app: App, id: string, edit: PlanChange, now: Date) {
   await lockBilling(db);
   // What the plan still owes is billed as it stood.
   await runPlans(db, app, [id], now);
-  const columns = await columnsOf(db, input, await requirePlanRow(db, id), now);
+  const input = mergeEdit(await loadPlan(db, id, now), edit);
+  const columns = columnsOf(input, await requirePlanRow(db, id), await requireFamily(db, input.childId, now));
   await db.update('billingPlans').set(columns).where('id', '=', id).execute();
   await runPlans(db, app, [id], now);
   return loadPlan(db, id, now);
 }
 
-/** An id that is already stored is a repeat, and edits that plan. */
+/** An id that is already stored is a repeat, and edits that plan. The caller holds the billing lock. */
+async function addPlans(db: WriteScope, app: App, inputs: (NewPlan & { id: string })[], now: Date) {
+  const childIds = inputs.map(({ childId }) => childId);
+  const families = await loadFamilies(db, childIds, now);
+  let position = await nextPosition(db, 'billingPlans');
+  const rows = [];
+  for (const input of inputs) {
+    const family = families.get(input.childId);
+    if (!family) throw faults.forbidden();
+    if (await db.isStored('billingPlans', input.id)) await changePlan(db, app, input.id, input, now);
+    else rows.push({ id: input.id, position: position++, ...columnsOf(input, undefined, family) });
+  }
+  await db.insert('billingPlans', rows);
+  const ids = inputs.map(({ id }) => id);
+  await runPlans(db, app, ids, now);
+}
+
 export async function addPlan(db: WriteScope, app: App, { id = randomUUID(), ...input }: NewPlan, now: Date) {
   await lockBilling(db);
-  if (await db.isStored('billingPlans', id)) return changePlan(db, app, id, input, now);
-  const position = await nextPosition(db, 'billingPlans');
-  await db.insert('billingPlans', [{ id, position, ...(await columnsOf(db, input, undefined, now)) }]);
-  await runPlans(db, app, [id], now);
+  await addPlans(db, app, [{ ...input, id }], now);
   return loadPlan(db, id, now);
+}
+
+/** Each plan's id follows from the batch's, so a batch that was cut off or whose reply was lost can be sent again. */
+export async function addPlanBatch(reader: Scope, app: App, batch: NewPlans, now: Date) {
+  const { id: batchId = randomUUID(), childIds, allowSecond, ...terms } = batch;
+  const planIdOf = (childId: string) => derivedId(`${batchId} ${childId}`, derivedId.URL);
+  async function refuseSecondPlans(db: Scope, some: string[]) {
+    const plans = allowSecond
+      ? []
+      : await activePlans(db).select(['id', 'childId']).where('childId', 'in', some).execute();
+    if (plans.some(({ id, childId }) => id !== planIdOf(childId))) throw billingFaults.childHasPlan();
+  }
+  await refuseSecondPlans(reader, childIds);
+  await inBatches(app.database, reader.institutionId, unique(childIds), async (db, some) => {
+    await refuseSecondPlans(db, some);
+    const inputs = some.map((childId) => ({ ...terms, childId, id: planIdOf(childId), active: true }));
+    await addPlans(db, app, inputs, now);
+  });
+  return { ids: unique(childIds).map(planIdOf) };
+}
+
+export async function removePlan(db: WriteScope, id: string) {
+  await lockBilling(db);
+  if (await db.isStored('billingPlans', id)) await db.delete('billingPlans').where('id', '=', id).execute();
 }
 
 /** For the transaction that switches Billing. Plans bill what they owe until it goes off, and nothing for the days while it is. */

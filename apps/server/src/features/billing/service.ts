@@ -1,40 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { billingFaults } from '@rollbook/core/billing/faults';
-import { mustTake, nextReminderOn, openStatus, remindAgainAt, type Step } from '@rollbook/core/billing/rules';
+import { mustTake, remindAgainAt, type Step } from '@rollbook/core/billing/rules';
 import type { Confirmation, InvoiceChange, NewInvoice, Payment } from '@rollbook/core/billing/schema';
-import { dateIn } from '@rollbook/core/shared/dates';
+import { mergeEdit } from '@rollbook/core/shared/merge-edit';
 import { fromMinor } from '@rollbook/core/shared/money';
-import type { App } from '#platform/app';
-import type { WriteScope } from '#platform/database/scope';
-import type { Staff } from '#platform/http/callers';
 import { found } from '#platform/http/route';
-import { chargeColumns, draftsOf, issue } from './drafts';
+import { correct } from './corrections';
+import { chargeColumns, draftsOf, dueDateOf } from './drafts';
 import { requireFamily, requirePayer } from './families';
 import { announce, recallMail } from './mail';
-import { loadInvoice, requireRow, toOwnInvoice } from './queries';
-import { lockBilling, nextPosition, type InvoiceRow } from './store';
-
-interface Call {
-  db: WriteScope;
-  app: App;
-  caller: Staff;
-  now: Date;
-}
-
-async function store(db: WriteScope, id: string, change: Partial<InvoiceRow>) {
-  await db.update('invoices').set(change).where('id', '=', id).execute();
-}
-
-async function todayOf({ db, now }: Call, { locationId }: InvoiceRow) {
-  const location = await db.from('locations').select('timeZone').where('id', '=', locationId).executeTakeFirstOrThrow();
-  return dateIn(location.timeZone, now);
-}
+import { loadInvoice, requireRow } from './queries';
+import { sendDrafts } from './sending';
+import { lockBilling, storeInvoice, todayAt, type Call, type InvoiceRow } from './store';
 
 /** Runs `work` if the invoice's status calls for the step, and answers the invoice as it then is. */
-async function take({ db, now }: Call, id: string, step: Step, work: (row: InvoiceRow) => Promise<void>) {
+async function take({ db, now }: Call, id: string, step: Step, work: (row: InvoiceRow) => Promise<unknown>) {
   await lockBilling(db);
   const row = await requireRow(db, id);
-  if (mustTake(row.status, step)) await work(row);
+  const isSentFree = step === 'send' && row.status === 'paid' && row.total === 0;
+  if (!isSentFree && mustTake(row.status, step)) await work(row);
   return loadInvoice(db, id, now);
 }
 
@@ -43,35 +27,33 @@ async function editDraft({ db, now }: Call, row: InvoiceRow, { lines, dueDate, .
   const family = await requireFamily(db, childId, now);
   const keepsPayer = !input.parentId && childId === row.childId;
   const parentId = keepsPayer ? row.parentId : (requirePayer(family, input.parentId)?.id ?? null);
-  await store(db, row.id, { childId, parentId, dueDate, locationId: family.locationId, ...chargeColumns(lines) });
+  const daysUntilDue = dueDate === dueDateOf(row, family.today) ? row.daysUntilDue : null;
+  await storeInvoice(db, row.id, {
+    childId,
+    parentId,
+    dueDate,
+    daysUntilDue,
+    missedDay: null,
+    locationId: family.locationId,
+    ...chargeColumns(lines),
+  });
 }
 
-async function correct(call: Call, row: InvoiceRow, input: InvoiceChange) {
-  const { db, app, caller, now } = call;
-  if (input.childId && input.childId !== row.childId) throw billingFaults.childIsFixed({ field: 'childId' });
-  const payer =
-    input.parentId && input.parentId !== row.parentId
-      ? requirePayer(await requireFamily(db, row.childId, now), input.parentId)
+async function editIssued(call: Call, row: InvoiceRow, { childId, parentId, lines, dueDate }: InvoiceChange) {
+  if (childId && childId !== row.childId) throw billingFaults.childIsFixed({ field: 'childId' });
+  const newPayer =
+    parentId && parentId !== row.parentId
+      ? requirePayer(await requireFamily(call.db, row.childId, call.now), parentId)
       : undefined;
-  const change = { ...chargeColumns(input.lines), dueDate: input.dueDate };
-  if (!payer && change.lines === row.lines && change.dueDate === row.dueDate) return;
-
-  const corrected: InvoiceRow = {
-    ...row,
-    ...change,
-    ...(payer && { parentId: payer.id, payerName: payer.name }),
-    status: openStatus(change.dueDate, await todayOf(call, row)),
-    nextReminderOn: nextReminderOn({ ...row, ...change }),
-  };
-  await store(db, row.id, corrected);
-  await recallMail(db, row.id);
-  const { lines, total, dueDate, parentId, payerName } = toOwnInvoice(row);
-  const before = { lines, total, dueDate, parentId, payerName };
-  await announce(db, app, [corrected], { kind: 'corrected', now, userId: caller.userId, before });
+  await correct(call, row, { ...chargeColumns(lines), dueDate }, newPayer);
 }
 
-export const changeInvoice = (call: Call, id: string, input: InvoiceChange) =>
-  take(call, id, 'edit', (row) => (row.status === 'draft' ? editDraft : correct)(call, row, input));
+export const changeInvoice = (call: Call, id: string, edit: InvoiceChange) =>
+  take(call, id, 'edit', async (row) => {
+    if (edit.asDraft && row.status !== 'draft') throw billingFaults.invoiceWasSent();
+    const input = mergeEdit(await loadInvoice(call.db, id, call.now), edit);
+    await (row.status === 'draft' ? editDraft : editIssued)(call, row, input);
+  });
 
 /** An id that is already stored is a repeat, and edits that invoice while it is a draft. */
 export async function addInvoice(call: Call, { id = randomUUID(), ...input }: NewInvoice) {
@@ -92,34 +74,29 @@ export async function addInvoice(call: Call, { id = randomUUID(), ...input }: Ne
   return loadInvoice(db, id, now);
 }
 
-export const sendInvoice = (call: Call, id: string) =>
-  take(call, id, 'send', async (draft) => {
-    const { db, app, caller, now } = call;
-    const row = { ...draft, position: await nextPosition(db, 'invoices') };
-    const sent = await issue(db, [{ row, family: await requireFamily(db, row.childId, now) }]);
-    for (const each of sent) await store(db, id, each);
-    await announce(db, app, sent, { kind: 'sent', now, userId: caller.userId });
-  });
+export const sendInvoice = (call: Call, id: string) => take(call, id, 'send', () => sendDrafts(call, [id]));
 
 export const remindPayer = (call: Call, id: string) =>
   take(call, id, 'remind', async (row) => {
-    const { db, app, caller, now } = call;
+    const { db, app, userId, now } = call;
     if (remindAgainAt(row.lastManualAt, now)) throw billingFaults.remindedRecently();
-    await store(db, id, { lastManualAt: now.toISOString(), lastReminderAt: now.toISOString() });
-    await announce(db, app, [row], { kind: 'manual', now, userId: caller.userId });
+    await storeInvoice(db, id, { lastManualAt: now.toISOString(), lastReminderAt: now.toISOString() });
+    await announce(db, app, [row], { kind: 'manual', now, userId });
   });
 
 export const voidInvoice = (call: Call, id: string) =>
   take(call, id, 'void', async () => {
-    await store(call.db, id, { status: 'void', nextReminderOn: null });
+    await storeInvoice(call.db, id, { status: 'void', nextReminderOn: null });
     await recallMail(call.db, id);
   });
 
 export async function payInvoice(call: Call, id: string, { paymentRef, paidOn }: Payment) {
   const invoice = await take(call, id, 'pay', async (row) => {
-    const today = await todayOf(call, row);
+    const today = await todayAt(call.db, row, call.now);
     if (paidOn && paidOn > today) throw billingFaults.paidInFuture({ field: 'paidOn' });
-    await store(call.db, id, { status: 'paid', paymentRef, paidOn: paidOn ?? today, nextReminderOn: null });
+    if (paidOn && paidOn < today && paidOn < (row.issueDate ?? paidOn))
+      throw billingFaults.paidBeforeIssue({ field: 'paidOn' });
+    await storeInvoice(call.db, id, { status: 'paid', paymentRef, paidOn: paidOn ?? today, nextReminderOn: null });
     await recallMail(call.db, id, ['automatic', 'manual']);
   });
   // Another reference is another payment, which somebody has to look into.

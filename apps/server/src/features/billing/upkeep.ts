@@ -1,32 +1,21 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { nextReminderOn } from '@rollbook/core/billing/rules';
-import { chunks, groupBy } from '@rollbook/core/shared/collections';
+import { groupBy } from '@rollbook/core/shared/collections';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
 import { toInstitution } from '#features/institution/queries';
 import type { App } from '#platform/app';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import type { Job } from '#platform/jobs';
+import { notYetOverdue, prematureDrafts, reopenInvoices, withdrawDrafts } from './clock-repair';
 import { announce } from './mail';
-import { duePlanIds, runPlans } from './plan-runs';
-import { BATCH_SIZE, lockBilling } from './store';
+import { duePlanIds, latestToday, runPlans } from './plan-runs';
+import { loadSettings } from './settings';
+import { inBatches } from './store';
 
 const isBillingOn = async (db: Scope) => toInstitution(await db.institution()).enabledModules.includes('billing');
 
-/** Works through rows that looked due, in short transactions. `work` checks them again, as another process may have been first. */
-async function inBatches(
-  app: App,
-  institutionId: string,
-  ids: string[],
-  work: (db: WriteScope, ids: string[]) => Promise<unknown>,
-) {
-  for (const batch of chunks(ids, BATCH_SIZE)) {
-    await app.database.write(institutionId, async (db) => {
-      await lockBilling(db);
-      await work(db, batch);
-    });
-    await yieldToRequests();
-  }
-}
+const idsOf = async (query: { execute: () => Promise<{ id: string }[]> }) =>
+  (await query.execute()).map(({ id }) => id);
 
 async function sendReminders(db: WriteScope, app: App, ids: string[], today: LocalDate, now: Date) {
   if (!(await isBillingOn(db))) return;
@@ -65,14 +54,15 @@ async function sendReminders(db: WriteScope, app: App, ids: string[], today: Loc
 export async function bringInvoicesUpToDate(app: App, institutionId: string) {
   const now = app.clock();
   const reader = app.database.read(institutionId);
-  const reminding = await isBillingOn(reader);
+  // A restored backup does not know of the latest payments, so reminders wait with the sending.
+  const reminding = (await isBillingOn(reader)) && !(await loadSettings(reader)).held;
   for (const location of await reader.from('locations').select(['id', 'timeZone']).execute()) {
     const today = dateIn(location.timeZone, now);
     const here = reader.from('invoices').select('id').where('locationId', '=', location.id);
-    const idsOf = async (query: typeof here) => (await query.execute()).map(({ id }) => id);
-
+    const early = await idsOf(notYetOverdue(reader, today).select('id').where('locationId', '=', location.id));
+    await inBatches(app.database, institutionId, early, (db, ids) => reopenInvoices(db, ids, today));
     const late = await idsOf(here.where('status', '=', 'sent').where('dueDate', '<', today));
-    await inBatches(app, institutionId, late, (db, ids) =>
+    await inBatches(app.database, institutionId, late, (db, ids) =>
       db
         .update('invoices')
         .set({ status: 'overdue' })
@@ -82,7 +72,7 @@ export async function bringInvoicesUpToDate(app: App, institutionId: string) {
         .execute(),
     );
     const due = reminding ? await idsOf(here.where('nextReminderOn', '<=', today)) : [];
-    await inBatches(app, institutionId, due, (db, ids) => sendReminders(db, app, ids, today, now));
+    await inBatches(app.database, institutionId, due, (db, ids) => sendReminders(db, app, ids, today, now));
   }
 }
 
@@ -90,7 +80,12 @@ async function keepUp(app: App, institutionId: string) {
   const now = app.clock();
   const reader = app.database.read(institutionId);
   if (!(await isBillingOn(reader))) return;
-  await inBatches(app, institutionId, await duePlanIds(reader, now), async (db, ids) => {
+  const today = await latestToday(reader, now);
+  const premature = await idsOf(
+    prematureDrafts(reader, today).select('id').orderBy('planId').orderBy('missedDay', 'desc'),
+  );
+  await inBatches(app.database, institutionId, premature, (db, ids) => withdrawDrafts(db, ids, today));
+  await inBatches(app.database, institutionId, await duePlanIds(reader, now), async (db, ids) => {
     if (await isBillingOn(db)) await runPlans(db, app, ids, now);
   });
   await bringInvoicesUpToDate(app, institutionId);

@@ -2,7 +2,7 @@ import { eraseAccount, institutionsOfAccount } from '#features/accounts/erasure'
 import type { App } from '#platform/app';
 import { deleteReferring, type Erasure, type Hidden } from '#platform/erasure';
 import { refreshDevices } from './devices';
-import { removeMentions } from './mentions';
+import { describeSubject, removeMentions } from './mentions';
 import type { RequestRow } from './store';
 
 /** Every step can be repeated, so an erasure that was cut off simply starts again. */
@@ -15,9 +15,10 @@ export async function eraseSubject(app: App, erasures: Erasure[], request: Reque
     kind === 'account' ? await institutionsOfAccount(database, id) : [request.institutionId ?? []].flat();
 
   for (const institutionId of institutionIds) {
+    const subject = await describeSubject(database.read(institutionId), id, hidden);
     if (kind === 'institution') await deleteReferring(app, ['outbox', 'institutionId'], id);
-    else await removeMentions(database, texts, { id, institutionId, hidden });
-    for (const erasure of erasures) await erasure.erase?.[kind]?.(app, { id, institutionId, hidden });
+    else await removeMentions(database, texts, subject);
+    for (const erasure of erasures) await erasure.erase?.[kind]?.(app, subject);
     if (kind !== 'institution') await database.write(institutionId, refreshDevices);
   }
   // The accounts of an erased institution's other staff stay, since those are their own to delete.

@@ -2,6 +2,7 @@ import { fullName } from '@rollbook/core/children/names';
 import { deletionFaults, type OwnRequest } from '@rollbook/core/deletion/schema';
 import { faults } from '@rollbook/core/shared/faults';
 import { hideAccount, institutionsOfAccount } from '#features/accounts/erasure';
+import { invoicedNames } from '#features/billing/erasure';
 import { earlierRecordsOf } from '#features/children/contact-book';
 import { childrenOfParents, loadChild } from '#features/children/queries';
 import { requireParent } from '#features/contacts/links';
@@ -29,14 +30,15 @@ async function hide(
   hidden: Hidden,
   locationId?: string,
 ) {
-  for (const erasure of erasures) await erasure.hide?.[kind]?.(db, subjectId);
+  for (const erasure of erasures) await erasure.hide?.[kind]?.(db, subjectId, hidden);
   return addRequest(db, { kind, subjectId, institutionId: db.institutionId, locationId, hidden }, now);
 }
 
 async function hideParent(hiding: Hiding, id: string, locationId?: string) {
   const { name, email, phone } = await requireParent(hiding.db, id);
   const familyIds = (await childrenOfParents(hiding.db, [id])).map(({ childId }) => childId);
-  return hide(hiding, 'parent', id, { name, email, phone, familyIds }, locationId);
+  const formerNames = await invoicedNames(hiding.db, 'parent', id);
+  return hide(hiding, 'parent', id, { name, email, phone, familyIds, formerNames }, locationId);
 }
 
 /** Call it under the institution's lock. A repeat answers the first request. */
@@ -62,13 +64,9 @@ export async function requestForChild(hiding: Hiding, id: string) {
   for (const parentId of child.parentIds)
     if (!siblings.some((sibling) => sibling.parentId === parentId))
       await requestForParent(hiding, parentId, locationId);
-  return hide(
-    hiding,
-    'child',
-    id,
-    { name: fullName(child), familyIds: siblings.map(({ childId }) => childId) },
-    locationId,
-  );
+  const familyIds = siblings.map(({ childId }) => childId);
+  const formerNames = await invoicedNames(db, 'child', id);
+  return hide(hiding, 'child', id, { name: fullName(child), familyIds, formerNames }, locationId);
 }
 
 export async function closeInstitution(hiding: Hiding) {

@@ -1,11 +1,12 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { redactor, type Person } from '@rollbook/core/billing/redact';
-import { fullName } from '@rollbook/core/children/names';
+import { redactor } from '@rollbook/core/deletion/redact';
 import { chunks } from '@rollbook/core/shared/collections';
+import { caseless } from '@rollbook/core/shared/text';
 import { sql } from 'kysely';
+import { findByName } from '#features/billing/names';
 import type { Database } from '#platform/database/database';
 import type { Scope } from '#platform/database/scope';
-import { BY_ID, type Subject, type TypedText } from '#platform/erasure';
+import { BY_ID, peopleOf, type Hidden, type Subject, type TypedText } from '#platform/erasure';
 import { queuedMessagesOf, readTexts, replaceTexts } from './unscoped';
 
 const QUEUED_MAIL: TypedText = {
@@ -24,23 +25,21 @@ function ownersOf(db: Scope, owners: TypedText['owners']): Promise<{ id: string 
   return queuedMessagesOf(db);
 }
 
-/** Names are matched with their endings, so Jan Novák would take Jana Nováková along. Other people's names are spared. */
-async function redactorSparingOthers(db: Scope, person: Person) {
-  const { fullNames } = redactor([person]);
-  const others = [
-    ...(await db.from('children').select(['firstName', 'lastName']).execute()).map(fullName),
-    ...(await db.from('parents').select('name').execute()).map(({ name }) => name),
-    ...(await staffOf(db).select('name').execute()).map(({ name }) => name),
-  ];
-  const alike = others.filter((name) => !person.name.includes(name) && fullNames(name) !== name);
-  const sparing = (text: string, [name, ...rest]: string[]): string =>
-    name === undefined
-      ? fullNames(text)
-      : text
-          .split(name)
-          .map((part) => sparing(part, rest))
-          .join(name);
-  return (text: string) => sparing(text, alike);
+/** Looks up whose names are like the subject's, so that a text about one of them is left alone. */
+export async function describeSubject(db: Scope, id: string, hidden: Hidden): Promise<Subject> {
+  const people = peopleOf(hidden);
+  const { touches } = redactor(people);
+  const { children, parents } = await findByName(db, touches);
+  const staff = await staffOf(db).select(['users.id', 'name']).execute();
+  const others = [...children, ...parents, ...staff.filter(({ name }) => touches(name))];
+  const namesakes = others.filter(({ name }) => caseless(name) === caseless(hidden.name));
+  return {
+    id,
+    institutionId: db.institutionId,
+    hidden,
+    redactor: redactor(people, { others: others.map(({ name }) => name) }),
+    namesakeIds: namesakes.map((namesake) => namesake.id),
+  };
 }
 
 /**
@@ -48,9 +47,9 @@ async function redactorSparingOthers(db: Scope, person: Person) {
  * outcomes. It holds the database for one small read or write at a time.
  */
 export async function removeMentions(database: Database, texts: TypedText[], subject: Subject) {
-  const { id: subjectId, institutionId, hidden: person } = subject;
+  const { id: subjectId, institutionId } = subject;
   const db = database.read(institutionId);
-  const redact = await redactorSparingOthers(db, person);
+  const redact = subject.redactor.fullNames;
   const redactJson = (json: string) =>
     JSON.stringify(JSON.parse(json), (key, value: unknown) => {
       if (Array.isArray(value))
@@ -59,7 +58,7 @@ export async function removeMentions(database: Database, texts: TypedText[], sub
     });
 
   for (const { table, by, owners, ownersPerRead, text = [], json } of [...texts, QUEUED_MAIL]) {
-    const columns = json ? [json] : text.map((column) => ({ column, like: '_%' }));
+    const columns = json ? [json] : text.map((column) => ({ column, like: undefined }));
     for (const some of chunks(await ownersOf(db, owners), ownersPerRead)) {
       for (const { column, like } of columns) {
         const written = await readTexts(

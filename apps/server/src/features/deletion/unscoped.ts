@@ -25,11 +25,13 @@ interface TextColumn {
   column: string;
 }
 
-export async function readTexts(db: Connection, { table, by, column }: TextColumn, ownerIds: string[], like: string) {
+/** The conditions are written as in the partial indexes that hold only the rows with typed text. */
+export async function readTexts(db: Connection, { table, by, column }: TextColumn, ownerIds: string[], like?: string) {
   const [owner, cell] = [sql.ref(by), sql.ref(column)];
+  const isTyped = like ? sql`and replace(${cell}, ': ', ':') like ${sql.lit(like)}` : sql``;
   const query = sql<{ id: string; value: string }>`
     select distinct ${owner} as id, ${cell} as value from ${sql.table(table)}
-    where ${owner} in (${sql.join(ownerIds)}) and replace(${cell}, ': ', ':') like ${like}`;
+    where ${owner} in (${sql.join(ownerIds)}) and ${cell} is not null ${isTyped}`;
   return (await query.execute(db.unscoped)).rows;
 }
 

@@ -1,20 +1,25 @@
+import printer from '@iconify-icons/mdi/printer-outline';
 import { invoicesApi } from '@rollbook/core/billing/api';
+import { invoiceHtml } from '@rollbook/core/billing/invoice-html';
 import { amountOf, type Line } from '@rollbook/core/billing/lines';
 import type { Invoice, InvoiceDetail, LogEntry, Wording } from '@rollbook/core/billing/schema';
 import { describeFigures, factsOf } from '@rollbook/core/billing/text';
 import { Column, Row } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { MailPill } from '@/components/ui/MailPill';
 import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useLanguage, useT } from '@/src/locales/language';
+import { printHtml } from '@/src/services/print';
 import { useApi } from '@/src/services/queries';
-import { useLocation, useWorkspace } from '@/src/state/workspace';
+import { useWorkspace } from '@/src/state/workspace';
 import { InvoiceActions } from './InvoiceActions';
-import { StatusPill, TotalRow, useMoney } from './parts';
+import { StatusPill, TotalRow, useMoney, useTimeZoneOf } from './parts';
 
 const MAIL_POLL_MS = 3000;
 
@@ -33,10 +38,15 @@ function LineRow({ line, currency }: { line: Line; currency: string }) {
 
 function Sheet({ invoice }: { invoice: Invoice }) {
   const t = useT('invoices');
+  const words = useT('invoiceWords');
   const { number, currency, paymentRef, seller } = invoice;
   const money = useMoney(currency);
-  const facts = factsOf(invoice, useLanguage());
-  if (paymentRef) facts.push({ label: t('paymentRef'), value: paymentRef });
+  const language = useLanguage();
+  const { name } = useWorkspace().institution;
+  const printing = useAction();
+  const print = () => printHtml({ html: invoiceHtml(invoice, name, language), name: number ?? words('draft') });
+  const facts = factsOf(invoice, language);
+  if (paymentRef) facts.push({ label: words('paymentRef'), value: paymentRef });
   return (
     <Card title={number ?? t('unnumbered')} aside={<StatusPill status={invoice.status} />}>
       <Column gap="xs">
@@ -54,6 +64,14 @@ function Sheet({ invoice }: { invoice: Invoice }) {
       </Column>
       <TotalRow text={money(invoice.total)} />
       {seller ? <Text variant="long">{seller}</Text> : null}
+      <Button
+        kind="secondary"
+        icon={printer}
+        label={t('print')}
+        busy={printing.busy}
+        onPress={() => printing.run(print)}
+      />
+      {printing.failure}
     </Card>
   );
 }
@@ -92,8 +110,7 @@ function Entry({ entry, currency, timeZone }: { entry: LogEntry; currency: strin
 
 function Detail({ invoice }: { invoice: InvoiceDetail }) {
   const t = useT('invoices');
-  const here = useLocation();
-  const { timeZone } = useWorkspace().locations.find(({ id }) => id === invoice.locationId) ?? here;
+  const timeZone = useTimeZoneOf(invoice);
   return (
     <>
       <Sheet invoice={invoice} />
@@ -116,7 +133,7 @@ export function InvoiceScreen({ id }: { id: string }) {
     { refetchInterval: ({ state }) => Boolean(state.data?.log.some(({ mail }) => mail === 'queued')) && MAIL_POLL_MS },
   );
   return (
-    <StaffScreen narrow title={useT('invoices')('invoice')} parent="/invoices">
+    <StaffScreen narrow title={useT('invoiceWords')('invoice')} parent="/invoices">
       <OfflineCallout query={query} />
       <Loaded query={query}>{(invoice) => <Detail invoice={invoice} />}</Loaded>
     </StaffScreen>

@@ -1,78 +1,75 @@
-import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import cog from '@iconify-icons/mdi/cog-outline';
 import plus from '@iconify-icons/mdi/plus';
 import receipt from '@iconify-icons/mdi/receipt-text-outline';
 import { useIsFocused } from '@react-navigation/native';
 import { invoicesApi } from '@rollbook/core/billing/api';
-import { allows } from '@rollbook/core/billing/rules';
-import { INVOICE_STATUSES, type Invoice, type InvoiceStatus } from '@rollbook/core/billing/schema';
+import { INVOICE_STATUSES, MAX_SEARCH_LENGTH, type Invoice } from '@rollbook/core/billing/schema';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
 import { Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { TextField } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { OfflineCallout } from '@/components/ui/OfflineCallout';
-import { PagedList } from '@/components/ui/PagedList';
-import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
-import { useFormats, useT } from '@/src/locales/language';
-import { usePagedApi } from '@/src/services/queries';
+import { useT } from '@/src/locales/language';
+import { useAddressState } from '@/src/services/address-state';
+import { useApi, usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
-import { Amount, StatusPill, useMoney } from './parts';
+import { CsvDialog } from './CsvDialog';
+import { InvoiceList } from './InvoiceList';
+import { PaymentDialog } from './PaymentDialog';
+import { SendingHold } from './SendingHold';
 import { SettingsDialog } from './SettingsDialog';
+import { useSending } from './useSending';
 
-function InvoiceRow({ invoice }: { invoice: Invoice }) {
-  const t = useT('invoices');
-  const words = useT('invoiceWords');
-  const formats = useFormats();
-  const money = useMoney(invoice.currency);
-  const { id, number, status, dueDate, remindersSent } = invoice;
-  return (
-    <ListRow
-      title={invoice.childName ?? words('anonymized')}
-      detail={number ?? undefined}
-      aside={
-        <Amount text={money(invoice.total)}>
-          <StatusPill status={status} />
-        </Amount>
-      }
-      onPress={() => router.push(`/invoice/${id}`)}
-    >
-      <Text variant="small">{t('due', { date: formats.date(dueDate) })}</Text>
-      {remindersSent > 0 && allows(status, 'remind') && (
-        <Text variant="small">{t('reminders', { count: remindersSent })}</Text>
-      )}
-    </ListRow>
-  );
+const TYPING_PAUSE_MS = 250;
+
+/** The text as it stood at the last pause in typing. */
+function useSettled(text: string) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
 }
 
 export function InvoicesScreen() {
   const t = useT('invoices');
   const words = useT('invoiceWords');
-  const all = useT('common')('all');
+  const common = useT('common');
   const plans = useT('billingPlans')('plans');
-  const wide = useWide();
-  const [status, setStatus] = useState<InvoiceStatus>();
-  const [setting, setSetting] = useState(false);
-  // A tab stays mounted, so each return to it has to ask again: a day may have passed.
-  const query = usePagedApi(
-    invoicesApi.list,
-    { query: { locationId: useLocation().id, status } },
-    { enabled: useIsFocused() },
-  );
+  const grow = !useWide();
+  const [status, setStatus] = useAddressState('status', z.enum(INVOICE_STATUSES));
+  const [typed, setTyped] = useAddressState('search', z.string().max(MAX_SEARCH_LENGTH), '');
+  const [dialog, setDialog] = useState<'settings' | 'csv'>();
+  const [paying, setPaying] = useState<Invoice>();
+  const sending = useSending();
 
-  const add = (grow?: boolean) => (
-    <Button grow={grow} icon={plus} label={t('add')} onPress={() => router.push('/invoice/new')} />
+  const search = useSettled(typed.trim()) || undefined;
+  const listed = { locationId: useLocation().id, search };
+  // A tab stays mounted, so each return to it has to ask again: a day may have passed.
+  const whileShown = { enabled: useIsFocused() };
+  const query = usePagedApi(invoicesApi.list, { query: { ...listed, status } }, whileShown);
+  const { data: summary } = useApi(invoicesApi.summary, { query: { ...listed, status } }, whileShown);
+  const drafts = summary?.drafts;
+  const isFiltered = Boolean(status ?? search);
+  const hasNone = query.data?.length === 0 && !isFiltered;
+
+  const add = (
+    <Button grow={grow && !hasNone} icon={plus} label={t('add')} onPress={() => router.push('/invoice/new')} />
   );
   const filters = (
     <ChipStrip>
       {[undefined, ...INVOICE_STATUSES].map((each) => (
         <Chip
           key={each ?? ''}
-          label={each ? words(each) : all}
+          label={each ? words(each) : common('all')}
           selected={each === status}
           onPress={() => setStatus(each)}
         />
@@ -81,15 +78,32 @@ export function InvoicesScreen() {
   );
   const header = (
     <>
+      <SendingHold />
       <Row wrap>
-        {query.data?.length !== 0 && add(!wide)}
-        <Button
-          grow={!wide}
-          kind="secondary"
-          icon={wide ? calendarSync : undefined}
-          label={plans}
-          onPress={() => router.push('/plan')}
-        />
+        <View style={styles.search}>
+          <TextField
+            hideLabel
+            label={t('search')}
+            placeholder={t('search')}
+            inputMode="search"
+            autoCorrect={false}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
+        {!hasNone && add}
+        {drafts && drafts.count > 0 && (
+          <Button
+            grow={grow}
+            kind="secondary"
+            label={t('sendDrafts', { count: drafts.count })}
+            busy={sending.busy}
+            onPress={() => sending.sendAll(drafts, listed)}
+          />
+        )}
+        <Button grow={grow} kind="secondary" label={plans} onPress={() => router.push('/plan')} />
+        <Button grow={grow} kind="secondary" label={t('saveCsv')} onPress={() => setDialog('csv')} />
       </Row>
       <OfflineCallout query={query} />
     </>
@@ -100,19 +114,25 @@ export function InvoicesScreen() {
       scroll={false}
       title={words('invoices')}
       tabs={filters}
-      action={<IconButton on="gold" icon={cog} label={t('settings')} onPress={() => setSetting(true)} />}
+      action={<IconButton on="gold" icon={cog} label={t('settings')} onPress={() => setDialog('settings')} />}
     >
-      <PagedList
+      <InvoiceList
         query={query}
+        summary={summary}
         header={header}
-        renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+        onStep={(step, invoice) => (step === 'pay' ? setPaying : sending.sendOne)(invoice)}
         empty={
-          <EmptyState icon={receipt} text={t(status ? 'noneWithStatus' : 'empty')}>
-            {add()}
+          <EmptyState icon={receipt} text={search ? common('noMatches') : t(status ? 'noneWithStatus' : 'empty')}>
+            {hasNone && add}
           </EmptyState>
         }
       />
-      {setting && <SettingsDialog onClose={() => setSetting(false)} />}
+      {dialog === 'settings' && <SettingsDialog onClose={() => setDialog(undefined)} />}
+      {dialog === 'csv' && <CsvDialog onClose={() => setDialog(undefined)} />}
+      {paying && <PaymentDialog invoice={paying} onClose={() => setPaying(undefined)} />}
+      {sending.question}
     </StaffScreen>
   );
 }
+
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexShrink: 1, flexBasis: 260 } });

@@ -15,8 +15,8 @@ function SettingsForm({ settings: { prefix, seller }, onClose }: { settings: Bil
   const form = useForm({
     schema: settingsInputSchema,
     defaults: { prefix, seller },
-    async onSubmit(body) {
-      await change(billingSettingsApi.update, { body });
+    async onSubmit(body, seen) {
+      await change(billingSettingsApi.update, { body: { ...body, seen } });
       toast(saved);
       onClose();
     },
