@@ -26,6 +26,8 @@ export interface Limit {
   name: string;
   most: number;
   per: number;
+  /** What to throw past the limit, in place of the general 429. */
+  refusal?: () => Error;
 }
 
 const keyOf = (limit: Limit, who: string) => hashOf(`${limit.name} ${who}`);
@@ -38,22 +40,22 @@ export function addressOf({ ip }: FastifyRequest): string {
 }
 
 /**
- * Counts one attempt for every server process, and throws 429 past the limit.
+ * Counts one attempt, or an amount, for every server process, and throws 429 past the limit.
  * Call it outside any transaction, so that an attempt which fails still counts.
  */
-export async function spend({ database, clock }: App, limit: Limit, who: string) {
+export async function spend({ database, clock }: App, limit: Limit, who: string, amount = 1) {
   const now = clock();
   const expiresAt = after(now, limit.per);
   const { count } = await database.unscoped
     .insertInto('rateLimits')
-    .values({ key: keyOf(limit, who), count: 1, expiresAt })
+    .values({ key: keyOf(limit, who), count: amount, expiresAt })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet((eb) => {
         const running = eb.case().when('rateLimits.expiresAt', '>', now.toISOString());
         return {
           count: running
-            .then(eb('rateLimits.count', '+', 1))
-            .else(1)
+            .then(eb('rateLimits.count', '+', amount))
+            .else(amount)
             .end(),
           expiresAt: running.then(eb.ref('rateLimits.expiresAt')).else(expiresAt).end(),
         };
@@ -61,7 +63,7 @@ export async function spend({ database, clock }: App, limit: Limit, who: string)
     )
     .returning('count')
     .executeTakeFirstOrThrow();
-  if (count > limit.most) throw faults.tooManyRequests();
+  if (count > limit.most) throw (limit.refusal ?? faults.tooManyRequests)();
 }
 
 /** Takes back an attempt that proved honest. Counting first keeps parallel guesses from slipping under the limit. */

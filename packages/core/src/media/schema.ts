@@ -45,6 +45,8 @@ export const mediaFaults = defineFaults({
   recordingTooLong: 413,
   tooManyPixels: 413,
   notAnImage: 422,
+  heicImage: 422,
+  dailyUploadsUsed: 429,
   notAVideo: 422,
   notAudio: 422,
   notADocument: 422,

@@ -1,13 +1,27 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { faults } from '@rollbook/core/shared/faults';
+import pLimit from 'p-limit';
 
 /** OWASP's 16 MiB setting for scrypt. Each hash names its own parameters, so these can rise later. */
 const COST = { N: 2 ** 14, r: 8, p: 5 };
 const KEY_BYTES = 32;
 
-const derive = (password: string, salt: string, cost: typeof COST) =>
-  new Promise<Buffer>((resolve, reject) =>
-    scrypt(password.normalize('NFKC'), salt, KEY_BYTES, cost, (error, key) => (error ? reject(error) : resolve(key))),
+/** Hashes share Node's four threads with every read of a file, so they get half of them. */
+const inTurn = pLimit(2);
+/** One behind more than this would be answered after the app has given up. */
+const MOST_WAITING = 100;
+
+async function derive(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
+  if (inTurn.pendingCount >= MOST_WAITING) throw faults.tooManyRequests();
+  return inTurn(
+    () =>
+      new Promise<Buffer>((resolve, reject) =>
+        scrypt(password.normalize('NFKC'), salt, KEY_BYTES, cost, (error, key) =>
+          error ? reject(error) : resolve(key),
+        ),
+      ),
   );
+}
 
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomBytes(16).toString('base64url');

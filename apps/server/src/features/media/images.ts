@@ -1,48 +1,25 @@
-import { writeFile } from 'node:fs/promises';
 import { IMAGE_TYPES, mediaFaults } from '@rollbook/core/media/schema';
-import pLimit from 'p-limit';
+import { processImage } from './image-process';
 import type { Content } from './inspect';
 
-const MAX_MEGAPIXELS = 110;
-const THUMBNAIL_SIDE = 720;
-
-/** A decoded photo is large, so only this many are in memory at once. */
-const inTurn = pLimit(2);
-
-function unreadable(): never {
-  throw mediaFaults.notAnImage();
-}
-
-/** Writes the picture anew, upright and with nothing but its pixels and colour profile, and makes its thumbnail. */
+/**
+ * Writes the picture anew: upright, no larger than a screen or a print needs, and with nothing but its pixels and colour
+ * profile. It also makes the thumbnail.
+ */
 export async function cleanImage(path: string): Promise<Content> {
-  const [{ default: sharp }, { fileTypeFromFile }] = await Promise.all([import('sharp'), import('file-type')]);
+  const { fileTypeFromFile } = await import('file-type');
   // Asked first, since sharp would also open SVG and TIFF.
-  const type = await fileTypeFromFile(path).catch(unreadable);
-  const mime = type?.mime === 'image/apng' ? 'image/png' : type?.mime;
-  if (!mime || !IMAGE_TYPES.includes(mime)) unreadable();
-  sharp.cache(false);
+  const type = await fileTypeFromFile(path).catch(() => undefined);
+  const mime = type?.mime === 'image/apng' ? 'image/png' : (type?.mime ?? '');
+  if (/^image\/hei[cf]/.test(mime)) throw mediaFaults.heicImage();
+  if (!IMAGE_TYPES.includes(mime)) throw mediaFaults.notAnImage();
 
-  // Some cameras write small faults that every viewer forgives, so only missing pixels are refused.
-  const open = (animated: boolean) =>
-    sharp(path, { animated, autoOrient: true, failOn: 'truncated', limitInputPixels: false });
-  const format = (['png', 'webp', 'gif'] as const).find((each) => mime === `image/${each}`) ?? 'jpeg';
-  const animated = format === 'gif' || format === 'webp';
-  const { width, height } = await open(animated).metadata().catch(unreadable);
-  if (width * height > MAX_MEGAPIXELS * 1e6)
-    throw mediaFaults.tooManyPixels({ values: { megapixels: MAX_MEGAPIXELS } });
-
-  return inTurn(async () => {
-    const options = { jpeg: { quality: 88 }, webp: { quality: 88, effort: 2 }, gif: { effort: 1 }, png: {} }[format];
-    const [clean, thumbnail] = await Promise.all([
-      open(animated).keepIccProfile().toFormat(format, options).toBuffer(),
-      open(false)
-        .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: 'white' })
-        .jpeg({ quality: 75 })
-        .toBuffer(),
-    ]).catch(unreadable);
-    // Written by Node, whose error tells a full disk from a bad picture.
-    await writeFile(path, clean);
-    return { mime: `image/${format}`, extension: format === 'jpeg' ? 'jpg' : format, thumbnail };
-  });
+  const outcome = await processImage({ path, animated: mime === 'image/gif' || mime === 'image/webp' });
+  if ('megapixels' in outcome) throw mediaFaults.tooManyPixels({ values: outcome });
+  if ('systemError' in outcome) {
+    const code = outcome.systemError;
+    throw code ? Object.assign(new Error(`A picture was not processed: ${code}`), { code }) : mediaFaults.notAnImage();
+  }
+  const { format, thumbnail } = outcome;
+  return { mime: `image/${format}`, extension: format === 'jpeg' ? 'jpg' : format, thumbnail };
 }

@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { DOCUMENT_TYPES, notOfKind, type MediaKind } from '@rollbook/core/media/schema';
 import { cleanImage } from './images';
 import { blankMovieTags } from './movie-tags';
@@ -10,7 +12,11 @@ export interface Content {
   thumbnail?: Buffer;
 }
 
+/** Readers look for a PDF's header in the first kilobyte, and some programs write blank lines before it. */
+const isPdf = async (path: string) => /^\s*%PDF-/.test(await text(createReadStream(path, { end: 1023 })));
+
 async function inspectDocument(path: string): Promise<Content> {
+  if (await isPdf(path)) return { mime: 'application/pdf', extension: 'pdf' };
   const { fileTypeFromFile } = await import('file-type');
   const type = await fileTypeFromFile(path).catch(() => undefined);
   if (!type || !DOCUMENT_TYPES.includes(type.mime)) throw notOfKind.document();
@@ -32,7 +38,8 @@ async function inspectRecording(path: string, kind: 'audio' | 'video'): Promise<
   input.dispose();
   if (!found) throw notOfKind[kind]();
 
-  if (found.format === MP4 || found.format === QTFF) await blankMovieTags(path);
+  if (found.format === MP4 || found.format === QTFF) await blankMovieTags(path, 'mp4');
+  if (found.format === WEBM || found.format === MATROSKA) await blankMovieTags(path, 'matroska');
   const subtype = found.format.mimeType.replace(/^\w+\//, '');
   const extensions: Record<string, string> = {
     mp4: kind === 'audio' ? 'm4a' : 'mp4',

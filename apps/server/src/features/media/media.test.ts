@@ -7,6 +7,7 @@ import { json } from 'node:stream/consumers';
 import { mediaApi } from '@rollbook/core/media/api';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
+import { BufferSource, BufferTarget, Conversion, Input, Output, WEBM, WebMOutputFormat } from 'mediabunny';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import writeXlsx from 'write-excel-file/node';
@@ -15,6 +16,7 @@ import { useTestServer } from '#testing/harness';
 import { fixture, formOf, sampleAudio, sampleImage, samplePdf, sampleVideo, upload } from '#testing/media';
 import { claimMedia, loadMedia, releaseMedia } from './attachments';
 import { rangeOf } from './download';
+import { loadOf } from './pixel-limits';
 
 const MB = 2 ** 20;
 const server = useTestServer();
@@ -163,6 +165,62 @@ describe('what a file really is', () => {
     expect(served.includes('50.0755')).toBe(false);
     expect((await upload(manager, 'video', served)).durationSec).toBe(2);
   });
+
+  it("takes the position out of an MP4's XMP box", async () => {
+    const xmp = Buffer.from('<x:xmpmeta exif:GPSLatitude="50,4.53N"/>');
+    const box = Buffer.concat([Buffer.from('....uuid'), Buffer.from('be7acfcb97a942e89c71999491e3afac', 'hex'), xmp]);
+    box.writeUInt32BE(box.length);
+    const served = await bytesAt((await upload(manager, 'video', Buffer.concat([fixture('located.mp4'), box]))).url);
+    expect(served.includes('GPSLatitude')).toBe(false);
+    expect((await upload(manager, 'video', served)).durationSec).toBe(2);
+  });
+
+  it.each([false, true])("takes the position out of a WebM's tags (recorded live: %s)", async (appendOnly) => {
+    const input = new Input({ formats: [WEBM], source: new BufferSource(sampleVideo()) });
+    const output = new Output({ format: new WebMOutputFormat({ appendOnly }), target: new BufferTarget() });
+    await (await Conversion.init({ input, output, tags: { raw: { LOCATION: '+50.0755+014.4378/' } } })).execute();
+    const located = Buffer.from(output.target.buffer);
+    expect(located.includes('50.0755')).toBe(true);
+    const served = await bytesAt((await upload(manager, 'video', located)).url);
+    expect([served.includes('50.0755'), served.length]).toEqual([false, located.length]);
+    expect((await upload(manager, 'video', served)).durationSec).toBe(2);
+  });
+
+  it('keeps an AVIF transparent, with a white thumbnail', async () => {
+    const clear = sharp({ create: { width: 32, height: 32, channels: 4, background: '#0000' } });
+    const media = await upload(manager, 'image', await clear.avif().toBuffer());
+    const firstPixel = async (path, channels) => [
+      ...(
+        await sharp(await bytesAt(path))
+          .raw()
+          .toBuffer()
+      ).subarray(0, channels),
+    ];
+    expect([media.mime, (await firstPixel(media.url, 4))[3]]).toEqual(['image/webp', 0]);
+    expect(await firstPixel(media.thumbnailUrl, 3)).toEqual([255, 255, 255]);
+  });
+
+  it.each(['\n', '\r\n\r\n', '\ufeff'])('takes a PDF that begins with %j', async (lead) => {
+    const media = await upload(manager, 'document', Buffer.concat([Buffer.from(lead), samplePdf()]));
+    expect(media.mime).toBe('application/pdf');
+  });
+
+  it('names HEIC when it refuses one', async () => {
+    const heic = padded(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 4096);
+    expect(await attempt('image', heic)).toMatchObject({
+      status: 422,
+      body: { message: expect.stringContaining('HEIC'), code: 'heicImage' },
+    });
+  });
+
+  it.each([
+    [encodeURIComponent('Jídelníček leden.pdf'), 'Jídelníček leden.pdf'],
+    ['100% bavlna.pdf', '100% bavlna.pdf'],
+    ['sleva%50.pdf', 'sleva%50.pdf'],
+    ['a%C3.pdf', 'a%C3.pdf'],
+  ])('stores the name %s as %s', async (sent, name) => {
+    expect((await upload(manager, 'document', samplePdf(), sent)).name).toBe(name);
+  });
 });
 
 describe('limits', () => {
@@ -188,6 +246,46 @@ describe('limits', () => {
     sending.write(Buffer.alloc(26 * MB));
     expect(await answer).toMatchObject({ status: 413, body: { code: 'fileTooLarge' } });
     await once(sending.end(Buffer.alloc(20 * MB)), 'finish');
+  });
+
+  it('shrinks a large photo, and refuses one past the pixel limit of its format', async () => {
+    const media = await upload(manager, 'image', await sampleImage(4000, 3000));
+    expect(await sharp(await bytesAt(media.url)).metadata()).toMatchObject({ width: 3200, height: 2400 });
+    const strip = sharp({ create: { width: 15_000, height: 8, channels: 3, background: 'red' } });
+    expect(await attempt('image', await strip.png().toBuffer())).toMatchObject({
+      status: 413,
+      body: { code: 'tooManyPixels', values: { megapixels: 50 } },
+    });
+  });
+
+  it.each([
+    [{ format: 'jpeg', width: 12_000, height: 9000 }, true],
+    [{ format: 'jpeg', width: 8000, height: 6000, isProgressive: true }, false],
+    [{ format: 'png', width: 12_000, height: 9000 }, false],
+    [{ format: 'png', width: 1200, height: 20_000 }, true],
+    [{ format: 'heif', width: 4032, height: 3024 }, true],
+    [{ format: 'gif', width: 480, height: 270 * 300, pageHeight: 270 }, true],
+    [{ format: 'gif', width: 480, height: 270 * 900, pageHeight: 270 }, false],
+  ])('judges the pixels of %o', (picture, fits) => {
+    expect(loadOf(picture as never).share <= 1).toBe(fits);
+  });
+
+  it('keeps an animation moving, and finishes a crowd of photos', async () => {
+    const frames = await Promise.all(['red', 'blue'].map((colour) => sampleImage(40, 30, colour)));
+    const gif = await sharp(frames, { join: { animated: true } })
+      .gif()
+      .toBuffer();
+    const photos = await Promise.all([gif, ...Array(8).fill(frames[0])].map((each) => upload(manager, 'image', each)));
+    expect((await sharp(await bytesAt(photos[0].url)).metadata()).pages).toBe(2);
+  });
+
+  it('takes 200 MB a day from a parent', async () => {
+    const parent = await oaks.parentOf(oaks.children[1]);
+    const send = (bytes) => parent.attempt(mediaApi.parentUpload, { body: formOf('document', bytes) });
+    for (let sent = 0; sent < 200; sent += 25) expect((await send(padded(samplePdf(), 25 * MB))).status).toBe(200);
+    expect(await send(samplePdf())).toMatchObject({ status: 429, body: { code: 'dailyUploadsUsed' } });
+    server.setNow('2027-03-02T08:00:01Z');
+    expect((await send(samplePdf())).status).toBe(200);
   });
 
   it('takes only photos and documents from a parent', async () => {

@@ -17,6 +17,13 @@ const ENVELOPE = 2 ** 16;
 
 const BY_STAFF: Limit = { name: 'uploads', most: 5000, per: DAY };
 const BY_PARENTS: Limit = { name: 'uploads', most: 100, per: DAY };
+const PARENT_MEGABYTES = 200;
+const PARENT_KILOBYTES: Limit = {
+  name: 'uploaded kilobytes',
+  most: PARENT_MEGABYTES * 1024,
+  per: DAY,
+  refusal: () => mediaFaults.dailyUploadsUsed({ values: { mb: PARENT_MEGABYTES } }),
+};
 
 type Fields = z.ZodType<{ kind: MediaKind }>;
 
@@ -26,6 +33,17 @@ async function* piecesOf(file: AsyncIterable<Buffer>) {
   } catch {
     throw mediaFaults.uploadCutOff();
   }
+}
+
+/** Counts a parent's file against the day's bytes before it is stored. Once those are used, nothing more is read. */
+async function* counted(app: App, parentId: string, pieces: AsyncIterable<Buffer>) {
+  await spend(app, PARENT_KILOBYTES, parentId, 0);
+  let bytes = 0;
+  for await (const piece of pieces) {
+    bytes += piece.length;
+    yield piece;
+  }
+  await spend(app, PARENT_KILOBYTES, parentId, Math.ceil(bytes / 1024));
 }
 
 /**
@@ -47,7 +65,9 @@ export async function storePart(
 ): Promise<Media> {
   await ('userId' in owner ? spend(app, BY_STAFF, owner.userId) : spend(app, BY_PARENTS, owner.parentId));
   checkLimits(kind, Number(request.headers['content-length'] ?? 0) - ENVELOPE);
-  return storeUpload(app, owner, kind, piecesOf(part.file), decodeName(part.filename));
+  const pieces = piecesOf(part.file);
+  const content = 'userId' in owner ? pieces : counted(app, owner.parentId, pieces);
+  return storeUpload(app, owner, kind, content, decodeName(part.filename));
 }
 
 /** Runs `read`, and throws away the rest of the body. Closing on a client that still sends would lose it the answer. */
