@@ -24,7 +24,13 @@ export async function startProvider(options = {}) {
     const accountId = form.get('login');
     const grant = new provider.Grant({ accountId, clientId: CLIENT.client_id });
     grant.addOIDCScope('openid email profile');
-    const result = { login: { accountId }, consent: { grantId: await grant.save() } };
+    const result = {
+      login: {
+        accountId,
+        ...(form.has('secondsAgo') && { ts: Math.floor(Date.now() / 1000) - Number(form.get('secondsAgo')) }),
+      },
+      consent: { grantId: await grant.save() },
+    };
     return provider.interactionFinished(request, response, result);
   }
 
@@ -51,7 +57,7 @@ export async function startProvider(options = {}) {
         clients: [{ ...CLIENT, redirect_uris: [`${rollbookUrl}/api/auth/oidc/callback`], ...client }],
         jwks: { keys: [signingKey] },
         cookies: { keys: ['cookie-key'] },
-        claims: { email: ['email'], profile: ['name', 'given_name', 'family_name'] },
+        claims: { email: ['email', 'email_verified'], profile: ['name', 'given_name', 'family_name'] },
         features: { devInteractions: { enabled: false } },
         pkce: { required: () => true },
         ttl: { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600, Session: 600 },

@@ -5,10 +5,10 @@ import { text } from 'node:stream/consumers';
 
 /** Stands where Sentry would, and keeps every request whole. */
 export async function startSentryReceiver() {
-  const state = { status: 200, requests: [] };
+  const state = { status: 200, headers: {}, requests: [] };
   const server = createServer(async (request, response) => {
     state.requests.push({ url: request.url, headers: request.headers, body: await text(request) });
-    response.writeHead(state.status).end();
+    response.writeHead(state.status, state.headers).end();
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return Object.assign(state, {

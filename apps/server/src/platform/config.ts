@@ -46,6 +46,8 @@ const settings = z.object({
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_CLIENT_SECRET: z.string().optional(),
   OIDC_NAME: z.string().optional(),
+  OIDC_CLIENT_AUTH: z.enum(['basic', 'post'], { error: 'must be basic or post' }).optional(),
+  OIDC_REUSE_SESSION: z.stringbool({ error: 'must be true or false' }).default(false),
   OPEN_SIGNUP: z.stringbool({ error: 'must be true or false' }).default(false),
 });
 

@@ -75,3 +75,13 @@ it('says so when Sentry refuses, and takes 100 reports an hour from one address'
   const statuses = await Promise.all(Array.from({ length: 100 }, () => post(envelope(bare))));
   expect(statuses.filter((status) => status !== 200)).toEqual([429]);
 });
+
+it("passes Sentry's own limit on to the app, which then holds its reports back", async () => {
+  server.setNow('2027-03-03T08:00:00Z');
+  const headers = { 'retry-after': '60', 'x-sentry-rate-limits': '60:error:organization' };
+  Object.assign(sentry, { status: 429, headers });
+  const response = await fetch(server.url + RELAY.envelope, { method: 'POST', body: envelope(bare) });
+  Object.assign(sentry, { status: 200, headers: {} });
+  expect(response.status).toBe(429);
+  expect(Object.fromEntries(response.headers)).toMatchObject(headers);
+});

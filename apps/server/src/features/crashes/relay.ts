@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { allowedPartOf, type Crash } from '@rollbook/core/crashes/allow-list';
 import { RELAY } from '@rollbook/core/crashes/api';
 import { faults } from '@rollbook/core/shared/faults';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { App } from '#platform/app';
 import { OperatorError } from '#platform/config';
 import { faultFor } from '#platform/http/route';
@@ -34,7 +34,10 @@ function eventIn(body: Buffer, encoding: string | undefined): unknown {
   }
 }
 
-async function forward(inbox: string, crash: Crash) {
+/** The headers by which Sentry tells its SDKs how long to hold their reports back. */
+const BACK_OFF = ['retry-after', 'x-sentry-rate-limits'];
+
+async function forward(inbox: string, crash: Crash, reply: FastifyReply) {
   const response = await fetch(inbox, {
     method: 'POST',
     headers: { 'content-type': 'application/x-sentry-envelope' },
@@ -43,6 +46,8 @@ async function forward(inbox: string, crash: Crash) {
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   await response.body?.cancel();
+  for (const name of BACK_OFF) if (response.headers.has(name)) reply.header(name, response.headers.get(name));
+  if (response.status === 429) throw faults.tooManyRequests();
   if (!response.ok) throw new Error(`Sentry answered ${response.status}`);
 }
 
@@ -59,12 +64,12 @@ export function serveRelay(server: FastifyInstance, app: App) {
     return reply.code(fault.status).send(fault.body());
   });
 
-  server.post<{ Body: Buffer }>(RELAY.envelope, { bodyLimit: MOST_BYTES }, async (request) => {
+  server.post<{ Body: Buffer }>(RELAY.envelope, { bodyLimit: MOST_BYTES }, async (request, reply) => {
     await spend(app, PER_ADDRESS, addressOf(request));
     const crash = allowedPartOf(eventIn(request.body, request.headers['content-encoding']));
     if (crash) {
       await spend(app, IN_ALL, '');
-      await forward(inbox, crash);
+      await forward(inbox, crash, reply);
     }
     return {};
   });

@@ -8,6 +8,7 @@ import { acceptInvitation } from '../join';
 import { readLink } from '../links';
 import { countSignUp, createAccount, isSignUpOpen } from '../service';
 import { startSession } from '../sessions';
+import { identityFaults } from './faults';
 import { finishAttempt } from './provider';
 
 type Identity = { issuer: string; subject: string };
@@ -28,8 +29,10 @@ export async function dropIdentity(db: Transaction, userId: string) {
 
 /** A new account's name and email, held to the rules of the sign-up form. */
 function personOf(claims: Record<string, unknown>, invitedEmail?: string | null) {
-  const email = signUpSchema.shape.email.safeParse(claims.email).data ?? invitedEmail;
-  if (!email) throw oidcFaults.identityWithoutEmail();
+  // Many providers leave the claim out, and some send it as text.
+  const isUnverified = String(claims.email_verified) === 'false';
+  const email = (isUnverified ? undefined : signUpSchema.shape.email.safeParse(claims.email).data) ?? invitedEmail;
+  if (!email) throw isUnverified ? identityFaults.identityEmailUnverified() : oidcFaults.identityWithoutEmail();
   const names = [claims.name, [claims.given_name, claims.family_name].join(' ')];
   const name = names.map((each) => signUpSchema.shape.name.safeParse(each).data).find(Boolean);
   return { email, name: name ?? email.slice(0, Math.min(email.indexOf('@'), 100)) };

@@ -166,6 +166,7 @@ describe('the credential', () => {
 describe('the provider', () => {
   it.each([
     ['client_secret_basic', provider.settings.OIDC_CLIENT_SECRET],
+    ['client_secret_post', provider.settings.OIDC_CLIENT_SECRET],
     ['none', undefined],
   ])('may take only the client authentication %s', async (method, secret) => {
     const strict = await startProvider({ clientAuthMethods: [method] });
@@ -174,6 +175,42 @@ describe('the provider', () => {
     strict.people.set('nina', { email: newEmail() });
     configure({ ...strict.settings, OIDC_CLIENT_SECRET: secret });
     expect((await handIn(await visit({ login: 'nina' }, { at: strict }))).status).toBe(200);
+  });
+
+  it('gets the secret by Basic where it offers both ways, unless the settings say otherwise', async () => {
+    const calls = vi.spyOn(globalThis, 'fetch');
+    onTestFinished(() => calls.mockRestore());
+    const lastAuthorization = () =>
+      new Headers(calls.mock.calls.findLast(([url]) => String(url).endsWith('/token'))[1].headers).get('authorization');
+    expect((await signIn(person())).status).toBe(200);
+    expect(lastAuthorization()).toMatch(/^Basic /);
+    configure({ OIDC_CLIENT_AUTH: 'post' });
+    await signIn(person());
+    expect(lastAuthorization()).toBeNull();
+  });
+
+  it('must have the person sign in afresh, unless the settings trust its session', async () => {
+    /** As a provider does that pays no heed to these parameters. */
+    async function signInIgnoring(names, form) {
+      const { url, attempt } = (await start()).body;
+      const heeded = new URL(url);
+      for (const name of names) heeded.searchParams.delete(name);
+      if (names.includes('max_age') && !names.includes('claims')) heeded.searchParams.set('max_age', '99999999');
+      const { search } = new URL(await provider.visit(heeded.href, form));
+      return handIn({ attempt, answer: Buffer.from(search).toString('base64url') });
+    }
+    const lastMonth = () => signInIgnoring(['prompt', 'max_age'], { ...person(), secondsAgo: 30 * 86_400 });
+    expect((await lastMonth()).body.code).toBe('signInNotFresh');
+    expect((await signInIgnoring(['prompt', 'max_age', 'claims'], person())).body.code).toBe('signInNotFresh');
+    configure({ OIDC_REUSE_SESSION: true });
+    expect((await lastMonth()).status).toBe(200);
+  });
+
+  it('is not believed about an address that it has not verified', async () => {
+    const unverified = () => person({ name: 'Nina', email: newEmail(), email_verified: false });
+    expect((await signIn(unverified())).body.code).toBe('identityEmailUnverified');
+    const { email, inviteToken } = await invitation();
+    expect((await profileOf(await signIn(unverified(), { inviteToken }))).user.email).toBe(email);
   });
 
   it('says that the person cancelled', async () => {

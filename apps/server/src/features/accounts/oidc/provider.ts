@@ -1,15 +1,18 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { oidcFaults, RETURN_ADDRESS, type OidcCredential } from '@rollbook/core/accounts/oidc';
 import { faults } from '@rollbook/core/shared/faults';
-import type { ClientAuth } from 'openid-client';
+import type { ClientAuth, IDToken } from 'openid-client';
 import type { App } from '#platform/app';
 import { isLoopback, type Config } from '#platform/config';
 import { hashOf, newSecret } from '#platform/secrets';
 import { after, MINUTE } from '#platform/time';
+import { identityFaults } from './faults';
 
 const ATTEMPT_LIFETIME = 15 * MINUTE;
 /** For each call to the provider. A sign-in makes up to three, and the app waits 20 seconds. */
 const TIMEOUT_SECONDS = 6;
+/** Allows for a provider whose machines' clocks differ a little. */
+const SLACK_SECONDS = 10;
 
 /** What the button calls the provider, or null without one. */
 export const providerName = ({ OIDC_ISSUER, OIDC_NAME }: Config) =>
@@ -40,25 +43,56 @@ function faultOfProvider(app: App, { name, message, code, error, cause }: Failur
   return down ? oidcFaults.providerDown() : oidcFaults.providerRefused();
 }
 
-/** Asks each time, so that a provider which is down is reported before anybody is sent to it. */
-async function discover(app: App) {
-  const { OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT_SECRET: secret } = app.config;
-  if (!OIDC_ISSUER || !OIDC_CLIENT_ID) throw faults.notFound();
+async function askProvider({
+  OIDC_ISSUER = '',
+  OIDC_CLIENT_ID = '',
+  OIDC_CLIENT_SECRET: secret,
+  OIDC_CLIENT_AUTH,
+}: Config) {
   const oidc = await import('openid-client');
   const issuer = new URL(OIDC_ISSUER);
   const authenticate: ClientAuth = (server, ...request) => {
-    const inBody = server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
-    const method = !secret ? oidc.None() : inBody ? oidc.ClientSecretPost(secret) : oidc.ClientSecretBasic(secret);
+    // Basic is the standard's default, for a provider that lists no method and for a client that registered none.
+    const offersBasic = server.token_endpoint_auth_methods_supported?.includes('client_secret_basic') ?? true;
+    const isBasic = OIDC_CLIENT_AUTH ? OIDC_CLIENT_AUTH === 'basic' : offersBasic;
+    const method = !secret ? oidc.None() : isBasic ? oidc.ClientSecretBasic(secret) : oidc.ClientSecretPost(secret);
     method(server, ...request);
   };
+  const execute = isLoopback(issuer.hostname) ? [oidc.allowInsecureRequests] : [];
+  const options = { timeout: TIMEOUT_SECONDS, execute };
+  return { oidc, provider: await oidc.discovery(issuer, OIDC_CLIENT_ID, undefined, authenticate, options) };
+}
+
+/** For the operator's check. */
+export async function checkProvider(config: Config) {
+  await askProvider(config).catch(({ message, cause }: Failure) => {
+    throw new Error(`${[message, cause?.code ?? cause?.status].filter(Boolean).join(': ')}. Check OIDC_ISSUER`);
+  });
+}
+
+/** Asks each time, so that a provider which is down is reported before anybody is sent to it. */
+async function discover(app: App) {
+  if (!app.config.OIDC_ISSUER) throw faults.notFound();
   const fail = (error: Failure): never => {
     throw faultOfProvider(app, error);
   };
-  const execute = isLoopback(issuer.hostname) ? [oidc.allowInsecureRequests] : [];
-  const provider = await oidc
-    .discovery(issuer, OIDC_CLIENT_ID, undefined, authenticate, { timeout: TIMEOUT_SECONDS, execute })
-    .catch(fail);
-  return { oidc, provider, fail };
+  return { ...(await askProvider(app.config).catch(fail)), fail };
+}
+
+/**
+ * Staff share tablets, and signing out here leaves the provider's session open for the next person. So the provider is
+ * asked to have the person sign in afresh. `max_age` obliges it to say when that was, and Google needs `claims` for it.
+ */
+const ASK_AFRESH = {
+  prompt: 'login',
+  max_age: '0',
+  claims: JSON.stringify({ id_token: { auth_time: { essential: true } } }),
+};
+
+/** Whether the person signed in during this attempt. Both times are the provider's, so our clock need not match it. */
+function isFresh({ iat, auth_time }: IDToken, attemptExpiresAt: string, now: Date) {
+  const attemptSeconds = (now.getTime() - Date.parse(attemptExpiresAt) + ATTEMPT_LIFETIME) / 1000;
+  return auth_time !== undefined && iat - auth_time <= attemptSeconds + SLACK_SECONDS;
 }
 
 export async function startAttempt(app: App, device: keyof typeof RETURN_ADDRESS) {
@@ -71,8 +105,7 @@ export async function startAttempt(app: App, device: keyof typeof RETURN_ADDRESS
   const url = oidc.buildAuthorizationUrl(provider, {
     redirect_uri: callbackUrl(app),
     scope: 'openid email profile',
-    // Staff share tablets, and signing out here leaves the provider's session open for the next person.
-    prompt: 'login',
+    ...(!app.config.OIDC_REUSE_SESSION && ASK_AFRESH),
     state,
     nonce,
     code_challenge: await oidc.calculatePKCECodeChallenge(verifier),
@@ -109,6 +142,10 @@ export async function finishAttempt(app: App, { attempt, answer }: OidcCredentia
   const tokens = await oidc.authorizationCodeGrant(provider, returned, checks).catch(fail);
   const claims = tokens.claims();
   if (!claims) throw oidcFaults.providerRefused();
+  if (!app.config.OIDC_REUSE_SESSION && !isFresh(claims, begun.expiresAt, app.clock())) {
+    app.log.warn({ hasAuthTime: 'auth_time' in claims }, 'The OpenID provider did not have the person sign in afresh');
+    throw identityFaults.signInNotFresh();
+  }
   return {
     identity: { issuer: claims.iss, subject: claims.sub },
     /** Providers may leave the name and email out of the ID token. */
