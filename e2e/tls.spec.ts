@@ -62,7 +62,9 @@ async function useSecurely(page, url, product, settings) {
   await button(page, 'Create account').click();
   await button(page, 'Create institution').click();
   await field(page, 'Institution name').fill('Little Oaks');
-  await field(page, 'Currency').fill('EUR');
+  await button(page, /^Currency/).click();
+  await field(page, 'Search').fill('euro');
+  await button(page, 'EUR · Euro').click();
   await button(page, 'Finish setup').click();
   await expect(shown(page, /No classes yet/)).toBeVisible();
 

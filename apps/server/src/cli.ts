@@ -32,10 +32,19 @@ program
   .action(async (email?: string) => (await import('./commands/link')).link(config(), email));
 
 program
+  .command('check')
+  .option('--mail-to <email>', 'also send a test mail to this address')
+  .description('try the database, file store, mail, SMS and sign-in settings, and say what is wrong')
+  .action(async (options: { mailTo?: string }) => (await import('./commands/check')).check(config(), options));
+
+program
   .command('backup')
   .argument('<file>')
+  .option('--allow-missing-files', 'write it even if files that the data names are lost')
   .description('write the database and files to one file, while the server runs')
-  .action(async (file: string) => (await import('./commands/backup')).backup(config(), file));
+  .action(async (file: string, options: { allowMissingFiles?: boolean }) =>
+    (await import('./commands/backup')).backup(config(), file, options),
+  );
 
 program
   .command('restore')
@@ -43,7 +52,7 @@ program
   .option('--replace', 'replace the data that is there, after keeping a backup of it')
   .description('load a backup into SQLite or PostgreSQL')
   .action(async (file: string, options: { replace?: boolean }) =>
-    (await import('./commands/backup')).restore(config(), file, options),
+    (await import('./commands/restore')).restore(config(), file, options),
   );
 
 try {

@@ -6,11 +6,14 @@ import { SMTPServer } from 'smtp-server';
 /**
  * A real SMTP server on loopback. Give `url` to the product as `SMTP_URL`.
  * `mails` holds what arrived, parsed, as `{ to, from, subject, text, link }`; `link` is the first address in the text.
- * Addresses in `refused` get a 550. `stop` and `start` keep the port and the mails.
+ * Addresses in `refused` get a 550, and those in `answers` their `[code, text]`. `options` go to smtp-server.
+ * `stop` and `start` keep the port and the mails.
  */
-export async function startSmtp() {
+export async function startSmtp(options = {}) {
   const mails = [];
   const refused = new Set<string>();
+  const answers = new Map<string, [number, string]>();
+  const counts = { connections: 0 };
   let server;
   let port = 0;
 
@@ -20,14 +23,19 @@ export async function startSmtp() {
       disabledCommands: ['STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 100,
-      onRcptTo: ({ address }, _, done) =>
-        done(refused.has(address) ? Object.assign(new Error('No such mailbox'), { responseCode: 550 }) : null),
-      onData: (stream, { envelope }, done) =>
-        void simpleParser(stream).then(({ from, subject, text = '' }) => {
+      onConnect: (_, done) => done(void counts.connections++),
+      onRcptTo({ address }, _, done) {
+        const [responseCode, text] = answers.get(address) ?? (refused.has(address) ? [550, 'No such mailbox'] : []);
+        done(responseCode ? Object.assign(new Error(text), { responseCode }) : null);
+      },
+      onData: (stream, { envelope, secure, user }, done) =>
+        void simpleParser(stream).then(({ from, subject, messageId, text = '' }) => {
           const link = /https?:\/\/\S+/.exec(text)?.[0];
-          for (const { address } of envelope.rcptTo) mails.push({ to: address, from: from.text, subject, text, link });
+          for (const { address } of envelope.rcptTo)
+            mails.push({ to: address, from: from.text, subject, text, link, messageId, secure, user });
           done();
         }, done),
+      ...options,
     });
     await once(server.listen(port, '127.0.0.1'), 'listening');
     // A client that is killed mid-sentence is no failure of this server.
@@ -49,5 +57,5 @@ export async function startSmtp() {
 
   await start();
   const stop = () => new Promise((resolve) => server.close(resolve));
-  return { url: `smtp://127.0.0.1:${port}`, mails, refused, mailsTo, mailTo, start, stop };
+  return { url: `smtp://127.0.0.1:${port}`, port, mails, refused, answers, counts, mailsTo, mailTo, start, stop };
 }

@@ -1,15 +1,18 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { attendanceApi } from '@rollbook/core/attendance/api';
 import { childrenApi } from '@rollbook/core/children/api';
+import { galleryApi } from '@rollbook/core/gallery/api';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { readConfig } from '#platform/config';
 import { withScratch } from '#platform/files/store';
-import { client } from '#testing/client';
 import { rollbook } from '#testing/command';
+import { upload } from '#testing/media';
+import { freshBucket } from '#testing/s3';
+import { restartable, signIn } from '#testing/restore';
 import { freshInstallation, MONDAY_MORNING, startTestServer, useTestServer } from '#testing/harness';
 import { createServer } from '../server';
 
@@ -45,10 +48,9 @@ async function expectWhole(env) {
   const restored = await createServer(readConfig(env), () => new Date(MONDAY_MORNING));
   await restored.start();
   try {
-    const { version, ...register } = await client(restored.app.publicUrl(), { ...oaks.manager.tokens }).call(
-      attendanceApi.register,
-      week(),
-    );
+    const { version, ...register } = await (
+      await signIn(restored.app.publicUrl(), oaks.manager)
+    ).call(attendanceApi.register, week());
     const { version: before, ...original } = await oaks.manager.call(attendanceApi.register, week());
     const byId = (each) => ({ ...each, children: each.children.toSorted((a, b) => a.id.localeCompare(b.id)) });
     expect(byId(register)).toEqual(byId(original));
@@ -59,7 +61,7 @@ async function expectWhole(env) {
   }
 }
 
-it('restores records, files and sign-ins from a backup of a running server, and from a backup of that', async () => {
+it('restores records, files and accounts from a backup of a running server, and from a backup of that', async () => {
   const [first, second] = [await emptyInstallation(), await emptyInstallation()];
   expect(await rollbook(['restore', file], first)).toMatchObject({ code: 0 });
   await rollbook(['backup', join(folder, 'again.tar')], first);
@@ -68,12 +70,11 @@ it('restores records, files and sign-ins from a backup of a running server, and 
 });
 
 it('overwrites data only when asked, keeps a backup of it, and changes nothing for a damaged backup', async () => {
-  const target = await startTestServer();
-  onTestFinished(() => target.close());
+  const target = await restartable();
   const other = await target.daycare();
-  const listed = () => other.manager.attempt(childrenApi.list, { query: { classId: other.bees.id } });
+  const listed = () => target.as(other.manager).attempt(childrenApi.list, { query: { classId: other.bees.id } });
 
-  expect(await rollbook(['restore', file], target.env)).toMatchObject({
+  expect(await target.offline(['restore', file])).toMatchObject({
     code: 1,
     output: expect.stringContaining('--replace'),
   });
@@ -82,15 +83,60 @@ it('overwrites data only when asked, keeps a backup of it, and changes nothing f
   flipped[whole.indexOf('tables/children.jsonl.gz') + 512 + 40] ^= 0xff;
   for (const bytes of [whole.subarray(0, whole.length / 2), flipped, 'a letter']) {
     writeFileSync(join(folder, 'bad.tar'), bytes);
-    const answer = await rollbook(['restore', '--replace', join(folder, 'bad.tar')], target.env);
+    const answer = await target.offline(['restore', '--replace', join(folder, 'bad.tar')]);
     expect(answer).toMatchObject({ code: 1, output: expect.stringContaining('not a whole Rollbook backup') });
   }
   expect((await listed()).body.items).toHaveLength(3);
 
-  const { output } = await rollbook(['restore', '--replace', file], target.env);
+  const { output } = await target.offline(['restore', '--replace', file]);
   expect((await listed()).status).toBe(401);
-  await rollbook(['restore', '--replace', /kept in (.+)/.exec(output)[1]], target.env);
+  await target.offline(['restore', '--replace', /kept in (.+)/.exec(output)[1]]);
+  other.manager.tokens = (await signIn(target.url(), other.manager)).tokens;
   expect((await listed()).body.items).toHaveLength(3);
+});
+
+it('fails when the rows name files that the store lacks, and a restore of such a backup deletes none', async () => {
+  const bucket = await freshBucket();
+  const target = await restartable(bucket);
+  const { manager, bees } = await target.daycare({ children: 0 });
+  const photo = await upload(manager);
+  await manager.call(galleryApi.create, { body: { classId: bees.id, title: 'Zoo', mediaIds: [photo.id] } });
+  const isServed = async () => (await fetch(target.url() + photo.url)).status === 200;
+
+  // The store is out of sight: the bucket's setting is forgotten, or the folder is not mounted.
+  const [files, away] = ['files', 'away'].map((name) => join(target.env.DATA_DIR, name));
+  const blind = { ...target.env, S3_URL: '' };
+  const lacking = join(folder, 'lacking.tar');
+  if (!bucket.S3_URL) renameSync(files, away);
+  expect(await rollbook(['backup', lacking], blind)).toMatchObject({
+    code: 1,
+    output: expect.stringMatching(/names 2 files.*S3_URL/),
+  });
+  expect(existsSync(lacking)).toBe(false);
+  expect((await rollbook(['backup', '--allow-missing-files', lacking], blind)).code).toBe(0);
+  if (!bucket.S3_URL) renameSync(away, files);
+
+  expect((await target.offline(['restore', '--replace', lacking])).code).toBe(0);
+  expect(await isServed()).toBe(true);
+  const elsewhere = await rollbook(['restore', lacking], { ...(await emptyInstallation()), ...bucket });
+  expect(elsewhere.output.includes('2 files that the data names are neither')).toBe(!bucket.S3_URL);
+  expect(await isServed()).toBe(true);
+});
+
+it('keeps its backups, and goes on making them, after a start with the clock a year ahead', async () => {
+  const server = await startTestServer({ DATABASE_URL: '' });
+  onTestFinished(() => server.close());
+  await server.daycare({ children: 0 });
+  async function daysAfter(...days) {
+    for (const day of days) {
+      server.setNow(`${day}T09:00:00Z`);
+      await server.runJob('backup');
+    }
+    return readdirSync(join(server.env.DATA_DIR, 'backups')).map((name) => name.slice(0, 10));
+  }
+  expect(await daysAfter('2027-03-01', '2027-03-02', '2028-03-02')).toEqual(['2027-03-01', '2027-03-02', '2028-03-02']);
+  expect(await daysAfter('2027-03-03', '2027-03-04')).toEqual([1, 2, 3, 3, 4].map((day) => `2027-03-0${day}`));
+  expect(await daysAfter('2026-03-04', '2027-03-05')).toEqual([1, 2, 3, 3, 4, 5].map((day) => `2027-03-0${day}`));
 });
 
 it('keeps a week of daily backups, and none for longer than 21 days', async () => {
@@ -103,9 +149,12 @@ it('keeps a week of daily backups, and none for longer than 21 days', async () =
     }
   }
   expect(days()).toEqual([3, 4, 5, 6, 7, 8, 9].map((day) => `2027-03-0${day}`));
-  source.setNow('2027-03-29T10:00:00Z');
-  await source.runJob('backup');
-  expect(days()).toEqual(['2027-03-09', '2027-03-29']);
+  // After a long stop, the clock is believed from the second day on.
+  for (const day of ['27', '29']) {
+    source.setNow(`2027-03-${day}T10:00:00Z`);
+    await source.runJob('backup');
+  }
+  expect(days()).toEqual(['2027-03-09', '2027-03-27', '2027-03-29']);
 
   source.setNow(MONDAY_MORNING);
   const env = await emptyInstallation();

@@ -38,7 +38,11 @@ it('exits with the message alone, before it listens', async () => {
 it('says so when its port is taken, and shuts down cleanly on a signal', async () => {
   const env = await installation();
   const first = await spawnServer(env);
-  const second = await rollbook(['serve'], { ...env, PORT: new URL(first.url).port });
+  const second = await rollbook(['serve'], {
+    ...env,
+    DATA_DIR: `${env.DATA_DIR}/second`,
+    PORT: new URL(first.url).port,
+  });
   expect(second).toMatchObject({ code: 1, output: expect.stringContaining('is in use') });
   expect(await first.stop()).toEqual([0, null]);
 });

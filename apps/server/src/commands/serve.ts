@@ -1,5 +1,6 @@
 import { OperatorError, type Config } from '#platform/config';
 import { checkTransport } from '#platform/http/transport';
+import { claimFolder } from '../installation';
 import { createServer, type Server } from '../server';
 
 const LONGEST_SHUTDOWN_MS = 20_000;
@@ -14,6 +15,10 @@ function explain(error: NodeJS.ErrnoException, { HOST, PORT }: Config) {
 /** Starts the server, and closes it cleanly on a signal. */
 export async function serve(config: Config): Promise<Server> {
   checkTransport(config);
+  await claimFolder(
+    config,
+    `Another Rollbook server, or a restore, is using ${config.DATA_DIR}. Stop it first. Several servers need PostgreSQL.`,
+  );
   const server = await createServer(config);
   await server.start().catch((error: NodeJS.ErrnoException) => Promise.reject(explain(error, config)));
   function shutDown() {

@@ -1,13 +1,14 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Config } from './config';
 import type { Database } from './database/database';
-import type { FileStore } from './files/store';
+import type { FileStore, NamedFiles } from './files/store';
 
 /** What a running server offers its features. */
 export interface App {
   config: Config;
   database: Database;
   files: FileStore;
+  namedFiles: NamedFiles;
   clock: () => Date;
   log: FastifyBaseLogger;
   /** The address that links in mail begin with. It never comes from a request. */

@@ -1,11 +1,11 @@
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { App } from '../app';
 import type { Config } from '../config';
 import { withScratch } from '../files/store';
 import type { Job } from '../jobs';
 import { DAY, HOUR } from '../time';
-import { writeBackup } from './write';
+import { isClockTrusted } from './trusted-clock';
+import { writeBackup, type Source } from './write';
 
 /** Erasure runs by day 7 and is promised by day 30, so no automatic backup may outlive this. */
 const LONGEST_KEPT = 21 * DAY - HOUR;
@@ -14,19 +14,21 @@ type Occasion = 'daily' | 'before-upgrade' | 'before-restore';
 
 const backupsFolder = (config: Config) => join(config.DATA_DIR, 'backups');
 
-/** Writes a backup into the data folder, where its files are hard links and take no room. Answers with its path. */
-export async function keepBackup(
-  { config, files }: Pick<App, 'config' | 'files'>,
-  occasion: Occasion,
-  now: Date,
-): Promise<string> {
-  const path = join(backupsFolder(config), `${now.toISOString().replaceAll(':', '')}-${occasion}`);
-  await mkdir(backupsFolder(config), { recursive: true });
-  await withScratch(config, async (folder) => {
-    await writeBackup(config, files, folder, now);
+const pathOf = (config: Config, occasion: string, madeAt: Date) =>
+  join(backupsFolder(config), `${madeAt.toISOString().replaceAll(':', '')}-${occasion}`);
+
+/**
+ * Writes a backup into the data folder, where its files are hard links and take no room. It is kept even if files are
+ * missing, since one lost photo must not stand in the way of an upgrade or a restore.
+ */
+export async function keepBackup(source: Source, occasion: Occasion, now: Date) {
+  const path = pathOf(source.config, occasion, now);
+  await mkdir(backupsFolder(source.config), { recursive: true });
+  return withScratch(source.config, async (folder) => {
+    const { missingFiles } = await writeBackup(source, folder, now);
     await rename(folder, path);
+    return { path, missingFiles };
   });
-  return path;
 }
 
 /** Newest first. Whatever else the operator has put in the folder is none of ours. */
@@ -38,19 +40,23 @@ async function keptBackups(config: Config, now: Date) {
     .flatMap((name) => {
       const [, day, hour, minute, occasion] =
         /^([\d-]{10})T(\d\d)(\d\d)[\d.]+Z-(daily|before-upgrade|before-restore)$/.exec(name) ?? [];
-      return occasion
-        ? [
-            {
-              path: join(backupsFolder(config), name),
-              occasion,
-              age: now.getTime() - Date.parse(`${day}T${hour}:${minute}Z`),
-            },
-          ]
-        : [];
+      const age = now.getTime() - Date.parse(`${day}T${hour}:${minute}Z`);
+      return occasion ? [{ path: join(backupsFolder(config), name), occasion, age }] : [];
     });
 }
 
+/** Only a clock that was wrong can have named it so. */
+const isFromFuture = ({ age }: { age: number }) => age < -HOUR;
+
+/** Removes nothing while the clock is in doubt: a year ahead, every backup would look too old. */
 async function prune(config: Config, now: Date) {
+  const found = await keptBackups(config, now);
+  const oldest = now.getTime() - (found.at(-1)?.age ?? 0);
+  if (!(await isClockTrusted(join(config.DATA_DIR, 'clock.json'), now.getTime(), oldest))) return;
+  // Dated just before now, they keep their order and grow old like the others.
+  for (const [position, { path, occasion }] of found.filter(isFromFuture).entries())
+    await rename(path, pathOf(config, occasion, new Date(now.getTime() - 1 - position)));
+
   let dailies = 0;
   for (const { path, occasion, age } of await keptBackups(config, now)) {
     const surplus = occasion === 'daily' && ++dailies > config.DAILY_BACKUPS;
@@ -67,8 +73,10 @@ export const backupJob: Job = {
     try {
       if (database.engine !== 'sqlite' || config.DAILY_BACKUPS === 0) return;
       if (!(await database.unscoped.selectFrom('institutions').select('id').limit(1).executeTakeFirst())) return;
-      const latest = (await keptBackups(config, now)).find((backup) => backup.occasion === 'daily');
-      if (!latest || latest.age >= DAY) await keepBackup(app, 'daily', now);
+      const latest = (await keptBackups(config, now)).find((each) => each.occasion === 'daily' && !isFromFuture(each));
+      if (latest && latest.age < DAY) return;
+      const { missingFiles } = await keepBackup(app, 'daily', now);
+      if (missingFiles > 0) throw new Error(`The daily backup lacks ${missingFiles} files that the data names`);
     } finally {
       await prune(config, now);
     }

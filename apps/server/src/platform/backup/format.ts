@@ -25,6 +25,9 @@ export const manifestPath = (folder: string) => join(folder, 'manifest.json');
 export const tablePath = (folder: string, table: string) => join(folder, 'tables', `${table}.jsonl.gz`);
 export const filesPath = (folder: string) => join(folder, 'files');
 
+export const contentsOf = ({ tables, files }: Manifest) =>
+  `${Object.values(tables).reduce((sum, rows) => sum + rows, 0)} rows and ${files} files`;
+
 export const damaged = (cause?: unknown) =>
   new OperatorError('This is not a whole Rollbook backup. Nothing was changed.', { cause });
 

@@ -11,7 +11,7 @@ declare module '../database/changes' {
     beforeRestore: { notes: RestoreNotes };
     /**
      * The institution is back as it was at `madeAt`, fully migrated and with its class versions raised. `notes` is null
-     * when the installation did not hold the institution, so that nothing is known of what happened since.
+     * when nothing is known of what happened since, as on an empty installation.
      */
     restored: { madeAt: Date; now: Date; notes: RestoreNotes | null };
   }

@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
-import type { Config } from '../config';
+import type { App } from '../app';
 import { openDatabase } from '../database/database';
 import type { Connection } from '../database/scope';
-import type { FileStore } from '../files/store';
 import { filesPath, FORMAT, manifestPath, tablePath, type Manifest } from './format';
 import { tablesInOrder } from './tables';
 
+export type Source = Pick<App, 'config' | 'files' | 'namedFiles'>;
 type Row = Record<string, unknown>;
 
 const ROWS_AT_A_TIME = 500;
@@ -48,7 +48,7 @@ async function writeTable(db: Connection, table: string, folder: string): Promis
 }
 
 /** One moment of the database, read on a connection of its own so that the server goes on working. */
-async function writeTables(config: Config, folder: string) {
+async function writeTables({ config, namedFiles }: Source, folder: string) {
   const database = await openDatabase(config);
   try {
     return await database.unscoped.connection().execute(async (unscoped) => {
@@ -59,16 +59,18 @@ async function writeTables(config: Config, folder: string) {
       const migrations = (await unscoped.selectFrom('migrations').select('name').execute()).map((row) => row.name);
       const tables: Manifest['tables'] = {};
       for (const table of await tablesInOrder(db)) tables[table] = await writeTable(db, table, folder);
+      const { required } = await namedFiles(db);
       await sql`commit`.execute(unscoped);
-      return { migrations, tables };
+      return { migrations, tables, required };
     });
   } finally {
     await database.close();
   }
 }
 
-/** Writes the whole installation into a new folder. */
-export async function writeBackup(config: Config, store: FileStore, folder: string, now: Date): Promise<Manifest> {
+/** Writes the whole installation into a new folder, and counts the files that its rows name and the store lacks. */
+export async function writeBackup(source: Source, folder: string, now: Date) {
+  const store = source.files;
   for (const part of ['tables', 'files']) await mkdir(join(folder, part), { recursive: true, mode: 0o700 });
   const kept = new Set<string>();
   async function keepFiles() {
@@ -78,9 +80,9 @@ export async function writeBackup(config: Config, store: FileStore, folder: stri
   }
   // Before the rows for files that get deleted meanwhile, and after them for files that get added.
   await keepFiles();
-  const written = await writeTables(config, folder);
+  const { required, ...written } = await writeTables(source, folder);
   await keepFiles();
-  const manifest = { format: FORMAT, madeAt: now.toISOString(), ...written, files: kept.size };
+  const manifest: Manifest = { format: FORMAT, madeAt: now.toISOString(), ...written, files: kept.size };
   await writeFile(manifestPath(folder), JSON.stringify(manifest), { flush: true });
-  return manifest;
+  return { manifest, missingFiles: [...required].filter((key) => !kept.has(key)).length };
 }

@@ -17,11 +17,15 @@ export interface Database extends Connection {
   listen: (listeners: Listeners) => void;
   /** For a job that visits every institution in turn. */
   institutionIds: () => Promise<string[]>;
+  /** False while the signals of other processes cannot reach this one. */
+  isListening: () => boolean;
+  /** Whether another process has this PostgreSQL database open. For SQLite, the data folder's lock says so. */
+  isOpenElsewhere: () => Promise<boolean>;
   close: () => Promise<void>;
 }
 
 /** What differs between the engines: the connection, and how signals reach the other processes. */
-interface Backend extends Connection {
+interface Backend extends Connection, Pick<Database, 'isListening' | 'isOpenElsewhere'> {
   transact: <Result>(work: (transaction: Kysely<Tables>) => Promise<Result>) => Promise<Result>;
   beforeCommit?: (transaction: Kysely<Tables>, signals: Signal[]) => Promise<void>;
   afterCommit?: (signals: Signal[]) => void;
@@ -36,18 +40,22 @@ async function openSqlite(config: Config, emitter: Database['signals']): Promise
   return {
     engine: 'sqlite',
     unscoped,
+    isListening: () => true,
+    isOpenElsewhere: () => Promise.resolve(false),
     transact: groupCommits(unscoped),
     afterCommit: (signals) => signals.forEach((signal) => emitter.emit('signal', signal)),
   };
 }
 
 async function openPostgres(url: string, emitter: Database['signals']): Promise<Backend> {
-  const { announcer, listen, postgresDialect } = await import('./postgres');
+  const { announcer, postgresDialect } = await import('./postgres');
+  const { countProcesses, listen } = await import('./postgres-listener');
   const onSignal = (payload: string) => emitter.emit('signal', JSON.parse(payload) as Signal);
   const unscoped = new Kysely<Tables>({ dialect: postgresDialect(url) });
   return {
     engine: 'postgres',
-    stop: await listen(url, onSignal, () => emitter.emit('gap')),
+    ...(await listen(url, onSignal, () => emitter.emit('gap'))),
+    isOpenElsewhere: async () => (await countProcesses(unscoped)) > 1,
     unscoped,
     transact: (work) => unscoped.transaction().execute(work),
     ...announcer(unscoped),
@@ -60,7 +68,7 @@ export async function openDatabase(config: Config): Promise<Database> {
   const backend = await (config.DATABASE_URL
     ? openPostgres(config.DATABASE_URL, signals)
     : openSqlite(config, signals));
-  const { engine, unscoped } = backend;
+  const { engine, unscoped, isListening, isOpenElsewhere } = backend;
   const listeners: Listeners[] = [];
 
   const transaction: Database['transaction'] = async (work) => {
@@ -78,6 +86,8 @@ export async function openDatabase(config: Config): Promise<Database> {
     engine,
     unscoped,
     signals,
+    isListening,
+    isOpenElsewhere,
     transaction,
     listen: (added) => void listeners.push(added),
     read: (institutionId) => new Scope(backend, institutionId),

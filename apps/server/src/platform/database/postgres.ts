@@ -1,10 +1,8 @@
 import { CompiledQuery, PostgresDialect, sql, type Dialect, type Kysely } from 'kysely';
 import pg from 'pg';
+import { NOTIFY_CHANNEL } from './postgres-listener';
 import type { Signal } from './scope';
 import type { Tables } from './tables';
-
-const NOTIFY_CHANNEL = 'rollbook';
-const RECONNECT_MS = 1000;
 
 // Counts and stamps are 64-bit in PostgreSQL, and all of ours fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -13,7 +11,13 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 const ignore = () => undefined;
 
 export function postgresDialect(connectionString: string): Dialect {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   // Every frequent query is short and has an index, so compiling one to machine code would only slow it down.
   const settings = CompiledQuery.raw('set random_page_cost = 1.1; set jit = off');
@@ -53,29 +57,5 @@ export function announcer(db: Kysely<Tables>) {
       waiting.push(...signals.filter(isClassHint));
       if (!sending) void send();
     },
-  };
-}
-
-/** Hears the signals of every server process, and reconnects when the database comes back. */
-export async function listen(connectionString: string, onSignal: (payload: string) => void, onResume: () => void) {
-  let client: pg.Client;
-  let stopped = false;
-
-  async function connect() {
-    client = new pg.Client({ connectionString, keepAlive: true });
-    client.on('error', ignore).on('notification', ({ payload }) => payload && onSignal(payload));
-    await client.connect();
-    await client.query(`listen ${NOTIFY_CHANNEL}`);
-    client.once('end', retry);
-  }
-
-  function retry() {
-    setTimeout(() => stopped || void connect().then(onResume, retry), RECONNECT_MS).unref();
-  }
-
-  await connect();
-  return async () => {
-    stopped = true;
-    await client.end();
   };
 }

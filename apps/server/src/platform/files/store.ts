@@ -3,6 +3,7 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Config } from '../config';
+import type { Connection } from '../database/scope';
 import type { Job } from '../jobs';
 import { DAY } from '../time';
 import { diskStore } from './disk';
@@ -19,6 +20,9 @@ export interface FileStore {
   /** Makes the file appear at a path, without a copy where that is possible. False when there is no such file. */
   copyTo: (key: string, path: string) => Promise<boolean>;
 }
+
+/** The keys that the database's rows name. An optional one may be on its way into the store or out of it. */
+export type NamedFiles = (db: Connection) => Promise<{ required: Set<string>; optional: Set<string> }>;
 
 export async function openFileStore(config: Config): Promise<FileStore> {
   if (!config.S3_URL) return diskStore(join(config.DATA_DIR, 'files'));

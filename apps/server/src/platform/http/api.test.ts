@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { classesApi } from '@rollbook/core/classes/api';
-import { expect, it } from 'vitest';
+import { staffApi } from '@rollbook/core/staff/api';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { useTestServer } from '#testing/harness';
 import { listenAs } from '#testing/socket';
 import { routes } from '../../server';
@@ -31,6 +34,7 @@ it.each([
 it.each([
   ['{"broken', 422, 'malformed'],
   [JSON.stringify({ name: 'x'.repeat(2 ** 20) }), 413, 'tooLarge'],
+  [JSON.stringify({ name: 'x'.repeat(2 ** 25) }), 413, 'tooLarge'],
 ])('refuses a body that it cannot take (%#)', async (body, status, code) => {
   const response = await fetch(`${server.url}/api/auth/accounts`, {
     method: 'POST',
@@ -69,4 +73,29 @@ it("sends a class's events only to its teachers and the managers", async () => {
 it('closes a socket whose token is no good', async () => {
   const { closed } = await listenAs(server.url, { tokens: { accessToken: 'guess' } });
   expect(await closed).toBe(4401);
+});
+
+it('compresses a long answer, but none that holds a link', async () => {
+  const { manager, addClass, location } = await server.daycare({ children: 0 });
+  const classes = await Promise.all(Array.from({ length: 12 }, (_, n) => addClass(`Class ${n}`)));
+  for (const encoding of ['br', 'gzip']) {
+    const { headers, body } = await manager.attempt(classesApi.list, { headers: { 'accept-encoding': encoding } });
+    expect([headers.get('content-encoding'), body.items.length]).toEqual([encoding, 13]);
+  }
+  const classIds = classes.map(({ id }) => id);
+  const body = { email: 'new@example.com', role: 'teacher', locationIds: [location.id], classIds };
+  const { headers } = await manager.attempt(staffApi.invite, { body });
+  expect(Number(headers.get('content-length'))).toBeGreaterThan(500);
+  expect(headers.get('content-encoding')).toBeNull();
+});
+
+it('closes a request whose body has stalled', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const headers = { 'content-type': 'application/json', 'content-length': 500 };
+  const sending = request(`${server.url}/api/auth/accounts`, { method: 'POST', headers });
+  sending.write('{"name":');
+  await once(server.http.server, 'request');
+  vi.advanceTimersByTime(30_000);
+  expect((await once(sending, 'error'))[0].code).toBe('ECONNRESET');
 });

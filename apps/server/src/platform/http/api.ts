@@ -12,6 +12,7 @@ import { faultFor, route, type Route } from './route';
 
 export const healthRoute = route(health, async ({ app }) => {
   await sql`select 1`.execute(app.database.unscoped);
+  if (!app.database.isListening()) throw new Error('The connection that listens for events is down');
   return { status: 'ok' as const };
 });
 
@@ -39,14 +40,16 @@ export async function serveApi(server: FastifyInstance, app: App, routes: Route[
         const answer = await handle({ app, now: app.clock(), request, reply });
         return answer === undefined && !reply.sent ? reply.code(204).send() : answer;
       },
-      async errorHandler(error, request, reply) {
-        if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') await discardBody(request);
+      errorHandler(error, request, reply) {
         const fault = faultFor(error);
         if (fault.status >= 500) app.log.error({ err: error, route: endpoint.path }, 'A request failed');
-        return reply
-          .code(fault.status)
-          .type('application/json')
-          .send({ ...echo?.(request), ...fault.body() });
+        const answer = () =>
+          void reply
+            .code(fault.status)
+            .type('application/json')
+            .send({ ...echo?.(request), ...fault.body() });
+        if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') void discardBody(request).then(answer);
+        else answer();
       },
     });
   }

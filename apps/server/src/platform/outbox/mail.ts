@@ -1,7 +1,8 @@
 import type { App } from '../app';
 import type { Transaction } from '../database/scope';
 import type { Job } from '../jobs';
-import { deliver, enqueue, Undeliverable } from './outbox';
+import { deliver, enqueue } from './outbox';
+import { failureOf, openSmtp, senderOf, type SmtpError } from './smtp';
 
 interface Letter {
   subject: string;
@@ -33,23 +34,21 @@ export async function queueMail(db: Transaction, app: App, mails: Mail[]): Promi
   return true;
 }
 
-async function send(app: App, url: string, to: string, letter: Letter) {
-  const { createTransport } = await import('nodemailer');
-  const from = app.config.MAIL_FROM ?? { name: 'Rollbook', address: `rollbook@${new URL(app.publicUrl()).hostname}` };
-  const transport = createTransport({ url, connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 });
-  try {
-    await transport.sendMail({ from, to: { name: '', address: to }, ...letter });
-  } catch (error) {
-    const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-    throw command === 'RCPT TO' && responseCode >= 500 ? new Undeliverable() : error;
-  }
-}
-
 export const mailJob: Job = {
   name: 'mail',
   schedule: '* * * * *',
   async run(app) {
     const url = app.config.SMTP_URL;
-    if (url) await deliver<Letter>(app, 'mail', (to, letter) => send(app, url, to, letter));
+    if (!url) return;
+    const from = senderOf(app.config, app.publicUrl());
+    let smtp: Awaited<ReturnType<typeof openSmtp>> | undefined;
+    await deliver<Letter>(app, 'mail', async (to, letter, { id }) => {
+      smtp ??= await openSmtp(url);
+      // A repeat carries the same id, by which a mailbox can drop it.
+      const messageId = `<${id}@${new URL(app.publicUrl()).hostname}>`;
+      await smtp
+        .sendMail({ from, to: { name: '', address: to }, messageId, ...letter })
+        .catch((error: SmtpError) => Promise.reject(failureOf(error)));
+    }).finally(() => smtp?.close());
   },
 };

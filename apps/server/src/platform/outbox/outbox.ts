@@ -39,6 +39,7 @@ const LEASE = 2 * MINUTE;
 const PRIORITY = { urgent: 0, usual: 1 };
 const URGENT_WAIT = MINUTE / 2;
 const LONGEST_WAIT = HOUR;
+export const SMS_LIFETIME = 6 * HOUR;
 
 /**
  * A perishable message never waits behind another's failure, and is not sent at all once it is too old, or when a
@@ -46,7 +47,7 @@ const LONGEST_WAIT = HOUR;
  */
 const POLICIES = {
   mail: { perishable: false, giveUpAfter: 72 * HOUR },
-  sms: { perishable: true, giveUpAfter: 6 * HOUR },
+  sms: { perishable: true, giveUpAfter: SMS_LIFETIME },
 } satisfies Record<Channel, object>;
 
 /** Stores messages in the caller's transaction. The job named after the channel sends them once it commits. */

@@ -1,0 +1,57 @@
+import { restoresApi, type Restore } from '@rollbook/core/restores/api';
+import { useState } from 'react';
+import { Column } from '@/components/layout/Flex';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { useFormats, useT } from '@/src/locales/language';
+import { change, useApi } from '@/src/services/queries';
+import { useIsManager, useLocation, useModule } from '@/src/state/workspace';
+
+const TO_REDO = ['redoStaff', 'redoLinks', 'redoDeletions', 'redoInvoices'] as const;
+
+function Notice({ restore }: { restore: Restore }) {
+  const t = useT('restores');
+  const hasBilling = useModule('billing');
+  const { timeZone } = useLocation();
+  const moment = useFormats().instant(restore.madeAt, 'dateTime', timeZone);
+  const [open, setOpen] = useState(false);
+  const { run, busy, failure } = useAction();
+  const steps = TO_REDO.filter((step) => hasBilling || step !== 'redoInvoices');
+
+  const footer = (
+    <Column grow gap="sm">
+      {failure}
+      <Button
+        label={t('done')}
+        busy={busy}
+        onPress={() => run(() => change(restoresApi.acknowledge, { params: { id: restore.id } }))}
+      />
+      <Button kind="secondary" label={t('later')} onPress={() => setOpen(false)} />
+    </Column>
+  );
+  return (
+    <>
+      <Callout text={t('summary', { moment })}>
+        <Button kind="secondary" label={t('show')} onPress={() => setOpen(true)} />
+      </Callout>
+      {open && (
+        <Dialog title={t('title')} onClose={() => setOpen(false)} footer={footer}>
+          <Text variant="long">{t('moment', { moment })}</Text>
+          <Text variant="long">{t(restore.carriedOver ? 'carriedOver' : 'redo')}</Text>
+          {!restore.carriedOver &&
+            steps.map((step, position) => <Text key={step} variant="long">{`${position + 1}. ${t(step)}`}</Text>)}
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+/** Tells managers to which moment a restore took the data back, and what to redo, until one of them has done it. */
+export function RestoreNotice() {
+  const enabled = useIsManager();
+  const { data } = useApi(restoresApi.pending, undefined, { enabled });
+  return enabled && data?.restore ? <Notice restore={data.restore} /> : null;
+}
