@@ -6,7 +6,7 @@ import { Touch, type TouchProps } from './Touch';
 
 const KINDS = {
   /** A form's main action. */
-  main: { fill: 'brightGold', rim: 'gold', ink: 'navy' },
+  main: { fill: 'brightGold', rim: 'bronze', ink: 'navy' },
   /** A list's or card's action. */
   action: { fill: 'navy', rim: 'navy', ink: 'brightGold' },
   secondary: { fill: 'white', rim: 'gold', ink: 'navy' },

@@ -47,14 +47,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: 11,
     borderRadius: radii.round,
     borderWidth: sizes.rim,
     borderColor: colors.gold,
     backgroundColor: colors.white,
   },
   selected: { backgroundColor: colors.navy, borderColor: colors.navy },
-  label: { flexShrink: 1 },
+  // Room for the accent of a Greek capital.
+  label: { flexShrink: 1, paddingHorizontal: 3 },
   strip: { flexGrow: 0, flexShrink: 0 },
   line: { gap: 6 },
 });

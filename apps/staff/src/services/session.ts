@@ -2,7 +2,7 @@ import { accountsApi } from '@rollbook/core/accounts/api';
 import type { Profile, Tokens } from '@rollbook/core/accounts/schema';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import * as z from 'zod';
-import { setClockOffset } from '@/src/state/clock';
+import { restoreClock, setClockOffset } from '@/src/state/clock';
 import { useConnection } from '@/src/state/connection';
 import { useSession } from '@/src/state/session';
 import { onEvent } from './events';
@@ -30,7 +30,8 @@ const storedProfile = z.looseObject({
 });
 const storedSession = z.object({
   profile: storedProfile.transform((profile) => profile as unknown as Profile),
-  clockOffset: z.number().default(0),
+  /** Stored here by release 0.1.0. */
+  clockOffset: z.number().optional(),
 });
 
 let signingIn = false;
@@ -71,10 +72,9 @@ export async function refreshProfile(): Promise<Profile> {
   const profile = await request(accountsApi.profile);
   if (read < reads.shown) return profile;
   reads.shown = read;
-  const clockOffset = Date.parse(profile.serverTime) - Date.now();
-  setClockOffset(clockOffset);
+  setClockOffset(Date.parse(profile.serverTime) - Date.now());
   useSession.setState((held) => ({ profile: replaceEqualDeep(held.profile, profile) }));
-  const store = () => writeStored(SESSION_KEY, { profile, clockOffset });
+  const store = () => writeStored(SESSION_KEY, { profile });
   await store()
     .catch(() => wipeCache().then(store))
     .catch(() => undefined);
@@ -106,10 +106,10 @@ export async function signOut() {
 async function adoptStoredSession() {
   const stored = await readStored(SESSION_KEY, storedSession);
   if (!stored) return forget();
+  await restoreClock(stored.clockOffset);
   if (stored.profile.user.id === useSession.getState().profile?.user.id) return;
   forget();
   actAs(stored.profile.user.id);
-  setClockOffset(stored.clockOffset);
   useSession.setState({ profile: stored.profile });
   void refreshProfile().catch(() => undefined);
 }

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** How many posts have something that the server has not got. The newsfeed's queue keeps it current. */
+/** How many posts, grades and album files the server has not got. Their queues keep it current. */
 export const usePostBacklog = create(() => ({ pending: 0, failed: 0 }));

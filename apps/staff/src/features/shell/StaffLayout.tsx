@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { startSync } from '@/src/features/attendance/sync/start';
 import { EmergencyBanner } from '@/src/features/chat/EmergencyBanner';
 import { forgetWantedAddress, rememberWantedAddress } from '@/src/features/frame/start-place';
-import { startPostQueue } from '@/src/features/newsfeed/queue/start';
 import { Notifier } from '@/src/features/notifications/Notifier';
+import { startQueues } from '@/src/features/unsent/start';
 import { connectRealtime } from '@/src/services/realtime';
 import { useSession } from '@/src/state/session';
 import { WorkspaceContext, type Membership } from '@/src/state/workspace';
@@ -15,7 +15,7 @@ import { StaffStack } from './StaffStack';
 function Signed({ membership }: { membership: Membership }) {
   const userId = membership.user.id;
   useEffect(() => startSync(userId), [userId]);
-  useEffect(() => startPostQueue(userId), [userId]);
+  useEffect(() => startQueues(userId), [userId]);
   useEffect(() => connectRealtime(), []);
   useEffect(() => forgetWantedAddress(), []);
   return (

@@ -63,17 +63,7 @@ export function TabBar({ href }: { href: string }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.deepNavy, borderTopWidth: 1, borderColor: colors.bronze },
-  // A long label takes room from its neighbours before it is cut.
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 48,
-    minHeight: 54,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: 3,
-  },
+  tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
   count: { position: 'absolute', top: -4, left: 15 },
   label: { maxWidth: '100%' },
   tight: { fontSize: 11 },
