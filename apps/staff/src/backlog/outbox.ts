@@ -73,9 +73,7 @@ export function createOutbox<Item extends { id: string }>(rules: OutboxRules<Ite
     return new Map(all.map((waiting) => [subjectOf(waiting.item), waiting]));
   }
 
-  async function forget(outdated: { id: string }[]) {
-    for (const { id } of outdated) await failures.release(id);
-  }
+  const forget = (outdated: { id: string }[]) => failures.release(...outdated.map(({ id }) => id));
 
   async function deliver(item: Item): Promise<Delivery> {
     const attempt = (current =
@@ -122,10 +120,11 @@ export function createOutbox<Item extends { id: string }>(rules: OutboxRules<Ite
       if (current && subjectOf(current.item) === subject) current.abort.abort();
       await forget(failuresOf(subject));
       await rules.cleanUp?.(item);
-      lane.wake();
+      lane.sendNow();
     },
 
     wake: lane.wake,
+    sendNow: lane.sendNow,
     /** An item that has failed for another cause keeps its wait. */
     reconnected: () => void (awaitsNetwork && lane.wake()),
     /** Call it with each key that another tab writes or removes. */

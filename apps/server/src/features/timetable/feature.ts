@@ -6,10 +6,11 @@ import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { startLesson } from './live';
 import { listSlots, listTeachers } from './queries';
-import { addSlot, changeSlot, removeSlot } from './service';
+import { addSlot, changeSlot, checkTimetableOf, removeSlot } from './service';
 
 export const timetable: Feature = {
   erasure: { texts: [{ ...BY_CLASS, table: 'slots', text: ['subject'] }] },
+  on: () => ({ classPlaced: (db, { classId, now }) => checkTimetableOf(db, classId, now) }),
   routes: [
     route(timetableApi.list, async ({ db, caller, query, now }) => {
       if (query.locationId) await requireLocation(db, caller, query.locationId);

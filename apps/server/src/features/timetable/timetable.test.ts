@@ -258,3 +258,19 @@ it("keeps a colleague's change to a slot that an open form did not touch", async
   await expect(edit(seen, { endTime: '10:30', seen })).rejects.toThrow(/changedMeanwhile/);
   await expect(edit(seen, { startTime: '09:45', seen })).rejects.toThrow(/endNotAfterStart/);
 });
+
+it('restores no class whose lesson would overlap one that its teacher has been given since', async () => {
+  const { add, edit, manager, bees, addClass, teach } = await school();
+  const owls = await addClass('Owls');
+  await teach([bees.id, owls.id]);
+  await add('09:00', '10:00', { classId: owls.id, subject: 'Gym' });
+  const archive = (archived) => manager.attempt(classesApi.update, { params: owls, body: { archived } });
+  await archive(true);
+  const music = await add('09:30', '10:30');
+  expect(await archive(false)).toMatchObject({
+    status: 409,
+    body: { message: expect.stringMatching(/Gym.*Music, Bees, 09:30/) },
+  });
+  await edit(music, { startTime: '10:00' });
+  expect((await archive(false)).body.archived).toBe(false);
+});

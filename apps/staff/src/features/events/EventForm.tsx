@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { FormActions } from '@/components/forms/FormActions';
 import { FormField, FormText } from '@/components/forms/FormField';
-import { useForm } from '@/components/forms/useForm';
+import { NOT_SAVED, useForm } from '@/components/forms/useForm';
 import { Column, Row } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
@@ -82,12 +82,12 @@ function useQuestion(event: EventDetail | undefined) {
   const here = useLocation();
   const [opened] = useState(event);
   const timeZone = opened?.timeZone ?? here.timeZone;
-  return (start: Moment) => {
-    if (opened && joinMoment(start) === joinMoment(opened.local.start)) return undefined;
+  return (start: string) => {
+    if (opened && start === joinMoment(opened.local.start)) return undefined;
     const now = serverNow();
     const clock = { date: dateIn(timeZone, now), time: formats.instant(now, 'time', timeZone) };
-    if (joinMoment(start) < joinMoment(clock)) return { title: t('pastTitle'), text: t('pastText'), action };
-    if (!opened || start.date === opened.local.start.date) return undefined;
+    if (start < joinMoment(clock)) return { title: t('pastTitle'), text: t('pastText'), action };
+    if (!opened || start.startsWith(opened.local.start.date)) return undefined;
     const notEmailed = opened.notEmailed > 0 && t('notEmailed', { total: opened.notEmailed });
     return { title: t('moveTitle'), text: [t('moveText'), notEmailed].filter(Boolean).join('\n\n'), action };
   };
@@ -100,7 +100,9 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Eve
   const [id] = useState(() => event?.id ?? uuid());
   const optional = (key: 'place' | 'description') => shared('optional', { label: t(key) });
 
-  const typed = useForm({
+  const [confirm, question] = useConfirm();
+  const questionAbout = useQuestion(event);
+  const form = useForm({
     schema: formSchema,
     defaults: {
       classIds,
@@ -112,6 +114,8 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Eve
       rsvpDeadline: event?.local.rsvpDeadline ?? BLANK,
     },
     async onSubmit(body, seen) {
+      const asked = questionAbout(body.start);
+      if (asked && !(await confirm(asked))) return NOT_SAVED;
       if (event) {
         await change(eventsApi.update, { params: { id }, body: { ...body, seen } });
         return goBack(`/event/${id}`);
@@ -120,14 +124,6 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Eve
       router.replace(`/event/${id}`);
     },
   });
-
-  const [confirm, question] = useConfirm();
-  const questionAbout = useQuestion(event);
-  async function submit() {
-    const asked = (await typed.trigger()) && questionAbout(typed.getValues('start'));
-    if (!asked || (await confirm(asked))) typed.submit();
-  }
-  const form = { ...typed, submit: () => void submit() };
 
   const here = useClasses();
   // An invited class may be archived by now, or at another location than the switcher shows.

@@ -200,6 +200,7 @@ export function createPostQueue({ device, transport, userId, onChange }: Options
     },
 
     wake: lane.wake,
+    sendNow: lane.sendNow,
     /** A post that has failed for another cause keeps its wait. */
     reconnected: () => void (awaitsNetwork && lane.wake()),
     /** Call it with each key that another tab writes or removes. */
