@@ -9,6 +9,8 @@ import { useFaultText, useT } from '@/src/locales/language';
 import { chooseServer, useServerChoice } from '@/src/services/server-choice';
 import { SERVER_URL } from '@/src/services/server-url';
 
+const EXAMPLE = 'rollbook.example.com';
+
 /** A link that opened the app only fills in the field, since anybody can send one. */
 const suggestion = () => SERVER_URL || (/^https:.*/.exec(getLinkingURL() ?? '')?.[0] ?? '');
 
@@ -24,7 +26,7 @@ export function ServerScreen() {
       <Text variant="long">{t('about')}</Text>
       <TextField
         label={t('address')}
-        placeholder="rollbook.example.com"
+        placeholder={EXAMPLE}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={connect}

@@ -4,6 +4,7 @@ import { startSync } from '@/src/features/attendance/sync/start';
 import { EmergencyBanner } from '@/src/features/chat/EmergencyBanner';
 import { forgetWantedAddress, rememberWantedAddress } from '@/src/features/frame/start-place';
 import { Notifier } from '@/src/features/notifications/Notifier';
+import { RestoreNotice } from '@/src/features/restores/RestoreNotice';
 import { startQueues } from '@/src/features/unsent/start';
 import { connectRealtime } from '@/src/services/realtime';
 import { useSession } from '@/src/state/session';
@@ -22,7 +23,14 @@ function Signed({ membership }: { membership: Membership }) {
     <WorkspaceContext value={membership}>
       <Notifier />
       <CountsProvider>
-        <StaffStack banners={<InstallOffer />} />
+        <StaffStack
+          banners={
+            <>
+              <RestoreNotice />
+              <InstallOffer />
+            </>
+          }
+        />
       </CountsProvider>
       <EmergencyBanner />
     </WorkspaceContext>

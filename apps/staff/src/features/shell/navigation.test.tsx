@@ -17,7 +17,10 @@ jest.mock('@/src/theme/fonts', () => ({ font: () => ({}), loadFonts: async () =>
 jest.mock('@/src/features/notifications/Notifier', () => ({ Notifier: () => null }));
 jest.mock('@/src/services/realtime', () => ({ connectRealtime: () => undefined }));
 
-const saying = (text) => () => <Text>{`The ${text} screen${useLocalSearchParams()['#'] ?? ''}`}</Text>;
+const saying = (text) =>
+  function Saying() {
+    return <Text>{`The ${text} screen${useLocalSearchParams()['#'] ?? ''}`}</Text>;
+  };
 
 /** The app's own layouts around screens that only say their name. */
 async function openApp() {
