@@ -114,7 +114,7 @@ test.describe('on a laptop in another time zone', () => {
     const event = await manager.call(eventsApi.create, {
       body: { classIds: [bees.id], title: 'Picnic', start: `${monday}T09:30`, end: `${monday}T10:30` },
     });
-    await manager.call(institutionApi.addLocation, { body: { ...location, name: 'Žižkov' } });
+    await manager.call(institutionApi.addLocation, { body: { name: 'Žižkov', timeZone: location.timeZone } });
     const long = (date) => formatsFor('en').date(date, 'long');
     const dayOf = (date) => page.getByRole('group', { name: long(date) });
 

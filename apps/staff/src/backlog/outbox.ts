@@ -123,8 +123,8 @@ export function createOutbox<Item extends { id: string }>(rules: OutboxRules<Ite
       lane.sendNow();
     },
 
-    wake: lane.wake,
-    sendNow: lane.sendNow,
+    wake: lane.sendNow,
+    resumed: lane.wake,
     /** An item that has failed for another cause keeps its wait. */
     reconnected: () => void (awaitsNetwork && lane.wake()),
     /** Call it with each key that another tab writes or removes. */

@@ -11,7 +11,10 @@ import type { Surroundings } from './outbox';
 
 interface Queue<Unsent> {
   unsent: () => ReadonlyMap<string, Unsent>;
+  /** Sends at once, because a person asks for it. */
   wake: () => void;
+  /** The app has come to the front, or its socket is back. */
+  resumed: () => void;
   reconnected: () => void;
   storageChanged: (key: string) => void;
   stop: () => void;
@@ -55,7 +58,7 @@ export function runningQueue<Unsent extends { fault?: unknown }, Kind>(
       // It stops in the same tick as the session ends, before the next user gets a token.
       useSession.subscribe(({ profile }) => profile?.user.id !== userId && stop()),
       useConnection.subscribe(({ online }) => online && queue.reconnected()),
-      onEvent('resumed', queue.wake),
+      onEvent('resumed', queue.resumed),
       onOtherTabWrite(queue.storageChanged),
     ];
 

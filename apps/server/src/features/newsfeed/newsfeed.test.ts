@@ -27,7 +27,7 @@ const pageOf = async (parent, query = '') =>
 
 test('pages newest first through posts of one instant, while new ones arrive, and filters by location', async () => {
   const { manager, teacher, post, location, addClass, parentOf, children } = await open();
-  const far = await manager.call(institutionApi.addLocation, { body: { ...location, name: 'Žižkov' } });
+  const far = await manager.call(institutionApi.addLocation, { body: { name: 'Žižkov', timeZone: location.timeZone } });
   const foxes = await addClass('Foxes', far.id);
   const ids = [];
   for (let n = 0; n < 25; n++) {

@@ -1,3 +1,4 @@
+import { groupBy } from '@rollbook/core/shared/collections';
 import type { Slot } from '@rollbook/core/timetable/schema';
 import { visibleClasses } from '#features/classes/access';
 import type { Scope } from '#platform/database/scope';
@@ -16,20 +17,18 @@ const named = (db: Scope) =>
 export const findSlot = (db: Scope, id: string): Promise<Slot | undefined> =>
   named(db).where('slots.id', '=', id).executeTakeFirst();
 
-export function listSlots(
+/** By weekday and time. A location has few different times, so the slots are dealt out by those and not sorted. */
+export async function listSlots(
   db: Scope,
   caller: Staff,
   { locationId, classId }: { locationId?: string; classId?: string },
-) {
+): Promise<Slot[]> {
   let classes = visibleClasses(db, caller).select('classes.id').where('archived', '=', 0);
   if (locationId) classes = classes.where('locationId', '=', locationId);
   if (classId) classes = classes.where('classes.id', '=', classId);
-  return named(db)
-    .where('classId', 'in', classes)
-    .orderBy('weekday')
-    .orderBy('startTime')
-    .orderBy('slots.id')
-    .execute();
+  const slots = await named(db).where('classId', 'in', classes).orderBy('classId').execute();
+  const byStart = groupBy(slots, (slot) => `${slot.weekday} ${slot.startTime}`);
+  return [...byStart.keys()].sort().flatMap((start) => byStart.get(start) ?? []);
 }
 
 /** The members who can see a class: its teachers, and the managers. */

@@ -7,7 +7,7 @@ import { renderSignedIn } from '@/testing/render';
 import { startStandIn } from '@/testing/stand-in';
 import { ComposerScreen } from './ComposerScreen';
 import { FeedScreen } from './FeedScreen';
-import { startPostQueue } from './queue/start';
+import { startPostQueue } from './queue/store';
 
 jest.mock('@/components/forms/FormActions', () => {
   const { Button } = jest.requireActual('@/components/ui/Button');

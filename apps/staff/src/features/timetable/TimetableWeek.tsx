@@ -3,8 +3,7 @@ import plus from '@iconify-icons/mdi/plus';
 import video from '@iconify-icons/mdi/video-outline';
 import type { RegisterSlot } from '@rollbook/core/attendance/schema';
 import { timesText } from '@rollbook/core/timetable/times';
-import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/layout/Flex';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -48,7 +47,7 @@ export function TimetableWeek({ slots, openWeekdays, current, ...actions }: Prop
   const { onEdit } = actions;
   const weekdays = [...new Set([...openWeekdays, ...slots.map((slot) => slot.weekday)])].sort();
   return (
-    <Row gap="xs" style={styles.week}>
+    <ScrollView horizontal contentContainerStyle={styles.week}>
       {weekdays.map((weekday) => {
         const name = formats.weekday(weekday, 'weekday');
         const own = slots.filter((slot) => slot.weekday === weekday);
@@ -77,13 +76,13 @@ export function TimetableWeek({ slots, openWeekdays, current, ...actions }: Prop
           </Card>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  week: { alignItems: 'stretch' },
-  day: { flex: 1, minWidth: 0, padding: 6, gap: space.xs, borderRadius: radii.row },
+  week: { flexGrow: 1, gap: space.xs, paddingBottom: space.sm },
+  day: { flexGrow: 1, width: 152, padding: 6, gap: space.xs, borderRadius: radii.row },
   heading: { padding: space.sm, borderRadius: radii.segment },
   today: { backgroundColor: colors.navy },
   lesson: {

@@ -199,8 +199,8 @@ export function createPostQueue({ device, transport, userId, onChange }: Options
       await dropFiles(failed.entry);
     },
 
-    wake: lane.wake,
-    sendNow: lane.sendNow,
+    wake: lane.sendNow,
+    resumed: lane.wake,
     /** A post that has failed for another cause keeps its wait. */
     reconnected: () => void (awaitsNetwork && lane.wake()),
     /** Call it with each key that another tab writes or removes. */
