@@ -1,6 +1,7 @@
 import { oidcMigration } from '#features/accounts/oidc/migration';
 import { attendanceMigration } from '#features/attendance/migration';
 import { recordsMigration } from '#features/attendance/records/migration';
+import { wholeDayMigration } from '#features/attendance/register/migration';
 import { requestsMigration } from '#features/attendance/requests/migration';
 import { changesMigration } from '#features/attendance/sync/migration';
 import { billingMigration } from '#features/billing/migration';
@@ -40,6 +41,7 @@ export const migrations: Migrations = {
   '0300-attendance-records': recordsMigration,
   '0301-hidden-children': hiddenChildrenMigration,
   '0302-changes-since': changesMigration,
+  '0303-whole-day': wholeDayMigration,
   '0310-operations': operationsMigration,
   '0311-people': peopleMigration,
   '0312-parent-links': parentLinksMigration,

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
-import { editSchema, type DayEdit, type Decision, type Edit } from '@rollbook/core/attendance/edit-schema';
-import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
+import { editSchema, isDayEdit, type DayEdit, type Decision, type Edit } from '@rollbook/core/attendance/edit-schema';
+import { applyDayEdit } from '@rollbook/core/attendance/edits';
 import { dayOf } from '@rollbook/core/attendance/register/day-list';
+import { applyDecision } from '@rollbook/core/attendance/requests/decisions';
 import { attendanceFaults, type Register } from '@rollbook/core/attendance/schema';
 import { syncApi } from '@rollbook/core/attendance/sync/api';
 import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
 import { dateIn, END_OF_TIME, isWithin } from '@rollbook/core/shared/dates';
 import { Fault, faults } from '@rollbook/core/shared/faults';
+import { changedRequests, idOf, upsert } from '@/src/features/attendance/sync/engine/view';
 import type { Tables } from './tables';
 
 /** The register and its edits. Gives the means to act as a colleague or a parent. */
@@ -31,6 +33,7 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
     children: tables.children.filter((child) => child.classId === classId).map(({ classId, ...child }) => child),
     marks: tables.marks.filter((mark) => mark.classId === classId && isWithin(mark.date, range)),
     keptDays: [],
+    formerSlots: [],
     requests: tables.requests.filter((request) => classOf(request.childId) === classId),
     openWeekdays: locationOf(classId).openWeekdays,
     earlierWeekdays: [],
@@ -46,6 +49,8 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
       edit,
       {
         userId,
+        timeZone: locationOf(classId).timeZone,
+        now: tables.now(),
         nextStamp: (previous = 0) => Math.max(previous + 1, tables.now().getTime()),
       },
     );
@@ -69,9 +74,24 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
     };
   }
 
+  function changeRequests(edit) {
+    const classId = classOf(edit.childId ?? tables.requests.find((each) => each.id === edit.requestId).childId);
+    const changed = changedRequests(
+      registerOf(classId, { from: '1900-01-01', to: END_OF_TIME }),
+      edit,
+      tables.now().toISOString(),
+    );
+    tables.requests = upsert(tables.requests, changed, idOf);
+    return { classId, conflicts: [], refused: [] };
+  }
+
   function apply(edit: Edit, userId) {
     if (!outcomes.has(edit.id)) {
-      const outcome = edit.kind === 'decide' ? decide(edit) : markDay(edit, userId);
+      const outcome = isDayEdit(edit)
+        ? markDay(edit, userId)
+        : edit.kind === 'decide'
+          ? decide(edit)
+          : changeRequests(edit);
       outcomes.set(edit.id, outcome);
       emit({ type: 'attendance.changed', classId: outcome.classId, version: ++version });
     }
@@ -111,6 +131,7 @@ export function serveAttendance({ tables, on, emit }: { tables: Tables; on; emit
         id: randomUUID(),
         childId,
         parentId: null,
+        continuesId: null,
         parentName: 'Pat Parent',
         from: days[0],
         to: days.at(-1),

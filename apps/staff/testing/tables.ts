@@ -26,6 +26,10 @@ export function seedTables({
     birthDate: `2022-05-${10 + (index % 20)}`,
     spans: [{ from: '2026-09-01', to: null }],
     contacts: [],
+    lastDay: null,
+    bookings: [],
+    careNote: null,
+    guestFrom: null,
   }));
   return {
     now: () => new Date(Date.now() + offset),

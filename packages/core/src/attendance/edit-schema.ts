@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { blankable, id, instant, line, localDate, text } from '../shared/fields';
+import { phonedRequestFields } from './requests/schema';
 import {
   absenceRequestSchema,
   attendanceRecordSchema,
@@ -13,10 +14,22 @@ import {
 } from './schema';
 
 const MAX_CHILDREN_PER_EDIT = 1000;
+const MAX_VISITS = 50;
 
-const envelope = z.object({ id, deviceId: line(100), userId: id.optional() });
+const anyInstant = z.iso.datetime({ offset: true }).transform((time) => new Date(time).toISOString());
+
+const envelope = z.object({
+  id,
+  deviceId: line(100),
+  userId: id.optional(),
+  /** The instant of the tap. */
+  at: anyInstant.optional(),
+});
 const onDay = envelope.extend({ classId: id, date: localDate, slotId: id.nullable().default(null) });
 const distinct = (ids: string[]) => new Set(ids).size === ids.length;
+
+const childIds = z.array(id).min(1).max(MAX_CHILDREN_PER_EDIT).refine(distinct, 'childTwice');
+const collectedBy = blankable(line());
 
 const markInputSchema = z
   .object({
@@ -28,6 +41,8 @@ const markInputSchema = z
     base: stamp.nullable().default(null),
     /** The live request that was on screen, or null for none. Leave it out to hear nothing about unseen requests. */
     seenRequestId: id.nullable().optional(),
+    /** The mark only changes a note, and does not say that the child is in the building now. */
+    noteOnly: z.boolean().optional(),
   })
   .refine((mark) => mark.status !== 'absent' || mark.reason !== null, { path: ['reason'], message: 'chooseReason' });
 
@@ -42,10 +57,38 @@ export const editSchema = z.discriminatedUnion('kind', [
   }),
   onDay.extend({
     kind: z.literal('fill'),
-    childIds: z.array(id).min(1).max(MAX_CHILDREN_PER_EDIT).refine(distinct, 'childTwice'),
+    childIds,
   }),
   onDay.extend({ kind: z.literal('undoFill'), fillId: id }),
-  onDay.extend({ kind: z.literal('wentHome'), childId: id, wentHome: z.boolean() }),
+  onDay.extend({
+    kind: z.literal('wentHome'),
+    childId: id,
+    wentHome: z.boolean(),
+    collectedBy: collectedBy.optional(),
+  }),
+  onDay.extend({
+    kind: z.literal('visit'),
+    childId: id,
+    /** Which of the day's visits to correct. The number of visits adds one. What is left out stays as it is. */
+    index: z
+      .int()
+      .min(0)
+      .max(MAX_VISITS - 1),
+    arrivedAt: anyInstant.nullable().optional(),
+    leftAt: anyInstant.nullable().optional(),
+    collectedBy: collectedBy.optional(),
+  }),
+  /** A null `toClassId` returns the children to their own class. */
+  onDay.extend({ kind: z.literal('handOver'), childIds, toClassId: id.nullable() }),
+  /** The edit's id becomes the request's. */
+  envelope.extend({ kind: z.literal('ask'), classId: id, ...phonedRequestFields }),
+  /** A null `to` cancels the request. Where added days need a request of their own, it takes the edit's id. */
+  envelope.extend({
+    kind: z.literal('lastDay'),
+    requestId: id,
+    to: localDate.nullable(),
+    approveNow: z.boolean().default(false),
+  }),
   envelope.extend({
     kind: z.literal('decide'),
     requestId: id,
@@ -60,7 +103,13 @@ export const EDIT_KINDS: string[] = editSchema.options.map((option) => option.sh
 export type Edit = z.output<typeof editSchema>;
 export type EditInput = z.input<typeof editSchema>;
 export type Decision = Extract<Edit, { kind: 'decide' }>;
-export type DayEdit = Exclude<Edit, Decision>;
+export type RequestEdit = Extract<Edit, { kind: 'decide' | 'ask' | 'lastDay' }>;
+export type DayEdit = Exclude<Edit, RequestEdit>;
+
+export const isDayEdit = (edit: Edit): edit is DayEdit => 'date' in edit;
+
+/** The request that an edit makes or changes. */
+export const requestIdOf = (edit: RequestEdit): string => (edit.kind === 'ask' ? edit.id : edit.requestId);
 
 const who = { byName: z.string().nullable(), at: instant.nullable() };
 const markClash = z.object({ childId: id, mine: markValueSchema, theirs: markValueSchema, stamp, ...who });
@@ -68,10 +117,12 @@ const markClash = z.object({ childId: id, mine: markValueSchema, theirs: markVal
 export const conflictSchema = z.discriminatedUnion('kind', [
   /** A colleague's later mark stayed. */
   markClash.extend({ kind: z.literal('lost') }),
-  /** A fill left out a child who was absent already, by a mark or by a request. */
+  /** A fill left out a child who was absent already, by a mark or by a request, or who is not booked that day. */
   markClash.extend({ kind: z.literal('skipped'), stamp: stamp.nullable() }),
   /** The mark was stored, on a day with a request that its author had not seen. */
   z.object({ kind: z.literal('metRequest'), childId: id, mine: markValueSchema, requestId: id, reason }),
+  /** A departure was tapped before `at`, when a colleague saw the child inside, so the child is still here. */
+  z.object({ kind: z.literal('stillHere'), childId: id, at: instant }),
   /** Somebody else decided first. */
   z.object({
     kind: z.literal('decided'),

@@ -43,8 +43,9 @@ export interface DayFacts {
   heldBy: string | undefined;
   /** A record of today or later follows the child's enrolment. An earlier one stays in its class. */
   followsEnrolment: boolean;
-  /** Whether the location is open. Only `expected` depends on it. */
+  /** Whether the location is open, and whether the child is booked. Only `expected` depends on these. */
   open?: boolean;
+  booked?: boolean;
   mark: MarkValue | undefined;
   request: RequestFacts | undefined;
 }
@@ -53,13 +54,21 @@ export interface DayFacts {
  * The one rule for a child's day: whether the child is expected, which class holds the day, and what its record says.
  * The server stores the result after every change, and a device uses it to replay its queue.
  */
-export function resolveDay({ enrolledIn, heldBy, followsEnrolment, open = false, mark, request }: DayFacts) {
+export function resolveDay({
+  enrolledIn,
+  heldBy,
+  followsEnrolment,
+  open = false,
+  booked = true,
+  mark,
+  request,
+}: DayFacts) {
   const standing = standingOf(mark, request);
   // A child who was marked today and then entered as a leaver may still be in the building, so the mark stays.
   const classId = followsEnrolment
     ? (enrolledIn ?? (mark?.status ? heldBy : undefined))
     : ((standing && heldBy) ?? enrolledIn);
-  return { expected: open && enrolledIn !== undefined, classId, standing: classId ? standing : null };
+  return { expected: open && booked && enrolledIn !== undefined, classId, standing: classId ? standing : null };
 }
 
 /** `absent` leaves out the `excluded`, which are approved holidays. */

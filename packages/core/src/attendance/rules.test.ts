@@ -52,7 +52,7 @@ describe('edits', () => {
 
   function apply(day, deviceId, fields) {
     const edit = { id: 'edit', deviceId, classId: 'bees', date: '2027-03-01', slotId: null, ...fields };
-    const outcome = applyDayEdit({ ...day, heldBy: () => undefined }, edit, {
+    const outcome = applyDayEdit({ ...day, heldBy: () => undefined, unbooked: new Set(), dayMarks: day.marks }, edit, {
       userId: 'réka',
       nextStamp: (previous = 0) => previous + 1,
     });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { bookingsSchema } from '../children/bookings';
 import { contactSchema } from '../children/schema';
 import { weekdaysSchema } from '../institution/schema';
 import { defineFaults } from '../shared/faults';
@@ -14,6 +15,10 @@ export const attendanceFaults = defineFaults({
   notYourEdit: 403,
   requestWithdrawn: 409,
   requestOverlaps: 409,
+  timeOutsideDay: 422,
+  leftBeforeArrived: 422,
+  visitsOverlap: 422,
+  notANeighbour: 422,
 });
 
 export const REASONS = ['sick', 'holiday', 'homeDay', 'other'] as const;
@@ -36,6 +41,14 @@ export const markValueSchema = z.object({
 });
 export type MarkValue = z.output<typeof markValueSchema>;
 
+/** One stay in the building. A time that nobody recorded is null. */
+export const visitSchema = z.object({
+  arrivedAt: instant.nullable(),
+  leftAt: instant.nullable(),
+  collectedBy: z.string().nullable(),
+});
+export type Visit = z.output<typeof visitSchema>;
+
 /** What staff stored for one child, date and slot. */
 export const markSchema = markValueSchema.extend({
   childId: id,
@@ -43,6 +56,13 @@ export const markSchema = markValueSchema.extend({
   date: localDate,
   slotId: id.nullable(),
   wentHome: z.boolean(),
+  /** In order of time. Only a whole day's Present has any. */
+  visits: z.array(visitSchema),
+  /** When somebody last saw the child inside, where that is later than the last arrival. */
+  seenAt: instant.nullable(),
+  /** The class that looks after the child for the rest of the day, and since when. */
+  handedTo: id.nullable(),
+  handedAt: instant.nullable(),
   stamp,
   /** Null once the author's account is erased. */
   userId: id.nullable(),
@@ -62,11 +82,13 @@ export const absenceRequestSchema = z.object({
   parentName: z.string().nullable(),
   from: localDate,
   to: localDate,
-  /** The days that it covers, in order: the open days of its range on which the child is enrolled. */
+  /** The days that it covers, in order: the days of its range on which the child is expected. */
   days: z.array(localDate),
   reason,
   note: z.string().nullable(),
   approval: requestApproval,
+  /** The approved request to which this one adds days. */
+  continuesId: id.nullable(),
   decidedByName: z.string().nullable(),
   decidedAt: instant.nullable(),
   decisionNote: z.string().nullable(),
@@ -87,6 +109,7 @@ export const attendanceRecordSchema = z.object({
   note: z.string().nullable(),
   approval: z.enum(['none', 'requested', 'approved', 'rejected']),
   wentHome: z.boolean(),
+  visits: z.array(visitSchema),
   requestId: id.nullable(),
   stamp: stamp.nullable(),
 });
@@ -101,7 +124,12 @@ export const registerChildSchema = z.object({
   spans: z.array(z.object({ from: localDate, to: localDate.nullable() })),
   /** Set for a child who is leaving the institution, and not for one who only moves to another class. */
   lastDay: localDate.nullable().default(null),
+  bookings: bookingsSchema,
+  /** Empty, like the care note, once the child is no longer in this class. */
   contacts: z.array(contactSchema),
+  careNote: z.string().nullable(),
+  /** The name of the child's own class, for a child who was handed to this one today. */
+  guestFrom: z.string().nullable(),
 });
 export type RegisterChild = z.output<typeof registerChildSchema>;
 
@@ -126,7 +154,7 @@ export const registerSchema = z.object({
   to: localDate,
   /** Everyone enrolled on or after `from`, and anyone else with a mark or request below. */
   children: z.array(registerChildSchema),
-  /** This class's marks with their tombstones, and marks that another class holds for days enrolled here. */
+  /** This class's marks with their tombstones, marks that another class holds for days enrolled here, and today's guests'. */
   marks: z.array(markSchema),
   /** Requested days that nobody marked, and that a back-dated move or leaving left with their earlier class. */
   keptDays: z.array(z.object({ childId: id, date: localDate, classId: id })).default([]),
@@ -136,5 +164,7 @@ export const registerSchema = z.object({
   /** The location's closures that end on or after `from`. */
   closures: z.array(z.object({ id, from: localDate, to: localDate, name: z.string() })),
   slots: z.array(registerSlotSchema),
+  /** Lessons that are off the timetable, but that marks above belong to. */
+  formerSlots: z.array(registerSlotSchema.pick({ id: true, startTime: true, subject: true })),
 });
 export type Register = z.output<typeof registerSchema>;

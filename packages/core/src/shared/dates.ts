@@ -65,3 +65,22 @@ export function dateIn(timeZone: string, instant: Date): LocalDate {
   zones.set(timeZone, { format, minute, date });
   return date;
 }
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** The time on a zone's wall clock at an instant, as `HH:mm`. */
+export function timeIn(timeZone: string, instant: Date): string {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  clocks.set(timeZone, clock);
+  return clock.format(instant);
+}
+
+/** The instant at which a zone's wall clock shows a date and time. It needs no `formatToParts`, so it runs on a phone. */
+export function instantAt(timeZone: string, date: LocalDate, time: string): string {
+  const wanted = Date.parse(`${date}T${time}:00Z`);
+  const shownAt = (ms: number) => Date.parse(`${dateIn(timeZone, new Date(ms))}T${timeIn(timeZone, new Date(ms))}:00Z`);
+  const guess = wanted + (wanted - shownAt(wanted));
+  return new Date(guess + (wanted - shownAt(guess))).toISOString();
+}

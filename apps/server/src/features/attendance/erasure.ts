@@ -38,6 +38,8 @@ export const attendanceErasure: Erasure = {
   texts: [
     { ...BY_CHILD, table: 'attendanceRecords', text: ['markNote'] },
     { ...BY_CHILD, table: 'attendanceHistory', json: { column: 'change', like: '%"note":"%' } },
+    { ...BY_CHILD, table: 'attendanceRecords', json: { column: 'visits', like: '%"collectedBy":"%' } },
+    { ...BY_CHILD, table: 'attendanceHistory', json: { column: 'change', like: '%"collectedBy":"%' } },
     { ...BY_CHILD, table: 'absenceRequests', text: ['note', 'decisionNote'] },
     {
       table: 'attendanceEdits',

@@ -1,21 +1,26 @@
 import { attendanceApi } from '@rollbook/core/attendance/api';
 import { classFaults } from '@rollbook/core/classes/schema';
 import { requireClass } from '#features/classes/access';
-import { reloadEverywhere } from '#features/classes/versions';
+import { reloadEverywhere, touchClasses } from '#features/classes/versions';
 import type { Feature } from '#platform/feature';
 import { route, slowRoute } from '#platform/http/route';
 import { attendanceErasure } from './erasure';
 import { historyRoutes } from './history/routes';
-import { hasRecordsBefore, loadClassRows, withRequestNotes } from './records/queries';
+import { hasRecordsBefore, loadClassRows, loadReceivers, withRequestNotes } from './records/queries';
 import { loadRegister } from './register/queries';
-import { refitChildren, refitLocation } from './requests/refit';
+import { earliestToday, refitChildren, refitLocation } from './requests/refit';
 import { requestRoutes } from './requests/routes';
 import { applyEdit } from './sync/edits';
 import { syncRoute } from './sync/route';
 
 export const attendance: Feature = {
   erasure: attendanceErasure,
-  on: () => ({
+  on: (app) => ({
+    // A class that has taken a child over shows the child's contacts and care note too.
+    async classesTouched(db, { classIds }) {
+      if (classIds.length > 0)
+        await touchClasses(db, await loadReceivers(db, classIds, earliestToday(app.clock())), 'attendance');
+    },
     enrolmentsChanged: (db, { childIds, from, now }) => refitChildren(db, childIds, now, from),
     calendarChanged: (db, { locationId, now }) => refitLocation(db, locationId, now),
     restored: async (db) => void (await reloadEverywhere(db)),

@@ -1,4 +1,4 @@
-import { touchClasses } from '#features/classes/versions';
+import { touchClasses, type Changed } from '#features/classes/versions';
 import type { WriteScope } from '#platform/database/scope';
 
 /**
@@ -9,7 +9,7 @@ import type { WriteScope } from '#platform/database/scope';
 export async function readLocked<State extends { classIds: string[] }>(
   db: WriteScope,
   read: () => Promise<State>,
-  changed: 'marks' | 'anything' = 'anything',
+  changed: Changed = 'attendance',
 ) {
   const versions: Record<string, number> = {};
   const held = new Set<string>();
@@ -17,7 +17,7 @@ export async function readLocked<State extends { classIds: string[] }>(
     const state = await read();
     const missing = state.classIds.filter((classId) => !held.has(classId));
     for (const classId of missing) held.add(classId);
-    Object.assign(versions, await touchClasses(db, missing, state.classIds.length === 1 ? changed : 'anything'));
+    Object.assign(versions, await touchClasses(db, missing, state.classIds.length === 1 ? changed : 'attendance'));
     if (missing.length === 0 || db.engine === 'sqlite') return { ...state, versions };
   }
 }

@@ -20,6 +20,7 @@ declare module '#platform/database/tables' {
       userId: string | null;
       parentId: string | null;
       at: string;
+      tappedAt: string | null;
       /** The class's version, which orders changes made within one millisecond. */
       version: number;
     };

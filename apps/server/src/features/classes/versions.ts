@@ -3,6 +3,13 @@ import { sql } from 'kysely';
 import { prepared } from '#platform/database/prepared';
 import type { WriteScope } from '#platform/database/scope';
 
+declare module '#platform/database/changes' {
+  interface Changes {
+    /** Something that these classes' registers hold has changed outside attendance, such as a child's contacts. */
+    classesTouched: { classIds: string[] };
+  }
+}
+
 /** For a query on `classes`: the last version at which anything but marks changed. A device with an older one reloads. */
 export const reloadVersion = sql<number | null>`"reloadVersion"`;
 
@@ -22,7 +29,10 @@ const raise = (alsoReload: boolean) =>
       .where('id', '=', args.classId)
       .returning('version'),
   );
-const RAISE = { marks: raise(false), anything: raise(true) };
+const [raiseForMarks, raiseForReload] = [raise(false), raise(true)];
+
+/** Attendance says which of its own changes it made, and then looks after every class that they concern by itself. */
+export type Changed = 'marks' | 'attendance' | 'anything';
 
 /**
  * Call this for any change to what a register holds: children, contacts, marks, requests, closures or slots.
@@ -31,14 +41,15 @@ const RAISE = { marks: raise(false), anything: raise(true) };
 export async function touchClasses(
   db: WriteScope,
   classIds: Iterable<string>,
-  changed: keyof typeof RAISE = 'anything',
+  changed: Changed = 'anything',
 ): Promise<Record<string, number>> {
   const versions: Record<string, number> = {};
   for (const classId of unique(classIds).sort()) {
-    const [row] = await RAISE[changed](db, { classId });
+    const [row] = await (changed === 'marks' ? raiseForMarks : raiseForReload)(db, { classId });
     if (!row) continue;
     versions[classId] = row.version;
     db.publish({ type: 'attendance.changed', classId, version: row.version });
   }
+  if (changed === 'anything') await db.announce('classesTouched', { classIds: Object.keys(versions) });
   return versions;
 }

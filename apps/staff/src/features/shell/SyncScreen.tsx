@@ -5,16 +5,15 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { wakeQueues } from '@/src/backlog/running';
 import { useSyncState, useUnsent } from '@/src/features/attendance/sync/hooks';
 import { ConflictCard, NotSavedCard } from '@/src/features/attendance/sync/NoticeCards';
 import { useEngine } from '@/src/features/attendance/sync/store';
 import { useSyncSummary } from '@/src/features/attendance/sync/SyncPill';
 import { useWording } from '@/src/features/attendance/sync/useWording';
 import { homeFor } from '@/src/features/frame/menu';
-import { goToSection } from '@/src/features/frame/navigation';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
-import { FailedPosts } from '@/src/features/newsfeed/FailedPosts';
-import { retryPosts } from '@/src/features/newsfeed/queue/store';
+import { UnsentWork } from '@/src/features/unsent/UnsentWork';
 import { useT } from '@/src/locales/language';
 import { probe } from '@/src/services/reachability';
 import { useWorkspace } from '@/src/state/workspace';
@@ -40,13 +39,13 @@ export function SyncScreen() {
   const t = useT('sync');
   const shared = useT('common');
   const wording = useWording();
-  const { online, pendingCount, posts, lastSyncAt, conflicts, notSaved, mustUpdate } = useSyncState();
+  const { online, pendingCount, lastSyncAt, conflicts, notSaved, mustUpdate } = useSyncState();
   const unsent = useUnsent();
   const sending = useEngine(({ snapshot }) => snapshot?.isSending);
 
   function retry() {
     void probe();
-    retryPosts();
+    wakeQueues();
     useEngine.getState().engine?.retry();
   }
 
@@ -59,20 +58,7 @@ export function SyncScreen() {
         <Text variant="small">{lastSyncAt ? t('lastSync', { when: wording.time(lastSyncAt) }) : t('neverSynced')}</Text>
         <Button label={t('retryNow')} busy={sending && unsent.length > 0} onPress={retry} />
       </Card>
-      {posts.pending + posts.failed > 0 && (
-        <ListRow
-          title={t('posts', { count: posts.pending + posts.failed })}
-          aside={
-            posts.failed > 0 ? (
-              <Pill tone="bad" label={t('notSavedCount', { count: posts.failed })} />
-            ) : (
-              <Pill tone="waiting" label={shared('pending')} />
-            )
-          }
-          onPress={() => goToSection('/newsfeed')}
-        />
-      )}
-      <FailedPosts />
+      <UnsentWork />
       <Section label={t('notSaved')} items={notSaved} row={(row) => <NotSavedCard key={row.id} row={row} />} />
       <Section label={t('toCheck')} items={conflicts} row={(each) => <ConflictCard key={each.id} notice={each} />} />
       <Section

@@ -9,6 +9,7 @@ const childDaySchema = z.object({
   date: localDate,
   classId: id,
   closed: z.boolean(),
+  booked: z.boolean(),
   /** After today at the class's location. */
   future: z.boolean(),
   /** The whole day's record. */

@@ -1,3 +1,4 @@
+import { isBooked } from '../../children/bookings';
 import type { LocalDate } from '../../shared/dates';
 import {
   countsOf,
@@ -9,7 +10,7 @@ import {
   standingOf,
   type Standing,
 } from '../records';
-import type { AbsenceRequest, Mark, RegisterChild, Register } from '../schema';
+import type { AbsenceRequest, Mark, Register, RegisterChild } from '../schema';
 
 /** A register's state on one date and slot. */
 export function dayOf(register: Register, date: LocalDate, slotId: string | null) {
@@ -23,8 +24,10 @@ export function dayOf(register: Register, date: LocalDate, slotId: string | null
     if (!mark?.status && !liveRequests.has(childId)) return undefined;
     return (mark ?? register.keptDays.find((day) => day.childId === childId && day.date === date))?.classId;
   }
+  const enrolled = register.children.filter((child) => isEnrolled(child, date));
   return {
-    enrolled: new Set(register.children.filter((child) => isEnrolled(child, date)).map((child) => child.id)),
+    enrolled: new Set(enrolled.map((child) => child.id)),
+    unbooked: new Set(enrolled.filter((child) => !isBooked(child.bookings, date)).map((child) => child.id)),
     marks: slotId === null ? dayMarks : marksOf(slotId),
     dayMarks,
     liveRequests,
@@ -34,7 +37,9 @@ export function dayOf(register: Register, date: LocalDate, slotId: string | null
 
 export interface DayRow {
   child: RegisterChild;
+  /** The location is open, and the child is enrolled and booked. */
   expected: boolean;
+  booked: boolean;
   mark: Mark | undefined;
   request: AbsenceRequest | undefined;
   standing: Standing | null;
@@ -47,30 +52,53 @@ export function dayList(register: Register, date: LocalDate, slotId: string | nu
   return register.children.flatMap((child) => {
     const mark = day.marks.get(child.id);
     const request = day.liveRequests.get(child.id);
+    const booked = !day.unbooked.has(child.id);
     const { expected, classId, standing } = resolveDay({
       enrolledIn: day.enrolled.has(child.id) ? register.classId : undefined,
       heldBy: day.heldBy(child.id),
       // Only the server changes enrolments, and it has moved the records already.
       followsEnrolment: false,
       open,
+      booked,
       mark: day.dayMarks.get(child.id),
       request,
     });
     if (classId !== register.classId && !(slotId && mark?.status)) return [];
-    return [{ child, expected, mark, request, standing: slotId ? standingOf(mark, request) : standing }];
+    return [{ child, expected, booked, mark, request, standing: slotId ? standingOf(mark, request) : standing }];
+  });
+}
+
+/**
+ * The children whom other classes handed to this one on a date. One who was handed back on this device stays listed, with
+ * another `handedTo`, until the server knows.
+ */
+export function guestList(register: Register, date: LocalDate): DayRow[] {
+  const guests = register.children.filter((child) => child.guestFrom !== null);
+  return guests.flatMap((child) => {
+    const mark = register.marks.find((each) => each.childId === child.id && each.date === date && each.slotId === null);
+    if (mark?.status !== 'present' || mark.classId === register.classId) return [];
+    return [{ child, expected: false, booked: true, mark, request: undefined, standing: standingOf(mark, undefined) }];
   });
 }
 
 export interface Tally {
+  /** Everyone who came, whether or not they have gone home. */
   present: number;
+  wentHome: number;
   /** Everyone who is away, approved holidays included. */
   absent: number;
+  /** A child who is not booked is never missed. */
   notMarked: number;
   rate: number | null;
 }
 
-export function tallyOf(rows: readonly Pick<DayRow, 'standing'>[]): Tally {
+export function tallyOf(rows: readonly (Pick<DayRow, 'standing'> & Partial<DayRow>)[]): Tally {
   const counts = countsOf(rows.map((row) => row.standing));
-  const absent = counts.absent + counts.excluded;
-  return { present: counts.present, absent, notMarked: rows.length - counts.present - absent, rate: rateOf(counts) };
+  return {
+    present: counts.present,
+    wentHome: rows.filter((row) => row.mark?.wentHome).length,
+    absent: counts.absent + counts.excluded,
+    notMarked: rows.filter((row) => !row.standing && row.booked !== false).length,
+    rate: rateOf(counts),
+  };
 }

@@ -4,13 +4,14 @@ import { defineFaults } from '../../shared/faults';
 import { blankable, id, localDate, rangeOfAtMost, text } from '../../shared/fields';
 
 export const MAX_DAYS_BACK = 30;
-const MAX_REQUEST_DAYS = 92;
+export const MAX_REQUEST_DAYS = 92;
 
 export const requestFaults = defineFaults({
   tooFarBack: 422,
   noEnrolledDay: 422,
   notAContact: 422,
   nothingToWithdraw: 409,
+  daysAlreadyPast: 422,
 });
 
 const asked = z.object({
@@ -24,8 +25,18 @@ const asked = z.object({
 export const newRequestSchema = asked.superRefine(rangeOfAtMost(MAX_REQUEST_DAYS));
 export type NewRequest = z.output<typeof newRequestSchema>;
 
-export const phonedRequestSchema = asked
-  .extend({ parentId: id.nullable().default(null), approveNow: z.boolean().default(false) })
+export const phonedRequestFields = {
+  ...asked.shape,
+  parentId: id.nullable().default(null),
+  approveNow: z.boolean().default(false),
+};
+
+export const phonedRequestSchema = z
+  .object({
+    /** Made by the client, so that saving again after a lost reply answers with the same request. */
+    id: id.optional(),
+    ...phonedRequestFields,
+  })
   .superRefine(rangeOfAtMost(MAX_REQUEST_DAYS));
 export type PhonedRequest = z.output<typeof phonedRequestSchema>;
 

@@ -13,9 +13,20 @@ const WORDS = [
   'deviceId',
   'fillId',
   'note',
+  'handedTo',
 ] as const;
 
-type PackedMark = [words: number[], stamp: number, wentHome?: number];
+/** An instant, as its distance from the mark's stamp. */
+type Offset = number | null;
+type PackedVisit = [arrivedAt: Offset, leftAt: Offset, collectedBy: number];
+type PackedMark = [
+  words: number[],
+  stamp: number,
+  wentHome?: number,
+  visits?: PackedVisit[],
+  seenAt?: Offset,
+  handedAt?: Offset,
+];
 
 /**
  * Marks in a tenth of the room, for the wire and for a device's cache. Each text stands once in `words`, and a mark holds
@@ -37,7 +48,17 @@ export function packMarks(marks: readonly Mark[]): PackedMarks {
   const rows = marks.map((mark): PackedMark => {
     const words = WORDS.map((name) => positionOf(mark[name]));
     while (words.at(-1) === 0) words.pop();
-    return mark.wentHome ? [words, mark.stamp, 1] : [words, mark.stamp];
+    const offsetOf = (at: string | null) => (at === null ? null : Date.parse(at) - mark.stamp);
+    const visits = mark.visits.map((visit): PackedVisit => [
+      offsetOf(visit.arrivedAt),
+      offsetOf(visit.leftAt),
+      positionOf(visit.collectedBy),
+    ]);
+    if (mark.seenAt || mark.handedAt)
+      return [words, mark.stamp, Number(mark.wentHome), visits, offsetOf(mark.seenAt), offsetOf(mark.handedAt)];
+    return mark.wentHome || visits.length > 0
+      ? [words, mark.stamp, Number(mark.wentHome), visits]
+      : [words, mark.stamp];
   });
   return { words: [...positions.keys()], rows };
 }
@@ -46,11 +67,32 @@ export function packMarks(marks: readonly Mark[]): PackedMarks {
 export const knownReason = (reason: unknown): Reason => REASONS.find((each) => each === reason) ?? 'other';
 
 export function unpackMarks({ words, rows }: PackedMarks): Mark[] {
-  return rows.map(([positions, stamp, wentHome]) => {
-    const [childId, classId, date, slotId, status, reason, userId, deviceId, fillId, note] = WORDS.map(
+  return rows.map(([positions, stamp, wentHome, visits = [], seenAt = null, handedAt = null]) => {
+    const [childId, classId, date, slotId, status, reason, userId, deviceId, fillId, note, handedTo] = WORDS.map(
       (_, index) => words[positions[index] ?? 0] ?? null,
     );
-    const texts = { childId, classId, date, slotId, status, userId, deviceId: deviceId ?? '', fillId, note };
-    return { ...texts, reason: reason && knownReason(reason), stamp, wentHome: wentHome === 1 } as Mark;
+    const instantOf = (offset: Offset) => (offset === null ? null : new Date(stamp + offset).toISOString());
+    return {
+      childId,
+      classId,
+      date,
+      slotId,
+      status,
+      note,
+      stamp,
+      userId,
+      fillId,
+      handedTo,
+      reason: reason && knownReason(reason),
+      deviceId: deviceId ?? '',
+      wentHome: wentHome === 1,
+      visits: visits.map(([arrivedAt, leftAt, by]) => ({
+        arrivedAt: instantOf(arrivedAt),
+        leftAt: instantOf(leftAt),
+        collectedBy: words[by] ?? null,
+      })),
+      seenAt: instantOf(seenAt),
+      handedAt: instantOf(handedAt),
+    } as Mark;
   });
 }

@@ -1,5 +1,6 @@
 import type { ChildDay } from '@rollbook/core/attendance/history/api';
 import { countsOf, isOpen } from '@rollbook/core/attendance/records';
+import { isBooked } from '@rollbook/core/children/bookings';
 import { unique } from '@rollbook/core/shared/collections';
 import { addDays, dateIn, eachDay, isWithin, utcDateOf, type DateRange } from '@rollbook/core/shared/dates';
 import { visibleClasses } from '#features/classes/access';
@@ -8,6 +9,7 @@ import { weekdaysOf } from '#features/institution/queries';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { loadChildRows, withRequestNotes } from '../records/queries';
+import { loadBookings } from '../register/bookings';
 
 const YEAR_DAYS = 365;
 
@@ -53,13 +55,25 @@ export async function loadChildDays(db: Scope, caller: Staff, childId: string, p
   const enrolments = await loadChildEnrolments(db, [childId], period);
   const classIds = unique([...recent, ...records, ...enrolments].map((each) => each.classId));
   const groups = await loadClassDays(db, caller, classIds, period, now);
+  const bookings = (await loadBookings(db, [childId])).get(childId) ?? [];
   const byDate = new Map(records.map((record) => [record.date, record]));
 
   const days = eachDay(period).flatMap((date): ChildDay[] => {
     const record = byDate.get(date) ?? null;
     const classId = record?.classId ?? enrolments.find((each) => isWithin(date, each))?.classId;
     const group = classId && groups.get(classId);
-    return group ? [{ date, classId, closed: !isOpen(group, date), future: date > group.today, record }] : [];
+    return group
+      ? [
+          {
+            date,
+            classId,
+            closed: !isOpen(group, date),
+            booked: isBooked(bookings, date),
+            future: date > group.today,
+            record,
+          },
+        ]
+      : [];
   });
   const years = new Map([...groups].map(([id, { today }]) => [id, { from: addDays(today, 1 - YEAR_DAYS), to: today }]));
   const lastYear = countsOf(

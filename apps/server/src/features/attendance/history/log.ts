@@ -8,7 +8,7 @@ import { flag, type Tables } from '#platform/database/tables';
 import type { Staff } from '#platform/http/callers';
 import { requestIdsOfClasses } from '../requests/queries';
 
-type Unsigned<Entry> = Entry extends unknown ? Omit<Entry, 'at' | 'byName'> : never;
+type Unsigned<Entry> = Entry extends unknown ? Omit<Entry, 'at' | 'tappedAt' | 'byName'> : never;
 export type Change = Unsigned<HistoryEntry> & { childId: string };
 
 /** Who makes a change and when, with the versions that it gives the classes. */
@@ -16,13 +16,14 @@ export interface Signature {
   /** Null for a change that follows from another, such as a request that a leaving ends. */
   by: { userId: string } | { parentId: string } | null;
   now: Date;
+  tappedAt?: string;
   versions: Record<string, number>;
   /** The register or the request that it was made in. */
   classId?: string;
   requestId?: string;
 }
 
-const SHARED = ['classId', 'requestId', 'userId', 'parentId', 'at', 'version'] as const;
+const SHARED = ['classId', 'requestId', 'userId', 'parentId', 'at', 'tappedAt', 'version'] as const;
 
 const insertHistory = prepared(
   (db, args: Pick<Tables['attendanceHistory'], (typeof SHARED)[number]> & { rows: string }) =>
@@ -34,7 +35,7 @@ const insertHistory = prepared(
 
 export async function logChanges(
   db: WriteScope,
-  { by, now, versions, classId, requestId }: Signature,
+  { by, now, tappedAt, versions, classId, requestId }: Signature,
   changes: Change[],
 ) {
   if (changes.length === 0) return;
@@ -46,6 +47,7 @@ export async function logChanges(
     userId: by && 'userId' in by ? by.userId : null,
     parentId: by && 'parentId' in by ? by.parentId : null,
     at: now.toISOString(),
+    tappedAt: tappedAt ?? null,
     version: Math.max(0, ...Object.values(versions)),
   });
 }
@@ -63,7 +65,15 @@ export async function loadChildHistory(
     .from('attendanceHistory')
     .leftJoin('users', 'users.id', 'attendanceHistory.userId')
     .leftJoin('parents', 'parents.id', 'attendanceHistory.parentId')
-    .select((eb) => ['date', 'kind', 'lost', 'change', 'at', eb.fn.coalesce('users.name', 'parents.name').as('byName')])
+    .select((eb) => [
+      'date',
+      'kind',
+      'lost',
+      'change',
+      'at',
+      'tappedAt',
+      eb.fn.coalesce('users.name', 'parents.name').as('byName'),
+    ])
     .where('childId', '=', childId)
     .$if(caller.role !== 'manager', (query) =>
       query.where((eb) => eb.or([eb('classId', 'in', classIds), eb('requestId', 'in', requestIds)])),

@@ -28,6 +28,11 @@ declare module '#platform/database/tables' {
       markReason: Reason | null;
       markNote: string | null;
       wentHome: Flag;
+      /** JSON, or null for none. */
+      visits: string | null;
+      seenAt: string | null;
+      handedTo: string | null;
+      handedAt: string | null;
       stamp: number | null;
       userId: string | null;
       deviceId: string | null;

@@ -4,7 +4,7 @@ import { unique } from '@rollbook/core/shared/collections';
 import type { DateRange, LocalDate } from '@rollbook/core/shared/dates';
 import { sql } from 'kysely';
 import { enrolmentsIn, isEnrolledOn } from '#features/enrolments/queries';
-import { isAmong } from '#platform/database/batches';
+import { isAmong, textsOf } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import { Scope } from '#platform/database/scope';
 import type { Flag } from '#platform/database/tables';
@@ -65,6 +65,34 @@ export const loadChildRows = (db: Scope, childIds: string[], { from, to }: DateR
 /** Rows that another class holds for days enrolled in this one, as a back-dated move leaves them. */
 export const loadRowsHeldElsewhere = (db: Scope, classId: string, { from, to }: DateRange): Promise<RecordRow[]> =>
   heldElsewhere(db, { classId, from, to });
+
+const handedTo = prepared((db, args: { classId: string; date: LocalDate }) =>
+  db
+    .from('attendanceRecords')
+    .select(RECORD_COLUMNS)
+    .where('handedTo', '=', args.classId)
+    .where('date', '=', args.date)
+    .where('classId', '<>', args.classId),
+);
+
+/** The rows of the children whom other classes handed to this one on a date. */
+export const loadGuestRows = (db: Scope, classId: string, date: LocalDate): Promise<RecordRow[]> =>
+  handedTo(db, { classId, date });
+
+/** The classes to which these have handed children since a date. */
+export async function loadReceivers(db: Scope, classIds: string[], since: LocalDate): Promise<string[]> {
+  const rows = await db
+    .from('classes')
+    .crossJoin('attendanceRecords as handed')
+    .select('classes.id')
+    .distinct()
+    .whereRef('handed.handedTo', '=', 'classes.id')
+    .where('handed.date', '>=', since)
+    // The concatenation keeps SQLite on the small index of hand-overs.
+    .where(sql`"handed"."classId" || ''`, 'in', textsOf(db, JSON.stringify(classIds)))
+    .execute();
+  return rows.map(({ id }) => id);
+}
 
 /** The lessons of a class in which anybody is marked. */
 export const loadLessonsTaken = (db: Scope, classId: string, { from, to }: DateRange) =>

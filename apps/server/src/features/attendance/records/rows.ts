@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { countedAs, type Standing } from '@rollbook/core/attendance/records';
-import type { AbsenceRequest, AttendanceRecord, Mark } from '@rollbook/core/attendance/schema';
+import type { Visit, AbsenceRequest, AttendanceRecord, Mark } from '@rollbook/core/attendance/schema';
 import { flag, type Tables } from '#platform/database/tables';
 
 export const WHOLE_DAY = '';
@@ -12,6 +12,7 @@ export const KEY_COLUMNS = ['childId', 'date', 'slotId'] as const;
 export const VALUE_COLUMNS = [
   ...(['classId', 'inLesson', 'status', 'reason', 'approval', 'requestId', 'counted'] as const),
   ...(['markStatus', 'markReason', 'markNote', 'wentHome', 'stamp', 'userId', 'deviceId', 'fillId'] as const),
+  ...(['visits', 'seenAt', 'handedTo', 'handedAt'] as const),
 ];
 export const RECORD_COLUMNS = [...KEY_COLUMNS, ...VALUE_COLUMNS];
 
@@ -19,6 +20,9 @@ export const keyOf = ({ childId, date, slotId }: RecordKey) => `${childId} ${dat
 
 /** The class that holds a row's record. A row that is only a tombstone holds nothing. */
 export const holderOf = (row: RecordRow | undefined) => (row?.status ? row.classId : undefined);
+
+export const visitsOf = ({ visits }: Pick<RecordRow, 'visits'>): Visit[] =>
+  visits ? (JSON.parse(visits) as Visit[]) : [];
 
 export function markOf(row: RecordRow | undefined): Mark | undefined {
   if (!row || row.stamp === null) return undefined;
@@ -31,6 +35,10 @@ export function markOf(row: RecordRow | undefined): Mark | undefined {
     reason: row.markReason,
     note: row.markNote,
     wentHome: row.wentHome === 1,
+    visits: visitsOf(row),
+    seenAt: row.seenAt,
+    handedTo: row.handedTo,
+    handedAt: row.handedAt,
     stamp: row.stamp,
     userId: row.userId,
     deviceId: row.deviceId ?? '',
@@ -65,6 +73,10 @@ export const rowOf = (
   markReason: mark?.reason ?? null,
   markNote: mark?.note ?? null,
   wentHome: flag(mark?.wentHome ?? false),
+  visits: mark?.visits.length ? JSON.stringify(mark.visits) : null,
+  seenAt: mark?.seenAt ?? null,
+  handedTo: mark?.handedTo ?? null,
+  handedAt: mark?.handedAt ?? null,
   stamp: mark?.stamp ?? null,
   userId: mark?.userId ?? null,
   deviceId: mark?.deviceId ?? null,
@@ -97,6 +109,7 @@ export function recordsOf(rows: RecordRow[], requests: Pick<AbsenceRequest, 'id'
         note,
         approval,
         wentHome: row.wentHome === 1,
+        visits: visitsOf(row),
         requestId,
         stamp,
       },

@@ -1,6 +1,8 @@
-import type { Decision } from '@rollbook/core/attendance/edit-schema';
-import { applyDecision } from '@rollbook/core/attendance/edits';
+import { requestIdOf, type Decision, type RequestEdit } from '@rollbook/core/attendance/edit-schema';
+import { applyDecision } from '@rollbook/core/attendance/requests/decisions';
+import { phonedRequestSchema } from '@rollbook/core/attendance/requests/schema';
 import type { AbsenceRequest } from '@rollbook/core/attendance/schema';
+import { parseInput } from '@rollbook/core/shared/fields';
 import { visibleClasses } from '#features/classes/access';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
@@ -11,9 +13,11 @@ import { loadChildRows, withRequestNotes } from '../records/queries';
 import { marksOf } from '../records/rows';
 import { findOutcome, storeOutcome, type Applied, type Outcome } from '../sync/outcomes';
 import { requireOneOf } from './extent';
+import { changeLastDayAsStaff } from './last-day';
 import { mailDecision } from './mail';
 import { findRequest, loadLiveRequests } from './queries';
-import { lockRequest, logRequest, updateRequest } from './store';
+import { recordPhonedRequest } from './service';
+import { lockDays, lockRequest, logRequest, updateRequest } from './store';
 
 async function decide(
   db: WriteScope,
@@ -45,26 +49,46 @@ async function decide(
   return { conflicts: [], refused: [] };
 }
 
-export async function decideRequest(
+const WENT_THROUGH: Outcome = { conflicts: [], refused: [] };
+
+async function applyOnce(db: WriteScope, app: App, caller: Staff, edit: RequestEdit, now: Date) {
+  const by = { userId: caller.userId };
+  const held =
+    edit.kind === 'ask'
+      ? await lockDays(db, edit.childId, parseInput(phonedRequestSchema, edit))
+      : await lockRequest(db, edit.requestId);
+  if (edit.kind !== 'ask' || held.classIds.length > 0) await requireOneOf(db, caller, held.classIds);
+  const earlier = await findOutcome(db, by.userId, edit.id);
+  if (earlier) return { outcome: earlier, versions: held.versions };
+
+  let outcome = WENT_THROUGH;
+  if (edit.kind === 'ask') await recordPhonedRequest(db, app, caller, edit, now);
+  else if (edit.kind === 'lastDay')
+    await changeLastDayAsStaff(db, caller, edit.requestId, { ...edit, newId: edit.id }, now);
+  else
+    outcome = await decide(
+      db,
+      app,
+      { by, now, versions: held.versions, tappedAt: edit.at },
+      found(await findRequest(db, edit.requestId)),
+      edit,
+    );
+  await storeOutcome(db, by.userId, edit.id, outcome, now);
+  return { outcome, versions: held.versions };
+}
+
+/** Applies a queued edit that makes, decides or changes a request. */
+export async function editRequest(
   db: WriteScope,
   app: App,
   caller: Staff,
-  edit: Decision,
+  edit: RequestEdit,
   now: Date,
 ): Promise<Applied> {
-  const { userId } = caller;
-  const { request: before, classIds, versions } = await lockRequest(db, edit.requestId);
-  await requireOneOf(db, caller, classIds);
-
-  let outcome = await findOutcome(db, userId, edit.id);
-  if (!outcome) {
-    outcome = await decide(db, app, { by: { userId }, now, versions }, before, edit);
-    await storeOutcome(db, userId, edit.id, outcome, now);
-  }
-
-  const request = found(await findRequest(db, before.id));
+  const applied = await applyOnce(db, app, caller, edit, now);
+  const request = found(await findRequest(db, requestIdOf(edit)));
   // A request may run across a move, into a class that is not the caller's.
   const visible = new Set((await visibleClasses(db, caller).select('classes.id').execute()).map(({ id }) => id));
   const rows = (await loadChildRows(db, [request.childId], request)).filter(({ classId }) => visible.has(classId));
-  return { outcome, records: await withRequestNotes(db, rows), marks: marksOf(rows), requests: [request], versions };
+  return { ...applied, records: await withRequestNotes(db, rows), marks: marksOf(rows), requests: [request] };
 }

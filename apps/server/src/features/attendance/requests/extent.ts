@@ -10,11 +10,16 @@ import { textsOf } from '#platform/database/batches';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { loadChildRows } from '../records/queries';
+import { loadBookings } from '../register/bookings';
 
 export type ClassEnrolment = EnrolmentCalendar & { childId: string; classId: string; timeZone: string };
 
 /** These children's enrolments within a period, earliest first, each with its location's calendar. */
-async function loadEnrolmentCalendars(db: Scope, childIds: string[], period: DateRange): Promise<ClassEnrolment[]> {
+export async function loadEnrolmentCalendars(
+  db: Scope,
+  childIds: string[],
+  period: DateRange,
+): Promise<ClassEnrolment[]> {
   const rows = await enrolmentsIn(db, period)
     .innerJoin('classes', 'classes.id', 'enrolments.classId')
     .innerJoin('locations', 'locations.id', 'classes.locationId')
@@ -30,9 +35,11 @@ async function loadEnrolmentCalendars(db: Scope, childIds: string[], period: Dat
     .where('from', '<=', period.to)
     .execute();
   const byLocation = groupBy(closures, (closure) => closure.locationId);
+  const bookings = await loadBookings(db, childIds);
   return rows.map(({ locationId, openWeekdays, earlierWeekdays, ...enrolment }) => ({
     ...enrolment,
     ...weekdaysOf({ openWeekdays, earlierWeekdays }),
+    bookings: bookings.get(enrolment.childId),
     closures: byLocation.get(locationId) ?? [],
   }));
 }

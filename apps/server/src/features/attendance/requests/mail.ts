@@ -1,35 +1,34 @@
 import type { AbsenceRequest } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
+import { places } from '@rollbook/core/contacts/places';
+import type { Language } from '@rollbook/core/locales/languages';
 import { translator } from '@rollbook/core/locales/translator';
 import { formatsFor } from '@rollbook/core/shared/format';
+import { mailParents } from '#features/contacts/mail';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
-import { canMail, queueMail } from '#platform/outbox/mail';
+import { isContactOf } from './queries';
 
-/** Tells the parent who asked, in that parent's language, if the parent has an address and is still the child's contact. */
+/** Tells the parent who asked, if that is still one of the child's contacts. */
 export async function mailDecision(db: WriteScope, app: App, request: AbsenceRequest) {
-  if (!request.parentId || !canMail(app)) return;
-  const family = await db
-    .from('childParents')
-    .innerJoin('parents', 'parents.id', 'childParents.parentId')
-    .innerJoin('children', 'children.id', 'childParents.childId')
-    .select(['email', 'language', 'firstName', 'lastName'])
-    .where('childId', '=', request.childId)
-    .where('parentId', '=', request.parentId)
-    .executeTakeFirst();
-  if (!family?.email) return;
-
-  const { email, language } = family;
-  const t = translator('decisionMail', language);
-  const subject = t(request.approval === 'approved' ? 'approved' : 'rejected', { child: fullName(family) });
-  const dates = formatsFor(language).range(request, 'full');
-  const paragraphs = [
-    subject,
-    t('details', { dates, reason: translator('attendanceWords', language)(request.reason) }),
-    ...(request.decisionNote ? [t('note', { note: request.decisionNote })] : []),
-    (await db.institution()).name,
-  ];
-  await queueMail(db, app, [
-    { topic: 'absenceDecision', subjectId: request.id, to: email, subject, text: paragraphs.join('\n\n') },
+  const { parentId, childId, decisionNote } = request;
+  if (!parentId || !(await isContactOf(db, parentId, childId))) return;
+  const child = await db
+    .from('children')
+    .select(['firstName', 'lastName'])
+    .where('id', '=', childId)
+    .executeTakeFirstOrThrow();
+  function write(language: Language) {
+    const t = translator('decisionMail', language);
+    const subject = t(request.approval === 'approved' ? 'approved' : 'rejected', { child: fullName(child) });
+    const dates = formatsFor(language).range(request, 'full');
+    const details = t('details', { dates, reason: translator('attendanceWords', language)(request.reason) });
+    return {
+      subject,
+      text: [subject, details, ...(decisionNote ? [t('note', { note: decisionNote })] : [])].join('\n\n'),
+    };
+  }
+  await mailParents(db, app, [
+    { parentId, topic: 'absenceDecision', subjectId: request.id, place: places.absences, write },
   ]);
 }

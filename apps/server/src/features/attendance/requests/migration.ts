@@ -17,6 +17,7 @@ declare module '#platform/database/tables' {
       reason: Reason;
       note: string | null;
       approval: RequestApproval;
+      continuesId: string | null;
       decidedBy: string | null;
       decidedAt: string | null;
       decisionNote: string | null;

@@ -29,6 +29,7 @@ export const selectRequests = (db: Scope) =>
       'note',
       'approval',
       'users.name as decidedByName',
+      'continuesId',
       'decidedAt',
       'decisionNote',
       'absenceRequests.createdAt',
@@ -136,9 +137,15 @@ export function listRequests(db: Scope, caller: Staff, { classId, childId, appro
 const childIdsOf = (db: Scope, parentId: string) =>
   db.from('childParents').select('childParents.childId').where('childParents.parentId', '=', parentId);
 
+/** A request that staff recorded in nobody's name carries a staff note, which is not for the family. */
+export const forFamily = (request: AbsenceRequest): AbsenceRequest =>
+  request.parentId ? request : { ...request, note: null };
+
 /** The requests for a parent's children, whoever made them. */
-export const listFamilyRequests = (db: Scope, parentId: string, next?: number) =>
-  pageOf(selectRequests(db).where('absenceRequests.childId', 'in', childIdsOf(db, parentId)), next);
+export async function listFamilyRequests(db: Scope, parentId: string, next?: number) {
+  const page = await pageOf(selectRequests(db).where('absenceRequests.childId', 'in', childIdsOf(db, parentId)), next);
+  return { ...page, items: page.items.map(forFamily) };
+}
 
 export const isContactOf = async (db: Scope, parentId: string, childId: string) =>
   (await childIdsOf(db, parentId).where('childId', '=', childId).execute()).length > 0;

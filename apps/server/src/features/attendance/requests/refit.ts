@@ -14,7 +14,7 @@ import { selectRequests, toRequest } from './queries';
 import { logRequest, updateRequest } from './store';
 
 /** No zone's today is earlier than yesterday in UTC. */
-const earliestToday = (now: Date) => addDays(utcDateOf(now), -1);
+export const earliestToday = (now: Date) => addDays(utcDateOf(now), -1);
 
 /**
  * Fits these children's requests to their present enrolments and calendars, and settles their records from `since`.

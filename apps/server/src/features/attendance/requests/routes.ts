@@ -1,6 +1,7 @@
 import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { requireClass } from '#features/classes/access';
 import { route, type Route } from '#platform/http/route';
+import { changeLastDay, changeLastDayAsStaff } from './last-day';
 import { listFamilyRequests, listOwnChildren, listRequests } from './queries';
 import { askForAbsence, recordPhonedRequest, withdrawRequest } from './service';
 
@@ -10,6 +11,12 @@ export const requestRoutes: Route[] = [
     return listRequests(db, caller, query);
   }),
   route(requestsApi.create, ({ app, db, caller, body, now }) => recordPhonedRequest(db, app, caller, body, now)),
+  route(requestsApi.lastDay, ({ db, caller, params, body, now }) =>
+    changeLastDayAsStaff(db, caller, params.id, body, now),
+  ),
+  route(requestsApi.parentLastDay, ({ db, caller, params, body, now }) =>
+    changeLastDay(db, { parentId: caller.parentId }, params.id, body.to, now),
+  ),
   route(requestsApi.parentChildren, async ({ db, caller, now }) => ({
     items: await listOwnChildren(db, caller.parentId, now),
   })),

@@ -35,13 +35,12 @@ const packed = (register: Register) => ({ ...register, marks: packMarks(register
 /** The class's version was read before the rest, so an answer never claims to be newer than it is. */
 async function changesOf(db: Scope, group: VersionedClass, wanted: Wanted, now: Date): Promise<ClassChanges> {
   const { version, heldFrom = wanted.from } = wanted;
+  const today = dateIn(group.timeZone, now);
   // A device's clock may be far out, so the first day is limited instead of refused.
-  const from = wanted.to
-    ? wanted.from
-    : latest([wanted.from, addDays(dateIn(group.timeZone, now), -MAX_REGISTER_DAYS)]);
+  const from = wanted.to ? wanted.from : latest([wanted.from, addDays(today, -MAX_REGISTER_DAYS)]);
   const period = { from, to: wanted.to ?? END_OF_TIME };
   if (version === undefined || version < (group.reloadVersion ?? 0) || version > group.version) {
-    return { kind: 'full', register: packed(await loadRegister(db, group, period)) };
+    return { kind: 'full', register: packed(await loadRegister(db, { ...group, today }, period)) };
   }
   const written = version < group.version ? marksOf(await loadRowsSince(db, group.id, period, version)) : [];
   if (from >= heldFrom) {
@@ -49,7 +48,7 @@ async function changesOf(db: Scope, group: VersionedClass, wanted: Wanted, now: 
       ? { kind: 'marks', version: group.version, marks: packMarks(written) }
       : { kind: 'unchanged' };
   }
-  const register = await loadRegister(db, group, period);
+  const register = await loadRegister(db, { ...group, today }, period);
   const isHeld = ({ spans }: RegisterChild) =>
     spans.length > 0 && spans.every(({ to }) => to === null || to >= heldFrom);
   const marks = [

@@ -1,11 +1,11 @@
-import type { Edit, EditReply } from '@rollbook/core/attendance/edit-schema';
+import { isDayEdit, type Edit, type EditReply } from '@rollbook/core/attendance/edit-schema';
 import { attendanceFaults } from '@rollbook/core/attendance/schema';
 import { Fault } from '@rollbook/core/shared/faults';
 import type { App } from '#platform/app';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { editDay } from '../register/day-edits';
-import { decideRequest } from '../requests/decisions';
+import { editRequest } from '../requests/decisions';
 import { findOutcome, storeRefusal, withNames, type Applied } from './outcomes';
 
 async function applyOrRepeat(db: WriteScope, app: App, caller: Staff, edit: Edit, now: Date): Promise<EditReply> {
@@ -16,7 +16,7 @@ async function applyOrRepeat(db: WriteScope, app: App, caller: Staff, edit: Edit
     return { outcome, records: [], marks: [], requests: [], versions: {} };
   }
 
-  const applying = edit.kind === 'decide' ? decideRequest(db, app, caller, edit, now) : editDay(db, caller, edit, now);
+  const applying = isDayEdit(edit) ? editDay(db, caller, edit, now) : editRequest(db, app, caller, edit, now);
   const { outcome, ...current } = await applying.catch(ifStoredEarlier);
   return { id: edit.id, conflicts: await withNames(db, outcome.conflicts), refused: outcome.refused, ...current };
 }

@@ -70,12 +70,13 @@ export function ConflictCard({ notice }: { notice: ConflictNotice }) {
   const word = useT('attendanceWords');
   const wording = useWording();
   const { id, entry, conflict } = notice;
-  if (conflict.kind === 'unknown') {
+  if (conflict.kind === 'unknown' || conflict.kind === 'stillHere') {
+    const headline = conflict.kind === 'unknown' ? t('unknown') : t('seenLater', { time: wording.time(conflict.at) });
     return (
       <NoticeCard
         id={id}
         tone="waiting"
-        headline={t('unknown')}
+        headline={headline}
         entry={entry}
         childId={conflict.childId}
         remedy={{ label: '', draft: undefined }}
@@ -101,7 +102,7 @@ export function ConflictCard({ notice }: { notice: ConflictNotice }) {
         <View>
           <Text color="navy">{t('kept', { value: say(conflict.theirs) })}</Text>
           <Text variant="small">
-            {conflict.at ? dotted(conflict.byName, wording.time(conflict.at)) : t('fromRequest')}
+            {conflict.at ? dotted(conflict.byName, wording.time(conflict.at)) : t('notExpected')}
           </Text>
         </View>
       )}

@@ -8,7 +8,7 @@ import { useOnline } from '@/src/state/connection';
 import { usePostBacklog } from '@/src/state/post-backlog';
 import { keysOf, type EditDraft } from './engine/entry';
 import type { NotSaved } from './engine/notices';
-import { disputesPresence } from './engine/remedies';
+import { claimsPresence, disputesPresence } from './engine/remedies';
 import type { RegisterView } from './engine/view';
 import { holdChanges, useEngine } from './store';
 
@@ -112,8 +112,14 @@ export function useSyncState() {
 /** The children whose presence on that day is the subject of a notice that the teacher has not yet answered. */
 export function useDisputed(date: LocalDate): ReadonlySet<string> {
   const conflicts = useConflicts();
+  const notSaved = useNotSaved();
   return useMemo(() => {
-    const disputes = conflicts.filter((notice) => notice.entry.days?.from === date && disputesPresence(notice));
-    return new Set(disputes.map((notice) => notice.conflict.childId));
-  }, [conflicts, date]);
+    const isThatDay = ({ entry }: Pick<NotSaved, 'entry'>) => entry?.days?.from === date;
+    const lost = conflicts.filter((notice) => isThatDay(notice) && disputesPresence(notice));
+    const unsaved = notSaved.filter((row) => isThatDay(row) && claimsPresence(row));
+    return new Set([
+      ...lost.map((notice) => notice.conflict.childId),
+      ...unsaved.flatMap(({ childId, entry }) => childId ?? entry?.children.map(({ id }) => id) ?? []),
+    ]);
+  }, [conflicts, notSaved, date]);
 }

@@ -1,3 +1,4 @@
+import { isDayEdit } from '@rollbook/core/attendance/edit-schema';
 import { valueOf } from '@rollbook/core/attendance/edits';
 import type { MarkValue } from '@rollbook/core/attendance/schema';
 import { unique } from '@rollbook/core/shared/collections';
@@ -35,7 +36,7 @@ export function useWording() {
       dotted(
         days && formats.range(days),
         classes.find((each) => each.id === classId)?.name,
-        edit.kind !== 'decide' && edit.slotId && t('lesson'),
+        isDayEdit(edit) && edit.slotId && t('lesson'),
       ),
 
     what({ edit }: Entry, childId?: string | null): string {
@@ -50,6 +51,16 @@ export function useWording() {
           return dotted(shared('undo'), word('notMarked'));
         case 'wentHome':
           return edit.wentHome ? word('wentHome') : t('stillHere');
+        case 'visit':
+          return t('timesCorrected');
+        case 'handOver':
+          return edit.toClassId ? t('handedOver') : t('handedBack');
+        case 'ask':
+          return t('request', { value: word(edit.reason) });
+        case 'lastDay':
+          return edit.to
+            ? t('lastDay', { date: formats.date(edit.to, 'short') })
+            : t('request', { value: word('withdrawn') });
         case 'decide':
           return t('request', { value: word(edit.approval) });
       }

@@ -1,3 +1,4 @@
+import { guestList } from '@rollbook/core/attendance/register/day-list';
 import type { Register } from '@rollbook/core/attendance/schema';
 import type { Wanted } from '@rollbook/core/attendance/sync/api';
 import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
@@ -21,6 +22,10 @@ export function allowanceOf(childCount: number, classes: readonly { childCount: 
 /** WebKit counts two bytes for every character of a value once one of them is beyond Latin-1, so those are escaped. */
 const asciiJson = (value: unknown) =>
   JSON.stringify(value).replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+/** A hand-over ends at midnight, and with it the right to know the child's contacts. Such a copy is fetched afresh. */
+export const hasFormerGuests = (register: Register, today: LocalDate) =>
+  register.children.filter((child) => child.guestFrom !== null).length > guestList(register, today).length;
 
 /** The register without its days before `from`. */
 export const startingAt = (register: Register, from: LocalDate): Register =>

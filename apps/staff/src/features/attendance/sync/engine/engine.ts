@@ -1,4 +1,4 @@
-import { editSchema, type Edit } from '@rollbook/core/attendance/edit-schema';
+import { editSchema, isDayEdit, type Edit } from '@rollbook/core/attendance/edit-schema';
 import type { Register } from '@rollbook/core/attendance/schema';
 import type { Wanted } from '@rollbook/core/attendance/sync/api';
 import { unique } from '@rollbook/core/shared/collections';
@@ -99,7 +99,8 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   /** Stores the changes and the notices before the edits go, so that a kill at any point only repeats edits. */
   async function deliver(entries: Entry[]): Promise<Delivery[]> {
     await notices.flush();
-    const edits = entries.map(({ edit }) => edit);
+    // Release 0.1.0 kept the time of the tap beside the edit.
+    const edits = entries.map(({ edit, at }) => ({ at, ...edit }));
     let reply: SyncReply;
     try {
       reply = await registers.sendWith(new Set(entries.map(({ classId }) => classId)), (wanted) => call(edits, wanted));
@@ -150,14 +151,21 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   ): RegisterView | undefined {
     const key = `${classId}/${range.from}/${range.to}`;
     if (!copy) return void views.delete(key);
-    const entries = queued.filter((entry) => entry.classId === classId || entry.edit.kind === 'decide');
+    const entries = queued.filter((entry) => entry.classId === classId || 'requestId' in entry.edit);
     const last = views.get(key);
     // A tap replays only itself, however long the queue has grown.
     const soFar = last?.register === copy.register && startsWith(entries, last.entries) ? last : undefined;
     if (soFar?.entries.length === entries.length) return soFar.view;
     const { register } = copy;
     const start = soFar?.view ?? { ...register, to: latest([range.to, register.to]), pending: new Set<string>() };
-    const next = shareParts(last?.view, replay(start, entries.slice(soFar?.entries.length), userId));
+    const next = shareParts(
+      last?.view,
+      replay(start, entries.slice(soFar?.entries.length), {
+        userId,
+        timeZone: registers.timeZoneOf(classId),
+        now: device.now(),
+      }),
+    );
     views.set(key, { register, entries, view: next });
     return next;
   }
@@ -178,9 +186,12 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   }
 
   function registerOf(edit: Edit) {
-    if (edit.kind !== 'decide')
+    if (edit.kind === 'ask') return copyOf(edit.classId);
+    if (isDayEdit(edit))
       return snapshot().view(edit.classId, { from: edit.date, to: edit.date }) ?? copyOf(edit.classId);
-    const held = registers.copies().map((copy) => copy.register);
+    // The request may so far exist only in the queue.
+    const now = snapshot();
+    const held = registers.copies().flatMap(({ register }) => now.view(register.classId, register) ?? []);
     return held.find((register) => register.requests.some((request) => request.id === edit.requestId));
   }
 
@@ -196,10 +207,16 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     dismiss(replaced).catch(() => undefined);
   }
 
-  async function submit(draft: EditDraft): Promise<string> {
+  async function submit(draft: EditDraft, at: Date): Promise<string> {
     const shown = notices.contents().notSaved;
-    const edit = parseInput(editSchema, { ...draft, id: device.newId(), deviceId: await deviceId, userId });
-    const entry = entryFor(edit, registerOf(edit), device.now());
+    const edit = parseInput(editSchema, {
+      at: at.toISOString(),
+      ...draft,
+      id: device.newId(),
+      deviceId: await deviceId,
+      userId,
+    });
+    const entry = entryFor(edit, registerOf(edit), at);
     try {
       await lane.append(entry);
     } catch {
@@ -230,7 +247,7 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     },
     setClasses: registers.setClasses,
     hint: registers.hint,
-    submit: (draft: EditDraft) => submissions(() => submit(draft)),
+    submit: (draft: EditDraft) => submissions(submit, draft, device.now()),
     refetch: (classIds: string[]) => registers.refresh((source) => classIds.includes(source.classId)),
 
     /** Keeps a range fetched and current until the returned function is called. */

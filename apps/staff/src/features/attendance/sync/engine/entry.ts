@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Edit, EditInput } from '@rollbook/core/attendance/edit-schema';
+import { isDayEdit, requestIdOf, type Edit, type EditInput } from '@rollbook/core/attendance/edit-schema';
 import { childrenNamedBy } from '@rollbook/core/attendance/edits';
 import type { Register } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
@@ -14,7 +14,7 @@ export const pendingKey = (childId: string, date: LocalDate, slotId: string | nu
 
 /** The rows that an entry touches, or only those of one child. */
 export function keysOf({ edit, children }: Entry, childId?: string | null): string[] {
-  if (edit.kind === 'decide') return [edit.requestId];
+  if (!isDayEdit(edit)) return [requestIdOf(edit)];
   return (childId ? [{ id: childId }] : children).map((child) => pendingKey(child.id, edit.date, edit.slotId));
 }
 
@@ -22,7 +22,10 @@ function childIdsOf(edit: Edit, register: Register | undefined): string[] {
   switch (edit.kind) {
     case 'undoFill':
       return register?.marks.filter((mark) => mark.fillId === edit.fillId).map((mark) => mark.childId) ?? [];
+    case 'ask':
+      return [edit.childId];
     case 'decide':
+    case 'lastDay':
       return register?.requests.filter((each) => each.id === edit.requestId).map((each) => each.childId) ?? [];
     default:
       return childrenNamedBy(edit);
@@ -37,7 +40,8 @@ export function entryFor(edit: Edit, register: Register | undefined, at: Date): 
     return { id: childId, name: child ? fullName(child) : '' };
   });
   const entry = { format: 1, id: edit.id, at: at.toISOString(), edit, children } as const;
-  if (edit.kind !== 'decide') return { ...entry, classId: edit.classId, days: { from: edit.date, to: edit.date } };
+  if (edit.kind === 'ask') return { ...entry, classId: edit.classId, days: { from: edit.from, to: edit.to } };
+  if (isDayEdit(edit)) return { ...entry, classId: edit.classId, days: { from: edit.date, to: edit.date } };
   const request = register?.requests.find((each) => each.id === edit.requestId);
   return {
     ...entry,

@@ -3,7 +3,7 @@ import { addDays, dateIn, latest, type DateRange } from '@rollbook/core/shared/d
 import { ApiError } from '@/src/services/api-error';
 import { backoff, type Device } from '@/src/services/queue/device';
 import { createCache } from './cache';
-import { allowanceOf, DAYS_KEPT, pack, withChanges } from './copy';
+import { allowanceOf, DAYS_KEPT, hasFormerGuests, pack, withChanges } from './copy';
 import type { Copy, ReadChanges, SyncReply } from './stored';
 import { shareParts } from './view';
 
@@ -76,7 +76,8 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
   const isCurrent = (source: Source) =>
     !stopped && sources.get(source.range ? rangeKey(source.classId, source.range) : source.classId) === source;
   const classOf = (classId: string) => classes.find((each) => each.id === classId);
-  const todayAt = (classId: string) => dateIn(classOf(classId)?.timeZone ?? 'UTC', device.now());
+  const timeZoneOf = (classId: string) => classOf(classId)?.timeZone ?? 'UTC';
+  const todayAt = (classId: string) => dateIn(timeZoneOf(classId), device.now());
   const firstKeptDay = (classId: string) => addDays(todayAt(classId), -DAYS_KEPT);
   const lacksEarlierDays = ({ range, copy, classId }: Source) =>
     !range && copy !== undefined && copy.register.from > firstKeptDay(classId);
@@ -107,7 +108,8 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
   }
 
   function wantedOf({ classId, range, copy }: Source, withEarlierDays: boolean): Wanted {
-    const version = copy?.format === 2 ? copy.register.version : undefined;
+    const version =
+      copy?.format === 2 && !hasFormerGuests(copy.register, todayAt(classId)) ? copy.register.version : undefined;
     if (range) return { classId, ...range, version };
     const [first, heldFrom] = [firstKeptDay(classId), copy?.register.from ?? todayAt(classId)];
     if (!withEarlierDays || heldFrom <= first) return { classId, from: latest([first, heldFrom]), version };
@@ -249,6 +251,7 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
     refresh,
     reload,
     checkSoon,
+    timeZoneOf,
     copies: () => all().flatMap((source) => source.copy ?? []),
 
     /** Makes a call that carries edits to these classes, and takes in the changes that follow from them. */

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { EDIT_KINDS, type Edit } from '@rollbook/core/attendance/edit-schema';
 import type { Mark, Register } from '@rollbook/core/attendance/schema';
 import { knownReason, packedMarksSchema, packMarks, unpackMarks } from '@rollbook/core/attendance/sync/packed-marks';
+import { NO_PRESENCE } from '@rollbook/core/attendance/visits';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 
 /*
@@ -30,6 +31,9 @@ const child = z.object({
   birthDate: date,
   spans: z.array(z.object({ from: date, to: orNull(date) })),
   lastDay: orNull(date),
+  bookings: z.array(z.object({ from: date, weekdays: orNull(weekdays) })).default([]),
+  careNote: orNull(text),
+  guestFrom: orNull(text),
   contacts: z.array(z.object({ id: text, name: text, email: orNull(text), phone: orNull(text) })),
 });
 
@@ -44,6 +48,7 @@ const request = z.object({
   reason,
   note: orNull(text),
   approval,
+  continuesId: orNull(text),
   decidedByName: orNull(text),
   decidedAt: orNull(text),
   decisionNote: orNull(text),
@@ -66,7 +71,7 @@ const packedMarks = packedMarksSchema.transform(unpackMarks);
 /** Release 0.1.0 stored each mark whole. */
 const wholeMarks = z
   .array(z.custom<Mark>((mark) => typeof mark === 'object'))
-  .transform((marks) => unpackMarks(packMarks(marks)));
+  .transform((marks) => unpackMarks(packMarks(marks.map((mark) => ({ ...NO_PRESENCE, ...mark })))));
 
 const register = z.object({
   classId: text,
@@ -81,6 +86,7 @@ const register = z.object({
   earlierWeekdays: z.array(z.object({ to: date, openWeekdays: weekdays })).default([]),
   closures: z.array(z.object({ id: text, from: date, to: date, name: text })),
   slots: z.array(slot),
+  formerSlots: z.array(slot.pick({ id: true, startTime: true, subject: true })).default([]),
 }) satisfies z.ZodType<Register>;
 
 /** A copy of format 1 may lack changes from before its version, so it is shown but fetched afresh. */
@@ -94,6 +100,7 @@ const conflict = z.union([
   z.object({ kind: z.enum(['lost', 'skipped']), ...clash }),
   z.object({ kind: z.literal('metRequest'), childId: text, mine: value, requestId: text, reason }),
   z.object({ kind: z.literal('decided'), childId: text, requestId: text, mine: approval, theirs: approval, ...who }),
+  z.object({ kind: z.literal('stillHere'), childId: text, at: text }),
   z.object({ childId: text.catch('') }).transform(({ childId }) => ({ kind: 'unknown' as const, childId })),
 ]);
 export type KnownConflict = z.output<typeof conflict>;

@@ -1,8 +1,11 @@
-import type { DayEdit, Decision } from '@rollbook/core/attendance/edit-schema';
-import { applyDayEdit, applyDecision } from '@rollbook/core/attendance/edits';
+import { isDayEdit, requestIdOf, type DayEdit, type RequestEdit } from '@rollbook/core/attendance/edit-schema';
+import { applyDayEdit, type Author } from '@rollbook/core/attendance/edits';
 import { dayOf } from '@rollbook/core/attendance/register/day-list';
+import { applyDecision, findOverlap } from '@rollbook/core/attendance/requests/decisions';
+import { coveredDays, withLastDay } from '@rollbook/core/attendance/requests/rules';
 import type { AbsenceRequest, Mark, Register } from '@rollbook/core/attendance/schema';
 import { isWithin } from '@rollbook/core/shared/dates';
+import { Fault } from '@rollbook/core/shared/faults';
 import { keysOf, pendingKey } from './entry';
 import type { Entry } from './stored';
 
@@ -50,19 +53,59 @@ export const shareParts = <Next extends Register>(previous: Register | undefined
   requests: share(previous?.requests, next.requests, idOf),
   closures: share(previous?.closures, next.closures, idOf),
   slots: share(previous?.slots, next.slots, idOf),
+  formerSlots: share(previous?.formerSlots, next.formerSlots, idOf),
   openWeekdays: share(previous?.openWeekdays, next.openWeekdays, String),
 });
 
-function decide(requests: AbsenceRequest[], edit: Decision, at: string): AbsenceRequest[] {
-  const request = requests.find((each) => each.id === edit.requestId);
-  if (!request || applyDecision(request, requests, edit).result !== 'changed') return requests;
-  const decided = { ...request, approval: edit.approval, decisionNote: edit.note, decidedAt: at, decidedByName: null };
-  return upsert(requests, [decided], idOf);
+/** The requests that an edit changes or adds. One that the server would refuse changes nothing. */
+export function changedRequests(register: Register, edit: RequestEdit, at: string): AbsenceRequest[] {
+  const { requests } = register;
+  const held = requests.find((each) => each.id === requestIdOf(edit));
+  const child = register.children.find(({ id }) => id === (edit.kind === 'ask' ? edit.childId : held?.childId));
+  const calendars = child?.spans.map((span) => ({ ...register, ...span, bookings: child.bookings })) ?? [];
+  const verdict = { decidedByName: null, decidedAt: at, decisionNote: null };
+  if (edit.kind === 'ask') {
+    const { id, childId, parentId, from, to, reason, note, approveNow } = edit;
+    const parentName = child?.contacts.find((contact) => contact.id === parentId)?.name ?? null;
+    const state = approveNow
+      ? ({ ...verdict, approval: 'approved' } as const)
+      : ({ ...verdict, decidedAt: null, approval: 'requested' } as const);
+    const request = {
+      ...state,
+      id,
+      childId,
+      parentId,
+      parentName,
+      from,
+      to,
+      reason,
+      note,
+      continuesId: null,
+      createdAt: at,
+      days: coveredDays(edit, calendars),
+    };
+    return held || request.days.length === 0 || findOverlap(request, requests) ? [] : [request];
+  }
+  if (!held) return [];
+  if (edit.kind === 'decide') {
+    const isChanged = applyDecision(held, requests, edit).result === 'changed';
+    return isChanged ? [{ ...held, ...verdict, approval: edit.approval, decisionNote: edit.note }] : [];
+  }
+  try {
+    return withLastDay(held, requests, calendars, { ...edit, newId: edit.id, at });
+  } catch (error) {
+    if (error instanceof Fault) return [];
+    throw error;
+  }
 }
 
 /** The register with more queued edits replayed on it by the server's own rules. */
-export function replay(register: RegisterView, entries: readonly Entry[], userId: string): RegisterView {
-  const author = { userId, nextStamp: (previous = 0) => previous };
+export function replay(
+  register: RegisterView,
+  entries: readonly Entry[],
+  who: Omit<Author, 'nextStamp'>,
+): RegisterView {
+  const author = { ...who, nextStamp: (previous = 0) => previous };
   const { marks } = register;
   const days = new Map<string, ReturnType<typeof dayOf>>();
   const written: Mark[] = [];
@@ -78,13 +121,17 @@ export function replay(register: RegisterView, entries: readonly Entry[], userId
       day.marks.set(after.childId, after);
       written.push(after);
     }
+    // A lesson's fill looks at the whole day's marks.
+    if (!edit.slotId) for (const other of days.keys()) if (other !== key) days.delete(other);
   }
 
   for (const entry of entries) {
     const { edit } = entry;
-    if (edit.kind === 'decide') {
-      if (!requests.some((each) => each.id === edit.requestId)) continue;
-      requests = decide(requests, edit, entry.at);
+    if (!isDayEdit(edit)) {
+      const changed = changedRequests({ ...register, requests }, edit, entry.at);
+      if (changed.length === 0 && !requests.some((each) => each.id === requestIdOf(edit))) continue;
+      requests = upsert(requests, changed, idOf);
+      for (const { id } of changed) pending.add(id);
       days.clear();
     } else if (edit.classId === register.classId && isWithin(edit.date, register)) apply(edit);
     else continue;

@@ -1,0 +1,9 @@
+import { index, type Migration } from '#platform/database/migrations';
+
+export const wholeDayMigration: Migration = async (db) => {
+  for (const column of ['visits', 'seenAt', 'handedTo', 'handedAt'])
+    await db.schema.alterTable('attendanceRecords').addColumn(column, 'text').execute();
+  await index(db, 'attendanceRecords', ['handedTo', 'date']).where('handedTo', 'is not', null).execute();
+  await db.schema.alterTable('attendanceHistory').addColumn('tappedAt', 'text').execute();
+  await db.schema.alterTable('absenceRequests').addColumn('continuesId', 'text').execute();
+};
