@@ -44,8 +44,8 @@ export function monthOf(date: LocalDate, offset = 0): DateRange {
 export const latest = (dates: LocalDate[]): LocalDate => dates.reduce((a, b) => (a > b ? a : b));
 export const earliest = (dates: LocalDate[]): LocalDate => dates.reduce((a, b) => (a < b ? a : b));
 
-/** For a period with no end. */
-export const END_OF_TIME: LocalDate = '9999-12-31';
+/** For a period with no end. No later date is accepted anywhere. */
+export const END_OF_TIME: LocalDate = '2199-12-31';
 
 /** A null end is open. */
 export const isWithin = (date: LocalDate, range: { from: LocalDate; to: LocalDate | null }): boolean =>
