@@ -5,8 +5,10 @@ import { classesApi } from '@rollbook/core/classes/api';
 import { contactsApi } from '@rollbook/core/contacts/api';
 import { deletionApi } from '@rollbook/core/deletion/api';
 import { restoresApi } from '@rollbook/core/restores/api';
+import { addDays, dateIn } from '@rollbook/core/shared/dates';
 import { staffApi } from '@rollbook/core/staff/api';
 import { expect, it, onTestFinished } from 'vitest';
+import { withBilling } from '#testing/billing';
 import { rollbook } from '#testing/command';
 import { PASSWORD } from '#testing/daycare';
 import { freshInstallation } from '#testing/harness';
@@ -26,6 +28,11 @@ const replaceWith = async (server, file) =>
 const statusOf = async (server, caller) => (await server.as(caller).attempt(classesApi.list)).status;
 const opensPage = async (server, parent) => (await fetch(`${server.url()}/p/${parent.tokens.accessToken}`)).ok;
 const everything = async (server) => JSON.stringify(await allRows(server.app()));
+
+async function invoice(server, oaks, manager = oaks.manager) {
+  const { draft, step } = withBilling({ ...oaks, manager: server.as(manager) });
+  return step('send', await draft({ dueDate: addDays(dateIn('UTC', new Date()), 14) }));
+}
 
 it('does not give back the access that was taken away since the backup', async () => {
   const server = await restartable();
@@ -121,14 +128,16 @@ it("brings today's manager along when the backup's only one has left", async () 
   expect(await statusOf(server, oaks.manager)).toBe(401);
 });
 
-it('raises class versions past those of an earlier restore of the same backup', async () => {
+it('gives no invoice number twice, and raises class versions past any that the replaced data had', async () => {
   const server = await restartable();
-  await server.daycare({ children: 0 });
+  const oaks = await server.daycare({ children: 1 });
   const file = await backUp(server);
+  expect((await invoice(server, oaks)).body.number).toBe('INV-0001');
   await server.app().database.unscoped.updateTable('classes').set({ version: 5_000_000 }).execute();
   await replaceWith(server, file);
   const { version } = await server.app().database.unscoped.selectFrom('classes').select('version').executeTakeFirst();
   expect(version).toBeGreaterThan(5_000_000);
+  expect((await invoice(server, oaks)).body.number).toBe('INV-0002');
 });
 
 it('on an empty installation ends all sessions, and tells managers until one has dealt with it', async () => {
@@ -143,6 +152,7 @@ it('on an empty installation ends all sessions, and tells managers until one has
   expect(await statusOf(server, oaks.manager)).toBe(401);
 
   const manager = await signIn(server.url(), oaks.manager);
+  expect((await invoice(server, oaks, manager)).body.code).toBe('sendingHeld');
   const { restore } = await manager.call(restoresApi.pending);
   expect(restore).toMatchObject({ carriedOver: false, madeAt: /backup of (\S+)/.exec(output)[1] });
   await manager.call(restoresApi.acknowledge, { params: { id: restore.id } });

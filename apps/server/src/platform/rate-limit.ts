@@ -46,32 +46,37 @@ export function addressOf({ ip }: FastifyRequest): string {
 export async function spend({ database, clock }: App, limit: Limit, who: string, amount = 1) {
   const now = clock();
   const expiresAt = after(now, limit.per);
-  const { count } = await database.unscoped
-    .insertInto('rateLimits')
-    .values({ key: keyOf(limit, who), count: amount, expiresAt })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet((eb) => {
-        const running = eb.case().when('rateLimits.expiresAt', '>', now.toISOString());
-        return {
-          count: running
-            .then(eb('rateLimits.count', '+', amount))
-            .else(amount)
-            .end(),
-          expiresAt: running.then(eb.ref('rateLimits.expiresAt')).else(expiresAt).end(),
-        };
-      }),
-    )
-    .returning('count')
-    .executeTakeFirstOrThrow();
+  // As a transaction it shares its commit with others, so a rush of attempts does not wait for the disk one by one.
+  const { count } = await database.transaction(({ unscoped }) =>
+    unscoped
+      .insertInto('rateLimits')
+      .values({ key: keyOf(limit, who), count: amount, expiresAt })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet((eb) => {
+          const running = eb.case().when('rateLimits.expiresAt', '>', now.toISOString());
+          return {
+            count: running
+              .then(eb('rateLimits.count', '+', amount))
+              .else(amount)
+              .end(),
+            expiresAt: running.then(eb.ref('rateLimits.expiresAt')).else(expiresAt).end(),
+          };
+        }),
+      )
+      .returning('count')
+      .executeTakeFirstOrThrow(),
+  );
   if (count > limit.most) throw (limit.refusal ?? faults.tooManyRequests)();
 }
 
 /** Takes back an attempt that proved honest. Counting first keeps parallel guesses from slipping under the limit. */
 export async function refund({ database }: App, limit: Limit, who: string) {
-  await database.unscoped
-    .updateTable('rateLimits')
-    .set((eb) => ({ count: eb('count', '-', 1) }))
-    .where('key', '=', keyOf(limit, who))
-    .where('count', '>', 0)
-    .execute();
+  await database.transaction(({ unscoped }) =>
+    unscoped
+      .updateTable('rateLimits')
+      .set((eb) => ({ count: eb('count', '-', 1) }))
+      .where('key', '=', keyOf(limit, who))
+      .where('count', '>', 0)
+      .execute(),
+  );
 }
