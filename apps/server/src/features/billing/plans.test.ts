@@ -152,7 +152,7 @@ it("bills nothing before the child's first day or the plan's first month", async
 
 it("counts a draft's days until due from Send, unless the manager typed a date", async () => {
   const oaks = await open();
-  for (const _ of [0, 1]) await oaks.plan({ dayOfMonth: 1, daysUntilDue: 5 });
+  for (let n = 0; n < 2; n++) await oaks.plan({ dayOfMonth: 1, daysUntilDue: 5 });
   const [typed, untouched] = await oaks.invoices();
   await oaks.step('update', typed, { lines: typed.lines, dueDate: '2027-03-10' });
   await oaks.step('update', untouched, { lines: [untouched.lines[0]], dueDate: untouched.dueDate });

@@ -15,7 +15,7 @@ const QUEUED_MAIL: TypedText = {
   owners: 'queuedMail',
   json: { column: 'payload', like: '%' },
 };
-const TYPED_KEYS = new Set(['note', 'subject', 'text']);
+const TYPED_KEYS = new Set(['collectedBy', 'note', 'subject', 'text']);
 
 const staffOf = (db: Scope) => db.from('members').innerJoin('users', 'users.id', 'members.userId');
 
@@ -57,9 +57,12 @@ export async function removeMentions(database: Database, texts: TypedText[], sub
       return typeof value === 'string' && TYPED_KEYS.has(key) ? redact(value) : value;
     });
 
+  const listed = new Map<TypedText['owners'], { id: string }[]>();
   for (const { table, by, owners, ownersPerRead, text = [], json } of [...texts, QUEUED_MAIL]) {
     const columns = json ? [json] : text.map((column) => ({ column, like: undefined }));
-    for (const some of chunks(await ownersOf(db, owners), ownersPerRead)) {
+    const all = listed.get(owners) ?? (await ownersOf(db, owners));
+    listed.set(owners, all);
+    for (const some of chunks(all, ownersPerRead)) {
       for (const { column, like } of columns) {
         const written = await readTexts(
           db,

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isAmong } from '#platform/database/batches';
 import type { Database } from '#platform/database/database';
 import { Scope, type Connection } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
@@ -31,7 +32,7 @@ export async function readTexts(db: Connection, { table, by, column }: TextColum
   const isTyped = like ? sql`and replace(${cell}, ': ', ':') like ${sql.lit(like)}` : sql``;
   const query = sql<{ id: string; value: string }>`
     select distinct ${owner} as id, ${cell} as value from ${sql.table(table)}
-    where ${owner} in (${sql.join(ownerIds)}) and ${cell} is not null ${isTyped}`;
+    where ${isAmong(db, by, JSON.stringify(ownerIds))} and ${cell} is not null ${isTyped}`;
   return (await query.execute(db.unscoped)).rows;
 }
 
