@@ -3,6 +3,7 @@ import { accounts } from './accounts/feature';
 import { attendance } from './attendance/feature';
 import { billing } from './billing/feature';
 import { chat } from './chat/feature';
+import { childSearch } from './child-search/feature';
 import { children } from './children/feature';
 import { classes } from './classes/feature';
 import { closures } from './closures/feature';
@@ -44,6 +45,7 @@ const layered: Feature[] = [
   chat,
   billing,
   parentPage,
+  childSearch,
   reports,
   restores,
   rosterImport,

@@ -34,6 +34,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
 vi.mock('expo-secure-store', () => {
   let secret = null;
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 0,
     getItemAsync: async () => secret,
     setItemAsync: async (_, value) => void (secret = value),
     deleteItemAsync: async () => void (secret = null),

@@ -1,0 +1,3 @@
+import { directoryApi } from '@rollbook/core/child-search/api';
+
+export const access = [{ endpoint: directoryApi.list, role: 'staff', own: true }];
