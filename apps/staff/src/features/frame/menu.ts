@@ -68,7 +68,7 @@ export type ClassTab = (typeof CLASS_TABS)[number]['label'];
 
 /** The section of each screen that is not in the menu, by its address. The first match counts. */
 const SECTIONS_BY_ADDRESS: [RegExp, string][] = [
-  [/^\/(class\/[^/]+\/(attendance|month)|roll-call|requests|sync)/, '/attendance'],
+  [/^\/(class\/[^/]+\/(attendance|month)|today|roll-call|requests|sync)/, '/attendance'],
   [/^\/(class|child|album|import)/, '/classes'],
   [/^\/post/, '/newsfeed'],
   [/^\/event/, '/events'],

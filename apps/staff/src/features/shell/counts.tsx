@@ -1,4 +1,5 @@
 import { createContext, use, useId, useMemo, type ReactNode } from 'react';
+import { useWaitingRequestCount } from '@/src/features/attendance/requests/count';
 import { useUnreadThreads } from '@/src/features/chat/counts';
 
 /** What waits in a section, by its address. */
@@ -7,7 +8,8 @@ const MenuCounts = createContext<Record<string, number>>({});
 /** Counts once for the whole app. A change renders only the menu's items again. */
 export function CountsProvider({ children }: { children: ReactNode }) {
   const unread = useUnreadThreads();
-  const counts = useMemo(() => ({ '/chat': unread }), [unread]);
+  const waiting = useWaitingRequestCount();
+  const counts = useMemo(() => ({ '/chat': unread, '/attendance': waiting }), [unread, waiting]);
   return <MenuCounts value={counts}>{children}</MenuCounts>;
 }
 
