@@ -75,13 +75,16 @@ for (const [seed, viewport] of [
 
     for (let move = 0; move < Number(process.env.MOVES ?? 22); move++) {
       const [roll, main] = [random(10), page.getByRole('main')];
-      const [views, links] = [button(main, VIEWS), button(main, LINKS)];
+      // In Settings the switches of the modules have the same names.
+      const inSettings = trail.at(-1).address === '/settings';
+      const [views, links] = [button(main, VIEWS), button(main, inSettings ? /^Locations/ : LINKS)];
+      const sections = button(page.getByRole('navigation'), LINKS);
       if (roll === 0) {
         await page.reload();
         await expectHere('Reload');
-      } else if (roll < 5 && (await views.count())) await tap(views);
+      } else if (roll < 5 && !inSettings && (await views.count())) await tap(views);
       else if (roll < 7 && (await links.count())) await tap(links);
-      else if (roll < 9 && (await button(page, LINKS).count())) await tap(button(page, LINKS));
+      else if (roll < 9 && (await sections.count())) await tap(sections);
       else if (trail.length > 1) await goBack();
     }
     expect(trail.length).toBeGreaterThan(2);

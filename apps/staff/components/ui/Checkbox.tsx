@@ -28,5 +28,5 @@ export function Checkbox({ label, detail, value, onChange, disabled }: Props) {
 
 const styles = StyleSheet.create({
   line: { minHeight: sizes.touch, flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.sm },
-  texts: { flexShrink: 1 },
+  texts: { flexShrink: 1, paddingVertical: 3 },
 });

@@ -1,6 +1,6 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '@/src/theme/tokens';
 import { cardStyle } from './Card';
 import { Icon, type IconData } from './Icon';
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * PixelRatio.getFontScale(), gap: 2 },
 });

@@ -74,7 +74,9 @@ function Frame({ state, navigation, banners, children }: FrameProps) {
     const routes = state.routes.slice(-MOST_STEPS / 2);
     // Under its old key, a shorter stack would send the browser that many steps back.
     const shorter = { ...state, key: `stack-${routes[0]?.key}`, routes, index: routes.length - 1 };
-    navigation.dispatch(CommonActions.reset(shorter));
+    // The newest step first gets its entry in the browser's history.
+    const timer = setTimeout(() => navigation.dispatch(CommonActions.reset(shorter)), 100);
+    return () => clearTimeout(timer);
   }, [state, navigation]);
 
   return (

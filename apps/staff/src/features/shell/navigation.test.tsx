@@ -123,6 +123,7 @@ it('holds one section and a bounded history, however often the tabs are changed'
     for (let step = 0; step < 130; step++) router.push(step % 2 ? '/chat' : '/classes');
   });
   expect(screen.getAllByText(/^The .* screen/, { includeHiddenElements: true })).toHaveLength(1);
+  await act(() => jest.advanceTimersByTimeAsync(200));
   await act(async () => router.dismiss(58));
   expect(router.canGoBack()).toBe(true);
   await act(async () => router.back());
