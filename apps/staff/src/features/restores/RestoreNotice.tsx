@@ -1,5 +1,6 @@
 import { restoresApi, type Restore } from '@rollbook/core/restores/api';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -9,6 +10,7 @@ import { useAction } from '@/components/ui/useAction';
 import { useFormats, useT } from '@/src/locales/language';
 import { change, useApi } from '@/src/services/queries';
 import { useIsManager, useLocation, useModule } from '@/src/state/workspace';
+import { space } from '@/src/theme/tokens';
 
 const TO_REDO = ['redoStaff', 'redoLinks', 'redoDeletions', 'redoInvoices'] as const;
 
@@ -34,9 +36,11 @@ function Notice({ restore }: { restore: Restore }) {
   );
   return (
     <>
-      <Callout text={t('summary', { moment })}>
-        <Button kind="secondary" label={t('show')} onPress={() => setOpen(true)} />
-      </Callout>
+      <View style={styles.margin}>
+        <Callout text={t('summary', { moment })}>
+          <Button kind="secondary" label={t('show')} onPress={() => setOpen(true)} />
+        </Callout>
+      </View>
       {open && (
         <Dialog title={t('title')} onClose={() => setOpen(false)} footer={footer}>
           <Text variant="long">{t('moment', { moment })}</Text>
@@ -55,3 +59,5 @@ export function RestoreNotice() {
   const { data } = useApi(restoresApi.pending, undefined, { enabled });
   return enabled && data?.restore ? <Notice restore={data.restore} /> : null;
 }
+
+const styles = StyleSheet.create({ margin: { padding: space.sm } });
