@@ -63,7 +63,7 @@ test('an invited teacher sees only her class, resets her password by link, and i
   await expect(button(dialog, 'Copy link')).toBeVisible();
   const invitation = await field(dialog, 'Invitation link').inputValue();
   await button(dialog, 'Done').click();
-  const row = button(page, /tereza@example\.com/);
+  const row = page.getByRole('row', { name: /tereza@example\.com/ });
   await expect(row).toContainText('Invited');
   await expectAccessible(page);
 
@@ -101,6 +101,11 @@ test('an invited teacher sees only her class, resets her password by link, and i
   await expect(row).toHaveCount(0);
   await expect(signInForm(teacher)).toBeVisible();
   await expect.poll(() => teacher.evaluate(() => JSON.stringify(localStorage))).not.toContain('Bees');
+
+  await field(teacher, 'Email').fill('tereza@example.com');
+  await field(teacher, 'Password').fill('a better password');
+  await signInForm(teacher).click();
+  await expect(shown(teacher, /^You are no longer on the staff of Little Oaks/)).toBeVisible();
 
   await teacher.goto(reset);
   await expect(shown(teacher, /^This link has expired or was already used/)).toBeVisible();

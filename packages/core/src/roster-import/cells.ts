@@ -18,6 +18,15 @@ export function cleanCell(cell: string): string {
 /** `Null` is also a family name, so it counts as nothing only outside the columns of names. */
 export const withoutNull = (cell: string) => (cell === SURNAME ? '' : cell);
 
+/** Runs a slow reading once for each different cell. Siblings repeat their contacts, and birthdays repeat too. */
+export function remembering<Value>(read: (cell: string) => Value): (cell: string) => Value {
+  const values = new Map<string, Value>();
+  return (cell) => {
+    if (!values.has(cell)) values.set(cell, read(cell));
+    return values.get(cell) as Value;
+  };
+}
+
 const ANY_YEAR = 2099;
 
 /** True for an impossible date too, such as `31.02.2022`. */

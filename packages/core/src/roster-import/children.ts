@@ -4,8 +4,6 @@ import { WEEK } from '../institution/schema';
 import type { LocalDate } from '../shared/dates';
 import { text } from '../shared/fields';
 import { tidy } from '../shared/text';
-import type { DateOrder } from '../shared/typed-date';
-import { readBirthDate } from './birth-dates';
 import { readBookedDays, readTickedDays } from './booked-days';
 import { faultInName } from './cells';
 import { addContact, readContacts, type ReadPhone, type Report } from './contacts';
@@ -20,7 +18,7 @@ export const wholeName = ({ cell }: Entry) => (cell('firstName') && cell('lastNa
 
 interface Reading extends FamilyAnswers {
   today: LocalDate;
-  dateOrder: DateOrder;
+  readDate: (cell: string) => LocalDate | null;
   nameOrder: NameOrder;
   /** Null for a row without a class, and empty for a whole list without one. */
   classOf: (entry: Entry) => string | null;
@@ -38,7 +36,7 @@ function readChild(entry: Entry, reading: Reading): ListedChild | { code: string
   if (reading.isAtOtherSite(entry)) return { code: 'otherSite', value: `${value}: ${cell('site')}` };
   if (!named.firstName || !named.lastName) return { code: 'noChildName', value };
   if (!cell('birthDate')) return { code: 'noBirthDate', value };
-  const birthDate = readBirthDate(cell('birthDate'), reading.dateOrder, reading.today);
+  const birthDate = reading.readDate(cell('birthDate'));
   if (!birthDate || birthDate > reading.today) {
     return { code: birthDate ? 'bornInFuture' : 'badDate', value: `${value}: ${cell('birthDate')}` };
   }

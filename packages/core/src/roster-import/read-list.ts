@@ -1,7 +1,8 @@
 import { unique } from '../shared/collections';
 import type { LocalDate } from '../shared/dates';
 import { tidy } from '../shared/text';
-import { findDateOrder } from './birth-dates';
+import { findDateOrder, readBirthDate } from './birth-dates';
+import { remembering } from './cells';
 import { readChildren, wholeName, type Place } from './children';
 import { canMakeChildren } from './columns';
 import type { ReadPhone } from './contacts';
@@ -130,7 +131,7 @@ export function readList(sheets: Sheet[], settings: ListSettings, readPhone: Rea
   let twoParents: string | undefined;
   const { children, places, problems } = readChildren(entries, {
     today,
-    dateOrder,
+    readDate: remembering((cell) => readBirthDate(cell, dateOrder, today)),
     nameOrder,
     contactOwner,
     classOf,

@@ -27,7 +27,7 @@ export interface Table {
 }
 
 const filled = (cells: string[]) => cells.filter(Boolean);
-const holdsData = (cells: string[]) => cells.some((cell) => cell.includes('@') || looksLikeDate(cell));
+const holdsData = (cells: string[]) => cells.some((cell) => cell.includes('@')) || cells.some(looksLikeDate);
 const TOTAL = /^(totals?|sum|count|celkem|pocet|osszesen|letszam|συνολο|συνολα)(?!\p{L})/u;
 const isTotal = (cells: string[]) =>
   TOTAL.test(searchable(filled(cells)[0] ?? '')) && !holdsData(cells) && !/\d{5}/.test(cells.join());

@@ -9,8 +9,10 @@ export type Way = (typeof WAYS)[number];
 type Details = Pick<Contact, 'name'> & Partial<Pick<Contact, Way>>;
 export type Person = Contact & { linkHash: string | null };
 
-const addressKeysOf = (contact: Details) =>
-  WAYS.flatMap((way) => (contact[way] ? [`${contact[way]} ${caseless(contact.name)}`] : []));
+function addressKeysOf(contact: Details) {
+  const name = caseless(contact.name);
+  return WAYS.flatMap((way) => (contact[way] ? [`${contact[way]} ${name}`] : []));
+}
 
 /** A list that names no parent leaves the email or phone in the name's place. */
 const isRealName = (name: string) => /\p{L}/u.test(name) && !name.includes('@');

@@ -11,7 +11,7 @@ import { loadChildren } from '#features/children/queries';
 import { enrolmentsOf } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
 
-const PER_QUERY = 200;
+const PER_QUERY = 100;
 
 type Difference = [code: string, value: string];
 

@@ -6,6 +6,7 @@ import { dateIn } from '@rollbook/core/shared/dates';
 import { listLocations } from '#features/institution/queries';
 import type { Feature } from '#platform/feature';
 import { found, slowRoute } from '#platform/http/route';
+import { sendResult } from './answer';
 import { findDifferences } from './differences';
 import { findLookalikes } from './lookalikes';
 import { readInWorker } from './reader';
@@ -14,7 +15,7 @@ import { readUpload } from './upload';
 
 export const rosterImport: Feature = {
   routes: [
-    slowRoute(rosterImportApi.run, async ({ app, db, caller, request, now }) => {
+    slowRoute(rosterImportApi.run, async ({ app, db, caller, request, reply, now }) => {
       const { fields, bytes } = await readUpload(request);
       const { locationId, classId, sameChild = {} } = fields;
       const locations = await listLocations(db, caller);
@@ -46,7 +47,14 @@ export const rosterImport: Feature = {
       const mayStore = fields.commit && list.questions.length === 0;
       const stored = mayStore ? await storeChildren(app.database, target, roll, list.children) : null;
       const { places: _, problems, ...rest } = list;
-      return { ...rest, problems: [...problems, ...differences], known, lookalikes, newClasses, stored };
+      return sendResult(reply, {
+        ...rest,
+        problems: [...problems, ...differences],
+        known,
+        lookalikes,
+        newClasses,
+        stored,
+      });
     }),
   ],
 };

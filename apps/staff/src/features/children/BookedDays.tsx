@@ -15,7 +15,7 @@ import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { ChosenChildren, type Chosen } from './ChosenChildren';
 
-interface FieldValue extends Pick<FieldProps, 'error' | 'hint'> {
+interface FieldValue extends Pick<FieldProps, 'error' | 'hint' | 'hideLabel'> {
   /** Null is every open day. */
   value: number[] | null | undefined;
   onChange: (weekdays: number[] | null) => void;
@@ -60,7 +60,7 @@ export function BookingDialog({ who, today, onBooked, onClose }: Props) {
     <FormDialog title={t('bookedDays')} form={form} onClose={onClose}>
       <ChosenChildren who={who} />
       <FormField form={form} name="bookedDays">
-        {(field) => <BookedDaysField {...field} />}
+        {(field) => <BookedDaysField {...field} hideLabel />}
       </FormField>
       <FormField form={form} name="from">
         {(field) => <DateField {...field} label={t('bookFrom')} today={today} />}

@@ -1,6 +1,7 @@
 import { fullName } from '@rollbook/core/children/names';
 import { childInputSchema, type Child, type ChildDetail, type Parent } from '@rollbook/core/children/schema';
-import { useEffect, useState } from 'react';
+import { caseless } from '@rollbook/core/shared/text';
+import { useEffect, useState, type ReactNode } from 'react';
 import { FormActions } from '@/components/forms/FormActions';
 import { FormField, FormText } from '@/components/forms/FormField';
 import { NOT_SAVED, useForm } from '@/components/forms/useForm';
@@ -21,7 +22,7 @@ import { ContactInvite } from './ContactInvite';
 import { Enrolments } from './Enrolments';
 import { useSaveChild } from './useSaveChild';
 
-const addressOf = ({ email, phone }: Parent) => [email, phone].filter(Boolean).join(' · ');
+const addressOf = ({ email, phone }: Pick<Parent, 'email' | 'phone'>) => [email, phone].filter(Boolean).join(' · ');
 
 function InvitesDialog({ child, onClose }: { child: Child; onClose: () => void }) {
   const t = useT('children');
@@ -39,13 +40,20 @@ function InvitesDialog({ child, onClose }: { child: Child; onClose: () => void }
   );
 }
 
+interface Props {
+  classId: string;
+  child?: ChildDetail;
+  comeBackNote?: ReactNode;
+}
+
 /** Adds a child to `classId`, or edits `child`. */
-export function ChildForm({ classId, child }: { classId: string; child?: ChildDetail }) {
+export function ChildForm({ classId, child, comeBackNote }: Props) {
   const t = useT('children');
   const today = useToday(useLocation().timeZone);
   const formats = useFormats();
   const [save, question] = useSaveChild(child?.id);
   const [saved, setSaved] = useState<Child>();
+  const [knownAddresses] = useState(() => child?.parents.map(addressOf) ?? []);
   const start = child?.enrolments[0]?.from;
   const bookedFrom = child?.bookings.at(-1)?.from;
   const bookingHint =
@@ -67,8 +75,13 @@ export function ChildForm({ classId, child }: { classId: string; child?: ChildDe
     async onSubmit(values, seen) {
       const stored = await save(values, seen);
       if (!stored) return NOT_SAVED;
-      const known = child?.parents.map(addressOf) ?? [];
-      const parents = stored.parents.filter((parent) => !known.includes(addressOf(parent)));
+      // Only a contact whose address was typed here has a new invite to tell of.
+      const typed = values.parents.filter((contact) => !knownAddresses.includes(addressOf(contact)));
+      const parents = stored.parents.filter(
+        (parent) =>
+          !knownAddresses.includes(addressOf(parent)) &&
+          typed.some(({ name }) => caseless(name) === caseless(parent.name)),
+      );
       if (parents.length > 0) return setSaved({ ...stored, parents });
       toast(t('savedChild', { name: fullName(stored) }));
       leave(stored);
@@ -121,7 +134,7 @@ export function ChildForm({ classId, child }: { classId: string; child?: ChildDe
         </FormField>
         <FormText form={form} name="careNote" label={t('careNote')} hint={t('careNoteHint')} multiline />
       </Card>
-      {child && <Enrolments child={child} today={today} />}
+      {child && <Enrolments child={child} today={today} comeBackNote={comeBackNote} />}
       <ContactFields form={form} stored={child?.parents ?? []} />
       <Card>
         <FormActions form={form} />

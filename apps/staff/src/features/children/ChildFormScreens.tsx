@@ -1,4 +1,5 @@
 import { childrenApi } from '@rollbook/core/children/api';
+import type { ReactNode } from 'react';
 import { Callout } from '@/components/ui/Callout';
 import { LoadState } from '@/components/ui/Loaded';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
@@ -17,12 +18,16 @@ export function NewChildScreen({ classId = '' }: { classId?: string }) {
   );
 }
 
-export function EditChildScreen({ childId }: { childId: string }) {
+export function EditChildScreen({ childId, comeBackNote }: { childId: string; comeBackNote?: ReactNode }) {
   const query = useFresh(useApi(childrenApi.get, { params: { id: childId } }));
   const child = query.data;
   return (
     <StaffScreen narrow title={useT('children')('edit')} parent="/classes">
-      {child ? <ChildForm classId={child.classId} child={child} /> : <LoadState query={query} />}
+      {child ? (
+        <ChildForm classId={child.classId} child={child} comeBackNote={comeBackNote} />
+      ) : (
+        <LoadState query={query} />
+      )}
     </StaffScreen>
   );
 }

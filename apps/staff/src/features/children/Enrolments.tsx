@@ -1,6 +1,6 @@
 import type { ChildDetail } from '@rollbook/core/children/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,8 +10,14 @@ import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { MoveDialog, type Moving } from './MoveDialog';
 
+interface Props {
+  child: ChildDetail;
+  today: LocalDate;
+  comeBackNote?: ReactNode;
+}
+
 /** A child's classes over time, and the moves that change them. */
-export function Enrolments({ child, today }: { child: ChildDetail; today: LocalDate }) {
+export function Enrolments({ child, today, comeBackNote }: Props) {
   const t = useT('children');
   const formats = useFormats();
   const { classes } = useWorkspace();
@@ -40,7 +46,15 @@ export function Enrolments({ child, today }: { child: ChildDetail; today: LocalD
           onPress={() => setMoving({ kind: 'comeBack', classId: child.classId })}
         />
       )}
-      {moving && <MoveDialog {...moving} who={[child]} today={today} onClose={() => setMoving(undefined)} />}
+      {moving && (
+        <MoveDialog
+          {...moving}
+          who={[child]}
+          comeBackNote={comeBackNote}
+          today={today}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
     </Card>
   );
 }

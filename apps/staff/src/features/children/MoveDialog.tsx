@@ -1,6 +1,7 @@
 import { childrenApi } from '@rollbook/core/children/api';
 import { moveSchema } from '@rollbook/core/children/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
+import type { ReactNode } from 'react';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField } from '@/components/forms/FormField';
 import { useForm } from '@/components/forms/useForm';
@@ -23,9 +24,11 @@ interface Props extends Moving {
   today: LocalDate;
   onMoved?: () => void;
   onClose: () => void;
+  /** What a module has to say about bringing the children back. */
+  comeBackNote?: ReactNode;
 }
 
-export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose }: Props) {
+export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose, comeBackNote }: Props) {
   const t = useT('children');
   const tCommon = useT('common');
   const leaving = kind === 'leave';
@@ -56,6 +59,7 @@ export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose }:
         {(field) => <DateField {...field} label={t(leaving ? 'leaveFrom' : 'moveFrom')} today={today} />}
       </FormField>
       <Text variant="small">{t('moveAbout')}</Text>
+      {kind === 'comeBack' && comeBackNote}
     </FormDialog>
   );
 }

@@ -1,6 +1,7 @@
 import { contactsApi } from '@rollbook/core/contacts/api';
 import type { ImportResult } from '@rollbook/core/roster-import/schema';
 import { chunks } from '@rollbook/core/shared/collections';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -42,6 +43,9 @@ export function Imported({ frame, result }: { frame: StaffScreenProps; result: I
       <Card hero title={t('added', { count: result.stored?.added ?? 0 })}>
         {emailed > 0 && <Callout tone="good" text={t('emailed', { count: emailed })} />}
         {notEmailed > 0 && <Callout text={t('notEmailed', { count: notEmailed })} />}
+        {notEmailed > 0 && (
+          <Button kind="secondary" label={t('printLinks')} onPress={() => router.replace('/contacts')} />
+        )}
         {sending.failure}
         {waiting.length > 0 && (
           <>

@@ -8,6 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { StoppedPlanCallout } from '@/src/features/billing/StoppedPlanCallout';
 import { BookingDialog } from '@/src/features/children/BookedDays';
 import { MoveDialog, type Moving } from '@/src/features/children/MoveDialog';
 import { ImportButton } from '@/src/features/classes/ImportButton';
@@ -143,7 +144,17 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
             ))}
         </>
       )}
-      {moving && <MoveDialog {...moving} today={today} onMoved={onChanged} onClose={() => setMoving(undefined)} />}
+      {moving && (
+        <MoveDialog
+          {...moving}
+          comeBackNote={who.map(({ id }) => (
+            <StoppedPlanCallout key={id} childId={id} />
+          ))}
+          today={today}
+          onMoved={onChanged}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
       {booking && <BookingDialog who={who} today={today} onBooked={onChanged} onClose={() => setBooking(false)} />}
     </ClassScreen>
   );

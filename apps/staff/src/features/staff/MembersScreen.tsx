@@ -48,7 +48,7 @@ function MemberList({ rows, onOpen }: { rows: Placed[]; onOpen: (row: Placed) =>
         items={rows}
         onPress={onOpen}
         columns={[
-          { title: t('name'), main: true, share: 3, cell: ({ member }) => nameOf(member) },
+          { title: t('name'), main: true, share: 4, cell: ({ member }) => nameOf(member) },
           { title: tCommon('email'), share: 4, cell: ({ member }) => (member.name ? member.email : '') },
           { title: t('role'), share: 2, cell: ({ member }) => t(member.role) },
           { title: t('locations'), share: 2, cell: where },
