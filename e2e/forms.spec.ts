@@ -44,7 +44,7 @@ test("a child's form keeps a colleague's change, shows a clash, and books days",
   await button(page, 'Save').click();
   await expect(shown(page, /^Anička Adler \(Bees\) is already here/)).toBeVisible();
   await button(page, 'Add anyway').click();
-  await expect(shown(page, '3 children')).toBeVisible();
+  await expect(page.getByRole('group', { name: '3 children' })).toBeVisible();
 });
 
 test('joining and importing read as successes after a lost reply', async ({ page, product }) => {

@@ -87,6 +87,7 @@ function attach(adults: Adult[], labels: Labelled[], field: Way) {
   const firstAdult = Math.min(...adults.map((adult) => adult.at), ...told.map((label) => label.at));
   // A plain `Email` before the adults' columns, beside a `Parent email`, is the child's own.
   const plain = labels.filter((label) => !label.who && (told.length === 0 || label.at > firstAdult));
+  plain.sort((a, b) => (a.number ?? 1) - (b.number ?? 1));
   for (const group of groupBy([...told, ...plain], (label) => `${label.who}${label.number}`).values()) {
     group.forEach((label, index) => {
       const isLoose = !label.who || (label.who === 'parent' && !adults.some(({ key }) => key === keyOf(label)));

@@ -20,6 +20,7 @@ describe('whose number it is', () => {
   it.each([
     ['Parents;Phone 1;Phone 2', 'Sue Vale / Bob Vale;07400 111011;07400 111012', [SUE, BOB]],
     ['Parents;Phone 1;Phone 2', 'Sue Vale;07400 111011;07400 111012', [SUE, 'Sue Vale +447400111012']],
+    ['Phone 2;Phone 1;Parents', '07400 111012;07400 111011;Sue Vale / Bob Vale', [SUE, BOB]],
     ['Parents;Phone', 'Sue Vale / Bob Vale;Bob 07400 111012, Sue 07400 111011', [SUE, BOB]],
     ['Parents;Phone', 'Sue Vale / Bob Vale;07400 111012 (Bob) / 07400 111011', [SUE, BOB]],
     ['Mother;Father;Phone 1;Phone 2', 'Sue Vale;Bob Vale;07400 111011;07400 111012', [SUE, BOB]],
