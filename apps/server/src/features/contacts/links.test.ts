@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { contactsApi } from '@rollbook/core/contacts/api';
+import { places } from '@rollbook/core/contacts/places';
 import { MAX_INVITES } from '@rollbook/core/contacts/schema';
 import { staffApi } from '@rollbook/core/staff/api';
 import { afterAll, describe, expect, it } from 'vitest';
+import { hashOf } from '#platform/secrets';
 import { newEmail } from '#testing/daycare';
 import { useTestServer } from '#testing/harness';
 import { startSmtp } from '#testing/smtp';
+import { mailParents } from './mail';
 
 const statusOf = async (url) => (await fetch(url)).status;
 const stateOf = (manager, id) => manager.call(contactsApi.linkState, { params: { id } });
@@ -42,6 +45,34 @@ describe('without a mail server', () => {
     expect(await statusOf(url)).toBe(200);
   });
 
+  it('lists contacts with their links, and prints slips that end no other link but do end with their maker', async () => {
+    const { manager, addManager, addChild, bees, location, children, parentOf } = await server.daycare({ children: 4 });
+    const ids = children.map((child) => child.parentIds[0]);
+    const [opened, unopened] = [await parentOf(children[0]), await parentOf(children[1])];
+    await statusOf(opened.url);
+    await manager.call(contactsApi.revokeLink, { params: { id: ids[3] } });
+    const list = async () => {
+      const { items } = await manager.call(contactsApi.list, { query: { locationId: location.id } });
+      return ids.map((id) => items.find((item) => item.id === id));
+    };
+    const { name, email } = (await list())[0];
+    await addChild(bees.id, { parents: [{ name, email }] });
+    expect((await list()).map(({ link, children }) => [link, children.length])).toEqual([
+      ['opened', 2],
+      ['notOpened', 1],
+      ['none', 1],
+      ['revoked', 1],
+    ]);
+
+    const milan = await addManager();
+    const { items } = await milan.call(contactsApi.addLinks, { body: { parentIds: [ids[1], ids[2]] } });
+    const statuses = () => Promise.all([unopened, ...items].map(({ url }) => statusOf(url)));
+    expect(await statuses()).toEqual([200, 200, 200]);
+    await manager.call(staffApi.remove, { params: { id: milan.memberId } });
+    expect(await statuses()).toEqual([200, 404, 404]);
+    expect((await list()).map(({ link }) => link)).toEqual(['opened', 'opened', 'none', 'revoked']);
+  });
+
   it('takes a list as long as the limit, and no longer', async () => {
     const { manager, children } = await server.daycare({ children: 1 });
     const parentIds = Array(MAX_INVITES).fill(children[0].parentIds[0]);
@@ -63,7 +94,7 @@ describe('with a mail server', async () => {
   const mailStatus = (manager, id) =>
     expect.poll(async () => (await stateOf(manager, id)).mail?.status, { timeout: 10_000 });
 
-  it('mails each parent her own link in her language, and a second mail ends the first link', async () => {
+  it("mails each parent a link in the parent's language, and a second mail ends the first link", async () => {
     const [eszter, nikos] = [newEmail(), newEmail()];
     const { manager, ids } = await family(
       { name: 'Kovács Eszter', email: eszter, language: 'hu' },
@@ -81,7 +112,7 @@ describe('with a mail server', async () => {
     expect(await stateOf(manager, ids[2])).toMatchObject({ active: false, cannotMail: 'noAddress', mail: null });
   });
 
-  it('ends a copied link with its maker, but not one that she only mailed', async () => {
+  it('ends a copied link with its maker, but not one that was only mailed', async () => {
     const email = newEmail();
     const { manager, addManager, ids } = await family({ name: 'Mailed', email }, { name: 'Copied', email: newEmail() });
     await smtp.mailTo(email);
@@ -92,6 +123,47 @@ describe('with a mail server', async () => {
     await manager.call(staffApi.remove, { params: { id: milan.memberId } });
     expect(await statusOf(copied.url)).toBe(404);
     expect(await statusOf((await smtp.mailTo(email, 2)).link)).toBe(200);
+  });
+
+  async function mailedLink({ institution }, parentId, email) {
+    const count = smtp.mailsTo(email).length + 1;
+    const mail = { parentId, topic: 'test', place: places.news, write: () => ({ subject: 'News', text: 'Hello' }) };
+    await server.app.database.write(institution.id, (db) => mailParents(db, server.app, [mail]));
+    return (await smtp.mailTo(email, count)).link;
+  }
+
+  it('gives each mail a link of its own, which lasts 90 days and is stored only as a hash', async () => {
+    const email = newEmail();
+    const oaks = await family({ name: 'Pat', email });
+    const main = (await smtp.mailTo(email)).link;
+    const first = await mailedLink(oaks, oaks.ids[0], email);
+    expect(first).toMatch(/\/p\/[\w-]{43}\/news$/);
+    server.setNow('2027-05-30T07:59:00Z');
+    const second = await mailedLink(oaks, oaks.ids[0], email);
+    expect(await statusOf(first)).toBe(200);
+    server.setNow('2027-05-30T08:00:00Z');
+    expect(await Promise.all([main, first, second].map(statusOf))).toEqual([200, 404, 200]);
+
+    await server.runJob('expiredParentLinks');
+    const stored = await server.app.database.read(oaks.institution.id).from('parentLinks').select('hash').execute();
+    expect(stored).toEqual([{ hash: hashOf(second.split('/')[4]) }]);
+  });
+
+  it('ends mailed links with the others, and mails none after a revocation until a manager makes one', async () => {
+    const email = newEmail();
+    const oaks = await family({ name: 'Pat', email });
+    const { manager, ids } = oaks;
+    const main = (await smtp.mailTo(email)).link;
+    const mailed = await mailedLink(oaks, ids[0], email);
+    await manager.call(contactsApi.invite, { body: { parentIds: ids, keepLinks: true } });
+    const links = [main, mailed, (await smtp.mailTo(email, 3)).link];
+    expect(await Promise.all(links.map(statusOf))).toEqual([200, 200, 200]);
+
+    await manager.call(contactsApi.revokeLink, { params: { id: ids[0] } });
+    expect(await Promise.all(links.map(statusOf))).toEqual([404, 404, 404]);
+    expect(await mailedLink(oaks, ids[0], email)).toBeUndefined();
+    await manager.call(contactsApi.link, { params: { id: ids[0] } });
+    expect(await statusOf(await mailedLink(oaks, ids[0], email))).toBe(200);
   });
 
   it('reports an address that the mail server refuses', async () => {

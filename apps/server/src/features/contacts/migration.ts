@@ -1,3 +1,4 @@
+import type { LocalDate } from '@rollbook/core/shared/dates';
 import { sql, type Generated } from 'kysely';
 import { index, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
 import type { Flag, Owned } from '#platform/database/tables';
@@ -15,6 +16,19 @@ declare module '#platform/database/tables' {
       /** When the parent last looked at the news and at the albums. */
       newsSeenAt: string | null;
       albumsSeenAt: string | null;
+      /** The last day on which the daily mail was made, and the instant up to which it reported. */
+      mailedOn: LocalDate | null;
+      mailedUntil: string | null;
+      /** The form that the parent's page has carried out and not yet confirmed. */
+      untoldAction: string | null;
+    };
+    /** The dates of a closure as parents were told them. Unless it was mailed at once, the daily mail reports it. */
+    closureNotices: Owned & {
+      closureId: string;
+      from: LocalDate;
+      to: LocalDate;
+      noticedAt: string;
+      mailedAtOnce: Flag;
     };
   }
 }
@@ -36,10 +50,24 @@ export const parentLinksMigration: Migration = async (db) => {
     .addColumn('dailyMail', 'integer', (column) => required(column).defaultTo(1))
     .addColumn('newsSeenAt', 'text')
     .addColumn('albumsSeenAt', 'text')
+    .addColumn('mailedOn', 'text')
+    .addColumn('mailedUntil', 'text')
+    .addColumn('untoldAction', 'text')
     .execute();
   // A parent who has used a link and has none now had it taken away, and mail must not hand it back.
   await sql`insert into "parentSettings" ("institutionId", "parentId", "revoked")
     select "institutionId", "id", 1 from "parents" where "linkHash" is null and "inviteStatus" = 'accepted'`.execute(
     db,
   );
+
+  await ownedTable(db, 'closureNotices')
+    .addColumn('closureId', 'text', (column) => partOf('closures')(column).primaryKey())
+    .addColumn('from', 'text', required)
+    .addColumn('to', 'text', required)
+    .addColumn('noticedAt', 'text', required)
+    .addColumn('mailedAtOnce', 'integer', required)
+    .execute();
+  // The closures that exist already are no news.
+  await sql`insert into "closureNotices" ("institutionId", "closureId", "from", "to", "noticedAt", "mailedAtOnce")
+    select "institutionId", "id", "from", "to", '', 0 from "closures"`.execute(db);
 };

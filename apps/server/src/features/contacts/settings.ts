@@ -2,9 +2,9 @@ import type { Selectable } from 'kysely';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 
-type Settings = Omit<Selectable<Tables['parentSettings']>, 'institutionId' | 'parentId'>;
+type Settings = Omit<Selectable<Tables['parentSettings']>, 'institutionId' | 'parentId' | 'mailedOn' | 'mailedUntil'>;
 
-const DEFAULTS: Settings = { revoked: 0, dailyMail: 1, newsSeenAt: null, albumsSeenAt: null };
+const DEFAULTS: Settings = { revoked: 0, dailyMail: 1, newsSeenAt: null, albumsSeenAt: null, untoldAction: null };
 
 export const settingsOf = async (db: Scope, parentId: string): Promise<Settings> =>
   (await db.from('parentSettings').selectAll().where('parentId', '=', parentId).executeTakeFirst()) ?? DEFAULTS;

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { requestsApi } from '@rollbook/core/attendance/requests/api';
+import { attendanceApi } from '@rollbook/core/attendance/api';
 import { billingSettingsApi, invoicesApi } from '@rollbook/core/billing/api';
 import { chatApi } from '@rollbook/core/chat/api';
 import { childrenApi } from '@rollbook/core/children/api';
 import { classesApi } from '@rollbook/core/classes/api';
+import { contactsApi } from '@rollbook/core/contacts/api';
 import { eventsApi } from '@rollbook/core/events/api';
 import { galleryApi } from '@rollbook/core/gallery/api';
 import { postsApi } from '@rollbook/core/newsfeed/api';
@@ -13,7 +15,10 @@ import { staffApi } from '@rollbook/core/staff/api';
 import { afterAll, expect, it } from 'vitest';
 import { useTestServer } from '#testing/harness';
 import { samplePdf, upload } from '#testing/media';
+import { open, post, postWithFile } from '#testing/parent-page';
 import { startSmtp } from '#testing/smtp';
+import { listenAs } from '#testing/socket';
+import { routes } from '../../server';
 import { SECTIONS } from './sections';
 
 const smtp = await startSmtp();
@@ -49,7 +54,7 @@ async function tellFamily({ manager }, child, text) {
 
 async function pagesOf(parent) {
   const pages: Record<string, string> = {};
-  for (const { name } of SECTIONS) {
+  for (const { name } of SECTIONS.filter((section) => section.name in LISTS)) {
     const response = await fetch(`${parent.url}/${name}`);
     expect(response.status).toBe(200);
     pages[name] = await response.text();
@@ -66,7 +71,7 @@ const LISTS = {
   invoices: invoicesApi.parentList,
 };
 
-/** The sections that show `text` to a parent. Her page and the parent API must agree. */
+/** The sections that show `text` to a parent. The page and the parent API must agree. */
 async function sectionsWith(parent, text) {
   const sections = [];
   for (const [name, page] of Object.entries(await pagesOf(parent))) {
@@ -98,7 +103,7 @@ it("shows a family its own and its class's, and nothing of a classmate's, not ev
     expect(await sectionsWith(parent, secret), secret).toEqual([]);
 });
 
-it('keeps what a family was given after a move, an archived class and a removed teacher, and adds only what is hers', async () => {
+it('keeps what a family was given after a move, an archived class and a removed teacher, and adds only its own', async () => {
   const oaks = await server.daycare({ children: 2 });
   const { manager, bees } = oaks;
   const [mover, leaver] = oaks.children;
@@ -127,7 +132,7 @@ it('keeps what a family was given after a move, an archived class and a removed 
   expect(await sectionsWith(left, 'for-leaver')).toEqual(PRIVATE);
 });
 
-it("takes a child's news and messages from a contact who is taken off her, and leaves the sibling's", async () => {
+it("takes a child's news and messages from a contact who is taken off the child, and leaves the sibling's", async () => {
   const oaks = await server.daycare({ children: 0 });
   const parents = [{ name: 'Pat Adler', email: 'pat@example.com' }];
   const [anna, sibling] = [
@@ -149,7 +154,7 @@ it('drops a section with its module, and brings it back as it was', async () => 
   await tellClass(oaks.manager, oaks.bees.id, 'for-bees');
   const parent = await oaks.parentOf(oaks.children[0]);
   const turn = (name, enabled) => oaks.manager.call(settingsApi.switchModule, { params: { name }, body: { enabled } });
-  for (const { name, module } of SECTIONS) {
+  for (const { name, module } of SECTIONS.filter((section) => section.name in LISTS)) {
     await turn(module, false);
     expect((await parent.attempt(LISTS[name])).status).toBe(403);
     expect(Object.values(await pagesOf(parent)).join()).not.toContain(`/${name}"`);
@@ -182,3 +187,94 @@ it('keeps typed text as text in every section, mail and download', async () => {
   const { headers } = await fetch(`${server.url}${file.url}`);
   expect(headers.get('content-disposition')).toMatch(/^attachment; filename="[\w .-]+"; filename\*=UTF-8''[\w%.-]+$/);
 });
+
+it("keeps every route, page, form, file and socket event of a family from a classmate's parent", async () => {
+  const oaks = await server.daycare({ children: 2 });
+  const { manager, bees } = oaks;
+  const [anna, bence] = oaks.children;
+  const owls = await oaks.addClass('Owls');
+  const sibling = await oaks.addChild(owls.id, {
+    parents: (await manager.call(childrenApi.get, { params: anna })).parents.map(({ name, email }) => ({
+      name,
+      email,
+    })),
+  });
+  const [own, stranger] = [await oaks.parentOf(anna), await oaks.parentOf(bence)];
+  const [ownSocket, strangerSocket] = [await listenAs(server.url, own), await listenAs(server.url, stranger)];
+
+  await tellFamily(oaks, anna, 'top-secret');
+  await tellClass(manager, owls.id, 'top-secret');
+  const marks = [{ childId: anna.id, status: 'absent', reason: 'homeDay', note: 'top-secret' }];
+  const edit = { id: randomUUID(), deviceId: 'desk', kind: 'mark', classId: bees.id, date: '2027-03-01', marks };
+  await manager.call(attendanceApi.edit, { body: edit });
+  const emergency = await manager.call(chatApi.emergency, { body: { childId: anna.id, body: 'top-secret' } });
+  const photo = await upload(own);
+  await own.call(chatApi.parentSend, { params: emergency, body: { clientId: randomUUID(), mediaId: photo.id } });
+
+  const lists = () => Promise.all(Object.values(LISTS).map(async (list) => (await own.call(list)).items));
+  const before = await lists();
+  const [requests, posts, albums, events, threads, invoices] = before;
+  const fileIds = [photo.id, ...[...posts, ...albums].flatMap((each) => each.mediaIds)];
+  const ids = [anna, sibling, ...before.flat()].map((each) => each.id).concat(fileIds);
+  const secrets = ['top-secret', anna.firstName, anna.lastName, own.parentId, ...ids];
+  function expectNothingIn(answer, where, echoed?) {
+    for (const secret of secrets) if (secret !== echoed) expect(answer, where).not.toContain(secret);
+  }
+
+  const days = { from: '2027-03-01', to: '2027-03-04' };
+  const fieldsFor = (id) => ({
+    ...{ childId: id, requestId: id, conversationId: id, eventId: id, clientId: randomUUID() },
+    ...{ ...days, reason: 'sick', answer: 'yes', body: 'Hello', messageId: 1 },
+  });
+  for (const { endpoint } of routes.filter((each) => each.endpoint.access === 'parent' && !each.endpoint.multipart)) {
+    const namesRecord = endpoint.method !== 'GET' || endpoint.path.includes(':');
+    for (const id of namesRecord ? ids : [anna.id]) {
+      const request = { params: { id }, query: { ...days, childId: id }, body: endpoint.body && fieldsFor(id) };
+      const { status, body } = await stranger.attempt(endpoint, request);
+      expect(namesRecord ? [403, 404] : [200], `${endpoint.path} ${JSON.stringify(body)}`).toContain(status);
+      expectNothingIn(JSON.stringify(body), endpoint.path);
+    }
+  }
+
+  const query = new URLSearchParams({
+    child: anna.id,
+    album: albums[0].id,
+    event: events[0].id,
+    thread: threads[0].id,
+    invoice: invoices[0].id,
+  });
+  for (const { name } of SECTIONS) expectNothingIn((await open(`${stranger.url}/${name}?${query}`)).source, name);
+
+  const targets = {
+    ask: anna.id,
+    lastDay: requests[0].id,
+    withdraw: requests[0].id,
+    rsvp: events[0].id,
+    send: anna.id,
+  };
+  const actions = SECTIONS.flatMap((section) => Object.keys(section.actions ?? {}));
+  expect(actions.sort()).toEqual([...Object.keys(targets), 'language', 'dailyMail'].sort());
+  for (const [action, id] of Object.entries(targets)) {
+    const { status, source } = await post(stranger.url, { action, ...fieldsFor(id) });
+    expect([403, 404], action).toContain(status);
+    expectNothingIn(source, action);
+  }
+  const reply = { action: 'send', clientId: randomUUID(), body: 'Hello' };
+  expect((await postWithFile(stranger.url, { ...reply, conversationId: emergency.id })).status).toBe(403);
+  expect((await post(stranger.url, { ...reply, childId: bence.id, mediaId: (await upload(own)).id })).status).toBe(422);
+
+  const documents = [`invoice/${invoices[0].id}`, ...fileIds.flatMap((id) => [`file/${id}`, `thumbnail/${id}`])];
+  for (const path of documents) {
+    const statuses = [(await open(`${own.url}/${path}`)).status, (await open(`${stranger.url}/${path}`)).status];
+    expect(statuses, path).toEqual([200, 404]);
+  }
+  expect(await lists()).toEqual(before);
+
+  // A socket hears its events in order, so once it has closed nothing more can be on its way.
+  await expect
+    .poll(() => ownSocket.events.map((event) => event.type))
+    .toEqual(expect.arrayContaining(['message.new', 'thread.urgent']));
+  await manager.call(contactsApi.revokeLink, { params: { id: stranger.parentId } });
+  expect(await strangerSocket.closed).toBe(4401);
+  expect(strangerSocket.events).toEqual([]);
+}, 60_000);

@@ -1,65 +1,86 @@
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import { isLanguage, type Language } from '@rollbook/core/locales/languages';
 import { translator } from '@rollbook/core/locales/translator';
-import { Fault, faults, faultText } from '@rollbook/core/shared/faults';
-import { language, parseInput } from '@rollbook/core/shared/fields';
+import { Fault, faultText } from '@rollbook/core/shared/faults';
 import type { Html } from '@rollbook/core/shared/html';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '#platform/app';
 import { admitParent } from '#platform/http/parent-gate';
 import { faultFor } from '#platform/http/route';
-import { framed, LANGUAGE_ACTION, messagePage, STYLESHEET_PATH } from './frame';
+import { SCRIPT, STYLESHEET } from './assets';
+import { FILE_PARTS, signedAddress } from './files';
+import { findAction, MAX_FORM_BYTES, parseForm, submit, takeConfirmation } from './forms';
+import { framed, messagePage } from './frame';
+import { REFRESH_HEADER } from './live-script';
 import { notice } from './parts';
-import type { Action, Refused, Section, Visit } from './section';
+import { isOn, type Refused, type Section, type Visit } from './section';
 import { SECTIONS } from './sections';
-import { buildStylesheet } from './stylesheet';
+import { PRINTED_INVOICE, printedInvoice } from './sections/invoices';
+import { today } from './sections/today';
 
-const MAX_FORM_BYTES = 128 * 1024;
 const OURS = ["'self'"];
 const NONE = ["'none'"];
 
-const send = (reply: FastifyReply, status: number, page: Html) =>
+type PageRequest = { Params: { '*': string }; Querystring: Record<string, string>; Body?: URLSearchParams };
+
+const send = (reply: FastifyReply, status: number, page: Html | string) =>
   reply.code(status).type('text/html; charset=utf-8').send(page.toString());
 
 const browserLanguage = (request: FastifyRequest): Language =>
   request.headers['accept-language']?.match(/\b[a-z]{2}\b/g)?.find(isLanguage) ?? 'en';
 
-const actionOf = (section: Section | undefined, name: string | null): Action | undefined =>
-  Object.entries(section?.actions ?? {}).find(([key]) => key === name)?.[1];
-
-const sectionsFor = ({ parent }: Visit) => SECTIONS.filter((each) => parent.modules.includes(each.module));
-
-async function pageOf(visit: Visit, section: Section | undefined, refused?: Refused) {
+async function pageOf(visit: Visit, section: Section, refused?: Refused) {
   const { language } = visit.parent;
-  const t = translator('parentPage', language);
   const cause = refused && faultText(refused.fault.code, language, refused.fault.details.values);
-  const done = actionOf(section, visit.query.get('done'))?.done(language);
-  return framed(visit, sectionsFor(visit), section, [
-    cause ? notice('bad', t('notSent', { cause })) : done && notice('good', done),
-    section ? await section.render(visit, refused) : notice('neutral', t('nothingHere')),
+  const done = !refused && (await takeConfirmation(visit));
+  return framed(visit, section, [
+    cause ? notice('bad', translator('parentPage', language)('notSent', { cause })) : done && notice('good', done),
+    await section.render(visit, refused),
   ]);
 }
 
-/** Carries out a form, and answers the query of the page to show next. */
-async function act(visit: Visit, section: Section | undefined, name: string, form: URLSearchParams) {
-  const { app, parent } = visit;
-  const next = new URLSearchParams(visit.query);
-  next.delete('done');
-  await app.database.write(parent.institutionId, async (db) => {
-    if (name === LANGUAGE_ACTION) {
-      const chosen = parseInput(language, form.get('language'));
-      await db.update('parents').set({ language: chosen }).where('id', '=', parent.parentId).execute();
-      return;
-    }
-    const action = actionOf(section, name);
-    if (!action) throw faults.notFound();
-    await action.run({ ...visit, db }, form);
-    next.set('done', name);
-  });
-  return next;
+async function answerForm(visit: Visit, section: Section, request: FastifyRequest<PageRequest>, reply: FastifyReply) {
+  const form = request.body ?? new URLSearchParams();
+  try {
+    return reply.redirect(await submit(visit, section, request, form), 303);
+  } catch (fault) {
+    if (!(fault instanceof Fault)) throw fault;
+    const action = form.get('action') ?? '';
+    const shown = findAction(visit, action)?.section ?? section;
+    return send(reply, fault.status, await pageOf(visit, shown, { action, form, fault }));
+  }
 }
 
-/** The parent's page: `/p/TOKEN` shows the first section, and `/p/TOKEN/name` any of them. */
+async function answer(app: App, request: FastifyRequest<PageRequest>, reply: FastifyReply) {
+  // Mail and chat apps often take the punctuation after a link along.
+  const [, token = '', name = today.name, id] = /^([\w-]*)(?:\/(\w+)(?:\/([\w-]+))?)?/.exec(request.params['*']) ?? [];
+  const parent = await admitParent(app, request, token);
+  if (!parent) {
+    const language = browserLanguage(request);
+    const t = translator('parentPage', language);
+    return send(reply, 404, messagePage(language, t('deadTitle'), t('deadText')));
+  }
+
+  const visit = {
+    app,
+    now: app.clock(),
+    db: app.database.read(parent.institutionId),
+    parent,
+    home: `/p/${token}`,
+    query: new URLSearchParams(request.query),
+    isRefresh: REFRESH_HEADER in request.headers,
+  };
+  const section = SECTIONS.find((each) => each.name === name && isOn(visit, each));
+  if (request.method === 'POST') return answerForm(visit, section ?? today, request, reply);
+
+  const part = FILE_PARTS.find((each) => each === name);
+  if (part && id) return reply.redirect(await signedAddress(visit, id, part), 302);
+  if (name === PRINTED_INVOICE.name && id) return send(reply, 200, await printedInvoice(visit, id));
+  return section ? send(reply, 200, await pageOf(visit, section)) : reply.redirect(visit.home, 303);
+}
+
+/** The parent's page: `/p/TOKEN` shows Today, and `/p/TOKEN/name` any section. */
 export async function serveParentPage(server: FastifyInstance, app: App) {
   await server.register(helmet, {
     referrerPolicy: { policy: 'no-referrer' },
@@ -67,7 +88,10 @@ export async function serveParentPage(server: FastifyInstance, app: App) {
       useDefaults: false,
       directives: {
         defaultSrc: OURS,
-        scriptSrc: NONE,
+        scriptSrc: OURS,
+        // Safari before 15.4 does not take the site's own socket for 'self'.
+        connectSrc: [...OURS, () => app.publicUrl().replace('http', 'ws')],
+        styleSrc: [...OURS, PRINTED_INVOICE.styleHash],
         objectSrc: NONE,
         baseUri: NONE,
         formAction: OURS,
@@ -77,11 +101,11 @@ export async function serveParentPage(server: FastifyInstance, app: App) {
   });
 
   server.removeAllContentTypeParsers();
+  await server.register(multipart);
   server.addContentTypeParser<string>(
     'application/x-www-form-urlencoded',
     { parseAs: 'string', bodyLimit: MAX_FORM_BYTES },
-    // Browsers send a line break as two characters but count it as one against `maxlength`.
-    (_, body, done) => done(null, new URLSearchParams(body.replaceAll('%0D%0A', '%0A'))),
+    (_, body, done) => done(null, parseForm(body)),
   );
 
   server.setErrorHandler((error, request, reply) => {
@@ -95,54 +119,14 @@ export async function serveParentPage(server: FastifyInstance, app: App) {
     );
   });
 
-  let stylesheet: Promise<string> | undefined;
-  server.get(STYLESHEET_PATH, async (_, reply) =>
-    reply
-      .type('text/css; charset=utf-8')
-      .header('cache-control', 'public, max-age=600')
-      .send(await (stylesheet ??= buildStylesheet())),
-  );
+  for (const { path, type, content } of [STYLESHEET, SCRIPT])
+    server.get(path, (_, reply) => reply.type(type).header('cache-control', 'public, max-age=31536000').send(content));
 
-  server.route<{ Params: { '*': string }; Querystring: Record<string, string>; Body?: URLSearchParams }>({
+  server.route<PageRequest>({
     method: ['GET', 'POST'],
     url: '/p/*',
     onRequest: async (_, reply) =>
       void reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' }),
-    async handler(request, reply) {
-      // Mail and chat apps often take the punctuation after a link along.
-      const [, token = '', name] = /^([\w-]*)(?:\/(\w+))?/.exec(request.params['*']) ?? [];
-      const parent = await admitParent(app, request, token);
-      if (!parent) {
-        const language = browserLanguage(request);
-        const t = translator('parentPage', language);
-        return send(reply, 404, messagePage(language, t('deadTitle'), t('deadText')));
-      }
-
-      const db = app.database.read(parent.institutionId);
-      const visit = {
-        app,
-        now: app.clock(),
-        db,
-        parent,
-        home: `/p/${token}`,
-        query: new URLSearchParams(request.query),
-      };
-      const section = sectionsFor(visit).find((each) => !name || each.name === name);
-      if (request.method !== 'POST')
-        return name && !section ? reply.redirect(visit.home, 303) : send(reply, 200, await pageOf(visit, section));
-
-      const form = request.body ?? new URLSearchParams();
-      const action = form.get('action') ?? '';
-      try {
-        const next = await act(visit, section, action, form);
-        return reply.redirect(
-          `${visit.home}${section ? `/${section.name}` : ''}${next.size > 0 ? `?${next}` : ''}`,
-          303,
-        );
-      } catch (fault) {
-        if (!(fault instanceof Fault)) throw fault;
-        return send(reply, fault.status, await pageOf(visit, section, { action, form, fault }));
-      }
-    },
+    handler: (request, reply) => answer(app, request, reply),
   });
 }

@@ -1,19 +1,4 @@
-import { readdir } from 'node:fs/promises';
-import { join, sep } from 'node:path';
 import { colors } from '@rollbook/core/shared/colors';
-import { FONT_RANGES } from '@rollbook/core/shared/font-ranges';
-import { DIST } from '#platform/config';
-
-/** The web app's font files, whose names hold a hash. Without a web build the device's own font serves. */
-async function fontFaces() {
-  const files = await readdir(join(DIST, 'web/assets'), { recursive: true }).catch(() => []);
-  return Object.entries(FONT_RANGES).map(([part, range]) => {
-    const file = files.find((each) => each.includes(`roboto-${part}-wght`))?.replaceAll(sep, '/');
-    return file
-      ? `@font-face { font-family: Rollbook; font-weight: 100 900; font-display: swap; src: url("/assets/${file}"); unicode-range: ${range} }`
-      : '';
-  });
-}
 
 const tones = (['good', 'waiting', 'bad'] as const).map(
   (tone) => `.${tone} { color: ${colors[tone]}; background: ${colors[`${tone}Tint`]} }`,
@@ -22,18 +7,19 @@ const tones = (['good', 'waiting', 'bad'] as const).map(
 /** Used in two rules, since a browser that does not know `:has` drops the whole of a rule that holds it. */
 const CHOSEN = `border-color: ${colors.navy}; background: ${colors.navy}; color: ${colors.brightGold}`;
 
-const RULES = `
+/** The text is set in the device's own font, since the app's would weigh more than the whole page. */
+export const RULES = `
 *, ::before { box-sizing: border-box }
-html { background: ${colors.amber}; -webkit-text-size-adjust: 100% }
-body { min-height: 100vh; margin: 0; padding: 16px 12px 32px; color: ${colors.secondary}; overflow-wrap: anywhere;
-  font: 500 1rem/1.4 Rollbook, Roboto, system-ui, sans-serif;
+html { scroll-padding-bottom: 92px; background: ${colors.amber}; -webkit-text-size-adjust: 100% }
+body { min-height: 100vh; margin: 0; padding: 12px 12px calc(84px + env(safe-area-inset-bottom)); color: ${colors.secondary}; overflow-wrap: anywhere;
+  font: 400 1rem/1.4 Roboto, -apple-system, 'Segoe UI', Arial, sans-serif;
   background: radial-gradient(farthest-corner, ${colors.glow}, ${colors.amber} 75%, ${colors.deepAmber}) }
-header, nav, main, footer { max-width: 600px; margin: 0 auto 12px }
+header, main { max-width: 600px; margin: 0 auto 12px }
 main, form, .card, .item, .stack { display: flex; flex-direction: column; gap: 12px }
-h1, h2, h3, p, ul, figure { margin: 0; padding: 0 }
+h1, h2, h3, p, ol, figure { margin: 0; padding: 0 }
 h1, h2, h3 { color: ${colors.navy}; font-weight: 900; line-height: 1.2 }
-h1 { font-size: 1.5rem }
-h2 { font-size: 1.25rem }
+h1 { font-size: 1.375rem }
+h2 { font-size: 1.125rem }
 h3 { font-size: 1rem }
 a { color: ${colors.navy}; font-weight: 700 }
 img, video, audio { display: block; max-width: 100%; border-radius: 15px }
@@ -47,15 +33,47 @@ video { max-height: 70vh; background: ${colors.night} }
 .album .blank { aspect-ratio: 1; border-radius: 15px; background: ${colors.navy} }
 :focus-visible { outline: 3px solid ${colors.bronze}; outline-offset: 2px }
 
-header { padding: 16px 20px; border: 1px solid ${colors.gold}; border-radius: 28px; background: ${colors.navy}; text-align: center }
-header h1 { color: ${colors.white} }
-header p { color: ${colors.brightGold}; font-weight: 700 }
-footer { display: grid; gap: 12px; color: ${colors.navy}; font-size: .875rem; text-align: center }
-footer .chips { justify-content: center; gap: 4px }
-footer .chip { padding: 4px 9px; font-size: inherit }
+header { text-align: center }
+.label { color: ${colors.deepBronze}; font-size: .75rem; font-weight: 900; letter-spacing: .12em; text-transform: uppercase }
+.foot { color: ${colors.navy}; font-size: .875rem; text-align: center }
+.stack:empty { display: none }
+
+nav { position: fixed; z-index: 1; right: 0; bottom: 0; left: 0; padding-bottom: env(safe-area-inset-bottom); background: ${colors.deepNavy} }
+nav .stack { flex-direction: row; gap: 0; max-width: 600px; margin: 0 auto }
+nav a { position: relative; display: flex; flex: 1 1 auto; flex-direction: column; align-items: center; gap: 2px; min-width: 48px;
+  padding: 9px 2px 8px; color: ${colors.white}; font-size: .75rem; text-align: center; text-decoration: none }
+nav a[aria-current] { color: ${colors.brightGold}; box-shadow: inset 0 -3px ${colors.brightGold} }
+nav a:focus-visible { outline-color: ${colors.white}; outline-offset: -3px }
+nav svg { width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
+nav .badge { position: absolute; top: 4px; left: calc(50% + 3px) }
+@media (max-width: 359px) { nav a { font-size: .6875rem } }
+.badge { min-width: 20px; padding: 1px 6px; border-radius: 10px; background: ${colors.brightGold}; color: ${colors.navy};
+  font-size: .75rem; text-align: center; white-space: nowrap }
 
 .card { padding: 16px; border: 1px solid ${colors.rim}; border-radius: 22px; background: ${colors.card}; box-shadow: 0 4px 8px #00000014 }
 .item { gap: 6px; padding: 12px; border-radius: 18px; background: ${colors.inset} }
+.own { margin-left: 24px; background: ${colors.waitingTint} }
+.theirs { margin-right: 24px; background: ${colors.idle} }
+.item .photo img { height: 180px; object-fit: cover }
+.row { flex-flow: row wrap; align-items: center; gap: 4px 8px; min-height: 52px; padding: 8px 32px 8px 16px; position: relative; text-decoration: none }
+.row::after { content: ''; position: absolute; top: calc(50% - 4px); right: 16px; width: 8px; height: 8px; border: solid; border-width: 2px 2px 0 0; transform: rotate(45deg) }
+.row .hint { font-weight: 400 }
+.quiet { gap: 2px; background: ${colors.inset} }
+.quiet h2 { font-size: 1rem }
+.emergency { border: 2px solid ${colors.bad}; background: ${colors.badTint} }
+.emergency h2 { color: ${colors.bad} }
+.child + .child { padding-top: 12px; border-top: 1px solid ${colors.divider} }
+.aside { display: flex; align-items: center; min-height: 44px; margin: -12px -8px; padding: 0 8px; font-size: .875rem }
+.weeks { display: grid; gap: 4px }
+.week { display: grid; grid-auto-columns: minmax(0, 1fr); grid-auto-flow: column; gap: 4px; list-style: none }
+.week li { min-height: 54px; padding: 6px 1px; border-radius: 12px; font-size: .75rem; line-height: 1.25; text-align: center; hyphens: auto }
+.week b { display: block; color: ${colors.navy}; font-size: .8125rem }
+.week span { display: block; overflow-wrap: break-word }
+.week .open { box-shadow: inset 0 0 0 1px ${colors.divider} }
+.week [aria-current] { box-shadow: inset 0 0 0 2px ${colors.navy} }
+.actions { display: flex; flex-wrap: wrap; gap: 8px }
+.actions > * { flex: 1 1 8rem }
+.actions > [open] { flex-basis: 100% }
 .spread { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 4px 8px }
 .columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 9.5rem), 1fr)); align-items: start; gap: 12px }
 .written { color: ${colors.typed}; white-space: pre-wrap }
@@ -70,15 +88,16 @@ footer .chip { padding: 4px 9px; font-size: inherit }
 legend { margin-bottom: 4px }
 .field > input, textarea { width: 100%; min-width: 0; min-height: 50px; padding: 12px; border: 1px solid ${colors.bronze}; border-radius: 15px;
   appearance: none; background: ${colors.white}; color: ${colors.typed}; font: inherit; resize: vertical }
+::file-selector-button { margin-right: 8px; padding: 4px 10px; border: 0; border-radius: 12px; background: ${colors.idle}; color: ${colors.navy}; font: inherit; font-weight: 700 }
 .field > [aria-invalid] { border: 2px solid ${colors.error} }
 
 .chips { display: flex; flex-wrap: wrap; gap: 6px }
 .chips > form { flex: 1 }
-nav .chip { flex: 1 1 30%; padding: 4px 6px; font-size: .875rem; white-space: nowrap }
-@media (min-width: 624px) { nav .chip { flex-basis: auto } }
 .chip, .button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 46px; padding: 4px 14px;
   border: 1px solid ${colors.gold}; background: ${colors.white}; color: ${colors.navy}; font: inherit; text-decoration: none; cursor: pointer }
 .chip { border-radius: 23px; font-size: .9375rem; font-weight: 700 }
+.languages { justify-content: center; gap: 4px }
+.languages .chip { padding: 4px 9px; font-size: .875rem }
 label.chip { flex: 1 1 40% }
 .chip input { flex: none; width: 18px; height: 18px; margin: 0; accent-color: ${colors.brightGold} }
 .chip[aria-current], .action { ${CHOSEN} }
@@ -86,9 +105,8 @@ label.chip { flex: 1 1 40% }
 .button { border-radius: 15px; font-weight: 900; text-align: center }
 .button.main { min-height: 56px; background: ${colors.brightGold}; font-size: 1.125rem }
 .button.danger { border-color: ${colors.bad}; background: ${colors.bad}; color: ${colors.white} }
-.chip:active, .button:active { opacity: .7 }
+.chip:active, .button:active, .row:active, nav a:active { opacity: .7 }
 summary::-webkit-details-marker { display: none }
 details[open] > summary { margin-bottom: 12px }
+${tones.join('\n')}
 `;
-
-export const buildStylesheet = async () => [...(await fontFaces()), RULES, ...tones].join('\n');

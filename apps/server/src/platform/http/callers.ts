@@ -102,7 +102,7 @@ const byParentLink = prepared((db, args: { hash: string; now: string }) =>
 );
 
 /** The parent behind any link that works. The first use of one accepts the invitation. */
-export async function findParent(db: Connection, token: string, now = new Date()): Promise<ParentCaller | undefined> {
+export async function findParent(db: Connection, token: string, now: Date): Promise<ParentCaller | undefined> {
   const [row] = await byParentLink(db, { hash: hashOf(token), now: now.toISOString() });
   if (!row) return undefined;
   if (row.inviteStatus === 'pending') {

@@ -13,10 +13,11 @@ import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { useAddressState } from '@/src/services/address-state';
 import { useApi } from '@/src/services/queries';
-import { useLocation } from '@/src/state/workspace';
+import { useLocation, useWorkspace } from '@/src/state/workspace';
 import { ContactRows } from './ContactRows';
 import { HandOutLinks } from './HandOutLinks';
 import { ParentLinkDialog } from './ParentLinkDialog';
+import { printSlips } from './print-slips';
 
 const ROWS_AT_A_TIME = 50;
 const MAIL_POLL_MS = 5000;
@@ -28,6 +29,7 @@ const wordsOf = ({ name, email, phone, children }: ListedContact) =>
 function ContactList({ items, canMail }: { items: ListedContact[]; canMail: boolean }) {
   const t = useT('contactList');
   const { compare } = useFormats();
+  const { institution } = useWorkspace();
   const [standing, setStanding] = useAddressState('link', standingSchema);
   const [search, setSearch] = useState('');
   const [most, setMost] = useState(ROWS_AT_A_TIME);
@@ -70,7 +72,13 @@ function ContactList({ items, canMail }: { items: ListedContact[]; canMail: bool
       {listed.length > most && (
         <Button kind="secondary" label={t('more')} onPress={() => setMost(most + ROWS_AT_A_TIME)} />
       )}
-      {opened && <ParentLinkDialog parent={opened} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <ParentLinkDialog
+          parent={opened}
+          onClose={() => setOpened(undefined)}
+          printSlip={() => printSlips([opened], t('slips'), institution.name)}
+        />
+      )}
     </>
   );
 }

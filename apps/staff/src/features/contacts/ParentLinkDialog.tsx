@@ -1,5 +1,6 @@
 import emailIcon from '@iconify-icons/mdi/email-outline';
 import linkIcon from '@iconify-icons/mdi/link-variant';
+import qrIcon from '@iconify-icons/mdi/qrcode';
 import type { Contact } from '@rollbook/core/children/schema';
 import { contactsApi } from '@rollbook/core/contacts/api';
 import { useState } from 'react';
@@ -15,8 +16,15 @@ import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 import { LinkPills, useLinkState } from './ParentLinkStatus';
 
+interface Props {
+  parent: Pick<Contact, 'id' | 'name'>;
+  onClose: () => void;
+  /** Offers a slip, whose link ends no other. */
+  printSlip?: () => Promise<void>;
+}
+
 /** For managers: make, mail or revoke the link to a parent's page. */
-export function ParentLinkDialog({ parent, onClose }: { parent: Pick<Contact, 'id' | 'name'>; onClose: () => void }) {
+export function ParentLinkDialog({ parent, onClose, printSlip }: Props) {
   const t = useT('contacts');
   const input = { params: { id: parent.id } };
   const query = useLinkState(parent.id);
@@ -24,7 +32,7 @@ export function ParentLinkDialog({ parent, onClose }: { parent: Pick<Contact, 'i
   const { run, busy, failure } = useAction();
   const [confirm, question] = useConfirm();
 
-  /** Every action ends the working link, so it asks first when there is one. */
+  /** Asks first when there is a working link to end. */
   function endLink(title: string, action: string, work: () => Promise<{ url?: string } | void>) {
     run(async () => {
       const text = t('stopsAtOnce', { name: parent.name });
@@ -57,6 +65,15 @@ export function ParentLinkDialog({ parent, onClose }: { parent: Pick<Contact, 'i
             {!url && <Button icon={linkIcon} label={t('make')} disabled={busy} onPress={make} />}
             {!state.cannotMail && (
               <Button kind="secondary" icon={emailIcon} label={t('mail')} disabled={busy} onPress={mail} />
+            )}
+            {printSlip && (
+              <Button
+                kind="secondary"
+                icon={qrIcon}
+                label={t('print')}
+                disabled={busy}
+                onPress={() => run(printSlip)}
+              />
             )}
             {state.active && <Button kind="danger" label={t('revoke')} disabled={busy} onPress={revoke} />}
             {state.active && !url && <Text variant="small">{t('replaces')}</Text>}

@@ -4,7 +4,9 @@ import { albums } from './albums';
 import { invitations } from './invitations';
 import { invoices } from './invoices';
 import { messages } from './messages';
+import { month } from './month';
+import { more } from './more';
 import { news } from './news';
+import { today } from './today';
 
-/** In the order of the navigation. A link opens the first whose module is on. */
-export const SECTIONS: Section[] = [absences, news, albums, invitations, messages, invoices];
+export const SECTIONS: Section[] = [today, absences, month, news, albums, invitations, messages, invoices, more];
