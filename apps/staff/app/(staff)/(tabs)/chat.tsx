@@ -1,10 +1,13 @@
+import { id } from '@rollbook/core/shared/fields';
 import { ChatScreen } from '@/src/features/chat/ChatScreen';
 import { Only } from '@/src/features/frame/StaffScreen';
+import { useAddressState } from '@/src/services/address-state';
 
 export default function Chat() {
+  const [openId, open] = useAddressState('thread', id);
   return (
     <Only module="chat">
-      <ChatScreen />
+      <ChatScreen openId={openId} onOpenBeside={open} />
     </Only>
   );
 }

@@ -20,7 +20,7 @@ export const Bubble = memo(function Bubble({ message, timeZone }: { message: Mes
       testID="message"
       style={[cardStyle, styles.bubble, !fromParent && styles.staff, isOwn && styles.own, media && styles.withMedia]}
     >
-      <Text variant="small" color={isOwn ? 'brightGold' : 'bronze'}>
+      <Text variant="tag" color={isOwn ? 'brightGold' : 'bronze'}>
         {`${isOwn ? t('you') : authorName} · ${when(createdAt)}`}
       </Text>
       {media && <MediaView media={media} />}

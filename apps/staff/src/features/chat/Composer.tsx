@@ -8,7 +8,7 @@ import { chatApi } from '@rollbook/core/chat/api';
 import { newMessageSchema, type Message } from '@rollbook/core/chat/schema';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/layout/Flex';
+import { Column, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { TextField } from '@/components/ui/Field';
@@ -30,18 +30,26 @@ import { useDraft } from './useDraft';
 const LINE_HEIGHT = 22;
 const MOST_LINES = 4;
 /** A browser's text area does not grow by itself, so its lines are estimated. */
-const LETTERS_PER_LINE = 26;
+const LETTERS_PER_LINE = { narrow: 26, wide: 45 };
 
-const linesOf = (text: string) =>
-  text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / LETTERS_PER_LINE)), 0);
+const linesOf = (text: string, perLine: number) =>
+  text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / perLine)), 0);
 
-export function Composer({ id, messages, onSent }: { id: string; messages: Message[]; onSent: () => void }) {
+interface ComposerProps {
+  id: string;
+  messages: Message[];
+  /** Also called when no answer came, since the message may have arrived all the same. */
+  onSent: () => void;
+}
+
+export function Composer({ id, messages, onSent }: ComposerProps) {
   const t = useT('chat');
   const words = useT('chatWords');
   const media = useT('media');
   const shared = useT('common');
   const faultText = useFaultText();
   const online = useOnline();
+  const perLine = LETTERS_PER_LINE[useWide() ? 'wide' : 'narrow'];
   const picker = usePicker();
   const { draft, setBody, setFile, setUploaded, clear } = useDraft(id, messages);
   const { run, busy, error, failure } = useAction();
@@ -56,6 +64,7 @@ export function Composer({ id, messages, onSent }: { id: string; messages: Messa
     setUploaded(mediaId);
     await request(chatApi.send, { params: { id }, body: { clientId, body, mediaId } }).catch((cause: unknown) => {
       if (cause instanceof ApiError && cause.code === 'fileGone') setUploaded(undefined);
+      if (isOffline(cause)) onSent();
       throw cause;
     });
     clear(draft);
@@ -100,7 +109,10 @@ export function Composer({ id, messages, onSent }: { id: string; messages: Messa
             value={body}
             onChangeText={setBody}
             error={textFault ? faultText(textFault) : undefined}
-            style={[styles.input, { height: 2 * space.md + 4 + LINE_HEIGHT * Math.min(MOST_LINES, linesOf(body)) }]}
+            style={[
+              styles.input,
+              { height: 2 * space.md + 4 + LINE_HEIGHT * Math.min(MOST_LINES, linesOf(body, perLine)) },
+            ]}
           />
         </Column>
         <IconButton
@@ -117,7 +129,7 @@ export function Composer({ id, messages, onSent }: { id: string; messages: Messa
 }
 
 const styles = StyleSheet.create({
-  composer: { width: '100%', maxWidth: sizes.form, marginHorizontal: 'auto' },
+  composer: { width: '100%' },
   input: { minHeight: sizes.field, lineHeight: LINE_HEIGHT },
   send: { marginLeft: space.xs, backgroundColor: colors.navy },
 });

@@ -1,38 +1,55 @@
 import alert from '@iconify-icons/mdi/alert';
 import type { ListedConversation } from '@rollbook/core/chat/schema';
-import { router } from 'expo-router';
-import { Row } from '@/components/layout/Flex';
-import { ListRow } from '@/components/ui/ListRow';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/layout/Flex';
+import { cardStyle } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 import { useT } from '@/src/locales/language';
-import { useWorkspace } from '@/src/state/workspace';
+import { colors, radii, space } from '@/src/theme/tokens';
+import { usePreview } from './usePreview';
 import { useWhen } from './useWhen';
 
-export function ConversationRow({ conversation }: { conversation: ListedConversation }) {
-  const { id, childName, className, timeZone, urgent, unread, lastMessage: last } = conversation;
+interface Props {
+  conversation: ListedConversation;
+  /** Its thread is open beside the list. */
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function ConversationRow({ conversation, selected, onPress }: Props) {
+  const { childName, className, timeZone, urgent, unread, lastMessage } = conversation;
   const t = useT('chat');
   const words = useT('chatWords');
-  const kinds = useT('mediaWords');
   const when = useWhen(timeZone);
-  const author = last?.authorId === useWorkspace().user.id ? t('you') : last?.authorName;
+  const preview = usePreview(lastMessage);
+  const ink = selected ? 'white' : undefined;
   return (
-    <ListRow
-      title={childName}
-      detail={last ? `${className} · ${when(last.createdAt)}` : className}
-      onPress={() => router.push(`/chat/${id}`)}
-    >
-      {last && (
-        <Text variant={unread ? 'body' : 'long'} color={unread ? 'navy' : 'secondary'} numberOfLines={1}>
-          {`${author}: ${last.body || kinds(last.media?.kind ?? 'document')}`}
+    <Touch onPress={onPress} aria-current={selected} style={[cardStyle, styles.row, selected && styles.selected]}>
+      <Column style={styles.texts}>
+        <Text variant="row" color={selected ? 'brightGold' : 'navy'}>
+          {childName}
         </Text>
-      )}
+        <Text variant="small" color={ink}>
+          {lastMessage ? `${className} · ${when(lastMessage.createdAt)}` : className}
+        </Text>
+        <Text variant={unread ? 'strong' : 'body'} color={ink} numberOfLines={1}>
+          {preview}
+        </Text>
+      </Column>
       {(urgent || unread) && (
         <Row wrap gap="xs">
           {urgent && <Pill tone="bad" icon={alert} label={words('urgent')} />}
           {unread && <Pill tone="waiting" label={t('unread')} />}
         </Row>
       )}
-    </ListRow>
+    </Touch>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: 14, borderRadius: radii.row },
+  selected: { backgroundColor: colors.navy, borderColor: colors.navy },
+  texts: { gap: 2 },
+});

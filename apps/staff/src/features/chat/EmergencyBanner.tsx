@@ -1,12 +1,10 @@
-import alert from '@iconify-icons/mdi/alert';
 import close from '@iconify-icons/mdi/close';
 import type { OpenEmergency } from '@rollbook/core/chat/schema';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Row } from '@/components/layout/Flex';
-import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/layout/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
@@ -35,15 +33,12 @@ function Banner({ emergency, onDismiss }: { emergency: OpenEmergency; onDismiss:
     <View role="region" aria-label={t('emergency')} style={[styles.layer, { top: top + space.xs }]}>
       <Row role="alert" gap="xs" style={styles.banner}>
         <Touch onPress={open} style={styles.open}>
-          <Icon icon={alert} color="white" />
-          <Column grow gap="xs" style={styles.texts}>
-            <Text variant="row" color="white" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="small" color="white" numberOfLines={1}>
-              {preview}
-            </Text>
-          </Column>
+          <Text variant="row" color="white" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="white" numberOfLines={1}>
+            {preview}
+          </Text>
         </Touch>
         <IconButton icon={close} color="white" label={t('dismiss')} onPress={onDismiss} />
       </Row>
@@ -66,15 +61,16 @@ export function EmergencyBanner() {
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
-    left: space.sm,
+    // The header's Back button stays in reach.
+    left: sizes.touch + space.xl,
     right: space.sm,
     zIndex: 1,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   banner: {
     width: '100%',
-    maxWidth: sizes.form,
+    maxWidth: 520,
     paddingRight: space.xs,
     borderRadius: radii.row,
     backgroundColor: colors.bad,
@@ -83,11 +79,8 @@ const styles = StyleSheet.create({
   open: {
     flex: 1,
     minHeight: sizes.mainAction,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'center',
     paddingLeft: space.md,
     paddingVertical: space.xs,
   },
-  texts: { gap: 0 },
 });

@@ -8,7 +8,7 @@ import { startStandIn } from '@/testing/stand-in';
 import { ThreadScreen } from './ThreadScreen';
 
 const id = '00000000-0000-4000-8000-000000000001';
-const parent = { id: 'eva', name: 'Eva Adler', phone: '+420602000001' };
+const parent = { id: '00000000-0000-4000-8000-000000000002', name: 'Eva Adler', phone: '+420602000001' };
 
 async function open(thread = {}) {
   const api = startStandIn();
@@ -69,6 +69,21 @@ it('repeats a failed message under the same id, and a changed one under another'
   const [first, again, changed] = api.callsTo(chatApi.send).map(({ body }) => body.clientId);
   expect(again).toBe(first);
   expect(changed).toEqual(expect.not.stringMatching(first));
+});
+
+it('keeps a sent SMS on record when the number changes, and texts the new one on request', async () => {
+  const results = [{ parentId: parent.id, phone: '+420602000999', status: 'sent' }];
+  const { api } = await open({ urgent: true, results, parents: [{ ...parent, canResend: true, mail: 'sent' }] });
+  for (const text of [
+    'Earlier number +420602000999',
+    'The gateway took the SMS',
+    'No SMS went to this number',
+    'Emailed',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  api.on(chatApi.resendSms, () => ({}) as any);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send the SMS again' })));
+  expect(api.callsTo(chatApi.resendSms)).toMatchObject([{ body: { parentId: parent.id } }]);
 });
 
 it('offers the number to call when there is no gateway, and closes once the child has moved', async () => {

@@ -14,24 +14,28 @@ type Draft = z.output<typeof storedSchema> & { file?: LocalFile; mediaId?: strin
 
 const blank = (): Draft => ({ clientId: uuid(), body: '' });
 
-/** What is being written in a thread. Its text outlives the screen and a restart, until its author signs out. */
+/** The drafts with a file, by their keys. A file is only held, so it lasts as long as the app runs. */
+const withFiles = new Map<string, Draft>();
+
+/** What is being written in a thread. It outlives the screen, and its text a restart, until its author signs out. */
 export function useDraft(conversationId: string, messages: Message[]) {
   const key = `${CACHE_PREFIX}draft/${useWorkspace().user.id}/${conversationId}`;
-  const [first] = useState(blank);
+  const [first] = useState(() => withFiles.get(key) ?? blank());
   const [draft, setDraft] = useState(first);
   const latest = useRef(first);
   const cleared = useRef<string>(undefined);
 
   useEffect(() => {
     void readStored(key, storedSchema).then((stored) => {
-      if (stored && latest.current === first) setDraft((latest.current = stored));
+      if (stored && latest.current === first && !first.file) setDraft((latest.current = stored));
     });
-    return () => void (latest.current.file && dropFile(latest.current.file));
   }, [key, first]);
 
   function update(change: Partial<Draft>) {
     const next = { ...latest.current, ...change };
     setDraft((latest.current = next));
+    if (next.file) withFiles.set(key, next);
+    else withFiles.delete(key);
     const stored = { body: next.body, clientId: next.file ? uuid() : next.clientId };
     // With a full storage the draft still lasts as long as the screen.
     (next.body ? writeStored(key, stored) : removeStored(key)).catch(() => undefined);

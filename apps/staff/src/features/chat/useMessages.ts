@@ -1,13 +1,11 @@
 import { chatApi } from '@rollbook/core/chat/api';
 import { catchUp, type Held } from '@rollbook/core/chat/catch-up';
 import type { Message } from '@rollbook/core/chat/schema';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useRef } from 'react';
 import { useEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
-import { queryClient, refetch } from '@/src/services/queries';
+import { queryClient } from '@/src/services/queries';
 
 /** Files have signed addresses, which are good for half an hour. */
 const RELOAD_AFTER_MS = 25 * 60_000;
@@ -39,23 +37,4 @@ export function useMessages(id: string) {
   }
 
   return { data, error: query.error, isFetching: query.isFetching, refetch: query.refetch, loadOlder };
-}
-
-function watchAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-/** Only a thread that somebody can see counts as read. */
-export function useMarkRead(id: string, messageId: number | undefined) {
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  const seen = useIsFocused() && inFront;
-  useEffect(() => {
-    if (!seen || !messageId) return;
-    request(chatApi.markRead, { params: { id }, body: { messageId } }).then(
-      () => refetch(chatApi.list),
-      // The thread stays unread, which does no harm.
-      () => undefined,
-    );
-  }, [id, messageId, seen]);
 }

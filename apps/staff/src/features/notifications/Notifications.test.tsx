@@ -3,10 +3,16 @@ import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { AppState, Linking, Platform } from 'react-native';
 import { renderSignedIn } from '@/testing/render';
+import { readChoice } from './choice';
 import { NotificationsCard } from './NotificationsCard';
+import { NotificationsOffer } from './NotificationsOffer';
 import { Notifier } from './Notifier';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() }, usePathname: () => '/chat/open' }));
+jest.mock('expo-router', () => ({
+  router: { navigate: jest.fn() },
+  usePathname: () => '/chat',
+  useGlobalSearchParams: () => ({ thread: 'open' }),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   getPermissionsAsync: jest.fn(),
@@ -46,9 +52,15 @@ it('notifies once of what others send elsewhere, until it is switched off, and o
   await hear('thread.urgent', { conversationId: 'fall' });
   await hear('message.new', { conversationId: 'fall' });
   await hear('message.new', { conversationId: 'lunch' });
+  await hear('message.new', { conversationId: 'fall', urgent: true });
   await hear('absence.requested', { requestId: 'trip' });
   await waitFor(() =>
-    expect(raised().map(({ content }) => content.title)).toEqual(['Emergency', 'New message', 'New absence request']),
+    expect(raised().map(({ content }) => content.title)).toEqual([
+      'Emergency',
+      'New message',
+      'Reply in an emergency',
+      'New absence request',
+    ]),
   );
   expect(raised()[0].trigger).toEqual(Platform.OS === 'android' ? { channelId: 'parents' } : null);
 
@@ -59,7 +71,7 @@ it('notifies once of what others send elsewhere, until it is switched off, and o
   await act(async () => fireEvent.press(choice()));
   expect(choice()).not.toBeSelected();
   await hear('message.new', { conversationId: 'lunch' });
-  expect(raised()).toHaveLength(3);
+  expect(raised()).toHaveLength(4);
 
   screen.unmount();
   expect(system.dismissAllNotificationsAsync).toHaveBeenCalled();
@@ -76,4 +88,19 @@ it("leads to the system's settings once the permission is refused", async () => 
   expect(choice()).not.toBeSelected();
   await hear('message.new', { conversationId: 'lunch' });
   expect(raised()).toEqual([]);
+});
+
+it.each([
+  ['Notify me', 1],
+  ['No, thanks', 0],
+])('offers notifications until "%s" is chosen, and never again', async (name, asked) => {
+  jest.clearAllMocks();
+  system.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  system.requestPermissionsAsync.mockResolvedValue({ granted: false });
+  const api = await renderSignedIn(<NotificationsOffer />);
+  const answer = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(answer));
+  expect(screen.queryByText(/when a parent writes/)).toBeNull();
+  expect(system.requestPermissionsAsync).toHaveBeenCalledTimes(asked);
+  expect(await readChoice(api.tables.user.id)).toBe(asked === 1);
 });

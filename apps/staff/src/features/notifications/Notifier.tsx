@@ -1,5 +1,5 @@
 import type { EventOf } from '@rollbook/core/shared/realtime';
-import { router, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useT } from '@/src/locales/language';
@@ -18,6 +18,9 @@ export function Notifier() {
   const t = useT('notifications');
   const { user, classes } = useWorkspace();
   const pathname = usePathname();
+  // On a wide screen the list of threads has one open beside it.
+  const { thread } = useGlobalSearchParams<{ thread?: string }>();
+  const openHref = pathname === '/chat' && thread ? `/chat/${thread}` : pathname;
   const classOf = (classId: string) => classes.find(({ id }) => id === classId);
 
   async function raise(news: News) {
@@ -26,10 +29,11 @@ export function Notifier() {
     const href = isRequest ? '/requests' : `/chat/${news.conversationId}`;
     if (news.authorId === user.id) return;
     // The list of requests shows one location only, so being there does not mean having seen this one.
-    if (!isRequest && pathname === href && AppState.currentState === 'active') return;
+    if (!isRequest && openHref === href && AppState.currentState === 'active') return;
     if (!(await wantsNotifications(user.id)) || (await readPermission()) !== 'granted') return;
     const id = `${type}/${isRequest ? news.requestId : news.conversationId}`;
-    await show({ id, title: t(type), body: classOf(classId)?.name ?? '', destination: { href, classId } });
+    const title = t(type === 'message.new' && news.urgent ? 'urgentReply' : type);
+    await show({ id, title, body: classOf(classId)?.name ?? '', destination: { href, classId } });
   }
 
   function open(tapped: unknown) {
