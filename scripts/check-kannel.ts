@@ -1,119 +1,94 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { networkInterfaces, tmpdir } from 'node:os';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { after, test } from 'node:test';
 import { chatApi } from '@rollbook/core/chat/api';
-import { MAX_EMERGENCY_LENGTH } from '@rollbook/core/chat/schema';
+import { isUnderWay, MAX_EMERGENCY_LENGTH } from '@rollbook/core/chat/schema';
+import { readConfig } from '../apps/server/src/platform/config';
+import { checkSms } from '../apps/server/src/platform/outbox/sms-kannel';
 import { daycare } from '../apps/server/testing/daycare';
+import { DOCUMENTED, startKannel, until } from '../apps/server/testing/kannel';
 import { spawnServer } from '../apps/server/testing/process';
 
-assert.deepEqual(Object.keys(networkInterfaces()), ['lo'], 'Run scripts/check-kannel.sh, which isolates the network');
-
-const CONFIGURATION = `
-group = core
-admin-port = 13000
-admin-password = admin
-smsbox-port = 13001
-
-group = smsc
-smsc = fake
-port = 10000
-
-group = smsbox
-bearerbox-host = 127.0.0.1
-sendsms-port = 13013
-global-sender = 1234
-
-group = sendsms-user
-username = rollbook
-password = secret
-concatenation = true
-max-messages = 15
-
-group = sms-service
-keyword = default
-max-messages = 0
-text = none
-`;
-const SMS_URL = 'http://127.0.0.1:13013/cgi-bin/sendsms?username=rollbook&password=secret';
-
-const CASES = [
+const TEXTS = [
   ['el', 'Ιάσονας', 'Έχει πυρετό 39,2 °C. Παρακαλούμε καλέστε μας αμέσως.'],
   ['cs', 'Žofie', 'Příliš žluťoučký kůň úpěl ďábelské ódy & 100 % + #1'],
   ['hu', 'Győző', 'Árvíztűrő tükörfúrógép. '.repeat(30).slice(0, MAX_EMERGENCY_LENGTH - 1) + '!'],
 ];
 
 const folder = mkdtempSync(join(tmpdir(), 'rollbook-kannel-'));
-const started = [];
+const server = await spawnServer({ DATA_DIR: join(folder, 'data'), SMS_URL: DOCUMENTED.url });
+const { manager, addChild, bees } = await daycare(server.url, { children: 0 });
+after(async () => {
+  await server.stop();
+  rmSync(folder, { recursive: true, force: true });
+});
 
-async function until(what, found) {
-  for (let tries = 0; tries < 300; tries++) {
-    if (await found()) return;
-    await sleep(100);
+let serial = 0;
+
+async function raise(body = 'Please call us', firstName = 'Anna', language = 'en') {
+  const phone = `+42060200000${serial++}`;
+  const child = await addChild(bees.id, { firstName, parents: [{ name: `Parent ${serial}`, phone, language }] });
+  const params = { id: (await manager.call(chatApi.emergency, { body: { childId: child.id, body } })).id };
+  const latest = async () => (await manager.call(chatApi.get, { params })).results[0];
+  async function outcome() {
+    await until("the gateway's answer", async () => !isUnderWay(await latest()));
+    const { status, detail } = await latest();
+    return detail ?? status;
   }
-  assert.fail(`Gave up waiting for ${what}`);
-}
-
-/** Starts a program, and gives what it has printed so far. */
-function run(program, ...args) {
-  const child = spawn(program, args);
-  started.push(child);
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-  return () => output;
-}
-
-const isListening = (port) =>
-  fetch(`http://127.0.0.1:${port}/`).then(
-    () => true,
-    () => false,
-  );
-
-const bytesOf = (encoded) =>
-  Buffer.from(
-    encoded.replaceAll('+', ' ').replace(/%(..)/g, (_, hex) => String.fromCharCode(parseInt(hex, 16))),
-    'latin1',
-  );
-
-/** What a phone would show. A long SMS comes in parts, whose header ends in their count and number. */
-function textFor(phone, log) {
-  const parts = [...log.matchAll(/Got message \d+: <\S+ (\S+) (?:udh (\S+) data|ucs-2) (\S*)>/g)]
-    .filter(([, to]) => to === phone)
-    .map(([, , header = '%01%01', data]) => ({ header: bytesOf(header), data: bytesOf(data) }))
-    .sort((a, b) => a.header.at(-1) - b.header.at(-1));
-  if (parts.length !== parts[0]?.header.at(-2)) return undefined;
   return {
-    parts: parts.length,
-    text: new TextDecoder('utf-16be').decode(Buffer.concat(parts.map(({ data }) => data))),
+    phone,
+    outcome,
+    resend: () => manager.call(chatApi.resendSms, { params, body: { parentId: child.parentIds[0] } }),
   };
 }
 
-let server;
-try {
-  const file = join(folder, 'kannel.conf');
-  writeFileSync(file, CONFIGURATION);
-  const bearerbox = run('/usr/sbin/bearerbox', file);
-  await until('bearerbox', () => bearerbox().includes('Start-up done'));
-  run('/usr/sbin/smsbox', file);
-  const centre = run('/usr/lib/kannel/test/fakesmsc', '-H', '127.0.0.1', '-r', '10000', '-m', '0', '1 2 text none');
-  await until('smsbox', () => isListening(13013));
-
-  server = await spawnServer({ DATA_DIR: join(folder, 'data'), SMS_URL });
-  const oaks = await daycare(server.url, { children: 0 });
-  for (const [n, [language, firstName, body]] of CASES.entries()) {
-    const phone = `+42060200000${n}`;
-    const child = await oaks.addChild(oaks.bees.id, { firstName, parents: [{ name: 'Pat', phone, language }] });
-    const { id } = await oaks.manager.call(chatApi.emergency, { body: { childId: child.id, body } });
-    const status = async () => (await oaks.manager.call(chatApi.get, { params: { id } })).results[0].status;
-    await until(`the SMS to ${phone}`, async () => textFor(phone, centre()) && (await status()) === 'sent');
-    const { parts, text } = textFor(phone, centre());
-    assert.ok(text.includes(firstName) && text.includes(`\n${body}\nLittle Oaks, `), `It arrived as: ${text}`);
-    console.log(`Intact in ${parts} parts:\n${text}\n`);
-  }
-} finally {
-  await server?.stop();
-  for (const child of started) child.kill('SIGKILL');
-  rmSync(folder, { recursive: true, force: true });
+async function kannelFor(context, configuration?) {
+  const kannel = await startKannel(folder, configuration);
+  context.after(() => kannel.stop());
+  return kannel;
 }
+
+test('the documented set-up delivers Greek, Czech and Hungarian whole', async (context) => {
+  const kannel = await kannelFor(context);
+  await kannel.connectCentre();
+  for (const [language, firstName, body] of TEXTS) {
+    const { phone, outcome } = await raise(body, firstName, language);
+    assert.equal(await outcome(), 'sent');
+    const { from, text } = await kannel.smsTo(phone);
+    assert.equal(from, 'LittleOaks');
+    assert.ok(text.includes(firstName) && text.includes(`\n${body}\nLittle Oaks, `), `It arrived as: ${text}`);
+  }
+});
+
+test('with the SMS centre away an SMS reads as held, and goes when the centre is back', async (context) => {
+  const kannel = await kannelFor(context);
+  const { phone, outcome } = await raise();
+  assert.equal(await outcome(), 'held');
+  await kannel.connectCentre();
+  assert.match((await kannel.smsTo(phone)).text, /Please call us/);
+});
+
+test('without a sender the log says so, and the SMS can be sent again once that is mended', async (context) => {
+  const broken = await kannelFor(context, DOCUMENTED.configuration.replace(/default-sender.*\n/, ''));
+  const { phone, outcome, resend } = await raise();
+  assert.equal(await outcome(), 'failed');
+  assert.match(server.output(), /give its sendsms-user a default-sender/);
+  await broken.stop();
+
+  const mended = await kannelFor(context);
+  await mended.connectCentre();
+  await resend();
+  assert.equal(await outcome(), 'sent');
+  assert.match((await mended.smsTo(phone)).text, /Please call us/);
+});
+
+test("the operator's check says what is wrong with the address", async (context) => {
+  const check = (SMS_URL) => checkSms(readConfig({ DATA_DIR: folder, SMS_URL }));
+  await assert.rejects(check(DOCUMENTED.url), /ECONNREFUSED/);
+  await kannelFor(context);
+  await check(DOCUMENTED.url);
+  await assert.rejects(check(DOCUMENTED.url.replace('=secret', '=wrong')), /refuses the username or password/);
+  await assert.rejects(check(DOCUMENTED.url.replace('/sendsms', '/other')), /path is not/);
+});

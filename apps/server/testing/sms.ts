@@ -3,17 +3,21 @@ import { createServer } from 'node:http';
 
 export const SMS_PASSWORD = 'gateway-secret';
 
-/** Answers as Kannel's `sendsms` does. `answers` maps a number to another status, to `hang` or to `drop`. */
+/**
+ * Answers as Kannel's `sendsms` does. `answers` maps a number to another status, or to a way of taking the SMS: `hold`
+ * queues it, `hang` never answers and `drop` closes the connection.
+ */
 export async function startSmsGateway() {
   const taken: Record<string, string>[] = [];
-  const answers = new Map<string, number | 'hang' | 'drop'>();
+  const answers = new Map<string, number | 'hold' | 'hang' | 'drop'>();
   const server = createServer((request, response) => {
     const query = Object.fromEntries(new URL(request.url, 'http://localhost').searchParams);
-    const answer = answers.get(query.to) ?? (query.password === SMS_PASSWORD ? 202 : 403);
+    const answer = query.password !== SMS_PASSWORD ? 403 : !query.to ? 400 : (answers.get(query.to) ?? 202);
+    if (typeof answer === 'number' && answer !== 202) return void response.writeHead(answer).end('Refused');
+    taken.push(query);
     if (answer === 'hang') return;
     if (answer === 'drop') return void request.socket.destroy();
-    if (answer === 202) taken.push(query);
-    response.writeHead(answer).end(answer === 202 ? '0: Accepted for delivery' : 'Refused');
+    response.writeHead(202).end(answer === 'hold' ? '3: Queued for later delivery' : '0: Accepted for delivery');
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as { port: number };

@@ -65,6 +65,33 @@ it('keeps one thread for a child, lists it once it has a message, and tracks wha
   expect((await listed(teacher))[0].unread).toBe(true);
 });
 
+it("counts each person's unread threads, and keeps an emergency open behind later messages", async () => {
+  const { manager, teacher, parent, child, id, location, addTeacher } = await talk();
+  const overview = (who, query?) => who.call(who.parentId ? chatApi.parentOverview : chatApi.overview, { query });
+  const urgent = await teacher.call(chatApi.emergency, { body: { childId: child.id, body: 'A fall' } });
+  const later = await say(teacher, id, 'Bring a hat');
+  const open = { id: urgent.id, firstMessage: { body: 'A fall' } };
+  expect(await overview(parent)).toMatchObject({ unreadThreads: 2, emergencies: [{ ...open, unread: true }] });
+  expect(await overview(teacher)).toMatchObject({ unreadThreads: 0, emergencies: [{ ...open, unread: false }] });
+  expect(await overview(await addTeacher([]))).toEqual({ unreadThreads: 0, emergencies: [] });
+  expect((await overview(manager, { locationId: location.id })).unreadThreads).toBe(2);
+  expect(await overview(manager, { locationId: randomUUID() })).toMatchObject({
+    unreadThreads: 0,
+    emergencies: [open],
+  });
+
+  await parent.call(chatApi.parentMarkRead, { params: { id }, body: { messageId: later.id } });
+  expect((await parent.call(chatApi.parentList)).items.map(({ unread }) => unread)).toEqual([false, true]);
+
+  server.setNow('2027-03-03T08:00:00Z');
+  expect((await overview(manager)).emergencies).toEqual([]);
+  expect((await overview(parent)).emergencies).toMatchObject([open]);
+  await say(parent, urgent.id, 'All is well now');
+  expect(await overview(teacher)).toMatchObject({ unreadThreads: 1, emergencies: [{ ...open, unread: true }] });
+  server.setNow('2027-03-04T08:01:00Z');
+  expect(await overview(parent)).toEqual({ unreadThreads: 0, emergencies: [] });
+});
+
 it('stores a repeated message once, and refuses its client id for another', async () => {
   const { teacher, parent, id } = await talk();
   const same = { clientId: randomUUID(), mediaId: (await upload(teacher)).id };
@@ -92,7 +119,7 @@ it('carries photos and documents both ways, and refuses what is no message', asy
   expect(refused.map(({ status }) => status)).toEqual([422, 422, 422, 422]);
 });
 
-it('gives a reader who asks since her last id every message once, while many are sent at once', async () => {
+it('gives a reader who asks since the last id every message once, while many are sent at once', async () => {
   const { manager, teacher, parent, id } = await talk();
   const page = (query) => manager.call(chatApi.messages, { params: { id }, query });
   let finished = false;
@@ -113,9 +140,11 @@ it('gives a reader who asks since her last id every message once, while many are
   expect(backwards.reverse()).toEqual(seen);
 });
 
-it("follows the child to her present class and location, on the day of the move, and is the managers' once she has left", async () => {
+it("follows the child to the present class and location, on the day of the move, and is the managers' after a leaving", async () => {
   const { manager, teacher, parent, child, id, location, addClass, addTeacher } = await talk();
-  const zizkov = await manager.call(institutionApi.addLocation, { body: { ...location, name: 'Žižkov' } });
+  const zizkov = await manager.call(institutionApi.addLocation, {
+    body: { ...location, id: undefined, name: 'Žižkov' },
+  });
   const foxes = await addClass('Foxes', zizkov.id);
   const next = await addTeacher([foxes.id]);
   await say(parent, id, 'Hello');
@@ -165,7 +194,7 @@ it('stops a flood from one parent for an hour', async () => {
   await say(parent, id, 'Hello again');
 });
 
-it("lets a parent begin, read and reply on her page, which shows no other family's thread", async () => {
+it("lets a parent begin, read and reply on the page, which shows no other family's thread", async () => {
   const { teacher, parentOf, children, id } = await talk();
   await say(teacher, id, 'For the Adlers only');
   const address = `${(await parentOf(children[1])).url}/messages`;

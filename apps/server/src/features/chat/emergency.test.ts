@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatApi } from '@rollbook/core/chat/api';
+import { childrenApi } from '@rollbook/core/children/api';
+import fc from 'fast-check';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer, useTestServer } from '#testing/harness';
 import { SMS_PASSWORD, startSmsGateway } from '#testing/sms';
@@ -20,10 +22,12 @@ async function family(phones, oaks?, language = 'en') {
   const raise = (body = 'Please call us', id?) =>
     oaks.manager.attempt(chatApi.emergency, { body: { id, childId: child.id, body } });
   const statuses = async (id) => statusesOf(await oaks.manager.call(chatApi.get, { params: { id } }));
-  return { oaks, child, raise, statuses };
+  const resend = (id) =>
+    oaks.manager.attempt(chatApi.resendSms, { params: { id }, body: { parentId: child.parentIds[0] } });
+  return { oaks, child, raise, statuses, resend };
 }
 
-const statusesOf = (thread) => thread.results.map(({ status }) => status);
+const statusesOf = (thread) => thread.results.map(({ status, detail }) => detail ?? status);
 
 it('opens an urgent thread and texts every number once, though no invite is accepted', async () => {
   const [mother, father] = [newPhone(), newPhone()];
@@ -102,8 +106,10 @@ it('lets no failing number hold up another, keeps what may yet go, and logs no s
   gateway.hangUp();
   await expect.poll(() => warn.mock.calls).toHaveLength(3);
   server.setNow('2027-03-01T13:00:00Z');
-  await expect.poll(() => server.runJob('sms').then(() => statuses(id))).toEqual(['failed', 'sent', 'failed', 'sent']);
-  expect(phones.map((phone) => gateway.takenFor(phone).length)).toEqual([0, 1, 0, 1]);
+  await expect
+    .poll(() => server.runJob('sms').then(() => statuses(id)))
+    .toEqual(['unconfirmed', 'sent', 'failed', 'sent']);
+  expect(phones.map((phone) => gateway.takenFor(phone).length)).toEqual([1, 1, 0, 1]);
   expect(gateway.takenFor(phones[1])[0].text).toContain('09:00');
   expect(JSON.stringify(warn.mock.calls)).not.toMatch(new RegExp(`${SMS_PASSWORD}|private|420602`));
 });
@@ -118,6 +124,78 @@ it('never sends an emergency that is more than six hours old', async () => {
   server.setNow('2027-03-01T14:01:00Z');
   await expect.poll(() => server.runJob('sms').then(() => statuses(body.id))).toEqual(['failed']);
   expect(gateway.takenFor(phone)).toEqual([]);
+});
+
+it('says that the gateway holds an SMS, and gives it only what is left of the six hours', async () => {
+  const phone = newPhone();
+  gateway.answers.set(phone, 503);
+  const { raise, statuses, resend } = await family([phone]);
+  const { id } = (await raise()).body;
+  gateway.answers.set(phone, 'hold');
+  server.setNow('2027-03-01T10:00:00Z');
+  await expect.poll(() => server.runJob('sms').then(() => statuses(id))).toEqual(['held']);
+  expect((await resend(id)).body).toMatchObject({ results: [{ status: 'queued' }], parents: [{ canResend: false }] });
+  expect(gateway.takenFor(phone)).toMatchObject([{ validity: '240' }]);
+});
+
+it('counts no refused SMS, and sends one again once, with the time of the emergency, for a day', async () => {
+  const phone = newPhone();
+  gateway.answers.set(phone, 400);
+  const { raise, statuses, resend } = await family([phone]);
+  const ids = [];
+  while (ids.length < 6) {
+    ids.push((await raise()).body.id);
+    await expect.poll(() => statuses(ids.at(-1))).toEqual(['failed']);
+  }
+  gateway.answers.clear();
+  server.setNow('2027-03-01T08:30:00Z');
+  await Promise.all([1, 2, 3].map(() => resend(ids[0])));
+  await expect.poll(() => statuses(ids[0])).toEqual(['sent']);
+  server.setNow('2027-03-02T08:01:00Z');
+  expect((await resend(ids[1])).body.parents).toMatchObject([{ canResend: false }]);
+  expect(gateway.takenFor(phone)).toMatchObject([{ text: expect.stringContaining('09:00') }]);
+});
+
+it('keeps an SMS on record under the number that it went to, and can text the corrected one', async () => {
+  const [wrong, right] = [newPhone(), newPhone()];
+  const { oaks, child, raise, statuses, resend } = await family([wrong]);
+  const { id } = (await raise()).body;
+  const parents = [{ ...child.parents[0], phone: right }];
+  await oaks.manager.call(childrenApi.update, { params: { id: child.id }, body: { ...child, parents } });
+  await expect
+    .poll(() => oaks.manager.call(chatApi.get, { params: { id } }))
+    .toMatchObject({ results: [{ phone: wrong, status: 'sent' }], parents: [{ phone: right, canResend: true }] });
+  await resend(id);
+  await expect.poll(() => statuses(id)).toEqual(['sent', 'sent']);
+  expect([wrong, right].map((phone) => gateway.takenFor(phone).length)).toEqual([1, 1]);
+});
+
+it('counts the SMS that were held up past midnight on the day on which they go', async () => {
+  const phone = newPhone();
+  gateway.answers.set(phone, 503);
+  const { raise } = await family([phone]);
+  server.setNow('2027-03-01T22:50:00Z');
+  await Promise.all([1, 2, 3, 4, 5].map(() => raise()));
+  gateway.answers.clear();
+  server.setNow('2027-03-01T23:10:00Z');
+  await expect.poll(() => server.runJob('sms').then(() => gateway.takenFor(phone))).toHaveLength(5);
+  expect((await raise()).status).toBe(429);
+});
+
+it('gives no number more than five a day, whatever the gateway does and however often staff try', async () => {
+  const oaks = await server.daycare({ children: 0 });
+  const step = fc.tuple(fc.constantFrom<number | 'hold' | 'drop'>(202, 400, 'hold', 'drop', 'drop'), fc.boolean());
+  for (const steps of fc.sample(fc.array(step, { minLength: 14, maxLength: 14 }), { seed: 14, numRuns: 3 })) {
+    const phone = newPhone();
+    const { raise, resend } = await family([phone], oaks);
+    let id;
+    for (const [answer, again] of steps) {
+      gateway.answers.set(phone, answer);
+      id = (await (id && again ? resend(id) : raise())).body.id;
+      await server.runJob('sms');
+    }
+    await expect.poll(() => gateway.takenFor(phone)).toHaveLength(5);
+  }
 });
 
 it('opens the thread without a gateway, and says that no SMS went', async () => {

@@ -1,8 +1,8 @@
 import type { App } from '../app';
 import type { Connection, Signal, Transaction } from '../database/scope';
 import type { Job } from '../jobs';
-import { after, HOUR, MINUTE } from '../time';
-import { deliver, enqueue, Undeliverable, type Outgoing } from './outbox';
+import { after, MINUTE } from '../time';
+import { deliver, enqueue, SMS_LIFETIME, Undeliverable, type Outgoing } from './outbox';
 import { sendThroughKannel } from './sms-kannel';
 
 interface Words {
@@ -11,8 +11,6 @@ interface Words {
 
 /** One for each of a child's contacts, so that a number on which the gateway hangs holds up no other. */
 const LANES = 4;
-/** The outbox gives an SMS up after this long, and the gateway is told to do the same. */
-const LIFETIME = 6 * HOUR;
 
 export const canText = (app: App): boolean => app.config.SMS_URL !== undefined;
 
@@ -38,7 +36,7 @@ export async function smsFate(
     .where('topic', '=', topic)
     .executeTakeFirst();
   if (!row) return { state: 'unsent', goesBy: new Date(0) };
-  const expiry = new Date(after(new Date(row.createdAt), LIFETIME));
+  const expiry = new Date(after(new Date(row.createdAt), SMS_LIFETIME));
   if (row.status === 'queued') return { state: 'waiting', goesBy: expiry };
   if (row.outcome === 'accepted') return { state: 'accepted', goesBy: expiry };
   // The `dueAt` of a finished message is shortly after its last attempt.
