@@ -33,8 +33,8 @@ export const setCredentials = (next: Credentials | undefined) => void (credentia
 const unauthorized = () => new ApiError(401, { code: 'unauthorized' });
 
 /** A captive portal or a proxy answers too, but not with our JSON. */
-function isOurs(endpoint: Endpoint, { status, data }: AxiosResponse<unknown>) {
-  if (status < 300 && !endpoint.response) return status === 204;
+function isOurs(endpoint: Endpoint, { status, data, headers }: AxiosResponse<unknown>) {
+  if (status < 300 && !endpoint.response) return status === 204 || 'content-disposition' in headers;
   return typeof data === 'object' && data !== null && (status < 300 || 'code' in data);
 }
 

@@ -94,6 +94,10 @@ export async function loadReceivers(db: Scope, classIds: string[], since: LocalD
   return rows.map(({ id }) => id);
 }
 
+/** The children who have a row of a whole day in a class. */
+export const loadChildrenWithRecords = async (db: Scope, classId: string, { from, to }: DateRange) =>
+  (await rowsOfClass(db, { classId, from, to }, [0]).select('childId').distinct().execute()).map((row) => row.childId);
+
 /** The lessons of a class in which anybody is marked. */
 export const loadLessonsTaken = (db: Scope, classId: string, { from, to }: DateRange) =>
   rowsOfClass(db, { classId, from, to }, [1])
