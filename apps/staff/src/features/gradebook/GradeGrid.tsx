@@ -20,7 +20,7 @@ function useMeasures() {
   return {
     names: wide ? 280 : Math.min(160, width * 0.44),
     head: 76 * fontScale,
-    row: (sizes.touch + 4) * fontScale,
+    row: (sizes.touch + 8) * fontScale,
     columnOf: ({ scale }: Assessment) => ({ width: (scale === 'qualifier' ? 136 : wide ? 112 : 84) * fontScale }),
   };
 }
@@ -44,7 +44,7 @@ function Heading({ assessment, onEdit }: Pick<Props, 'onEdit'> & { assessment: A
       <Text variant="tag" color="brightGold" center numberOfLines={2} style={styles.heading}>
         {assessment.name}
       </Text>
-      <Text variant="small" color="mist" center numberOfLines={1}>
+      <Text variant="small" color="mist" center>
         {formats.date(assessment.date, 'numeric')}
       </Text>
       <Text variant="small" color="mist" center numberOfLines={1}>
@@ -149,7 +149,7 @@ export function GradeGrid({ assessments, above, onEdit, ...column }: Props) {
       <View style={styles.above}>{above}</View>
       {hasColumns && (
         <View>
-          <View style={[styles.headings, { height: head }]}>
+          <View style={[styles.headings, { minHeight: head }]}>
             <View style={[styles.line, styles.corner, { width: names }]}>
               <Text variant="tag" color="brightGold" numberOfLines={1} style={styles.child}>
                 {t('child')}

@@ -47,8 +47,7 @@ export function FailureNotice({ unsent: { entry, fault } }: { unsent: Unsent }) 
   );
 }
 
-/** For the sync panel, which is there also while Newsfeed is off. */
-export function FailedPosts() {
+function FailedPosts() {
   const word = useT('postWords');
   const failed = [...usePostQueue((state) => state.unsent).values()].filter((each) => each.fault);
   return failed.map((unsent) => (
@@ -61,6 +60,7 @@ export function FailedPosts() {
   ));
 }
 
+/** For the sync screen, which is there also while Newsfeed is off. */
 export function UnsentPosts() {
   const t = useT('sync');
   const unsent = [...usePostQueue((state) => state.unsent).values()];

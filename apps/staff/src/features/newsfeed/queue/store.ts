@@ -1,5 +1,5 @@
 import { postsApi } from '@rollbook/core/newsfeed/api';
-import { runningQueue, wakeQueues } from '@/src/backlog/running';
+import { runningQueue } from '@/src/backlog/running';
 import { dropFile } from '@/src/features/media/device-files';
 import { retryDelay, uploadMedia } from '@/src/features/media/upload';
 import { request } from '@/src/services/http';
@@ -25,5 +25,3 @@ export const {
 } = runningQueue<Unsent, PostQueue>(({ isReachable, ...given }) =>
   createPostQueue({ ...given, transport: { ...transport, isReachable } }),
 );
-
-export const retryPosts = wakeQueues;
