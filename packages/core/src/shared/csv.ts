@@ -3,14 +3,16 @@ import type { Language } from '../locales/languages';
 
 export type CsvCell = string | number | null;
 
+/** It makes Excel read a file as UTF-8. */
+export const BYTE_ORDER_MARK = '\ufeff';
+
 /**
- * A table as Excel expects it where that language is spoken: the byte order mark makes it read UTF-8, and a decimal
- * comma goes with semicolons. Text that would start a formula gets a leading apostrophe.
+ * Rows as Excel expects them where that language is spoken: a decimal comma goes with semicolons. Text that would
+ * start a formula gets a leading apostrophe.
  */
-export function csvOf(rows: CsvCell[][], language: Language): string {
+export function csvLines(rows: CsvCell[][], language: Language): string {
   const decimalComma = language !== 'en';
   return stringify(rows, {
-    bom: true,
     delimiter: decimalComma ? ';' : ',',
     record_delimiter: 'windows',
     escape_formulas: true,
@@ -19,3 +21,6 @@ export function csvOf(rows: CsvCell[][], language: Language): string {
     cast: { number: (value) => (decimalComma ? String(value).replace('.', ',') : String(value)) },
   });
 }
+
+/** A whole file, or the first rows of one. */
+export const csvOf = (rows: CsvCell[][], language: Language): string => BYTE_ORDER_MARK + csvLines(rows, language);

@@ -12,6 +12,7 @@ export function sheetCsv(sheet: MonthSheet, language: Language): string {
 
   function cell(day: SheetDay, childId: string) {
     const kind = day.kinds.get(childId);
+    if (!kind && day.notBooked.has(childId)) return t('notBooked');
     if (!kind) return kind === null && day.closed ? words('closed') : null;
     return day.future ? t('planned', { kind: kindName(kind, language) }) : kindName(kind, language);
   }

@@ -4,7 +4,7 @@ import type { LocalDate } from '../../shared/dates';
 import type { Formats } from '../../shared/format';
 import { html } from '../../shared/html';
 import { DAY_KINDS, presentOn, type MonthSheet, type SheetDay, type Totals } from './sheet';
-import { kindCode, kindName } from './text';
+import { BLANK_CODES, blankCode, kindCode, kindName } from './text';
 
 /** Black on white, and readable from a printer with no colour. */
 // prettier-ignore
@@ -47,7 +47,7 @@ export function sheetHtml(sheet: MonthSheet, { title, place, asOf }: SheetHeadin
     const born = namesakes.has(child.id) && html`<small>${formats.date(child.birthDate)}</small>`;
     const cells = sheet.days.map((day) => {
       const kind = day.kinds.get(child.id);
-      const code = kind ? kindCode(kind, language) : kind === undefined && !day.closed && '–';
+      const code = kind ? kindCode(kind, language) : blankCode(day, child.id);
       return html`<td class="${look(day)}">${code}</td>`;
     });
     return html`<tr>
@@ -64,12 +64,13 @@ export function sheetHtml(sheet: MonthSheet, { title, place, asOf }: SheetHeadin
     sheet.days.some((day) => day.forgotten) &&
       `${t('forgotten')}: ${sheet.days
         .filter((day) => day.forgotten)
-        .map(numberOf)
+        .map((day) => formats.date(day.date, 'dayMonth'))
         .join(', ')}`,
     [
       ...DAY_KINDS.map((kind) => `${kindCode(kind, language)} ${kindName(kind, language)}`),
-      `– ${t('notEnrolled')}`,
-    ].join(' · '),
+      `${BLANK_CODES.notEnrolled} ${t('notEnrolled')}`,
+      `${BLANK_CODES.notBooked} ${t('notBooked')}`,
+    ].join(', '),
     t('howCounted'),
   ];
 
@@ -86,7 +87,7 @@ export function sheetHtml(sheet: MonthSheet, { title, place, asOf }: SheetHeadin
         <table>
           <thead>
             <tr>
-              <th class="name">${t('child')}</th>
+              <th class="name">${t('child')}<small>${title}</small></th>
               ${heads} ${DAY_KINDS.map((kind) => html`<th class="sum">${kindCode(kind, language)}</th>`)}
               <th class="rate">${words('rate')}</th>
             </tr>

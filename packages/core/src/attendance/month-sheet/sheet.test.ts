@@ -4,9 +4,9 @@ import { describe, expect, it } from 'vitest';
 import { LANGUAGES } from '../../locales/languages';
 import { addDays, eachDay, monthOf, weekdayOf } from '../../shared/dates';
 import { formatsFor } from '../../shared/format';
-import { freshTicks, rollGroupOf, TICKS_LAST_MS } from '../roll-call/rules';
+import { rollGroupOf } from '../roll-call/rules';
 import { REASONS } from '../schema';
-import { hasNoWord, locationDay } from '../today/location-day';
+import { classDay, hasNoWord, locationDay, unendedBefore, whereaboutsOf } from '../today/location-day';
 import { sheetCsv } from './csv';
 import { sheetHtml } from './html';
 import { DAY_KINDS, monthSheet, unfinishedDays } from './sheet';
@@ -24,6 +24,8 @@ const childOf = (id, from = '2026-09-01', to = null) => ({
   birthDate: '2022-05-04',
   spans: [{ from, to }],
   contacts: [],
+  bookings: [],
+  guestFrom: null,
 });
 const mark = (childId, date, value, rest = {}) => ({
   childId,
@@ -32,6 +34,9 @@ const mark = (childId, date, value, rest = {}) => ({
   slotId: null,
   note: null,
   wentHome: false,
+  visits: [],
+  handedTo: null,
+  stamp: 1,
   status: REASONS.includes(value) ? 'absent' : value,
   reason: REASONS.includes(value) ? value : null,
   ...rest,
@@ -180,12 +185,18 @@ describe('its exports', () => {
     const sheet = { ...named(typed), closures: [{ id: 'c', ...MARCH, name: typed }] };
     const page = sheetHtml(sheet, { title: typed, place: typed, asOf: TODAY }, formatsFor('el'));
     expect(page).not.toContain('<b>Ice');
-    expect(page.split('&lt;b&gt;Ice &amp; &quot;cream&quot;')).toHaveLength(6);
+    expect(page.split('&lt;b&gt;Ice &amp; &quot;cream&quot;')).toHaveLength(7);
   });
 });
 
 describe("a location's day", () => {
-  const rowOf = (parts, date: any = TODAY) => locationDay([register(parts)], date)[0];
+  const BEES = new Set(['bees']);
+  const dayOf = (registers, date) =>
+    locationDay(
+      registers.map((each) => classDay(each, date)),
+      date,
+    );
+  const rowOf = (parts, date: any = TODAY) => dayOf([register(parts)], date)[0];
 
   it('counts a child who moved after being marked once, also while one copy is behind', () => {
     const marked = mark('Zoe', TODAY, 'present');
@@ -196,9 +207,9 @@ describe("a location's day", () => {
       [bees, owls],
       [owls, bees],
     ]) {
-      expect(locationDay(both, TODAY)).toMatchObject([{ classId: 'owls', standing: { status: 'present' } }]);
+      expect(dayOf(both, TODAY)).toMatchObject([{ classId: 'owls', standing: { status: 'present' } }]);
     }
-    expect(locationDay([{ ...owls, marks: [] }, bees], TODAY)).toMatchObject([{ standing: { status: 'present' } }]);
+    expect(dayOf([{ ...owls, marks: [] }, bees], TODAY)).toMatchObject([{ standing: { status: 'present' } }]);
     expect([{ ...bees, marks }, owls].map((each) => monthSheet(each, MARCH, TODAY).totals.present)).toEqual([0, 1]);
   });
 
@@ -229,12 +240,12 @@ describe("a location's day", () => {
         (held, date, disputed, wentHome, inLesson) => {
           const marks = held.marks.map((each) => ({ ...each, wentHome: wentHome && each.status === 'present' }));
           if (inLesson) marks.push(...held.children.map(({ id }) => mark(id, date, 'present', { slotId: 'music' })));
-          const rows = locationDay([{ ...held, marks }], date);
+          const rows = dayOf([{ ...held, marks }], date);
           expect(rows.map((row) => row.child)).toEqual(
             held.children.filter(({ spans: [span] }) => span.from <= date && date <= span.to),
           );
           for (const row of rows) {
-            const group = rollGroupOf(row, disputed);
+            const group = rollGroupOf(row, disputed, BEES);
             const status = disputed ? undefined : row.standing?.status;
             expect(group === 'inside').toBe(status === 'present' && !wentHome);
             expect(group === 'wentHome').toBe(status === 'present' && wentHome);
@@ -244,9 +255,49 @@ describe("a location's day", () => {
       ),
     ));
 
-  it('keeps all ticks while the roll call goes on, and none after an idle hour', () => {
-    const ticks = { Zoe: 1000, Anna: 5000 };
-    expect(freshTicks(ticks, 4999 + TICKS_LAST_MS)).toEqual(ticks);
-    expect(freshTicks(ticks, 5000 + TICKS_LAST_MS)).toEqual({});
+  it('lists a child who is not booked apart, and misses the child nowhere', () => {
+    const children = [{ ...childOf('Zoe'), bookings: [{ from: '2026-09-01', weekdays: [2, 4] }] }];
+    const row = rowOf({ children });
+    expect([hasNoWord(row), rollGroupOf(row, false, BEES), whereaboutsOf(row)]).toEqual([false, 'notBooked', null]);
+    expect(rollGroupOf(rowOf({ children, marks: [mark('Zoe', TODAY, 'present')] }), false, BEES)).toBe('inside');
+    const inLesson = [mark('Zoe', TODAY, 'present', { slotId: 'music' })];
+    expect(rollGroupOf(rowOf({ children, marks: inLesson }), false, BEES)).toBe('unsure');
+
+    const marks = ['02', '04', '09', '11'].map((day) => mark('Zoe', `2027-03-${day}`, 'present'));
+    const sheet = monthSheet(register({ children, marks }), MARCH, TODAY);
+    expect(sheet.totals).toMatchObject({ present: 4, notMarked: 1, rate: 1 });
+    expect(sheetCsv(sheet, 'en')).toContain('Not booked,Present,Not booked,Present,Not booked,Closed');
+    expect(sheetHtml(sheet, { title: '', place: '', asOf: TODAY }, formatsFor('en'))).toContain(
+      'Unfinished days: 16 March<',
+    );
+  });
+
+  it('keeps a handed-over child with the giver until the server has it, and counts the child once', () => {
+    const marks = [mark('Zoe', TODAY, 'present', { handedTo: 'owls', stamp: 5 })];
+    const bees = register({ marks });
+    const owls = register({ classId: 'owls', marks, children: [{ ...childOf('Zoe'), spans: [], guestFrom: 'Bees' }] });
+    const groups = (lists, ...called) =>
+      locationDay(lists, TODAY).map((row) => rollGroupOf(row, false, new Set(called)));
+    expect(groups([classDay(bees, TODAY, () => true)], 'bees')).toEqual(['inside']);
+    expect(groups([classDay(bees, TODAY)], 'bees')).toEqual(['handedOver']);
+    expect(groups([classDay(owls, TODAY)], 'owls')).toEqual(['inside']);
+    expect(groups([classDay(bees, TODAY), classDay(owls, TODAY)], 'bees', 'owls')).toEqual(['inside']);
+    // The receiver's copy is behind, or has handed the child back and not yet said so.
+    expect(groups([classDay(bees, TODAY), []], 'bees', 'owls')).toEqual(['inside']);
+    expect(
+      groups([classDay({ ...owls, marks: [{ ...marks[0], handedTo: null }] }, TODAY, () => true)], 'owls'),
+    ).toEqual(['inside']);
+  });
+
+  it("lists the visits that nobody ended on the class's last day, but no mark without a time", () => {
+    const open = { visits: [{ arrivedAt: '2027-03-12T07:00:00.000Z', leftAt: null, collectedBy: null }] };
+    const marks = [
+      mark('Zoe', '2027-03-11', 'present', open),
+      mark('Anna', '2027-03-12', 'present', open),
+      mark('Ben', '2027-03-12', 'present'),
+      mark('Cleo', '2027-03-12', 'present', { ...open, wentHome: true }),
+      mark('Zoe', '2027-03-15', 'present', open),
+    ];
+    expect(unendedBefore(register({ marks }), '2027-03-15').map((each) => each.childId)).toEqual(['Anna']);
   });
 });

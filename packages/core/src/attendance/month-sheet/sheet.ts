@@ -8,9 +8,12 @@ import { REASONS, type RegisterChild, type Register } from '../schema';
 export const DAY_KINDS = ['present', ...REASONS, 'excluded', 'notMarked'] as const;
 export type DayKind = (typeof DAY_KINDS)[number];
 
-/** Null where there is nothing to mark: nobody is "not marked" on a closed day or one still to come. */
-export function kindOf(standing: Standing | null, day: { closed: boolean; future: boolean }): DayKind | null {
-  if (!standing) return day.closed || day.future ? null : 'notMarked';
+/** Null where there is nothing to mark: nobody is "not marked" on a day that is closed, not booked or still to come. */
+export function kindOf(
+  standing: Pick<Standing, 'status' | 'reason' | 'approval'> | null,
+  { closed, future, booked = true }: { closed: boolean; future: boolean; booked?: boolean },
+): DayKind | null {
+  if (!standing) return closed || future || !booked ? null : 'notMarked';
   const counted = countedAs(standing);
   return counted === 'absent' ? (standing.reason ?? 'other') : counted;
 }
@@ -33,6 +36,8 @@ export interface SheetDay {
   forgotten: boolean;
   /** Null for a child with nothing to mark that day; nothing for one who is not on its list. */
   kinds: Map<string, DayKind | null>;
+  /** The children on an open day's list who are not booked for it. */
+  notBooked: Set<string>;
   totals: Totals;
 }
 
@@ -41,14 +46,13 @@ function sheetDays(register: Register, range: DateRange, today: LocalDate): Shee
   return eachDay(range).map((date) => {
     const closed = !isOpen(register, date);
     const future = date > today;
+    const rows = dayList({ ...register, marks: marks.get(date) ?? [] }, date);
     const kinds = new Map(
-      dayList({ ...register, marks: marks.get(date) ?? [] }, date).map(({ child, standing }) => [
-        child.id,
-        kindOf(standing, { closed, future }),
-      ]),
+      rows.map(({ child, standing, booked }) => [child.id, kindOf(standing, { closed, future, booked })]),
     );
+    const notBooked = new Set(rows.filter((row) => !closed && !row.booked).map((row) => row.child.id));
     const totals = totalsOf(future ? [] : kinds.values());
-    return { date, closed, future, forgotten: date < today && totals.notMarked > 0, kinds, totals };
+    return { date, closed, future, forgotten: date < today && totals.notMarked > 0, kinds, notBooked, totals };
   });
 }
 

@@ -1,6 +1,6 @@
 import { historyApi, type ChildDay } from '@rollbook/core/attendance/history/api';
 import { kindOf, totalsOf } from '@rollbook/core/attendance/month-sheet/sheet';
-import { kindCode } from '@rollbook/core/attendance/month-sheet/text';
+import { BLANK_CODES, kindCode } from '@rollbook/core/attendance/month-sheet/text';
 import { rateOf } from '@rollbook/core/attendance/records';
 import { monthOf, type LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
@@ -21,6 +21,7 @@ import { useStandingText } from '../today/useStandingText';
 
 function Day({ date, day, current }: { date: LocalDate; day: ChildDay | undefined; current: boolean }) {
   const words = useT('attendanceWords');
+  const sheetText = useT('monthSheet');
   const formats = useFormats();
   const standingText = useStandingText();
   const number = Number(date.slice(8));
@@ -36,7 +37,7 @@ function Day({ date, day, current }: { date: LocalDate; day: ChildDay | undefine
   const label = [
     formats.date(date, 'long'),
     kind && standingText(day.record, day.record?.wentHome),
-    day.closed && words('closed'),
+    day.closed ? words('closed') : !day.booked && sheetText('notBooked'),
   ];
   return (
     <Touch
@@ -46,7 +47,7 @@ function Day({ date, day, current }: { date: LocalDate; day: ChildDay | undefine
     >
       <Text color="navy">{number}</Text>
       <Text variant="small" color={ink}>
-        {kind && kindCode(kind, formats.language)}
+        {kind ? kindCode(kind, formats.language) : !day.booked && BLANK_CODES.notBooked}
       </Text>
     </Touch>
   );

@@ -10,11 +10,18 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormats, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
+import { useVisitsText } from '../today/useVisitsText';
+
+/** An edit that reached the server this much later than its tap was made offline, and shows both times. */
+const LATE_MS = 2 * 60_000;
 
 function Change({ entry, timeZone }: { entry: HistoryEntry; timeZone: string }) {
   const t = useT('childPage');
   const words = useT('attendanceWords');
+  const more = useT('dayHistory');
   const formats = useFormats();
+  const visitsText = useVisitsText(timeZone, { collectors: true });
+  const timeOf = (at: string) => formats.instant(at, 'dateTime', timeZone);
 
   function markText({ status, reason, note }: MarkValue) {
     const state = words(reason ?? status ?? 'notMarked');
@@ -25,21 +32,29 @@ function Change({ entry, timeZone }: { entry: HistoryEntry; timeZone: string }) 
     if (entry.kind === 'mark') return [entry.before, entry.after].map(markText);
     if (entry.kind === 'wentHome')
       return [entry.before, entry.after].map((gone) => words(gone ? 'wentHome' : 'present'));
+    if (entry.kind === 'visits')
+      return [entry.before, entry.after].map((visits) => visitsText(visits) || more('noTimes'));
+    if (entry.kind === 'handOver') return [entry.before, entry.after].map((name) => name ?? more('ownClass'));
     return [entry.before, entry.after].map((approval) => approval && words(approval));
   }
 
-  const subject =
-    entry.kind === 'request'
-      ? [t('request'), words(entry.reason), formats.range({ from: entry.date, to: entry.to }, 'medium')]
-      : [formats.date(entry.date), entry.slotId && t('lesson')];
+  function subject() {
+    if (entry.kind === 'request')
+      return [t('request'), words(entry.reason), formats.range({ from: entry.date, to: entry.to }, 'medium')];
+    return [formats.date(entry.date), 'slotId' in entry ? entry.slotId && t('lesson') : more(entry.kind)];
+  }
+
+  const tappedAt = entry.tappedAt ?? entry.at;
+  const isLate = Date.parse(entry.at) - Date.parse(tappedAt) > LATE_MS;
+  const trail = [entry.byName ?? t('erased'), timeOf(tappedAt), isLate && more('syncedAt', { time: timeOf(entry.at) })];
   return (
     <ListRow
       inset
-      title={subject.filter(Boolean).join(' · ')}
+      title={subject().filter(Boolean).join(' · ')}
       aside={entry.lost && <Pill tone="bad" label={t('lost')} />}
     >
       <Text color="navy">{states().filter(Boolean).join(' → ')}</Text>
-      <Text variant="small">{`${entry.byName ?? t('erased')} · ${formats.instant(entry.at, 'dateTime', timeZone)}`}</Text>
+      <Text variant="small">{trail.filter(Boolean).join(' · ')}</Text>
     </ListRow>
   );
 }

@@ -6,18 +6,21 @@ import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { RequestCard } from '../requests/RequestCard';
+import { useRequestDialogs } from '../requests/useRequestDialogs';
 import type { RegisterView } from '../sync/hooks';
 import { ShortList } from '../today/ShortList';
 
 interface Props {
   childId: string;
   childName: string;
+  classId: string | undefined;
   registers: RegisterView[];
 }
 
 /** The server knows the older requests; the device's copies know the decisions that it has yet to send. */
-export function ChildRequests({ childId, childName, registers }: Props) {
+export function ChildRequests({ childId, childName, classId, registers }: Props) {
   const t = useT('childPage');
+  const [open, dialog] = useRequestDialogs();
   const query = useApi(requestsApi.list, { query: { childId } });
   const cached = registers.flatMap((register) => register.requests).filter((each) => each.childId === childId);
   const requests = [...new Map([...(query.data?.items ?? []), ...cached].map((each) => [each.id, each])).values()];
@@ -36,13 +39,18 @@ export function ChildRequests({ childId, childName, registers }: Props) {
         {(request) => (
           <RequestCard
             key={request.id}
-            request={request}
-            childName={childName}
-            pending={registers.some((register) => register.pending.has(request.id))}
+            listed={{
+              request,
+              childName,
+              classId,
+              pending: registers.some((register) => register.pending.has(request.id)),
+            }}
+            open={open}
           />
         )}
       </ShortList>
       <LoadState query={query} />
+      {dialog}
     </Column>
   );
 }

@@ -25,6 +25,7 @@ import { saveTextFile } from '@/src/services/save-file';
 import { useToday } from '@/src/state/clock';
 import { useWorkspace, type LocatedClass } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
+import { ExportButton } from '../export/ExportDialog';
 import { syncTimeOf } from '../sync/engine/registers';
 import { useRegister } from '../sync/hooks';
 import { useEngine } from '../sync/store';
@@ -154,6 +155,7 @@ export function MonthScreen({ group, date }: { group: LocatedClass; date: LocalD
           filled && (
             <Column>
               <Notes sheet={filled} classId={group.id} />
+              <ExportButton subjects={[{ name: group.name, classId: group.id }]} today={today} />
             </Column>
           )
         }

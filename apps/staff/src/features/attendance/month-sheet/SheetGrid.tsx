@@ -1,5 +1,5 @@
 import { DAY_KINDS, presentOn, type MonthSheet, type SheetDay } from '@rollbook/core/attendance/month-sheet/sheet';
-import { kindCode, kindName } from '@rollbook/core/attendance/month-sheet/text';
+import { blankCode, kindCode, kindName } from '@rollbook/core/attendance/month-sheet/text';
 import { fullName, namesakesIn } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
@@ -80,7 +80,7 @@ function DayColumn({ day, roster, last, classId, today }: Omit<Props, 'sheet' | 
       {!idle &&
         roster.map(({ id }) => {
           const kind = day.kinds.get(id);
-          if (!kind) return <Cell key={id} height={row} ink="hint" text={kind === undefined ? '–' : null} />;
+          if (!kind) return <Cell key={id} height={row} ink="hint" text={blankCode(day, id)} />;
           const { ink, tint } = tones[KIND_TONES[kind]];
           const text = kindCode(kind, formats.language);
           return <Cell key={id} height={row} text={text} ink={ink} tint={day.future ? 'clear' : tint} />;

@@ -1,5 +1,5 @@
 import { DAY_KINDS, type Totals } from '@rollbook/core/attendance/month-sheet/sheet';
-import { kindCode, kindName } from '@rollbook/core/attendance/month-sheet/text';
+import { BLANK_CODES, kindCode, kindName } from '@rollbook/core/attendance/month-sheet/text';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Pill } from '@/components/ui/Pill';
@@ -43,6 +43,7 @@ export function TotalsByKind({ totals }: { totals: Totals }) {
             label={`${kindCode(kind, language)} · ${kindName(kind, language)}: ${totals[kind]}`}
           />
         ))}
+        <Pill label={`${BLANK_CODES.notBooked} ${t('notBooked')}`} />
         <Pill label={words('closed')} />
       </Row>
       <Text variant="small">{t('howCounted')}</Text>

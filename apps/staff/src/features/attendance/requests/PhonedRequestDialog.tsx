@@ -1,11 +1,17 @@
 import * as z from 'zod';
-import { requestsApi } from '@rollbook/core/attendance/requests/api';
+import { isEnrolled } from '@rollbook/core/attendance/records';
 import { phonedRequestSchema } from '@rollbook/core/attendance/requests/schema';
 import { describeRequest } from '@rollbook/core/attendance/requests/text';
-import { absenceRequestSchema, REASONS, type Reason, type Register } from '@rollbook/core/attendance/schema';
+import {
+  attendanceFaults,
+  REASONS,
+  type AbsenceRequest,
+  type Reason,
+  type Register,
+} from '@rollbook/core/attendance/schema';
 import { fullName, namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { FormField, FormText } from '@/components/forms/FormField';
@@ -17,55 +23,69 @@ import { Callout } from '@/components/ui/Callout';
 import { Select } from '@/components/ui/Select';
 import { toast } from '@/components/ui/Toast';
 import { useFormats, useT } from '@/src/locales/language';
-import { ApiError } from '@/src/services/api-error';
-import { change } from '@/src/services/queries';
 import { useToday } from '@/src/state/clock';
 import { useLocation } from '@/src/state/workspace';
+import { submitEdit } from '../sync/hooks';
+import { checkNewRequest } from './checks';
 
 const schema = z
   .custom<z.input<typeof phonedRequestSchema>>()
   .transform((values): z.input<typeof phonedRequestSchema> => ({ ...values, to: values.to || values.from }))
   .pipe(phonedRequestSchema);
 
-const overlappedBy = (failure: unknown) =>
-  failure instanceof ApiError ? absenceRequestSchema.safeParse(failure.body.request).data : undefined;
+/** The classes' own children, each once. A child who moves is in two registers, and counts with today's class. */
+function childrenOf(registers: readonly Register[], today: LocalDate) {
+  const all = registers.flatMap(({ classId, children }) =>
+    children.filter((child) => !child.guestFrom).map((child) => ({ ...child, classId })),
+  );
+  const enrolled = all.filter((child) => isEnrolled(child, today));
+  return [...new Map([...all, ...enrolled].map((child) => [child.id, child])).values()];
+}
 
 interface Props {
-  register: Pick<Register, 'children'>;
+  /** One class, or all those of a location. */
+  register: Register | Register[];
   childId?: string;
   from?: LocalDate;
   reason?: Reason;
   onClose: () => void;
 }
 
-/** Staff record a request in a parent's name. It needs a connection, as only the server can rule out an overlap. */
-export function PhonedRequestDialog({ register: { children }, childId, from, reason, onClose }: Props) {
+/** Staff record a request in a contact's name or in nobody's. It goes through the queue, so it works offline. */
+export function PhonedRequestDialog({ register, childId, from, reason, onClose }: Props) {
   const t = useT('requests');
   const field = useT('requestFields');
   const words = useT('attendanceWords');
   const formats = useFormats();
   const today = useToday(useLocation().timeZone);
-  const contactsOf = (id: string | undefined) => children.find((child) => child.id === id)?.contacts ?? [];
+  const registers = useMemo(() => [register].flat(), [register]);
+  const children = useMemo(() => childrenOf(registers, today), [registers, today]);
+  const childWith = (id: string) => children.find((child) => child.id === id);
+  const [overlapped, setOverlapped] = useState<AbsenceRequest>();
 
   const form = useForm({
     schema,
     defaults: {
       childId: childId ?? '',
-      parentId: contactsOf(childId)[0]?.id ?? null,
+      parentId: null,
       from: from ?? today,
       to: '',
       reason,
       note: '',
       approveNow: true,
     },
-    async onSubmit(body) {
-      await change(requestsApi.create, { body });
+    async onSubmit(asked) {
+      const classId = childWith(asked.childId)?.classId;
+      if (!classId) throw attendanceFaults.notEnrolled();
+      const other = checkNewRequest(asked, registers, today);
+      setOverlapped(other);
+      if (other) throw attendanceFaults.requestOverlaps();
+      await submitEdit({ ...asked, kind: 'ask', classId });
       toast(t('recorded'));
       onClose();
     },
   });
-  const contacts = contactsOf(useWatch({ control: form.control, name: 'childId' }));
-  const overlapped = overlappedBy(form.failure);
+  const contacts = childWith(useWatch({ control: form.control, name: 'childId' }))?.contacts ?? [];
 
   const options = useMemo(() => {
     const namesakes = namesakesIn(children);
@@ -85,7 +105,7 @@ export function PhonedRequestDialog({ register: { children }, childId, from, rea
             options={options}
             onChange={(id) => {
               onChange(id);
-              form.setValue('parentId', contactsOf(id)[0]?.id ?? null);
+              form.setValue('parentId', null);
             }}
           />
         )}
@@ -96,7 +116,10 @@ export function PhonedRequestDialog({ register: { children }, childId, from, rea
             <Choice
               {...control}
               label={t('whoAsked')}
-              options={contacts.map(({ id, name }) => ({ value: id, label: name }))}
+              options={[
+                { value: null, label: t('nobodyAsked') },
+                ...contacts.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
             />
           )}
         </FormField>

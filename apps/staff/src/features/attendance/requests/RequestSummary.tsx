@@ -1,11 +1,11 @@
 import { APPROVAL_TONES, describeRequest } from '@rollbook/core/attendance/requests/text';
 import type { AbsenceRequest } from '@rollbook/core/attendance/schema';
-import { Row } from '@/components/layout/Flex';
+import { Column, Row } from '@/components/layout/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLanguage, useT } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
-import { useLocation } from '@/src/state/workspace';
+import { useZoneOf, type Listed } from './listed';
 
 export function RequestPills({ request, pending }: { request: AbsenceRequest; pending?: boolean }) {
   const words = useT('attendanceWords');
@@ -18,7 +18,17 @@ export function RequestPills({ request, pending }: { request: AbsenceRequest; pe
   );
 }
 
-export function RequestLine({ request }: { request: AbsenceRequest }) {
-  const today = useToday(useLocation().timeZone);
-  return <Text>{describeRequest(request, useLanguage(), today)}</Text>;
+export function RequestLine({ listed }: { listed: Listed }) {
+  const today = useToday(useZoneOf(listed));
+  return <Text>{describeRequest(listed.request, useLanguage(), today)}</Text>;
+}
+
+/** Opens a dialog about one request. */
+export function RequestHeading({ listed }: { listed: Listed }) {
+  return (
+    <Column gap="xs">
+      <Text variant="row">{listed.childName}</Text>
+      <RequestLine listed={listed} />
+    </Column>
+  );
 }

@@ -13,22 +13,19 @@ import { useClasses, useLocation } from '@/src/state/workspace';
 import { useRegisters, type RegisterView } from '../sync/hooks';
 import { SyncNotices } from '../sync/SyncNotices';
 import { SyncPill } from '../sync/SyncPill';
+import { ApproveSeveralButton } from './ApproveSeveralButton';
 import { useJustDecided } from './decisions';
 import { isWaiting, listRequests, type Listed } from './listed';
 import { PhonedRequestDialog } from './PhonedRequestDialog';
 import { RequestCard } from './RequestCard';
+import { useRequestDialogs, type OpenDialog } from './useRequestDialogs';
 
 const PAGE = 20;
 
 /** Unsent decisions come first, then the latest. */
 const recency = ({ request, pending }: Listed) => `${Number(pending)} ${request.decidedAt ?? request.createdAt}`;
 
-/** A child who moved is in two registers. */
-const childrenOf = (registers: RegisterView[]) => [
-  ...new Map(registers.flatMap((register) => register.children).map((child) => [child.id, child])).values(),
-];
-
-function Cards({ listed }: { listed: Listed[] }) {
+function Cards({ listed, open }: { listed: Listed[]; open: OpenDialog }) {
   const t = useT('requests');
   const classes = useClasses();
   const [shown, setShown] = useState(PAGE);
@@ -36,8 +33,13 @@ function Cards({ listed }: { listed: Listed[] }) {
   return (
     <>
       <Grid>
-        {listed.slice(0, shown).map(({ classId, ...card }) => (
-          <RequestCard key={card.request.id} {...card} label={classes.find(({ id }) => id === classId)?.name} />
+        {listed.slice(0, shown).map((each) => (
+          <RequestCard
+            key={each.request.id}
+            listed={each}
+            open={open}
+            label={classes.find(({ id }) => id === each.classId)?.name}
+          />
         ))}
       </Grid>
       {more > 0 && (
@@ -50,6 +52,7 @@ function Cards({ listed }: { listed: Listed[] }) {
 function Lists({ registers }: { registers: RegisterView[] }) {
   const t = useT('requests');
   const justDecided = useJustDecided();
+  const [open, dialog] = useRequestDialogs();
   const listed = useMemo(() => listRequests(registers), [registers]);
   const waiting = listed.filter((each) => isWaiting(each, justDecided));
   const decided = listed
@@ -57,15 +60,21 @@ function Lists({ registers }: { registers: RegisterView[] }) {
     .sort((a, b) => (recency(a) < recency(b) ? 1 : -1));
   return (
     <>
-      {waiting.length > 0 ? <Cards listed={waiting} /> : <EmptyState icon={inbox} text={t('noneWaiting')} />}
+      <ApproveSeveralButton listed={waiting} open={open} />
+      {waiting.length > 0 ? (
+        <Cards listed={waiting} open={open} />
+      ) : (
+        <EmptyState icon={inbox} text={t('noneWaiting')} />
+      )}
       {decided.length > 0 && (
         <>
           <Text variant="heading" level={2}>
             {t('recent')}
           </Text>
-          <Cards listed={decided} />
+          <Cards listed={decided} open={open} />
         </>
       )}
+      {dialog}
     </>
   );
 }
@@ -75,9 +84,9 @@ export function RequestsScreen() {
   const t = useT('requests');
   const classIds = useClasses().map(({ id }) => id);
   const query = useRegisters(classIds, useToday(useLocation().timeZone));
-  const children = useMemo(() => childrenOf(query.data ?? []), [query.data]);
+  const registers = query.data ?? [];
   const [recording, setRecording] = useState(false);
-  const footer = children.length > 0 && (
+  const footer = registers.some((register) => register.children.length > 0) && (
     <Button grow icon={phone} label={t('phoned')} onPress={() => setRecording(true)} />
   );
   return (
@@ -89,8 +98,8 @@ export function RequestsScreen() {
         </Text>
         <SyncPill />
       </Row>
-      <Loaded query={query}>{(registers) => <Lists registers={registers} />}</Loaded>
-      {recording && <PhonedRequestDialog register={{ children }} onClose={() => setRecording(false)} />}
+      <Loaded query={query}>{() => <Lists registers={registers} />}</Loaded>
+      {recording && <PhonedRequestDialog register={registers} onClose={() => setRecording(false)} />}
     </StaffScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { ROLL_GROUPS, rollGroupOf, type RollGroup } from '@rollbook/core/attendance/roll-call/rules';
 import type { ClassRow } from '@rollbook/core/attendance/today/location-day';
-import { namesakesIn } from '@rollbook/core/children/names';
 import type { Class } from '@rollbook/core/classes/schema';
 import type { Location } from '@rollbook/core/institution/schema';
 import { groupBy } from '@rollbook/core/shared/collections';
@@ -15,74 +14,61 @@ import { Card } from '@/components/ui/Card';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Loaded';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { WithClass } from '@/src/features/frame/ClassScreen';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
-import { useClasses, useLocation, type LocatedClass } from '@/src/state/workspace';
+import { useClass, useClasses, useLocation, useWorkspace, type LocatedClass } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { useDisputed } from '../sync/hooks';
 import { SyncPill } from '../sync/SyncPill';
 import { NotCounted } from '../today/NotCounted';
 import { useClassesToday } from '../today/useClassesToday';
+import { useRowText } from '../today/useRowText';
+import { CountLine } from './CountLine';
 import { RollRow } from './RollRow';
-import { useTicks } from './useTicks';
+import { useTicks, type Count } from './useTicks';
 
 /** A group's heading, or one of its children. */
 type Line = { group: RollGroup; size: number } | { group: RollGroup; row: ClassRow };
 
-function Scopes({ classId }: { classId: string | undefined }) {
-  const t = useT('common');
+function Scopes({ classId, allLabel }: { classId: string | undefined; allLabel: string }) {
   const classes = useClasses();
   if (classes.length < 2) return null;
   return (
     <ChipStrip>
-      {[{ id: undefined, name: t('all') }, ...classes].map(({ id, name }) => (
+      {[{ id: undefined, name: allLabel }, ...classes].map(({ id, name }) => (
         <Chip key={id ?? ''} label={name} selected={id === classId} onPress={() => router.setParams({ classId: id })} />
       ))}
     </ChipStrip>
   );
 }
 
-interface CountProps {
-  ticked: number;
-  toFind: number;
-  toCheck: number;
-  complete: boolean;
+interface Props {
+  classes: Class[];
+  location: Location;
+  classId?: string;
+  count: Count;
 }
 
-/** A child who may be in the building joins the count once ticked. Nothing turns green while one is left to check. */
-function Count({ ticked, toFind, toCheck, complete }: CountProps) {
-  const t = useT('rollCall');
-  const total = ticked + toFind;
-  // Before anybody is marked, "0 of 0" would read as an empty building.
-  const onlyUnsure = total === 0 && toCheck > 0;
-  return (
-    <Column grow gap="xs" role="status">
-      <Text variant="title">{onlyUnsure ? t('toCheck', { count: toCheck }) : t('counted', { ticked, total })}</Text>
-      <Row wrap gap="xs">
-        {toFind > 0 && <Pill tone="bad" label={t('toFind', { count: toFind })} />}
-        {toCheck > 0 && !onlyUnsure && <Pill tone="waiting" label={t('toCheck', { count: toCheck })} />}
-        {!complete && <Pill tone="bad" label={t('incomplete')} />}
-        {complete && toFind + toCheck === 0 && <Pill tone="good" label={t('allCounted')} />}
-      </Row>
-    </Column>
-  );
-}
-
-function RollCall({ classes, location, classId }: { classes: Class[]; location: Location; classId?: string }) {
+function RollCall({ classes, location, classId, count }: Props) {
   const t = useT('rollCall');
   const shared = useT('tally');
+  const common = useT('common');
   const formats = useFormats();
   const content = useContentStyle(true);
   const [confirm, confirmDialog] = useConfirm();
   const { arriving, registers, rows, missing, today, syncedAt, stale } = useClassesToday(classes, location.timeZone);
   const disputed = useDisputed(today);
-  const { ticks, unsaved, toggle, clear } = useTicks(location.id);
+  const { ticks, earlierStart, unsaved, toggle, clear } = count;
+  const rowText = useRowText(rows);
+  const partial = useWorkspace().otherClasses?.some((each) => each.locationId === location.id) ?? false;
 
-  const groups = useMemo(() => groupBy(rows, (row) => rollGroupOf(row, disputed.has(row.child.id))), [rows, disputed]);
-  const namesakes = useMemo(() => namesakesIn(rows.map((row) => row.child)), [rows]);
+  const groups = useMemo(() => {
+    const called = new Set(classes.map((each) => each.id));
+    return groupBy(rows, (row) => rollGroupOf(row, disputed.has(row.child.id), called));
+  }, [rows, disputed, classes]);
   const lines = useMemo(
     () =>
       ROLL_GROUPS.flatMap((group): Line[] => {
@@ -92,10 +78,10 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
     [groups],
   );
   const [inside, unsure] = [groups.get('inside') ?? [], groups.get('unsure') ?? []];
-  const times = [...inside, ...unsure].flatMap((row) => ticks?.[row.child.id] ?? []);
-  const unticked = (members: ClassRow[]) => members.filter((row) => !ticks?.[row.child.id]).length;
+  const times = rows.flatMap((row) => ticks[row.child.id] ?? []);
+  const unticked = (members: ClassRow[]) => members.filter((row) => !ticks[row.child.id]).length;
 
-  const loading = !ticks || (registers.size === 0 && arriving);
+  const loading = !count.isRead || (registers.size === 0 && arriving);
   const timeOf = (at: number | string, style: 'time' | 'dateTime' = 'time') =>
     formats.instant(at, style, location.timeZone);
 
@@ -107,6 +93,9 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
 
   const header = (
     <Column gap="sm">
+      {earlierStart !== undefined && (
+        <Button kind="secondary" label={t('continue', { time: timeOf(earlierStart) })} onPress={count.resume} />
+      )}
       {arriving ? <Spinner /> : <NotCounted classes={missing} />}
       {stale && <Callout text={shared('stale')} />}
       {unsaved && <Callout tone="bad" text={t('ticksNotKept')} />}
@@ -127,7 +116,8 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
 
   const footer = !loading && rows.length > 0 && (
     <>
-      <Count
+      <CountLine
+        partial={partial}
         ticked={times.length}
         toFind={unticked(inside)}
         toCheck={unticked(unsure)}
@@ -143,7 +133,7 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
     <StaffScreen
       title={classId ? `${shared('rollCall')} · ${classes[0]?.name}` : shared('rollCall')}
       parent="/attendance"
-      tabs={<Scopes classId={classId} />}
+      tabs={<Scopes classId={classId} allLabel={partial ? t('yours') : common('all')} />}
       scroll={false}
       footer={footer}
     >
@@ -166,8 +156,8 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
                 row={item.row}
                 group={item.group}
                 date={today}
-                className={classes.length > 1 ? classes.find(({ id }) => id === item.row.classId)?.name : undefined}
-                namesake={namesakes.has(item.row.child.id)}
+                about={rowText(item.row, classes.length > 1)}
+                timeZone={location.timeZone}
                 ticked={item.row.child.id in ticks}
                 onToggle={toggle}
               />
@@ -184,13 +174,20 @@ function RollCall({ classes, location, classId }: { classes: Class[]; location: 
   );
 }
 
+function OfClass({ group, count }: { group: LocatedClass; count: Count }) {
+  const classes = useMemo(() => [group], [group]);
+  return <RollCall classes={classes} location={group.location} classId={group.id} count={count} />;
+}
+
 /** The fire drill's list for a class, or else for the chosen location. It needs no connection. */
-export function RollCallScreen({ group }: { group?: LocatedClass }) {
+export function RollCallScreen({ classId }: { classId?: string }) {
   const chosen = useLocation();
-  const all = useClasses();
-  const classes = useMemo(() => (group ? [group] : all), [group, all]);
-  const location = group?.location ?? chosen;
-  return <RollCall key={location.id} classes={classes} location={location} classId={group?.id} />;
+  const classes = useClasses();
+  const location = useClass(classId)?.location ?? chosen;
+  // The count is held here, so that it goes on when the teacher turns from one class to another.
+  const count = useTicks(location.id);
+  if (!classId) return <RollCall classes={classes} location={location} count={count} />;
+  return <WithClass classId={classId}>{(group) => <OfClass group={group} count={count} />}</WithClass>;
 }
 
 const styles = StyleSheet.create({

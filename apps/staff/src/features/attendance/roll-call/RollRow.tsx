@@ -20,18 +20,20 @@ import { toast } from '@/components/ui/Toast';
 import { Touch } from '@/components/ui/Touch';
 import { useAction } from '@/components/ui/useAction';
 import { Contacts } from '@/src/features/contacts/Contacts';
-import { useFormats, useT } from '@/src/locales/language';
+import { useT } from '@/src/locales/language';
 import { colors, radii, space } from '@/src/theme/tokens';
 import { submitEdit } from '../sync/hooks';
+import { CareNote } from '../today/CareNote';
 import { useStandingText } from '../today/useStandingText';
+import { useVisitsText } from '../today/useVisitsText';
 
 interface Props {
   row: ClassRow;
   group: RollGroup;
   date: LocalDate;
-  /** Given when the list holds several classes. */
-  className: string | undefined;
-  namesake: boolean;
+  /** What tells the child apart on this list: the class, a hand-over, a birth date. */
+  about: string;
+  timeZone: string;
   ticked: boolean;
   onToggle: (childId: string) => void;
 }
@@ -56,39 +58,32 @@ function WentHome({ row, date }: Pick<Props, 'row' | 'date'>) {
   );
 }
 
-export const RollRow = memo(function RollRow({ row, group, date, className, namesake, ticked, onToggle }: Props) {
+export const RollRow = memo(function RollRow({ row, group, date, about, timeZone, ticked, onToggle }: Props) {
   const t = useT('rollCall');
-  const formats = useFormats();
   const standingText = useStandingText();
+  const visitsText = useVisitsText(timeZone, { collectors: true });
   const [open, setOpen] = useState(false);
-  const { child, standing } = row;
+  const { child, standing, mark } = row;
   const name = fullName(child);
   const called = group === 'inside' || group === 'unsure';
   const detail = [
-    className,
-    namesake && formats.date(child.birthDate),
+    about,
     group === 'unsure' && standing && t('disputed'),
-    (group === 'unsure' || group === 'away') && standingText(standing, row.mark?.wentHome),
+    (group === 'unsure' || group === 'away') && standingText(standing, mark?.wentHome),
+    group === 'wentHome' && visitsText(mark?.visits.slice(-1)),
   ].filter(Boolean);
 
-  const texts = (
-    <Column grow gap="xs" style={styles.texts}>
-      <Text variant={called ? 'heading' : 'row'}>{name}</Text>
-      {detail.length > 0 && <Text variant="small">{detail.join(' · ')}</Text>}
-    </Column>
-  );
-
   return (
-    <View style={[cardStyle, styles.card, called && ticked && styles.ticked]}>
+    <View style={[cardStyle, styles.card, ticked && styles.ticked]}>
       <Row gap="xs">
-        {called ? (
-          <Touch selected={ticked} onPress={() => onToggle(child.id)} style={styles.line}>
-            <Icon icon={ticked ? checked : blank} size={32} color={ticked ? 'good' : 'navy'} />
-            {texts}
-          </Touch>
-        ) : (
-          <View style={styles.line}>{texts}</View>
-        )}
+        <Touch selected={ticked} onPress={() => onToggle(child.id)} style={styles.line}>
+          <Icon icon={ticked ? checked : blank} size={32} color={ticked ? 'good' : called ? 'navy' : 'hint'} />
+          <Column grow gap="xs" style={styles.texts}>
+            <Text variant={called ? 'heading' : 'row'}>{name}</Text>
+            {detail.length > 0 && <Text variant="small">{detail.join(' · ')}</Text>}
+            {child.careNote ? <CareNote note={child.careNote} lines={open ? undefined : 2} /> : null}
+          </Column>
+        </Touch>
         <IconButton
           icon={open ? chevronUp : chevronDown}
           label={t('more', { name })}

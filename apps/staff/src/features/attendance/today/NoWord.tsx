@@ -5,24 +5,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Contacts } from '@/src/features/contacts/Contacts';
 import { useT } from '@/src/locales/language';
-import { useClass } from '@/src/state/workspace';
 import { ShortList } from './ShortList';
+import { useRowText } from './useRowText';
 import { useStandingText } from './useStandingText';
-
-function ChildToCall({ row }: { row: ClassRow }) {
-  const standingText = useStandingText();
-  return (
-    <ListRow
-      inset
-      title={fullName(row.child)}
-      detail={`${useClass(row.classId)?.name} · ${standingText(row.standing)}`}
-      aside={<Contacts contacts={row.child.contacts} />}
-    />
-  );
-}
 
 export function NoWord({ rows }: { rows: ClassRow[] }) {
   const t = useT('today');
+  const rowText = useRowText(rows);
+  const standingText = useStandingText();
   if (!rows.some((row) => row.expected)) return null;
   // A gap in a register that has been taken says more than a register that nobody has opened yet.
   const begun = new Set(rows.filter((row) => row.mark?.status === 'present').map((row) => row.classId));
@@ -33,7 +23,15 @@ export function NoWord({ rows }: { rows: ClassRow[] }) {
         <Text>{t('allAccounted')}</Text>
       ) : (
         <ShortList items={toCall} first={5}>
-          {(row) => <ChildToCall key={row.child.id} row={row} />}
+          {(row) => (
+            <ListRow
+              key={row.child.id}
+              inset
+              title={fullName(row.child)}
+              detail={`${rowText(row)} · ${standingText(row.standing)}`}
+              aside={<Contacts contacts={row.child.contacts} />}
+            />
+          )}
         </ShortList>
       )}
     </Card>

@@ -1,36 +1,41 @@
-import { unfinishedDays } from '@rollbook/core/attendance/month-sheet/sheet';
 import { isOpen } from '@rollbook/core/attendance/records';
-import { dayList, tallyOf } from '@rollbook/core/attendance/register/day-list';
-import type { Register } from '@rollbook/core/attendance/schema';
+import { headcountOf } from '@rollbook/core/attendance/today/location-day';
 import type { Class } from '@rollbook/core/classes/schema';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { Column } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useFormats, useT } from '@/src/locales/language';
-import { ShortList } from './ShortList';
+import type { RegisterView } from '../sync/hooks';
+import { classRows } from './class-rows';
+import { useHeadcountText } from './useHeadcountText';
 
 interface LineProps {
   group: Class;
-  register: Register | undefined;
+  register: RegisterView | undefined;
   today: LocalDate;
 }
 
+/** A child who was handed over is "here now" in the class that has the child. */
 const ClassLine = memo(function ClassLine({ group, register, today }: LineProps) {
   const t = useT('today');
   const shared = useT('tally');
   const words = useT('attendanceWords');
-  const rows = register ? dayList(register, today) : [];
-  const { present, absent, notMarked } = tallyOf(rows);
+  const formats = useFormats();
+  const headcountText = useHeadcountText();
+  const rows = register ? classRows(register, today, formats) : [];
+  const own = headcountOf(rows.filter((row) => !row.child.guestFrom));
+  const { hereNow } = headcountOf(rows.filter((row) => row.withClassId === group.id));
+  const handedOver = headcountOf(rows.filter((row) => row.withClassId !== group.id)).hereNow;
 
   function pill() {
     if (!register) return <Pill tone="bad" label={t('notCached')} />;
     if (rows.length === 0) return <Pill label={t('noChildren')} />;
     if (!isOpen(register, today)) return <Pill label={words('closed')} />;
-    if (notMarked > 0) return <Pill tone="waiting" label={shared('notMarked', { count: notMarked })} />;
+    if (own.notMarked > 0) return <Pill tone="waiting" label={shared('notMarked', { count: own.notMarked })} />;
     return <Pill tone="good" label={t('complete')} />;
   }
 
@@ -38,20 +43,20 @@ const ClassLine = memo(function ClassLine({ group, register, today }: LineProps)
     <ListRow
       inset
       title={group.name}
-      detail={rows.length > 0 ? `${t('present', { count: present })} · ${t('absent', { count: absent })}` : undefined}
+      detail={rows.length > 0 ? headcountText({ ...own, hereNow }, handedOver) : undefined}
       aside={pill()}
       onPress={() => router.push(`/class/${group.id}/attendance`)}
     />
   );
 });
 
-interface Props {
+export interface RegistersProps {
   classes: Class[];
-  registers: Map<string, Register>;
+  registers: Map<string, RegisterView>;
   today: LocalDate;
 }
 
-export function Registers({ classes, registers, today }: Props) {
+export function Registers({ classes, registers, today }: RegistersProps) {
   const t = useT('today');
   return (
     <Card hero label={t('registers')}>
@@ -60,49 +65,6 @@ export function Registers({ classes, registers, today }: Props) {
           <ClassLine key={group.id} group={group} register={registers.get(group.id)} today={today} />
         ))}
       </Column>
-    </Card>
-  );
-}
-
-/** A register keeps its identity until it changes, so one class's mark does not recount the others' fortnights. */
-const counted = new WeakMap<Register, { today: LocalDate; days: ReturnType<typeof unfinishedDays> }>();
-
-function unfinishedOf(register: Register, today: LocalDate) {
-  const known = counted.get(register);
-  const days = known?.today === today ? known.days : unfinishedDays(register, today);
-  counted.set(register, { today, days });
-  return days;
-}
-
-export function UnfinishedRegisters({ classes, registers, today }: Props) {
-  const t = useT('today');
-  const shared = useT('tally');
-  const formats = useFormats();
-  const unfinished = useMemo(
-    () =>
-      classes
-        .flatMap((group) => {
-          const register = registers.get(group.id);
-          return register ? unfinishedOf(register, today).map((day) => ({ group, ...day })) : [];
-        })
-        .sort((a, b) => b.date.localeCompare(a.date)),
-    [classes, registers, today],
-  );
-  if (unfinished.length === 0) return null;
-  return (
-    <Card hero label={t('earlierDays')} title={t('unfinished')}>
-      <ShortList items={unfinished} first={4}>
-        {({ group, date, totals }) => (
-          <ListRow
-            key={`${group.id} ${date}`}
-            inset
-            title={group.name}
-            detail={formats.date(date, 'long')}
-            aside={<Pill tone="waiting" label={shared('notMarked', { count: totals.notMarked })} />}
-            onPress={() => router.push(`/class/${group.id}/attendance?date=${date}`)}
-          />
-        )}
-      </ShortList>
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import '@/testing/hermes';
 import { childrenApi } from '@rollbook/core/children/api';
-import { TICKS_LAST_MS } from '@rollbook/core/attendance/roll-call/rules';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -46,14 +45,20 @@ it('lists unfinished registers from before the days that the device keeps', asyn
   expect(screen.getByText('Show more (6)')).toBeTruthy();
 });
 
-it('forgets the ticks of a roll call that was left open for an hour', async () => {
+const skipMinutes = (minutes) => act(() => setClockOffset(serverNow().getTime() - Date.now() + minutes * 60_000));
+
+it('puts aside the count of a roll call that was left open, and offers it for an hour', async () => {
   await renderSignedIn(<RollCallScreen />);
   await press('Anna Adler');
   expect(screen.getByText('1 of 1 counted')).toBeTruthy();
   expect(screen.queryByText('Everyone is counted')).toBeNull();
-  act(() => setClockOffset(serverNow().getTime() - Date.now() + TICKS_LAST_MS));
-  expect(await screen.findByText('3 to check', {}, { timeout: 20_000 })).toBeTruthy();
-  expect(screen.queryByText(/ counted$/)).toBeNull();
+  skipMinutes(55);
+  expect(screen.getByText('3 to check')).toBeTruthy();
+  await press(/^Continue the \d\d:\d\d count$/);
+  expect(screen.getByText('1 of 1 counted')).toBeTruthy();
+  skipMinutes(60);
+  expect(screen.getByText('3 to check')).toBeTruthy();
+  expect(screen.queryByText(/^Continue/)).toBeNull();
 });
 
 it('shares the month sheet as a landscape PDF, and files under names that stay in their folder', async () => {
@@ -73,7 +78,7 @@ it('shares the month sheet as a landscape PDF, and files under names that stay i
   expect(shareAsync).toHaveBeenLastCalledWith('cache/-1-A.csv', expect.objectContaining({ mimeType: 'text/csv' }));
 });
 
-it('shows a child and her contacts with the attendance module off', async () => {
+it("shows a child's contacts, care note and booked days with the attendance module off", async () => {
   const api = startStandIn();
   api.tables.institution.enabledModules = [];
   const { id, firstName, lastName, birthDate } = api.tables.children[0];
@@ -88,9 +93,14 @@ it('shows a child and her contacts with the attendance module off', async () => 
     parents,
     parentIds: [id],
     enrolments: [],
+    bookings: [{ from: '2026-09-01', weekdays: [2, 4] }],
+    bookedDays: [2, 4],
+    careNote: 'Nuts',
   }));
   await renderSignedIn(<ChildScreen childId={id} />, api);
   expect(await screen.findByText('pat@example.com')).toBeTruthy();
   expect(screen.getByText('Anna Adler')).toBeTruthy();
+  expect(screen.getByText('Nuts')).toBeTruthy();
+  expect(screen.getByText('Tue, Thu')).toBeTruthy();
   expect(screen.queryByText('History of changes')).toBeNull();
 });

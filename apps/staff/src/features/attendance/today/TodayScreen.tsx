@@ -1,5 +1,6 @@
 import fire from '@iconify-icons/mdi/fire';
 import inbox from '@iconify-icons/mdi/inbox-outline';
+import magnify from '@iconify-icons/mdi/magnify';
 import { isOpen } from '@rollbook/core/attendance/records';
 import type { Register } from '@rollbook/core/attendance/schema';
 import { isWithin, type LocalDate } from '@rollbook/core/shared/dates';
@@ -20,12 +21,15 @@ import { useFormats, useT } from '@/src/locales/language';
 import { useOnline } from '@/src/state/connection';
 import { useClasses, useIsManager, useLocation, useWorkspace } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
-import { listRequests } from '../requests/listed';
+import { ExportButton } from '../export/ExportDialog';
+import { waitingCountOf } from '../requests/count';
 import type { RegisterView } from '../sync/hooks';
 import { SyncNotices } from '../sync/SyncNotices';
+import { AllLocations } from './AllLocations';
+import { UnendedVisits, UnfinishedRegisters } from './EarlierDays';
 import { NotCounted } from './NotCounted';
 import { NoWord } from './NoWord';
-import { Registers, UnfinishedRegisters } from './Registers';
+import { Registers } from './Registers';
 import { useClassesToday } from './useClassesToday';
 import { WhoIsHere } from './WhoIsHere';
 
@@ -45,7 +49,7 @@ function Plaque({ today }: { today: LocalDate }) {
 
 function WaitingRequests({ registers }: { registers: RegisterView[] }) {
   const t = useT('today');
-  const count = listRequests(registers).filter(({ request }) => request.approval === 'requested').length;
+  const count = waitingCountOf(registers);
   return count > 0 && <ActionBanner title={t('requests', { count })} detail={t('waiting')} onPress={openRequests} />;
 }
 
@@ -56,13 +60,26 @@ function ClosedToday({ register, today }: { register: Register | undefined; toda
   return <Callout tone="neutral" text={closure ? `${t('closedToday')}: ${closure.name}` : t('closedToday')} />;
 }
 
-/** The chosen location's day at a glance, from this device's copies of the registers. */
-export function TodayScreen() {
+/** A manager exports the location or a class, and a teacher a class. */
+function Export({ today }: { today: LocalDate }) {
+  const location = useLocation();
+  const whole = useIsManager() ? [{ name: location.name, locationId: location.id }] : [];
+  const [first, ...rest] = [...whole, ...useClasses().map(({ id, name }) => ({ name, classId: id }))];
+  return first && <ExportButton subjects={[first, ...rest]} today={today} />;
+}
+
+/**
+ * The chosen location's day at a glance, from this device's copies of the registers. With `parent` it is a screen of
+ * its own, for a teacher whose tab opens the register.
+ */
+export function TodayScreen({ parent }: { parent?: string }) {
   const t = useT('today');
   const shared = useT('tally');
   const shell = useT('menu');
+  const ofSearch = useT('findChild');
   const ofClasses = useT('classes');
   const isManager = useIsManager();
+  const { locations } = useWorkspace();
   const online = useOnline();
   const classes = useClasses();
   const { query, arriving, registers, rows, missing, today, stale } = useClassesToday(classes, useLocation().timeZone);
@@ -88,10 +105,16 @@ export function TodayScreen() {
             <Button icon={fire} label={shared('rollCall')} onPress={() => router.push('/roll-call')} />
           </WhoIsHere>
           <Registers classes={classes} registers={registers} today={today} />
+          {isManager && locations.length > 1 && <AllLocations />}
         </>
         <>
           <NoWord rows={rows} />
+          <UnendedVisits classes={classes} registers={registers} today={today} />
           <UnfinishedRegisters classes={classes} registers={registers} today={today} />
+          <Card hero>
+            <Button kind="secondary" icon={inbox} label={t('allRequests')} onPress={openRequests} />
+            <Export today={today} />
+          </Card>
         </>
       </SideBySide>
     );
@@ -101,7 +124,10 @@ export function TodayScreen() {
     <StaffScreen
       ground="dark"
       title={shell('attendance')}
-      action={<IconButton on="dark" icon={inbox} label={t('allRequests')} onPress={openRequests} />}
+      parent={parent}
+      action={
+        <IconButton on="dark" icon={magnify} label={ofSearch('title')} onPress={() => router.push('/child/find')} />
+      }
     >
       <Plaque today={today} />
       <SyncNotices />

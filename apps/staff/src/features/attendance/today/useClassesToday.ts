@@ -1,27 +1,14 @@
-import type { RegisterChild } from '@rollbook/core/attendance/schema';
 import { locationDay } from '@rollbook/core/attendance/today/location-day';
-import { sortedByName } from '@rollbook/core/children/names';
 import type { Class } from '@rollbook/core/classes/schema';
 import { dateIn } from '@rollbook/core/shared/dates';
-import type { Formats } from '@rollbook/core/shared/format';
 import { useMemo } from 'react';
 import { useFormats } from '@/src/locales/language';
 import { useToday } from '@/src/state/clock';
 import { useOnline } from '@/src/state/connection';
 import { syncTimeOf } from '../sync/engine/registers';
-import type { RegisterView } from '../sync/engine/view';
 import { useRegisters } from '../sync/hooks';
 import { useEngine } from '../sync/store';
-
-/** Sorting is slow, and a register's children keep their identity until they change. */
-const sortedChildren = new WeakMap<RegisterChild[], { formats: Formats; sorted: RegisterChild[] }>();
-
-function inNameOrder(register: RegisterView, formats: Formats): RegisterView {
-  const known = sortedChildren.get(register.children);
-  const sorted = known?.formats === formats ? known.sorted : sortedByName(register.children, formats);
-  sortedChildren.set(register.children, { formats, sorted });
-  return { ...register, children: sorted };
-}
+import { classRows } from './class-rows';
 
 /** Today's state of some classes of one location, from this device's copies. Rows come by class, then by name. */
 export function useClassesToday(classes: Class[], timeZone: string) {
@@ -35,7 +22,7 @@ export function useClassesToday(classes: Class[], timeZone: string) {
     return {
       registers,
       rows: locationDay(
-        (data ?? []).map((register) => inNameOrder(register, formats)),
+        (data ?? []).map((register) => classRows(register, today, formats)),
         today,
       ),
       missing: classes.filter((each) => !registers.has(each.id)),

@@ -1,0 +1,1 @@
+export { FindChildScreen as default } from '@/src/features/child-page/FindChildScreen';
