@@ -47,7 +47,6 @@ test('a teacher and a parent exchange messages and photos without a reload', asy
 });
 
 const withMail = test.extend<{ smtp: Awaited<ReturnType<typeof startSmtp>> }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   smtp: async ({}, provide) => {
     const smtp = await startSmtp();
     await provide(smtp);
