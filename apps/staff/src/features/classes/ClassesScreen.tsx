@@ -1,5 +1,6 @@
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import archive from '@iconify-icons/mdi/archive-outline';
+import magnify from '@iconify-icons/mdi/magnify';
 import plus from '@iconify-icons/mdi/plus';
 import type { Class } from '@rollbook/core/classes/schema';
 import { router } from 'expo-router';
@@ -8,6 +9,7 @@ import { Column, Grid, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EditableRow } from '@/components/ui/EditableRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useT } from '@/src/locales/language';
@@ -36,6 +38,7 @@ function ClassList({ classes, onEdit }: { classes: Class[]; onEdit?: (group: Cla
 export function ClassesScreen() {
   const t = useT('classes');
   const title = useT('menu')('classes');
+  const tFind = useT('findChild');
   const isManager = useIsManager();
   const location = useLocation();
   const classes = useClasses();
@@ -49,8 +52,11 @@ export function ClassesScreen() {
       <ImportButton />
     </Actions>
   );
+  const find = classes.length > 0 && (
+    <IconButton on="gold" icon={magnify} label={tFind('title')} onPress={() => router.push('/child/find')} />
+  );
   return (
-    <StaffScreen title={title}>
+    <StaffScreen title={title} action={find}>
       {classes.length === 0 ? (
         <EmptyState icon={accountGroup} text={t(isManager ? 'empty' : 'noneOfYours')}>
           {actions}

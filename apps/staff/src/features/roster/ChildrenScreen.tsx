@@ -1,6 +1,6 @@
 import plus from '@iconify-icons/mdi/plus';
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Grid, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +8,6 @@ import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
-import { StoppedPlanCallout } from '@/src/features/billing/StoppedPlanCallout';
 import { BookingDialog } from '@/src/features/children/BookedDays';
 import { MoveDialog, type Moving } from '@/src/features/children/MoveDialog';
 import { ImportButton } from '@/src/features/classes/ImportButton';
@@ -20,7 +19,13 @@ import { useIsManager, type LocatedClass } from '@/src/state/workspace';
 import { ChildRow } from './ChildRow';
 import { useRoster, type RosterRow } from './useRoster';
 
-export function ChildrenScreen({ group }: { group: LocatedClass }) {
+interface Props {
+  group: LocatedClass;
+  /** What another module has to say about bringing a child back. */
+  ComeBackNote?: ComponentType<{ childId: string }>;
+}
+
+export function ChildrenScreen({ group, ComeBackNote }: Props) {
   const t = useT('children');
   const tCommon = useT('common');
   const tClass = useT('classes');
@@ -147,9 +152,7 @@ export function ChildrenScreen({ group }: { group: LocatedClass }) {
       {moving && (
         <MoveDialog
           {...moving}
-          comeBackNote={who.map(({ id }) => (
-            <StoppedPlanCallout key={id} childId={id} />
-          ))}
+          comeBackNote={ComeBackNote && who.map(({ id }) => <ComeBackNote key={id} childId={id} />)}
           today={today}
           onMoved={onChanged}
           onClose={() => setMoving(undefined)}
