@@ -40,7 +40,7 @@ test.describe('at midnight on 31 December in Prague', () => {
     await product.skipAhead(12 * 60_000);
     await page.clock.fastForward(12 * 60_000);
     await expect(shown(page, /^1.Jan/).first()).toBeVisible();
-    await expect(row(page, oaks.children[0])).not.toContainText('Saved');
+    await expect(row(page, oaks.children[0])).toContainText('Not marked');
     await expect.poll(() => markFirstChild(page, oaks, period)).toEqual(['2027-12-31', '2028-01-01']);
   });
 });

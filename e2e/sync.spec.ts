@@ -56,7 +56,7 @@ test('two tabs marking offline share one queue and send each edit once', async (
   const answered = [];
   context.on(
     'response',
-    (response) => response.url().endsWith('/attendance/edits') && answered.push(response.status()),
+    (response) => response.request().postData()?.includes('"kind"') && answered.push(response.status()),
   );
 
   await context.setOffline(true);

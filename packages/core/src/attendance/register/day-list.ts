@@ -40,6 +40,8 @@ export interface DayRow {
   /** The location is open, and the child is enrolled and booked. */
   expected: boolean;
   booked: boolean;
+  /** In a lesson's list: staff marked the child absent for the whole day. */
+  absentForTheDay?: boolean;
   mark: Mark | undefined;
   request: AbsenceRequest | undefined;
   standing: Standing | null;
@@ -64,7 +66,18 @@ export function dayList(register: Register, date: LocalDate, slotId: string | nu
       request,
     });
     if (classId !== register.classId && !(slotId && mark?.status)) return [];
-    return [{ child, expected, booked, mark, request, standing: slotId ? standingOf(mark, request) : standing }];
+    const row = { child, expected, booked, mark, request, standing };
+    if (!slotId) return row;
+    const forTheDay = day.dayMarks.get(child.id)?.status;
+    // A child who came on a day that is not booked is expected in that day's lessons.
+    const came = forTheDay === 'present';
+    return {
+      ...row,
+      expected: expected || came,
+      booked: booked || came,
+      standing: standingOf(mark, request),
+      absentForTheDay: forTheDay === 'absent',
+    };
   });
 }
 

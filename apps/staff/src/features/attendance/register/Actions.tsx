@@ -1,7 +1,6 @@
 import undo from '@iconify-icons/mdi/undo';
 import { fullName } from '@rollbook/core/children/names';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
@@ -12,64 +11,68 @@ import { useT } from '@/src/locales/language';
 import { sizes, space } from '@/src/theme/tokens';
 import { useDrafts } from './drafts';
 import { markRestPresent, needsReason, restOf, undoFill } from './marking';
-import { useChoices, useIsFuture, useRegisterStore, useSheet } from './store';
+import { useChoices, useRegisterStore, useRowIds, useSheet } from './store';
+import { useNeighbours } from './useNeighbours';
 
-/** Undo appears under the finger that filled, so it sits out a double tap. */
-const DOUBLE_TAP_MS = 500;
-
-/** "Mark the rest present", then its Undo, then what is left to say. */
-export function FillAction() {
+/** The one thing to do next: "Mark the rest present" with its Undo, then the pick-up list, and there the hand-over. */
+export function MainAction() {
   const t = useT('register');
   const shared = useT('common');
   const store = useRegisterStore();
-  const rows = useSheet((state) => state.rows);
-  const fill = useChoices((state) => state.fill);
-  const fillId = useSheet(({ date, slotId }) => (fill?.date === date && fill.slotId === slotId ? fill.id : null));
   const drafts = useDrafts((state) => state.drafts);
-  const future = useIsFuture();
-  const [armed, setArmed] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = fillId ? setTimeout(() => setArmed(fillId), DOUBLE_TAP_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [fillId]);
+  const fill = useChoices((state) => state.fill);
+  const pickingUp = useChoices((state) => state.filter === 'hereNow');
+  const rest = useSheet(({ rows }) => restOf(rows, drafts).length);
+  const unfinished = useRowIds((row) => needsReason(row, drafts[row.key]));
+  const filled = useRowIds((row) => row.mark?.fillId === fill?.id && fill !== null).length;
+  const waiting = useSheet(({ isLive, hereNow }) => (isLive ? hereNow : 0));
+  const isEmpty = useSheet(({ children, date, today }) => children.length === 0 || date > today);
+  const isDone = useSheet(({ tally }) => tally.notMarked === 0);
+  const mayHandOver = useNeighbours().length > 0;
+  const [first] = unfinished;
 
-  const all = Object.values(rows);
-  const rest = restOf(rows, drafts).length;
-  const unfinished = all.filter((row) => needsReason(row, drafts[row.key]));
-  const first = unfinished[0]?.child;
-  const filled = fillId ? all.filter((row) => row.mark?.fillId === fillId).length : 0;
-  const undoing = { label: shared('undo'), disabled: armed !== fillId, onPress: () => void undoFill(store) };
-  if (future || all.length === 0) return <Row grow />;
-  if (rest > 0) {
+  function findUnfinished(childId: string) {
+    const child = store.sheet().rows[childId]?.child;
+    if (store.views.has(childId)) store.reveal(childId);
+    else if (child) store.setState({ search: fullName(child), filter: 'all' });
+  }
+
+  // Each has a key of its own, so that a double tap on one does not press the next.
+  function next() {
+    const button = (key: string, label: string, onPress: () => void, kind: 'action' | 'secondary' = 'action') => (
+      <Button key={key} grow kind={kind} label={label} onPress={onPress} style={styles.snug} />
+    );
+    if (pickingUp && waiting > 0 && mayHandOver)
+      return button('handOver', t('handOverTo'), () => store.setState({ handingOver: true }), 'secondary');
+    if (pickingUp) return button('everyone', t('showAll'), store.showEveryone, 'secondary');
+    if (rest > 0) return button('fill', t('markRest', { count: rest }), () => void markRestPresent(store));
+    if (first) {
+      return (
+        <Touch onPress={() => findUnfinished(first)} style={[styles.said, styles.target]}>
+          <Text variant="strong" color="error">
+            {t('reasonsMissing', { count: unfinished.length })}
+          </Text>
+        </Touch>
+      );
+    }
+    if (waiting > 0)
+      return button('pickUp', t('pickUp', { count: waiting }), () =>
+        store.setState({ filter: 'hereNow', search: null }),
+      );
     return (
-      <Row grow gap="xs">
-        <Button
-          grow
-          label={t('markRest', { count: rest })}
-          onPress={() => void markRestPresent(store)}
-          style={styles.snug}
-        />
-        {filled > 0 && <IconButton icon={undo} {...undoing} />}
-      </Row>
+      <Text role="status" variant="strong" color="good" style={styles.said}>
+        {filled > 0 ? t('filled', { count: filled }) : isDone && t('complete')}
+      </Text>
     );
   }
+
+  if (isEmpty) return <Row grow />;
   return (
-    <Row grow>
-      {first ? (
-        <Touch
-          onPress={() =>
-            store.views.has(first.id) ? store.reveal(first.id) : store.setState({ search: fullName(first) })
-          }
-          style={[styles.said, styles.target]}
-        >
-          <Text color="error">{t('reasonsMissing', { count: unfinished.length })}</Text>
-        </Touch>
-      ) : (
-        <Text role="status" color="good" style={styles.said}>
-          {filled > 0 ? t('filled', { count: filled }) : t('complete')}
-        </Text>
+    <Row grow gap="xs">
+      {next()}
+      {filled > 0 && !pickingUp && (
+        <IconButton icon={undo} label={shared('undo')} onPress={() => void undoFill(store)} />
       )}
-      {filled > 0 && <Button kind="secondary" {...undoing} style={styles.snug} />}
     </Row>
   );
 }
@@ -90,6 +93,7 @@ export function RollCallButton() {
 export function OtherButtons({ grow }: { grow?: boolean }) {
   const t = useT('register');
   const store = useRegisterStore();
+  const ofToday = useT('today');
   const ofRequests = useT('requests');
   const anybody = useSheet((state) => state.children.length > 0);
   return (
@@ -100,6 +104,7 @@ export function OtherButtons({ grow }: { grow?: boolean }) {
         label={t('monthSheet')}
         onPress={() => router.push(`/class/${store.classId}/month`)}
       />
+      <Button grow={grow} kind="secondary" label={ofToday('noWord')} onPress={() => router.push('/today')} />
       {anybody && (
         <Button
           grow={grow}

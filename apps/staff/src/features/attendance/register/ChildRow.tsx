@@ -1,5 +1,6 @@
 import check from '@iconify-icons/mdi/check';
 import close from '@iconify-icons/mdi/close';
+import exitRun from '@iconify-icons/mdi/exit-run';
 import type { Status } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
 import { memo, useCallback } from 'react';
@@ -14,6 +15,7 @@ import { useDrafts } from './drafts';
 import { actOn, needsReason } from './marking';
 import { RowEditor } from './RowEditor';
 import { RowStatus } from './RowStatus';
+import type { Row } from './sheet';
 import { useChoices, useIsFuture, useRegisterStore, useSheet } from './store';
 
 const INKS = { idle: 'secondary', present: 'brightGold', absent: 'white', unfinished: 'bad' } as const;
@@ -43,12 +45,37 @@ const Toggle = memo(function Toggle({ childId, rowKey, status, standing }: Toggl
       style={[styles.toggle, styles[look]]}
     >
       {standing === status && <Icon icon={ICONS[status]} size={15} color={ink} />}
-      <Text color={ink} maxFontSizeMultiplier={1.4}>
+      <Text variant="strong" color={ink} maxFontSizeMultiplier={1.4}>
         {word(status)}
       </Text>
     </Touch>
   );
 });
+
+/** One tap a child at pick-up. */
+function DoorButton({ childId, action }: { childId: string; action: 'wentHome' | 'cameBack' | 'takeBack' }) {
+  const t = useT('register');
+  const word = useT('attendanceWords');
+  const store = useRegisterStore();
+  const leaves = action === 'wentHome';
+  const press = () =>
+    action === 'takeBack' ? actOn(store, childId)?.endHandOver() : actOn(store, childId)?.setWentHome(leaves);
+  return (
+    <Touch onPress={press} style={[styles.toggle, styles.door, leaves ? styles.present : styles.quiet]}>
+      {leaves && <Icon icon={exitRun} size={18} color="brightGold" />}
+      <Text variant="strong" color={leaves ? 'brightGold' : 'navy'} maxFontSizeMultiplier={1.4}>
+        {leaves ? word('wentHome') : t(action)}
+      </Text>
+    </Touch>
+  );
+}
+
+function doorActionOf({ mark, isGuest, awayWith }: Row, pickingUp: boolean) {
+  if (mark?.status !== 'present' || mark.slotId !== null) return undefined;
+  if (mark.wentHome) return 'cameBack';
+  if (awayWith) return 'takeBack';
+  return pickingUp || isGuest ? 'wentHome' : undefined;
+}
 
 export const ChildRow = memo(function ChildRow({ childId }: { childId: string }) {
   const t = useT('register');
@@ -57,6 +84,8 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const row = useSheet((state) => state.rows[childId]);
   const draft = useDrafts((state) => row && state.drafts[row.key]);
   const future = useIsFuture();
+  const isLive = useSheet((state) => state.isLive);
+  const pickingUp = useChoices((state) => state.filter === 'hereNow');
   const remember = useCallback(
     (view: View | null) => void (view ? store.views.set(childId, view) : store.views.delete(childId)),
     [store, childId],
@@ -67,6 +96,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const born = row.namesake && t('born', { date: formats.date(row.child.birthDate) });
   const unfinished = needsReason(row, draft);
   const standing = unfinished ? 'unfinished' : row.standing?.status;
+  const door = isLive && !unfinished && doorActionOf(row, pickingUp);
   return (
     <View
       ref={remember}
@@ -76,6 +106,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
       style={[
         cardStyle,
         styles.card,
+        isLive && row.mark?.wentHome && !draft && styles.gone,
         draft && styles.open,
         (unfinished || row.saving === 'notSaved') && styles.flagged,
       ]}
@@ -86,7 +117,9 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
           {born && <Text variant="small">{born}</Text>}
           <RowStatus row={row} unfinished={unfinished} future={future} showNote={!draft} />
         </Touch>
-        {!future && (
+        {/* The key makes the button a new one when its meaning changes, so that a double tap counts once. */}
+        {door && <DoorButton key={door} childId={childId} action={door} />}
+        {!future && !door && (
           <>
             <Toggle childId={childId} status="present" rowKey={row.key} standing={standing} />
             <Toggle childId={childId} status="absent" rowKey={row.key} standing={standing} />
@@ -122,6 +155,9 @@ const styles = StyleSheet.create({
     borderWidth: sizes.rim,
     borderColor: colors.clear,
   },
+  door: { minWidth: 124, gap: space.xs, paddingHorizontal: space.sm },
+  quiet: { backgroundColor: colors.white, borderColor: colors.gold },
+  gone: { backgroundColor: colors.idle },
   idle: { backgroundColor: colors.idle },
   present: { backgroundColor: colors.navy },
   absent: { backgroundColor: colors.bad },

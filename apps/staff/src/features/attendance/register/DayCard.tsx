@@ -1,5 +1,5 @@
 import { addDays } from '@rollbook/core/shared/dates';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { cardStyle } from '@/components/ui/Card';
@@ -8,9 +8,11 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useFormats, useT } from '@/src/locales/language';
-import { colors, radii, sizes, space, type ColorName } from '@/src/theme/tokens';
+import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { SyncPill } from '../sync/SyncPill';
-import { useIsFuture, useRegisterStore, useSheet } from './store';
+import { SlotPicker, useSlotOptions } from './SlotPicker';
+import { useRegisterStore, useSheet } from './store';
+import { Tally } from './Tally';
 import { useRoomy } from './useRoomy';
 
 function DayStepper() {
@@ -56,54 +58,16 @@ function DayStepper() {
   );
 }
 
-const Figure = memo(function Figure({ value, label, ink }: { value: string | number; label: string; ink: ColorName }) {
-  const roomy = useRoomy();
-  return (
-    <Text variant={roomy ? 'body' : 'small'} color={ink} center style={styles.figure}>
-      <Text variant={roomy ? 'title' : 'heading'} color={ink}>
-        {value}
-      </Text>
-      {roomy ? ' ' : '\n'}
-      {label}
-    </Text>
-  );
-});
-
-type Counted = 'present' | 'absent' | 'notMarked' | 'expectedCount';
-
-const Count = memo(function Count({ of, count, ink }: { of: Counted; count: number | null; ink: ColorName }) {
-  const t = useT('register');
-  return <Figure value={count ?? '–'} label={t(of, { count: count ?? 0 })} ink={ink} />;
-});
-
-function Tally() {
-  const t = useT('register');
-  const formats = useFormats();
-  const { present, absent, notMarked, rate } = useSheet((state) => state.tally);
-  const loaded = useSheet((state) => state.loaded);
-  const closed = useSheet((state) => state.closed !== null);
-  const future = useIsFuture();
-  const figure = (of: Counted, count: number, ink: ColorName) => (
-    <Count of={of} count={loaded ? count : null} ink={ink} />
-  );
-  return (
-    <View role="status" aria-label={t('tally')} style={styles.tally}>
-      {future ? figure('expectedCount', closed ? 0 : notMarked, 'navy') : figure('present', present, 'good')}
-      {figure('absent', absent, 'bad')}
-      {!future && figure('notMarked', notMarked, 'waiting')}
-      {!future && <Figure value={formats.rate(rate)} label={t('rate')} ink="navy" />}
-    </View>
-  );
-}
-
-/** Any day but an open today says so, in a band that cannot scroll away. */
+/** A lesson, and any day but an open today, says so, in a band that cannot scroll away. */
 function DayFlag() {
   const t = useT('register');
   const store = useRegisterStore();
   const date = useSheet((state) => state.date);
   const today = useSheet((state) => state.today);
   const closed = useSheet((state) => state.closed);
+  const lesson = useSlotOptions().chosen;
   const lines = [
+    lesson?.value && lesson.label,
     date !== today && t(date < today ? 'pastDay' : 'futureDay'),
     closed && (closed.name ? t('closedFor', { name: closed.name }) : t('closedDay')),
   ].filter(Boolean);
@@ -131,6 +95,7 @@ export function DayCard({ children }: { children?: ReactNode }) {
     <View style={cardStyle}>
       <Row spread gap="xs" style={[styles.top, roomy && styles.roomy]}>
         <DayStepper />
+        <SlotPicker />
         {roomy && <Tally />}
         <View style={styles.sync}>
           <SyncPill />
@@ -147,11 +112,9 @@ const styles = StyleSheet.create({
   top: { paddingRight: space.sm, paddingTop: 2 },
   roomy: { paddingHorizontal: space.sm, paddingTop: space.sm },
   // A fixed width keeps the arrows under the finger from one day to the next.
-  stepper: { width: 196 },
+  stepper: { width: 184 },
   date: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.md },
-  sync: { flexShrink: 1, flexBasis: 170, alignItems: 'flex-end' },
-  tally: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', paddingHorizontal: space.sm, paddingBottom: 6 },
-  figure: { flexGrow: 1, flexShrink: 1 },
+  sync: { flexShrink: 1, minWidth: 84, alignItems: 'flex-end' },
   flag: {
     paddingHorizontal: space.lg,
     backgroundColor: colors.navy,

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
+import { addDays } from '@rollbook/core/shared/dates';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row, useWide } from '@/components/layout/Flex';
@@ -8,13 +8,15 @@ import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import type { LocatedClass } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
 import { PhonedRequest } from './AboveRows';
-import { FillAction, OtherButtons, RollCallButton } from './Actions';
+import { MainAction, OtherButtons, RollCallButton } from './Actions';
 import { ChildList } from './ChildList';
 import { DayCard } from './DayCard';
-import { Finder, FinderButton, SlotPicker } from './Finder';
+import { Finder, FinderButton } from './Finder';
+import { HandOver } from './HandOver';
 import { RegisterProvider } from './RegisterProvider';
 import { useRegisterStore } from './store';
 import { Swipe } from './Swipe';
+import { UndoBar } from './UndoBar';
 import { useRoomy } from './useRoomy';
 
 function Body() {
@@ -29,47 +31,46 @@ function Body() {
           {wide && (
             <Row wrap style={styles.buttons}>
               <Row style={styles.fill}>
-                <FillAction />
+                <MainAction />
               </Row>
               <RollCallButton />
               {roomy && <OtherButtons />}
             </Row>
           )}
         </DayCard>
-        <SlotPicker />
         <Finder />
       </Column>
       <Swipe onSwipe={step}>
         <ChildList />
       </Swipe>
+      <UndoBar />
       <PhonedRequest />
+      <HandOver />
     </>
   );
 }
 
 interface Props {
   group: LocatedClass;
-  date?: LocalDate;
-  slotId?: string;
   /** It is the Attendance tab itself, not a tab of Class Detail. */
   home?: boolean;
 }
 
-export function RegisterScreen({ group, date, slotId, home }: Props) {
+export function RegisterScreen({ group, home }: Props) {
   const wide = useWide();
   const frame = {
     scroll: false,
     action: !wide && <FinderButton />,
     footer: !wide && (
       <>
-        <FillAction />
+        <MainAction />
         <RollCallButton />
       </>
     ),
     children: <Body />,
   };
   return (
-    <RegisterProvider key={`${group.id} ${date} ${slotId}`} group={group} date={date} slotId={slotId}>
+    <RegisterProvider key={group.id} group={group}>
       {home ? <StaffScreen title={group.name} {...frame} /> : <ClassScreen group={group} tab="attendance" {...frame} />}
     </RegisterProvider>
   );

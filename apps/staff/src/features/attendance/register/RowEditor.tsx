@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, REASONS } from '@rollbook/core/attendance/schema';
+import { MAX_NOTE_LENGTH, REASONS, type Reason } from '@rollbook/core/attendance/schema';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Column, Row as Line } from '@/components/layout/Flex';
@@ -7,26 +7,18 @@ import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { Contacts } from '@/src/features/contacts/Contacts';
 import { useFaultText, useT } from '@/src/locales/language';
-import { sizes, space } from '@/src/theme/tokens';
+import { space } from '@/src/theme/tokens';
 import type { Draft } from './drafts';
 import { focusRow } from './keyboard';
 import { actOn, needsReason } from './marking';
+import { RowLink } from './RowLink';
 import type { Row } from './sheet';
-import { useIsFuture, useRegisterStore } from './store';
+import { useChoices, useIsFuture, useRegisterStore, useSheet } from './store';
+import { VisitEditor } from './VisitEditor';
 
 type Actions = NonNullable<ReturnType<typeof actOn>>;
-
-function Link({ label, onPress }: { label: string; onPress: () => void }) {
-  return (
-    <Touch onPress={onPress} style={styles.link}>
-      <Text color="navy" style={styles.underlined}>
-        {label}
-      </Text>
-    </Touch>
-  );
-}
 
 /** The open part of a row: reasons, note and the rarer actions. */
 export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
@@ -37,7 +29,11 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
   const faultText = useFaultText();
   const store = useRegisterStore();
   const future = useIsFuture();
-  const { child, mark, request, standing } = row;
+  const isLive = useSheet((sheet) => sheet.isLive);
+  const pickingUp = useChoices((state) => state.filter === 'hereNow');
+  const { child, mark, request, standing, isGuest, awayWith } = row;
+  const came = !draft.absent && mark?.status === 'present' && mark.slotId === null ? mark : undefined;
+  const askFor = (reason?: Reason) => () => store.setState({ phoned: { childId: child.id, reason } });
   const unfinished = needsReason(row, draft);
   const away = unfinished || Boolean(draft.showsReasons) || standing?.status === 'absent';
   const act = () => actOn(store, child.id);
@@ -52,6 +48,9 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
 
   return (
     <Column gap="sm" style={styles.editor}>
+      {child.careNote && <Callout tone="bad" text={child.careNote} />}
+      {came && <VisitEditor child={child} mark={came} />}
+      {isGuest && <Contacts contacts={child.contacts} />}
       {away && !future && (
         <Line wrap gap="xs" role="group" aria-label={t('reason')}>
           {REASONS.map((reason) => (
@@ -71,7 +70,7 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
         </Text>
       )}
       {request?.note && <Text variant="long">{t('parentWrote', { note: request.note })}</Text>}
-      {(away || standing) && !future && (
+      {(away || standing) && !future && !isGuest && !pickingUp && (
         <TextField
           hideLabel
           label={t('note')}
@@ -88,26 +87,41 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
       )}
       {standing?.reason === 'holiday' && !request && (
         <Callout text={t('holidayCounts')}>
-          <Button
-            kind="secondary"
-            label={ofRequests('approveNow')}
-            onPress={() => store.setState({ phoned: { childId: child.id, reason: 'holiday' } })}
-          />
+          <Button kind="secondary" label={ofRequests('approveNow')} onPress={askFor('holiday')} />
         </Callout>
       )}
       <Line wrap style={styles.links}>
-        {unfinished && <Link label={shared('cancel')} onPress={finish((actions) => actions.cancel())} />}
-        {!unfinished && mark?.status && <Link label={t('clear')} onPress={finish((actions) => actions.clear())} />}
-        {!unfinished && mark?.status === 'present' && mark.slotId === null && (
-          <Link
-            label={mark.wentHome ? t('cameBack') : word('wentHome')}
-            onPress={finish((actions) => actions.setWentHome(!mark.wentHome))}
+        {unfinished && <RowLink label={shared('cancel')} onPress={finish((actions) => actions.cancel())} />}
+        {came && isLive && !came.wentHome && !pickingUp && !isGuest && (
+          <RowLink
+            label={word('wentHome')}
+            onPress={finish((actions) => {
+              actions.close();
+              actions.setWentHome(true);
+            })}
           />
         )}
-        <Link label={t('childPage')} onPress={() => router.push(`/child/${child.id}`)} />
-        {!request && !standing && !unfinished && (
-          <Link label={ofRequests('phoned')} onPress={() => store.setState({ phoned: { childId: child.id } })} />
+        {(isGuest || awayWith) && (
+          <RowLink
+            label={t(isGuest ? 'handBack' : 'takeBack')}
+            onPress={finish((actions) => {
+              actions.close();
+              actions.endHandOver();
+            })}
+          />
         )}
+        {came?.wentHome && !isGuest && <RowLink label={word('absent')} onPress={() => act()?.absent()} />}
+        {!unfinished && mark?.status && !isGuest && (
+          <RowLink label={t('clear')} onPress={finish((actions) => actions.clear())} />
+        )}
+        {!request && !came && (!standing || standing.reason === 'sick') && (
+          <RowLink label={t('sickUntil')} onPress={askFor('sick')} />
+        )}
+        {!request && standing?.reason && standing.reason !== 'holiday' && (
+          <RowLink label={ofRequests('approveNow')} onPress={askFor(standing.reason)} />
+        )}
+        {!request && !standing && !unfinished && <RowLink label={ofRequests('phoned')} onPress={askFor()} />}
+        {!isGuest && <RowLink label={t('childPage')} onPress={() => router.push(`/child/${child.id}`)} />}
       </Line>
     </Column>
   );
@@ -117,6 +131,4 @@ const styles = StyleSheet.create({
   editor: { paddingHorizontal: 6, paddingTop: space.sm, paddingBottom: space.xs },
   reason: { flexGrow: 1, paddingHorizontal: 6 },
   links: { marginVertical: -6, rowGap: 0, columnGap: space.md },
-  link: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center', paddingHorizontal: space.xs },
-  underlined: { textDecorationLine: 'underline' },
 });

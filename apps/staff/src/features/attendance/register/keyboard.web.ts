@@ -48,6 +48,7 @@ export function useRegisterKeys(listed: RegisterChild[], columns: number) {
 
       const { date, today } = store.sheet();
       if (!row || event.repeat || date > today) return false;
+      if (store.sheet().rows[listed[index]?.id ?? '']?.isGuest) return false;
       const reason = REASONS[Number(key) - 1];
       if (reason) row.choose(reason);
       else if (key === 'p') row.present();

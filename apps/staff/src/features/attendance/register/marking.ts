@@ -1,4 +1,5 @@
-import type { MarkValue, Reason } from '@rollbook/core/attendance/schema';
+import { valueOf } from '@rollbook/core/attendance/edits';
+import type { MarkValue, Reason, Visit } from '@rollbook/core/attendance/schema';
 import { submitEdit, type EditDraft } from '../sync/hooks';
 import { isUnfinished, setDraft, useDrafts, type Draft } from './drafts';
 import { feelRefusal, feelTap } from './haptics';
@@ -9,9 +10,11 @@ import type { RegisterStore } from './store';
 export const needsReason = ({ standing }: Row, draft: Draft | undefined) =>
   Boolean(standing ? standing.status === 'present' && draft?.absent : draft && isUnfinished(draft));
 
-/** Whom "Mark the rest present" fills: no mark, no live request and no unfinished Absent. */
+/** Whom "Mark the rest present" fills: those expected who have no mark, no live request and no unfinished Absent. */
 export const restOf = (rows: Record<string, Row>, drafts: Record<string, Draft>) =>
-  Object.values(rows).filter((row) => !row.standing && !needsReason(row, drafts[row.key]));
+  Object.values(rows).filter(
+    (row) => row.expected && !row.standing && !row.absentForTheDay && !needsReason(row, drafts[row.key]),
+  );
 
 /** Every edit carries the day that was on screen at the tap. */
 function dayOnScreen(store: RegisterStore) {
@@ -36,15 +39,17 @@ export function actOn(store: RegisterStore, childId: string) {
   const noteFor = (status: MarkValue['status']) => (typed ?? (mark?.status === status ? mark.note : null)) || null;
   const settled = draft && { ...day, note: draft.note, showsReasons: draft.showsReasons };
   const unfinished = needsReason(row, draft);
+  const hasNewNote = draft?.noteUnsent && (typed || null) !== (mark?.note ?? null);
 
   /** Stores a value and leaves the row as `after`. If storing fails, what was typed comes back. */
-  function write(value: MarkValue, after: Draft | undefined) {
+  function write(value: MarkValue, after: Draft | undefined, noteOnly?: true) {
     setDraft(key, after);
     const hesitated = value.status === 'absent' && draft?.absent && draft.base !== undefined;
     const base = (hesitated ? draft.base : mark?.stamp) ?? null;
-    const marks = [{ childId, ...value, base, seenRequestId: request?.id ?? null }];
+    const marks = [{ childId, ...value, base, noteOnly, seenRequestId: request?.id ?? null }];
     const tapped = { key, status: value.status };
-    store.setState({ tapped });
+    const losesNote = mark?.status === 'absent' && mark.note && value.status !== 'absent';
+    store.setState({ tapped, replaced: losesNote ? { childId, key, value: valueOf(mark) } : null });
     void submit({ kind: 'mark', ...day, marks }).then((editId) => {
       if (store.getState().tapped === tapped) store.setState({ tapped: null });
       if (!editId) setDraft(key, draft);
@@ -53,7 +58,11 @@ export function actOn(store: RegisterStore, childId: string) {
 
   const keepStanding = (after: Draft | undefined) =>
     standing &&
-    write({ status: standing.status, reason: mark?.reason ?? standing.reason, note: noteFor(standing.status) }, after);
+    write(
+      { status: standing.status, reason: mark?.reason ?? standing.reason, note: noteFor(standing.status) },
+      after,
+      true,
+    );
 
   function open(next: Draft) {
     setDraft(key, next);
@@ -64,7 +73,7 @@ export function actOn(store: RegisterStore, childId: string) {
     if (unfinished) {
       feelRefusal();
       open({ ...day, ...draft, refused: true });
-    } else if (standing && (draft?.noteUnsent || !mark?.status)) keepStanding(undefined);
+    } else if (standing && hasNewNote) keepStanding(undefined);
     else setDraft(key, undefined);
   }
 
@@ -76,19 +85,21 @@ export function actOn(store: RegisterStore, childId: string) {
     close,
     toggle: () => (draft ? close() : open(day)),
     present: () => write({ status: 'present', reason: null, note: noteFor('present') }, undefined),
+    restore: (value: MarkValue) => write(value, undefined),
     absent() {
       feelTap();
       open({ ...day, ...draft, absent: standing?.status !== 'absent', base: mark?.stamp ?? null, showsReasons: true });
     },
     choose: (reason: Reason) => write({ status: 'absent', reason, note: noteFor('absent') }, settled),
     type: (note: string) => setDraft(key, { ...day, ...draft, note, noteUnsent: true }),
-    leaveNote: () => draft?.noteUnsent && !unfinished && keepStanding(settled),
+    leaveNote: () => draft?.noteUnsent && !unfinished && (hasNewNote ? keepStanding(settled) : setDraft(key, settled)),
     clear: () => write({ status: null, reason: null, note: null }, undefined),
     cancel: () => setDraft(key, undefined),
-    setWentHome(wentHome: boolean) {
-      close();
-      void submit({ kind: 'wentHome', ...day, childId, wentHome });
-    },
+    setWentHome: (wentHome: boolean) => void submit({ kind: 'wentHome', ...day, childId, wentHome }),
+    correctVisit: (index: number, change: Partial<Visit>) =>
+      void submit({ kind: 'visit', ...day, childId, index, ...change }),
+    /** Returns the child to the own class, whichever of the two classes asks. */
+    endHandOver: () => void submit({ kind: 'handOver', ...day, childIds: [childId], toClassId: null }),
   };
 }
 
@@ -111,3 +122,6 @@ export async function undoFill(store: RegisterStore) {
     store.setState({ fill: null });
   }
 }
+
+export const handOver = (store: RegisterStore, childIds: string[], toClassId: string) =>
+  submit({ kind: 'handOver', ...dayOnScreen(store), childIds, toClassId });

@@ -1,6 +1,7 @@
 import { isOpen } from '@rollbook/core/attendance/records';
-import { dayList, tallyOf, type DayRow, type Tally } from '@rollbook/core/attendance/register/day-list';
+import { dayList, guestList, tallyOf, type DayRow, type Tally } from '@rollbook/core/attendance/register/day-list';
 import type { Register, RegisterChild, RegisterSlot } from '@rollbook/core/attendance/schema';
+import { isHereNow } from '@rollbook/core/attendance/visits';
 import { unique } from '@rollbook/core/shared/collections';
 import { isWithin, weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -14,6 +15,10 @@ export interface Row extends DayRow {
   saving: 'pending' | 'notSaved' | null;
   /** Somebody else on the list has the same name. */
   namesake: boolean;
+  /** Another class handed the child to this one. */
+  isGuest: boolean;
+  /** The class that this one has handed the child to. */
+  awayWith: string | null;
 }
 
 /** The day on screen, as plain data. */
@@ -24,6 +29,11 @@ export interface Sheet {
   loaded: boolean;
   slots: RegisterSlot[];
   formerSlotIds: string[];
+  formerSlots: Register['formerSlots'];
+  /** The whole day of today, on which children come and go. */
+  isLive: boolean;
+  /** The children whom this class has in its care at the moment. */
+  hereNow: number;
   /** Null on an open day. A weekday that is never open has no name. */
   closed: { name: string | undefined } | null;
   children: RegisterChild[];
@@ -68,10 +78,15 @@ export function sheetOf(register: RegisterView | undefined, setting: SheetSettin
   const slotId = [...slots.map((slot) => slot.id), ...formerSlotIds].find((id) => id === chosenSlotId) ?? null;
   const list = register ? dayList({ ...register, children: sorted }, date, slotId) : [];
   const notSaved = new Set(setting.notSaved.flatMap((row) => (row.entry ? keysOf(row.entry, row.childId) : [])));
-  const rows = list.map((row): [string, Row] => {
+  const isLive = date === today && slotId === null;
+  const guests = register && isLive ? guestList(register, date) : [];
+  const rows = [...list, ...guests].map((row): Row => {
     const key = pendingKey(row.child.id, date, slotId);
     const saving = register?.pending.has(key) ? 'pending' : notSaved.has(key) ? 'notSaved' : null;
-    return [row.child.id, { ...row, key, saving, namesake: namesakes.has(row.child.id) }];
+    const isGuest = guests.includes(row);
+    const handedTo = row.mark?.handedTo ?? null;
+    const awayWith = isLive && !isGuest && handedTo !== register?.classId ? handedTo : null;
+    return { ...row, key, saving, isGuest, awayWith, namesake: namesakes.has(row.child.id) };
   });
   const requests = register?.requests ?? [];
   const closure = register?.closures.find((each) => isWithin(date, each));
@@ -81,10 +96,13 @@ export function sheetOf(register: RegisterView | undefined, setting: SheetSettin
     slotId,
     slots,
     formerSlotIds,
-    rows: Object.fromEntries(rows),
+    formerSlots: register?.formerSlots ?? [],
+    isLive,
+    hereNow: rows.filter((row) => isHereNow(row.mark) && !row.awayWith).length,
+    rows: Object.fromEntries(rows.map((row) => [row.child.id, row])),
     loaded: register !== undefined,
     closed: register && !isOpen(register, date) ? { name: closure?.name } : null,
-    children: list.map((row) => row.child),
+    children: rows.map((row) => row.child),
     tally: tallyOf(list),
     requests: { all: requests, pending: requests.map(({ id }) => id).filter((id) => register?.pending.has(id)) },
   });

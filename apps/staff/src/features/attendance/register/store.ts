@@ -1,18 +1,27 @@
-import type { Reason, RegisterChild, Status } from '@rollbook/core/attendance/schema';
+import type { MarkValue, Reason, RegisterChild, Status } from '@rollbook/core/attendance/schema';
+import { isHereNow } from '@rollbook/core/attendance/visits';
 import { namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import type { Formats } from '@rollbook/core/shared/format';
 import memoizeOne from 'memoize-one';
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
 import type { View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Snapshot } from '../sync/engine/engine';
 import type { NotSaved } from '../sync/engine/notices';
 import type { RegisterView } from '../sync/engine/view';
 import { useEngine } from '../sync/store';
-import { sheetOf, type Sheet } from './sheet';
+import { sheetOf, type Row, type Sheet } from './sheet';
 
-export type Filter = 'all' | 'notMarked' | Status;
+export const FILTERS = ['all', 'hereNow', 'wentHome', 'present', 'absent', 'notMarked'] as const;
+export type Filter = (typeof FILTERS)[number];
+
+function matches({ mark, standing, booked }: Row, filter: Filter) {
+  if (filter === 'hereNow') return isHereNow(mark);
+  if (filter === 'wentHome') return Boolean(mark?.wentHome);
+  return standing ? standing.status === filter : filter === 'notMarked' && booked;
+}
 
 /** What the person has chosen or just done on this screen. The register itself is never copied in here. */
 interface Choices {
@@ -28,15 +37,21 @@ interface Choices {
   tapped: { key: string; status: Status | null } | null;
   /** The fill that Undo takes back. */
   fill: { id: string; date: LocalDate; slotId: string | null } | null;
+  /** The absence that the last tap replaced, while Undo is on offer. */
+  replaced: { childId: string; key: string; value: MarkValue } | null;
+  /** The children who are not booked, while their fold is open. They stay in it when marked, so that rows hold still. */
+  unfolded: string[] | null;
+  handingOver: boolean;
   /** Set while the dialog for a phoned request is open. */
   phoned: { childId?: string; reason?: Reason } | null;
 }
 
-export const createChoices = (start: Pick<Choices, 'chosenDate' | 'chosenSlotId'>) =>
+export const createChoices = (start: Pick<Choices, 'chosenDate' | 'chosenSlotId' | 'filter' | 'search'>) =>
   createStore<Choices>(() => ({
     ...start,
-    search: null,
-    filter: 'all',
+    replaced: null,
+    unfolded: null,
+    handingOver: false,
     fill: null,
     phoned: null,
     tapped: null,
@@ -45,6 +60,7 @@ export const createChoices = (start: Pick<Choices, 'chosenDate' | 'chosenSlotId'
 
 interface Surroundings {
   classId: string;
+  timeZone: string;
   today: LocalDate;
   formats: Formats;
   timetable: boolean;
@@ -56,7 +72,7 @@ const NONE: never[] = [];
 export function createRegisterStore(
   choices: StoreApi<Choices>,
   views: Map<string, View>,
-  { classId, today, formats, timetable }: Surroundings,
+  { classId, timeZone, today, formats, timetable }: Surroundings,
 ) {
   let last: Sheet | undefined;
   const listOf = memoizeOne((children: RegisterChild[]) => ({
@@ -82,6 +98,7 @@ export function createRegisterStore(
   return {
     ...choices,
     classId,
+    timeZone,
     /** The mounted rows, to focus and to scroll to. */
     views,
     register,
@@ -92,7 +109,7 @@ export function createRegisterStore(
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     goTo: (date: LocalDate, chosenSlotId: string | null = null) =>
-      choices.setState({ chosenDate: date === today ? null : date, chosenSlotId }),
+      choices.setState({ chosenDate: date === today ? null : date, chosenSlotId, unfolded: null, filter: 'all' }),
     reveal: (childId: string) => choices.setState({ revealed: { childId } }),
     showEveryone: () => choices.setState({ search: null, filter: 'all' }),
   };
@@ -118,16 +135,20 @@ export const useChoices = <Slice>(select: (choices: Choices) => Slice): Slice =>
 
 export const useIsFuture = () => useSheet((sheet) => sheet.date > sheet.today);
 
-/** Who matched when the filter or the day was chosen. They stay listed when marked, so that rows hold still. */
+/** The ids of the rows that pass a test. The result changes only when they do. */
+export function useRowIds(passes: (row: Row) => boolean): string[] {
+  return useSheet(
+    useShallow((sheet) => sheet.children.flatMap(({ id }) => (sheet.rows[id] && passes(sheet.rows[id]) ? id : []))),
+  );
+}
+
+/** Who has matched since the filter or the day was chosen. They stay listed when marked, so that rows hold still. */
 export function useMatched(): ReadonlySet<string> | null {
-  const store = useRegisterStore();
   const filter = useChoices((choices) => choices.filter);
-  const day = useSheet(({ date, slotId, loaded }) => loaded && `${date} ${slotId}`);
-  return useMemo(() => {
-    if (filter === 'all' || !day) return null;
-    const matching = Object.values(store.sheet().rows).filter(
-      (row) => (row.standing?.status ?? 'notMarked') === filter,
-    );
-    return new Set(matching.map((row) => row.child.id));
-  }, [store, filter, day]);
+  const view = useSheet(({ date, slotId }) => `${date} ${slotId} ${filter}`);
+  const matching = useRowIds((row) => filter !== 'all' && matches(row, filter));
+  const [seen, setSeen] = useState({ view, ids: new Set(matching) });
+  if (seen.view !== view) setSeen({ view, ids: new Set(matching) });
+  else if (matching.some((id) => !seen.ids.has(id))) setSeen({ view, ids: new Set([...seen.ids, ...matching]) });
+  return filter === 'all' ? null : seen.ids;
 }
