@@ -16,7 +16,7 @@ test("a newcomer sets up a daycare, imports a list, marks offline and approves a
   const openSection = (where, name) => button(where.getByRole('navigation'), name).click();
   async function openBees(where) {
     await openSection(where, 'Attendance');
-    await button(where, /^Bees.*present/)
+    await button(where, /^Bees.*here now/)
       .first()
       .click();
     await expect(rows(where)).toHaveCount(24);
@@ -75,7 +75,7 @@ test("a newcomer sets up a daycare, imports a list, marks offline and approves a
     await expectMarked(other, 'Ben Baker', 'Absent');
   });
 
-  await test.step("a parent's link, her request and its approval", async () => {
+  await test.step("a parent's link, a request and its approval", async () => {
     await button(page, 'Children').click();
     await button(page, 'Anna Adler').click();
     await button(page, 'Private link: Laura Adler').click();
@@ -86,6 +86,7 @@ test("a newcomer sets up a daycare, imports a list, marks offline and approves a
     await button(page, 'Attendance').click();
     await expectTally(page, 23, 1, 0);
 
+    await other.getByRole('link', { name: 'Report an absence' }).click();
     await other.getByRole('radio', { name: 'Sick' }).check();
     await other.getByLabel('First day').fill(addDays(today(), 1));
     await button(other, 'Send request').click();
