@@ -1,4 +1,4 @@
-import type { Person, Redactor } from '@rollbook/core/deletion/redact';
+import type { Person, Redactor } from '@rollbook/core/shared/redact';
 import type { DeletionRequest } from '@rollbook/core/deletion/schema';
 import { sql, type RawBuilder } from 'kysely';
 import type { App } from './app';

@@ -1,5 +1,5 @@
 import { fullName } from '@rollbook/core/children/names';
-import { redactor, type Person } from '@rollbook/core/deletion/redact';
+import { redactor, type Person } from '@rollbook/core/shared/redact';
 import { unique } from '@rollbook/core/shared/collections';
 import { loadChildren } from '#features/children/queries';
 import type { App } from '#platform/app';

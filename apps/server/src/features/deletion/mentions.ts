@@ -1,5 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { redactor } from '@rollbook/core/deletion/redact';
+import { redactor } from '@rollbook/core/shared/redact';
 import { chunks } from '@rollbook/core/shared/collections';
 import { caseless } from '@rollbook/core/shared/text';
 import { sql } from 'kysely';

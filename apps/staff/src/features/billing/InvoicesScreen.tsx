@@ -44,7 +44,7 @@ export function InvoicesScreen() {
   const words = useT('invoiceWords');
   const common = useT('common');
   const plans = useT('billingPlans')('plans');
-  const grow = !useWide();
+  const narrow = !useWide();
   const [status, setStatus] = useAddressState('status', z.enum(INVOICE_STATUSES));
   const [typed, setTyped] = useAddressState('search', z.string().max(MAX_SEARCH_LENGTH), '');
   const [dialog, setDialog] = useState<'settings' | 'csv'>();
@@ -62,7 +62,7 @@ export function InvoicesScreen() {
   const hasNone = query.data?.length === 0 && !isFiltered;
 
   const add = (
-    <Button grow={grow && !hasNone} icon={plus} label={t('add')} onPress={() => router.push('/invoice/new')} />
+    <Button grow={narrow && !hasNone} icon={plus} label={t('add')} onPress={() => router.push('/invoice/new')} />
   );
   const filters = (
     <ChipStrip>
@@ -76,6 +76,10 @@ export function InvoicesScreen() {
       ))}
     </ChipStrip>
   );
+  const links = [
+    { label: plans, onPress: () => router.push('/plan') },
+    { label: t('saveCsv'), onPress: () => setDialog('csv') },
+  ];
   const header = (
     <>
       <SendingHold />
@@ -95,16 +99,22 @@ export function InvoicesScreen() {
         {!hasNone && add}
         {drafts && drafts.count > 0 && (
           <Button
-            grow={grow}
+            grow={narrow}
             kind="secondary"
             label={t('sendDrafts', { count: drafts.count })}
             busy={sending.busy}
             onPress={() => sending.sendAll(drafts, listed)}
           />
         )}
-        <Button grow={grow} kind="secondary" label={plans} onPress={() => router.push('/plan')} />
-        <Button grow={grow} kind="secondary" label={t('saveCsv')} onPress={() => setDialog('csv')} />
+        {!narrow && links.map((link) => <Button key={link.label} kind="secondary" {...link} />)}
       </Row>
+      {narrow && (
+        <ChipStrip>
+          {links.map((link) => (
+            <Chip key={link.label} {...link} />
+          ))}
+        </ChipStrip>
+      )}
       <OfflineCallout query={query} />
     </>
   );

@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { startSentry } from '@/src/features/crashes/sentry';
 import { setLanguage } from '@/src/locales/language';
+import { setServerUrl } from '@/src/services/server-url';
 import { renderSignedIn } from '@/testing/render';
 import { startStandIn } from '@/testing/stand-in';
 import Bars from './Bars';
@@ -62,6 +63,7 @@ it('draws a chart whose axis reaches past the tallest bar', () => {
 });
 
 it('starts Sentry with our server as its address and the allow-list as its filter', () => {
+  setServerUrl('http://localhost:4400');
   startSentry();
   const [[options]]: any = jest.mocked(Sentry.init).mock.calls;
   expect(options).toMatchObject({

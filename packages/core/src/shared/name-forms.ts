@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../locales/languages';
-import type { LocalDate } from '../shared/dates';
-import { formatsFor } from '../shared/format';
-import { searchable } from '../shared/text';
+import type { LocalDate } from './dates';
+import { formatsFor } from './format';
+import { searchable } from './text';
 
 /** How a name's ending changes with its case, written without accents. Only these exact forms count as the name. */
 const DECLENSIONS: [ending: RegExp, replacements: string][] = [

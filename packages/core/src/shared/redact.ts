@@ -1,4 +1,4 @@
-import { searchable } from '../shared/text';
+import { searchable } from './text';
 import { declinedForms, EVERYDAY_WORDS, isMonth, suffixedForms } from './name-forms';
 
 export interface Person {
@@ -77,7 +77,8 @@ function spell(name: Name, words: Word[], start: number) {
 /** Finds the names that a word may belong to. */
 function indexOf(names: readonly string[]) {
   const byForm = new Map<string, Set<Name>>();
-  for (const name of [...new Set(names)].map(parse))
+  const spellings = new Set(names.map((name) => name.match(WORD)?.join(' ') ?? ''));
+  for (const name of [...spellings].map(parse))
     for (const form of name.flatMap(({ fits }) => [...fits.keys()]))
       byForm.set(form, (byForm.get(form) ?? new Set<Name>()).add(name));
   const namesWith = (key: string) => [...(byForm.get(key) ?? [])];
