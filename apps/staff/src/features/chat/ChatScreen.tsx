@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWide } from '@/components/layout/Flex';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
@@ -11,9 +12,11 @@ interface Props {
   /** On a wide screen, the thread that is open beside the list. On a phone a thread is a screen of its own. */
   openId: string | undefined;
   onOpenBeside: (id: string) => void;
+  /** Stands above the list. */
+  offer?: ReactNode;
 }
 
-export function ChatScreen({ openId, onOpenBeside }: Props) {
+export function ChatScreen({ openId, onOpenBeside, offer }: Props) {
   const title = useT('menu')('chat');
   const wide = useWide();
   return (
@@ -21,12 +24,12 @@ export function ChatScreen({ openId, onOpenBeside }: Props) {
       {wide ? (
         <View style={styles.both}>
           <View style={styles.list}>
-            <ConversationList openId={openId} onOpen={onOpenBeside} />
+            <ConversationList offer={offer} openId={openId} onOpen={onOpenBeside} />
           </View>
           <ThreadPane id={openId} />
         </View>
       ) : (
-        <ConversationList onOpen={(id) => router.push(`/chat/${id}`)} />
+        <ConversationList offer={offer} onOpen={(id) => router.push(`/chat/${id}`)} />
       )}
     </StaffScreen>
   );

@@ -3,7 +3,7 @@ import chatIcon from '@iconify-icons/mdi/chat-outline';
 import plus from '@iconify-icons/mdi/plus';
 import { chatApi } from '@rollbook/core/chat/api';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -14,7 +14,6 @@ import { PagedList } from '@/components/ui/PagedList';
 import { OptionDialog } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
-import { NotificationsOffer } from '@/src/features/notifications/NotificationsOffer';
 import { useT } from '@/src/locales/language';
 import { isOffline } from '@/src/services/api-error';
 import { request } from '@/src/services/http';
@@ -49,7 +48,13 @@ function useConversations() {
   return { ...query, data: others && [...open, ...others] };
 }
 
-export function ConversationList({ openId, onOpen }: { openId?: string; onOpen: (id: string) => void }) {
+interface Props {
+  openId?: string;
+  onOpen: (id: string) => void;
+  offer: ReactNode;
+}
+
+export function ConversationList({ openId, onOpen, offer }: Props) {
   const t = useT('chat');
   const query = useConversations();
   const [choosing, setChoosing] = useState(false);
@@ -66,7 +71,7 @@ export function ConversationList({ openId, onOpen }: { openId?: string; onOpen: 
       </Row>
       {!isOffline(error) && failure}
       <OfflineCallout query={query} />
-      <NotificationsOffer />
+      {offer}
     </>
   );
   return (
