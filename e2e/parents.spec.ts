@@ -15,7 +15,7 @@ const link = (page, name) => page.getByRole('link', { name });
 async function ask(page, reason, from, to = '') {
   await page.getByRole('radio', { name: reason }).check();
   await page.getByLabel('First day').fill(from);
-  await page.getByLabel('Last day').fill(to);
+  await page.getByRole('textbox', { name: 'Last day' }).fill(to);
   await button(page, 'Send request').click();
 }
 
