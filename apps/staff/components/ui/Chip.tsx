@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: radii.round,
     borderWidth: sizes.rim,
     borderColor: colors.gold,
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.navy, borderColor: colors.navy },
   // Room for the accent of a Greek capital.
-  label: { flexShrink: 1, paddingHorizontal: 3, marginHorizontal: -3 },
+  label: { flexShrink: 1, paddingHorizontal: 2 },
   strip: { flexGrow: 0, flexShrink: 0 },
   line: { gap: 6 },
 });

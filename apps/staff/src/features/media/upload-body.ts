@@ -1,9 +1,7 @@
-import { AxiosError, CanceledError, type AxiosAdapter, type AxiosProgressEvent } from 'axios';
 import { File, Paths } from 'expo-file-system';
-import { createUploadTask, FileSystemSessionType, FileSystemUploadType } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { http } from '@/src/services/http';
+import { sendingFile } from '@/src/services/send-file';
 import { uriOf } from './device-files';
 import { deviceFaults } from './faults';
 import type { LocalFile } from './local-file';
@@ -37,35 +35,6 @@ async function writeBody(file: LocalFile, source: File, body: File, boundary: st
   }
 }
 
-/** Posts a file as the request's body. Tokens, their renewal and errors stay with the usual client. */
-const sending =
-  (body: File, boundary: string): AxiosAdapter =>
-  (config) =>
-    new Promise((resolve, reject) => {
-      const { signal, onUploadProgress } = config;
-      if (signal?.aborted) return reject(new CanceledError());
-      const headers = {
-        authorization: String(config.headers.get('authorization')),
-        'content-type': `multipart/form-data; boundary=${boundary}`,
-      };
-      const task = createUploadTask(
-        http.getUri(config),
-        body.uri,
-        { headers, uploadType: FileSystemUploadType.BINARY_CONTENT, sessionType: FileSystemSessionType.FOREGROUND },
-        ({ totalBytesSent: loaded, totalBytesExpectedToSend: total }) =>
-          onUploadProgress?.({ loaded, total } as AxiosProgressEvent),
-      );
-      signal?.addEventListener?.('abort', () => {
-        reject(new CanceledError());
-        task.cancelAsync().catch(() => undefined);
-      });
-      const cutOff = () => reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
-      task.uploadAsync().then((answer) => {
-        if (answer) resolve({ status: answer.status, statusText: '', headers: {}, data: answer.body, config });
-        else cutOff();
-      }, cutOff);
-    });
-
 export const withUploadBody: UploadBody = async (file, signal, send) => {
   if (Platform.OS !== 'ios' || file.kind !== 'video') return send(await formOf(file));
   const source = new File(await uriOf(file));
@@ -75,7 +44,7 @@ export const withUploadBody: UploadBody = async (file, signal, send) => {
     await writeBody(file, source, body, boundary, signal).catch(() => {
       throw deviceFaults.noRoomToSend();
     });
-    return await send({ adapter: sending(body, boundary) });
+    return await send({ adapter: sendingFile(body.uri, `multipart/form-data; boundary=${boundary}`) });
   } finally {
     if (body.exists) body.delete();
   }

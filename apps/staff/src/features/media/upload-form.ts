@@ -1,8 +1,8 @@
-import type { AxiosRequestConfig } from 'axios';
 import { formPartOf } from './device-files';
 import type { LocalFile } from './local-file';
 
-type Body = Pick<AxiosRequestConfig, 'data' | 'headers' | 'adapter'>;
+/** The options of a request that say what it sends. */
+type Body = object;
 
 /** Prepares a file's multipart body, lets `send` post it, and clears up afterwards. */
 export type UploadBody = <Answer>(
