@@ -3,6 +3,7 @@ import { groupBy } from '@rollbook/core/shared/collections';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useStore } from 'zustand';
+import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useAction } from '@/components/ui/useAction';
@@ -27,8 +28,10 @@ function Refused({ unsent: { item, fault } }: { unsent: UnsentGrade }) {
   return (
     <>
       <Callout tone="bad" text={t('notSaved', { cell, cause: clashText(fault, worded(theirs)) })}>
-        <Button label={fault?.theirs ? sync('useMine') : shared('retry')} onPress={() => run(again)} />
-        <Button kind="secondary" label={shared('discard')} onPress={() => run(() => gradeQueue().discard(item))} />
+        <Row wrap>
+          <Button label={fault?.theirs ? sync('useMine') : shared('retry')} onPress={() => run(again)} />
+          <Button kind="secondary" label={shared('discard')} onPress={() => run(() => gradeQueue().discard(item))} />
+        </Row>
       </Callout>
       {failure}
     </>

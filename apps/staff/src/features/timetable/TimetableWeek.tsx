@@ -82,7 +82,7 @@ export function TimetableWeek({ slots, openWeekdays, current, ...actions }: Prop
 
 const styles = StyleSheet.create({
   week: { flexGrow: 1, gap: space.xs, paddingBottom: space.sm },
-  day: { flexGrow: 1, width: 152, padding: 6, gap: space.xs, borderRadius: radii.row },
+  day: { flexGrow: 1, width: 142, padding: 6, gap: space.xs, borderRadius: radii.row },
   heading: { padding: space.sm, borderRadius: radii.segment },
   today: { backgroundColor: colors.navy },
   lesson: {
