@@ -79,7 +79,7 @@ test('each module goes with its switch and comes back', async ({ page, product }
   await signIn(page, manager, 'Settings');
   await flip('Newsfeed', false);
   await expectAccessible(page);
-  await page.goto('/');
+  await page.goto('/newsfeed');
   await expect(page).toHaveURL('/attendance');
   await button(menu, 'Settings').click();
   for (const name of [...sections.slice(1), ...classTabs]) await flip(name, false);
