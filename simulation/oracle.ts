@@ -11,6 +11,8 @@ interface Tap {
   hand: string;
   /** The same hand's edits that were already Pending. */
   follows: Tap[];
+  /** When it was tapped, if the server can tell that this was on the day that it is about. */
+  time?: number;
   state: 'writing' | 'pending' | 'unwritten';
   applied?: boolean;
   /** What the server's last answer obliges the app to tell the teacher. Undefined until there is one. */
@@ -27,7 +29,7 @@ const labelOf = (notice) =>
   notice.conflict ? `${notice.conflict.kind} ${notice.conflict.childId}` : `refused ${notice.childId ?? 'all'}`;
 
 const MARKS = `select "childId", "classId", date, "slotId", "markStatus" as status, "markReason" as reason, "markNote" as note,
-  "wentHome", stamp, "userId", "deviceId", "fillId" from "attendanceRecords" where stamp is not null`;
+  "wentHome", "handedTo", visits, stamp, "userId", "deviceId", "fillId" from "attendanceRecords" where stamp is not null`;
 
 /** Watches the taps, the wire, the database and the screens, and records the first broken promise. */
 export function createOracle(world) {
@@ -160,6 +162,7 @@ export function createOracle(world) {
       const follows = [...taps.values()].filter((each) => each.hand === hand && each.state === 'pending');
       const tap: Tap = { id, draft, user, tablet, hand, follows, state: 'writing', dismissed: new Set() };
       const at = world.time.now();
+      if (!tablet.isOld && draft.date === tablet.today && draft.date <= DAYS.today) tap.time = at;
       taps.set(id, tap);
       saving.then(
         () => void (tap.state = 'pending'),
@@ -229,6 +232,18 @@ export function createOracle(world) {
       if (tab.engine.snapshot().queue.items.length > 0) fail('stuck', tab.engine.snapshot().queue.items[0]);
 
       await this.checkEqual(tab);
+
+      // A child whom anybody last saw inside is on the list of the class that has the child.
+      const { marks } = await readDatabase();
+      for (const { id } of school.children) {
+        const cell = cellOf({ childId: id, date: DAYS.today });
+        const classId = marks.get(cell)?.handedTo ?? ledger.placeOn(id, DAYS.today);
+        if (!ledger.isLastSeenInside(cell) || !world.access.get(tab.user).includes(classId)) continue;
+        const view = tab.engine.snapshot().view(classId, dayRange(DAYS.today));
+        const mark = view?.marks.find((each) => cellOf(each) === cell);
+        if (mark?.status !== 'present' || mark.wentHome || !view.children.some((child) => child.id === id))
+          fail('not on the roll call', { id, mark });
+      }
     },
 
     async checkEqual(tab: Tab) {
@@ -245,6 +260,8 @@ export function createOracle(world) {
             const facts = (mark, all) => [
               said(mark),
               Boolean(mark?.wentHome),
+              mark?.handedTo ?? null,
+              typeof mark?.visits === 'string' ? JSON.parse(mark.visits) : (mark?.visits ?? []),
               all
                 ?.filter((each) => each.childId === childId && each.from === date)
                 .map((each) => `${each.id} ${each.approval}`)

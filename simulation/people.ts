@@ -1,4 +1,4 @@
-import { dayList } from '@rollbook/core/attendance/register/day-list';
+import { dayList, guestList } from '@rollbook/core/attendance/register/day-list';
 import { requestsApi } from '@rollbook/core/attendance/requests/api';
 import { childrenApi } from '@rollbook/core/children/api';
 import { staffApi } from '@rollbook/core/staff/api';
@@ -41,6 +41,14 @@ export function teach(world: World, tab: Tab) {
   const classId = time.pick([...school.classIds, school.classIds[1]]);
   const date = time.pick<any>([...Array(6).fill(DAYS.today), tab.tablet.today, DAYS.yesterday, DAYS.longAgo]);
   const view = tab.engine.snapshot().view(classId, { from: date, to: date });
+  const guest =
+    view && date === DAYS.today && !tab.tablet.isOld && time.chance(0.4) && time.pick(guestList(view, date));
+  if (guest) {
+    const edit = time.chance(0.3)
+      ? { kind: 'handOver', childIds: [guest.child.id], toClassId: null }
+      : { kind: 'wentHome', childId: guest.child.id, wentHome: !guest.mark.wentHome };
+    return submit(world, tab, { classId, date, ...edit });
+  }
   const rows = view ? dayList(view, date) : [];
   if (rows.length === 0) return;
   const { child, mark, request } = time.pick(rows);
@@ -51,7 +59,11 @@ export function teach(world: World, tab: Tab) {
   if (rest.length > 0 && time.chance(0.25)) return submit(world, tab, { kind: 'fill', ...day, childIds: rest });
   if (mark?.fillId && mark.classId === classId && time.chance(0.4))
     return submit(world, tab, { kind: 'undoFill', ...day, fillId: mark.fillId });
-  if (mark?.status === 'present' && time.chance(0.2)) {
+  if (mark?.status === 'present' && date === DAYS.today && !tab.tablet.isOld && time.chance(0.2)) {
+    const toClassId = mark.handedTo ? null : school.classIds.find((id) => id !== classId);
+    return submit(world, tab, { kind: 'handOver', ...day, childIds: [child.id], toClassId });
+  }
+  if (mark?.status === 'present' && time.chance(0.5)) {
     return submit(world, tab, { kind: 'wentHome', ...day, childId: child.id, wentHome: !mark.wentHome });
   }
   if (asked && time.chance(0.3)) {

@@ -121,6 +121,20 @@ export const SAFEGUARDS: Record<string, Breakage & { caughtAs: RegExp }> = {
         : send(body),
     ),
   },
+  'a departure carries the time of its tap': {
+    caughtAs: /roll call|wrong value|missing conflict/,
+    ...onEdit((edit) => (edit.kind === 'wentHome' && edit.wentHome ? { ...edit, at: undefined } : edit)),
+  },
+  'a hand-over reaches the other class': {
+    caughtAs: /not on the roll call/,
+    ...onReply((reply) => {
+      const withoutGuests = ({ register, ...changes }) => ({
+        ...changes,
+        register: register && { ...register, children: register.children.filter((child) => !child.guestFrom) },
+      });
+      return { ...reply, changes: reply.changes.map(withoutGuests) };
+    }),
+  },
   'a batch is applied in order': {
     caughtAs: /out of order/,
     ...onSync((body, send) => send({ ...body, edits: body.edits.toReversed() })),

@@ -75,7 +75,7 @@ export async function simulate(school: School, seed: number, options: Options = 
   let restore: (() => Promise<void>) | undefined;
   const mishaps = Object.entries(mishapsOf(world));
   for (let step = 0; step < (options.steps ?? STEPS) && !oracle.violation(); step++) {
-    await run(time.upTo(time.pick([20, 400, 5000])));
+    await run(time.upTo(time.chance(0.03) ? 400_000 : time.pick([20, 400, 5000])));
     if (step === backUpAt) restore = await backUp(world);
     const tablet = time.pick(tablets);
     if (time.chance(0.3)) {

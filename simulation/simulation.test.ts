@@ -15,7 +15,8 @@ test('nothing is lost, doubled or leaked under seeded faults', async () => {
     for (const name of Object.keys(counts)) happened.add(name);
   }
   const faults = 'dropRequest dropReply lateRequest lateReply 401 429 500 portal kill unwritten switchUser access move';
-  const outcomes = 'batch 413 marks full unchanged oldApp restore applied lost skipped metRequest refused refusal';
+  const outcomes =
+    'batch 413 marks full unchanged oldApp restore stillHere applied lost skipped metRequest refused refusal';
   expect([...happened]).toEqual(expect.arrayContaining(`${faults} ${outcomes}`.split(' ')));
 });
 

@@ -46,5 +46,8 @@ export function keepAppOffline() {
   // Asks the browser not to evict the queue when the disk runs low.
   navigator.storage?.persist?.().catch(() => undefined);
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  navigator.serviceWorker.register('/service-worker.js').then(followUpdates, () => undefined);
+  navigator.serviceWorker
+    .register('/service-worker.js')
+    .then(followUpdates)
+    .catch(() => undefined);
 }

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceApi } from '@rollbook/core/attendance/api';
+import { exportApi } from '@rollbook/core/attendance/export/api';
 import { syncApi } from '@rollbook/core/attendance/sync/api';
 
 const day = { from: '2027-03-01', to: '2027-03-01' };
 
 export const access = [
+  {
+    endpoint: exportApi.file,
+    role: 'staff',
+    input: ({ bees }) => ({ query: { classId: bees.id, from: '2027-03-01', to: '2027-03-31' } }),
+  },
   {
     endpoint: syncApi.sync,
     role: 'staff',

@@ -5,6 +5,7 @@ import { reloadEverywhere, touchClasses } from '#features/classes/versions';
 import type { Feature } from '#platform/feature';
 import { route, slowRoute } from '#platform/http/route';
 import { attendanceErasure } from './erasure';
+import { exportRoutes } from './export/routes';
 import { historyRoutes } from './history/routes';
 import { hasRecordsBefore, loadClassRows, loadReceivers, withRequestNotes } from './records/queries';
 import { loadRegister } from './register/queries';
@@ -31,6 +32,7 @@ export const attendance: Feature = {
   }),
   routes: [
     syncRoute,
+    ...exportRoutes,
     ...requestRoutes,
     ...historyRoutes,
     route(attendanceApi.register, async ({ db, caller, params, query, now }) =>
