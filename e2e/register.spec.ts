@@ -11,7 +11,6 @@ import {
   openRegister,
   row,
   rows,
-  tally,
   wholeRowsOnScreen,
 } from './register-page';
 import { button, DESKTOP, expect, expectAccessible, field, shown, signIn, test, today } from './support';
@@ -29,7 +28,7 @@ const stored = ({ manager, bees, children }, date = today()) =>
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  test('24 children with two absences take six taps from landing, and a swipe changes the day', async ({
+  test('24 children with two absences take five taps from the register, and a swipe changes the day', async ({
     page,
     product,
   }) => {
@@ -50,7 +49,7 @@ test.describe('on a touch screen', () => {
     for (const target of taps) await target.tap();
     await stored(school).toEqual(['present', 'absent sick', 'present', 'absent homeDay', ...Array(20).fill('present')]);
     await expect(shown(page, 'All saved')).toBeVisible();
-    await expect(tally(page)).toContainText('91.7%');
+    await expectTally(page, 22, 2, 0);
     await expectAccessible(page);
     await button(page, 'Undo').tap();
     await stored(school).toEqual(['', 'absent sick', '', 'absent homeDay', ...Array(20).fill('')]);
@@ -86,6 +85,7 @@ test('an absence needs a reason, and approval leaves only a holiday out of the r
   const school = await product.daycare();
   const [anna, bence, chloe] = school.children;
   const tomorrow = addDays(today(), 1);
+  const rate = async () => (await school.manager.call(reportsApi.attendance, { query: {} })).total.rate;
   await signIn(page, await school.addTeacher());
 
   await button(row(page, anna), 'Absent').click();
@@ -100,11 +100,11 @@ test('an absence needs a reason, and approval leaves only a holiday out of the r
   await expect(field(row(page, anna), 'Note')).toHaveValue('At the seaside');
   await button(row(page, anna), 'Holiday').click();
   await stored(school).toEqual(['absent holiday At the seaside', 'present', 'present']);
-  await expect(tally(page)).toContainText('66.7%');
+  expect(await rate()).toBeCloseTo(2 / 3);
   await button(row(page, anna), 'Approve now').click();
   await button(page.getByRole('dialog'), 'Save').click();
   await expect(row(page, anna)).toContainText('Holiday · Approved');
-  await expect(tally(page)).toContainText('100%');
+  await expect.poll(rate).toBe(1);
 
   const parent = await school.parentOf(bence);
   await parent.call(requestsApi.parentCreate, {

@@ -54,9 +54,8 @@ test('two tabs marking offline share one queue and send each edit once', async (
   const other = await context.newPage();
   await openRegister(other, site.bees.id);
   const answered = [];
-  context.on(
-    'response',
-    (response) => response.request().postData()?.includes('"kind"') && answered.push(response.status()),
+  context.on('response', (response) =>
+    answered.push(...(response.request().postDataJSON()?.edits ?? []).map(() => response.status())),
   );
 
   await context.setOffline(true);

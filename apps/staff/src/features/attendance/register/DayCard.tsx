@@ -1,6 +1,6 @@
 import { addDays } from '@rollbook/core/shared/dates';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { cardStyle } from '@/components/ui/Card';
 import { DateDialog } from '@/components/ui/DatePicker';
@@ -14,6 +14,9 @@ import { SlotPicker, useSlotOptions } from './SlotPicker';
 import { useRegisterStore, useSheet } from './store';
 import { Tally } from './Tally';
 import { useRoomy } from './useRoomy';
+
+/** From this width the date, the lesson and the state of sync share a line. */
+const ONE_LINE_WIDTH = 380;
 
 function DayStepper() {
   const t = useT('register');
@@ -91,16 +94,23 @@ function DayFlag() {
 /** The date, the totals and the state of sync. On a wide screen its children are the register's buttons. */
 export function DayCard({ children }: { children?: ReactNode }) {
   const roomy = useRoomy();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < ONE_LINE_WIDTH;
   return (
     <View style={cardStyle}>
       <Row spread gap="xs" style={[styles.top, roomy && styles.roomy]}>
         <DayStepper />
-        <SlotPicker />
+        {!narrow && <SlotPicker />}
         {roomy && <Tally />}
         <View style={styles.sync}>
           <SyncPill />
         </View>
       </Row>
+      {narrow && (
+        <Row style={styles.below}>
+          <SlotPicker />
+        </Row>
+      )}
       {!roomy && <Tally />}
       {children}
       <DayFlag />
@@ -110,6 +120,7 @@ export function DayCard({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   top: { paddingRight: space.sm, paddingTop: 2 },
+  below: { justifyContent: 'center' },
   roomy: { paddingHorizontal: space.sm, paddingTop: space.sm },
   // A fixed width keeps the arrows under the finger from one day to the next.
   stepper: { width: 184 },

@@ -28,7 +28,7 @@ export const hasFormerGuests = (register: Register, today: LocalDate) =>
   register.children.filter((child) => child.guestFrom !== null).length > guestList(register, today).length;
 
 /** The register without its days before `from`. */
-export const startingAt = (register: Register, from: LocalDate): Register =>
+const startingAt = (register: Register, from: LocalDate): Register =>
   from > register.from ? { ...register, from, marks: register.marks.filter((mark) => mark.date >= from) } : register;
 
 /** The copy as text, without as many of its oldest days as it takes to fit. Today always stays. */
