@@ -173,7 +173,7 @@ describe('its exports', () => {
   it.each([
     ['en', /^\uFEFFChild,Date of birth,2027-03-01,.*\r\nZoe Černá,2022-05-04,Present,Present,Sick,.*,66\.7\r\n/],
     ['el', /^\uFEFFΠαιδί;.*\r\nZoe Černá;2022-05-04;Παρόν;Παρόν;Ασθένεια;.*;"66,7"\r\n/],
-    ['cs', /^\uFEFFDítě;.*\r\nZoe Černá;2022-05-04;Přítomen;Přítomen;Nemoc;.*;"66,7"\r\n/],
+    ['cs', /^\uFEFFDítě;.*\r\nZoe Černá;2022-05-04;Zde;Zde;Nemoc;.*;"66,7"\r\n/],
     ['hu', /^\uFEFFGyermek;.*\r\nZoe Černá;2022-05-04;Jelen;Jelen;Betegség;.*;"66,7"\r\n/],
   ] as const)('writes CSV as Excel reads it in %s', (language, expected) => {
     const marks = ['present', 'present', 'sick'].map((value, n) => mark('Zoe', addDays(MARCH.from, n), value));
