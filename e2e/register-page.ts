@@ -8,7 +8,7 @@ export const row = (page: Page, child) => page.getByRole('group', { name: nameOf
 
 export const rows = (page: Page) => page.getByTestId('child-row').filter({ visible: true });
 
-export const tally = (page: Page) => page.getByRole('status', { name: 'Totals' });
+const tally = (page: Page) => page.getByRole('status', { name: 'Totals' });
 
 export async function openRegister(page: Page, classId, date?) {
   await page.goto(`/class/${classId}/attendance${date ? `?date=${date}` : ''}`);

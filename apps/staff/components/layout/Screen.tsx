@@ -44,7 +44,11 @@ export function Screen({ ground = 'gold', header, footer, floating, scroll = tru
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // On the web a screen behind another would stay in the Tab order.
-    <View ref={view} role="main" style={[styles.fill, styles[ground], Platform.OS === 'web' && !focused && styles.hidden]}>
+    <View
+      ref={view}
+      role="main"
+      style={[styles.fill, styles[ground], Platform.OS === 'web' && !focused && styles.hidden]}
+    >
       {focused && <StatusBar style={ground === 'dark' ? 'light' : 'dark'} />}
       <Backdrop ground={ground} />
       <AboveKeyboard style={styles.fill}>

@@ -23,20 +23,20 @@ export function DialogCard({ title, onClose, children, footer }: DialogProps) {
   const t = useT('common');
   const { top, bottom } = useSafeAreaInsets();
   return (
-      <AboveKeyboard style={styles.veil}>
-        <View style={[cardStyle, styles.dialog, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
-          <View style={styles.head}>
-            <Text variant="heading" level={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={close} label={t('close')} onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+    <AboveKeyboard style={styles.veil}>
+      <View style={[cardStyle, styles.dialog, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
+        <View style={styles.head}>
+          <Text variant="heading" level={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={close} label={t('close')} onPress={onClose} />
         </View>
-      </AboveKeyboard>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </AboveKeyboard>
   );
 }
 

@@ -21,8 +21,6 @@ export interface Device {
   newId: () => string;
 }
 
-export const backoff = (failures: number) => Math.min(30_000, 500 * 2 ** failures);
-
 export const keysUnder = async (disk: Disk, prefix: string) =>
   (await disk.keys()).filter((key) => key.startsWith(prefix)).sort();
 

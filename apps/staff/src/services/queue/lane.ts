@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import pLimit from 'p-limit';
-import { backoff, keep, keysUnder, parseStored, type Device } from './device';
+import { keep, keysUnder, parseStored, type Device } from './device';
+import { createRetries } from './retries';
 
 /**
  * What became of an attempt. `done` deletes the item. `retry` tries it again after a while, and `pause` at the next
@@ -37,11 +38,11 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
   /** In key order. Undefined stands for a value that this release cannot read. */
   let mirror = new Map<string, Item | undefined>();
   let contents = { items: [] as Item[], unreadable: [] as string[] };
-  let failed = { id: '', count: 0, early: 0, earlyAt: -Infinity };
+  const retries = createRetries(device, wake);
+  let attempted = '';
   let sending = false;
   let wanted = false;
   let stopped = false;
-  let cancelRetry: (() => void) | undefined;
 
   function publish() {
     contents = {
@@ -91,9 +92,10 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
       const { items } = contents;
       const [oldest] = items;
       if (!oldest || stopped) return 'done';
-      if (failed.id !== oldest.id) failed = { id: oldest.id, count: 0, early: 0, earlyAt: -Infinity };
+      if (attempted !== oldest.id) retries.reset();
+      attempted = oldest.id;
       const deliveries =
-        'deliver' in options ? [await options.deliver(oldest, failed.count)] : await options.deliverSome(items);
+        'deliver' in options ? [await options.deliver(oldest, retries.failures())] : await options.deliverSome(items);
       const idsOf = (wanted: Delivery) => items.filter((_, index) => deliveries[index] === wanted).map(({ id }) => id);
       for (const id of idsOf('hold')) held.add(id);
       await release(...idsOf('done'));
@@ -104,12 +106,12 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
 
   async function send() {
     sending = true;
-    while (wanted && !stopped && !cancelRetry) {
+    while (wanted && !stopped && !retries.isWaiting()) {
       wanted = false;
       const delivery = await device.lock(prefix, drain).catch(() => 'retry');
       if (delivery !== 'retry' || stopped) continue;
-      cancelRetry = device.after(backoff(++failed.count), sendNow);
-      if (wanted) cutWaitShort();
+      retries.fail();
+      if (wanted) retries.reconnected();
     }
     sending = false;
     options.onChange();
@@ -117,24 +119,14 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
 
   /** Sends without waiting for the back-off, as when a person asks for it. */
   function sendNow() {
-    cancelRetry?.();
-    cancelRetry = undefined;
+    retries.endWait();
     wake();
-  }
-
-  /** Reconnecting ends the wait. Since a proxy that fails every edit looks like that too, it has a back-off of its own. */
-  function cutWaitShort() {
-    const now = device.now().getTime();
-    if (Math.abs(now - failed.earlyAt) < backoff(failed.early)) return;
-    Object.assign(failed, { early: failed.early + 1, earlyAt: now });
-    cancelRetry?.();
-    cancelRetry = undefined;
   }
 
   function wake() {
     wanted = true;
-    if (cancelRetry) cutWaitShort();
-    if (sending || cancelRetry) return;
+    retries.reconnected();
+    if (sending || retries.isWaiting()) return;
     void send();
     options.onChange();
   }
@@ -160,7 +152,7 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
         await keep(device, key, JSON.stringify(item));
         mirror.set(key, item);
         publish();
-        if (!cancelRetry) wake();
+        if (!retries.isWaiting()) wake();
       }),
 
     /** Takes an unreadable value out of the lane. Its text stays on the device. */
@@ -173,7 +165,7 @@ export function createLane<Item extends { id: string }>(options: LaneOptions<Ite
 
     stop() {
       stopped = true;
-      cancelRetry?.();
+      retries.endWait();
     },
   };
 }

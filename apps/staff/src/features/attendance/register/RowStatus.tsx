@@ -7,9 +7,9 @@ import { useFormats, useT } from '@/src/locales/language';
 import { useWorkspace } from '@/src/state/workspace';
 import { colors, radii, space, type ColorName } from '@/src/theme/tokens';
 import { dotted } from '../sync/useWording';
+import { useVisitsText } from '../today/useVisitsText';
 import type { Row } from './sheet';
 import { useRegisterStore, useSheet } from './store';
-import { useVisitText } from './useVisitText';
 
 interface Props {
   row: Row;
@@ -25,17 +25,14 @@ function usePresenceLine({ child, mark, isGuest, awayWith }: Row): Line | undefi
   const t = useT('register');
   const word = useT('attendanceWords');
   const { timeZone } = useRegisterStore();
-  const visitText = useVisitText();
+  const visitText = useVisitsText(timeZone);
   const isLive = useSheet((sheet) => sheet.isLive);
   const { classes, otherClasses = [] } = useWorkspace();
   if (mark?.status !== 'present') return undefined;
   const last = mark.visits.at(-1);
   const since = mark.handedAt && timeIn(timeZone, new Date(mark.handedAt));
   if (mark.wentHome)
-    return [
-      dotted(last?.leftAt ? mark.visits.map(visitText).join(', ') : word('wentHome'), last?.collectedBy),
-      'secondary',
-    ];
+    return [dotted(last?.leftAt ? visitText(mark.visits) : word('wentHome'), last?.collectedBy), 'secondary'];
   if (isGuest) return [dotted(t('fromClass', { name: child.guestFrom ?? '' }), since), 'navy'];
   if (awayWith)
     return [

@@ -6,11 +6,11 @@ import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
+import { useVisitsText } from '../today/useVisitsText';
 import { actOn } from './marking';
 import { RowLink } from './RowLink';
 import { useRegisterStore } from './store';
 import { TimesDialog } from './TimesDialog';
-import { useVisitText } from './useVisitText';
 
 function CollectedBy({ child, mark }: { child: RegisterChild; mark: Mark }) {
   const t = useT('register');
@@ -56,14 +56,14 @@ function CollectedBy({ child, mark }: { child: RegisterChild; mark: Mark }) {
 /** In the open row of a child who came: the day's times to correct, and who collected the child. */
 export function VisitEditor({ child, mark }: { child: RegisterChild; mark: Mark }) {
   const t = useT('register');
-  const visitText = useVisitText();
+  const visitText = useVisitsText(useRegisterStore().timeZone);
   const [correcting, setCorrecting] = useState<number>();
   return (
     <>
       <Row wrap gap="xs" role="group" aria-label={t('times')}>
         <Text variant="label">{t('times')}</Text>
         {mark.visits.map((visit, index) => (
-          <RowLink key={index} label={visitText(visit)} onPress={() => setCorrecting(index)} />
+          <RowLink key={index} label={visitText([visit]) || t('addTimes')} onPress={() => setCorrecting(index)} />
         ))}
         {(mark.visits.length === 0 || mark.visits.at(-1)?.leftAt) && (
           <RowLink label={t('addTimes')} onPress={() => setCorrecting(mark.visits.length)} />

@@ -1,9 +1,10 @@
+import { dayList } from '@rollbook/core/attendance/register/day-list';
 import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
 import { addDays, eachDay, weekdayOf } from '@rollbook/core/shared/dates';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { allowanceOf, DAYS_KEPT, pack, withChanges } from './copy';
-import { copySchema, syncReplySchema } from './stored';
+import { copySchema, outcomeSchema, syncReplySchema } from './stored';
 
 const TODAY = '2027-03-15';
 const DAYS = eachDay({ from: addDays(TODAY, -DAYS_KEPT), to: TODAY }).filter((date) => weekdayOf(date) <= 5);
@@ -93,4 +94,67 @@ it('never lets a late answer replace a newer register', () => {
   expect(withChanges(register, asked, { kind: 'full', register: { ...register, version: 6 } })).toBe(register);
   expect(withChanges(register, asked, { kind: 'marks', version: 6, marks: [] })).toBe(register);
   expect(withChanges(register, { ...asked, version: 8 }, { kind: 'marks', version: 9, marks: [] })).toBeUndefined();
+});
+
+it('opens a copy and a notice as release 0.1.0 stored them', () => {
+  const [classId, childId, id, at] = [uuid(), uuid(), uuid(), '2027-03-15T07:00:00.000Z'];
+  const mark = {
+    childId,
+    classId,
+    date: TODAY,
+    slotId: null,
+    status: 'present',
+    reason: null,
+    note: null,
+    wentHome: true,
+    stamp: 5,
+    userId: null,
+    deviceId: 'tablet',
+    fillId: null,
+  };
+  const children = [
+    {
+      id: childId,
+      firstName: 'Zoe',
+      lastName: 'Černá',
+      birthDate: '2022-05-04',
+      spans: [{ from: '2026-09-01', to: null }],
+      contacts: [],
+    },
+  ];
+  const calendar = { openWeekdays: [1, 2, 3, 4, 5], earlierWeekdays: [], closures: [], slots: [] };
+  const register = {
+    classId,
+    version: 3,
+    from: TODAY,
+    to: '2027-04-14',
+    children,
+    marks: [mark],
+    requests: [],
+    ...calendar,
+  };
+  const copy = copySchema.parse({ format: 1, register, whole: true, syncedAt: at });
+  expect(dayList(copy.register, TODAY)).toMatchObject([{ expected: true, mark: { ...mark, visits: [] } }]);
+
+  const edit = { id, deviceId: 'tablet', kind: 'fill', classId, date: TODAY, slotId: null, childIds: [childId] };
+  const entry = {
+    format: 1,
+    id,
+    at,
+    edit,
+    classId,
+    days: { from: TODAY, to: TODAY },
+    children: [{ id: childId, name: 'Zoe Černá' }],
+  };
+  const [mine, theirs] = [
+    { status: 'present', reason: null, note: null },
+    { status: 'absent', reason: 'sick', note: null },
+  ];
+  const outcome = {
+    format: 1,
+    entry,
+    conflicts: [{ kind: 'skipped', childId, mine, theirs, stamp: null, byName: null, at: null }],
+    refused: [],
+  };
+  expect(outcomeSchema.parse(outcome)).toEqual(outcome);
 });

@@ -243,12 +243,16 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     /** Tries again without waiting for any back-off. */
     retry() {
       lane.sendNow();
+      registers.endWait();
       resume();
     },
     setClasses: registers.setClasses,
     hint: registers.hint,
     submit: (draft: EditDraft) => submissions(submit, draft, device.now()),
-    refetch: (classIds: string[]) => registers.refresh((source) => classIds.includes(source.classId)),
+    refetch(classIds: string[]) {
+      registers.endWait();
+      registers.refresh((source) => classIds.includes(source.classId));
+    },
 
     /** Keeps a range fetched and current until the returned function is called. */
     watch(classIds: readonly string[], range: DateRange) {

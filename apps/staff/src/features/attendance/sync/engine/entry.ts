@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { isDayEdit, requestIdOf, type Edit, type EditInput } from '@rollbook/core/attendance/edit-schema';
 import { childrenNamedBy } from '@rollbook/core/attendance/edits';
 import type { Register } from '@rollbook/core/attendance/schema';

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import pLimit from 'p-limit';
 import { keep, keysUnder, parseStored, type Device } from '@/src/services/queue/device';
 import { outcomeSchema, type Entry, type KnownConflict, type Outcome } from './stored';

@@ -1,7 +1,8 @@
 import type { Wanted } from '@rollbook/core/attendance/sync/api';
 import { addDays, dateIn, latest, type DateRange } from '@rollbook/core/shared/dates';
 import { ApiError } from '@/src/services/api-error';
-import { backoff, type Device } from '@/src/services/queue/device';
+import type { Device } from '@/src/services/queue/device';
+import { createRetries } from '@/src/services/queue/retries';
 import { createCache } from './cache';
 import { allowanceOf, DAYS_KEPT, hasFormerGuests, pack, withChanges } from './copy';
 import type { Copy, ReadChanges, SyncReply } from './stored';
@@ -64,9 +65,9 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
   const cache = createCache(device, userId);
   const sources = new Map<string, Source>();
   const watched = new Set<{ classId: string; range: DateRange }>();
-  const timers = new Map<'hints' | 'retry' | 'lag', () => void>();
+  const timers = new Map<'hints' | 'lag', () => void>();
   let classes: VisibleClass[] = [];
-  let failures = 0;
+  const retries = createRetries(device, readWhatIsDue);
   let loading = 0;
   let reading = false;
   let lagging = false;
@@ -82,7 +83,7 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
   const lacksEarlierDays = ({ range, copy, classId }: Source) =>
     !range && copy !== undefined && copy.register.from > firstKeptDay(classId);
 
-  function later(timer: 'hints' | 'retry' | 'lag', ms: number, run: () => void) {
+  function later(timer: 'hints' | 'lag', ms: number, run: () => void) {
     if (stopped || timers.has(timer)) return;
     timers.set(
       timer,
@@ -93,9 +94,9 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
     );
   }
 
-  function cancel(timer: 'retry' | 'lag') {
-    timers.get(timer)?.();
-    timers.delete(timer);
+  function restartLag() {
+    timers.get('lag')?.();
+    timers.delete('lag');
   }
 
   /** Nobody can mark a future day, so the recent copy answers for every day from its first. */
@@ -204,7 +205,7 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
         lagging = true;
         onChange();
       });
-    cancel('lag');
+    restartLag();
     lagging = false;
   }
 
@@ -212,18 +213,15 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
     if (stopped || loading > 0) return;
     followWatchers();
     const { some, withEarlierDays } = nextToRead();
-    if (!reading && !timers.has('retry') && some.length > 0) {
+    if (!reading && !retries.isWaiting() && some.length > 0) {
       reading = true;
       ask(some, withEarlierDays, read)
-        .then(
-          () => void (failures = 0),
-          () => later('retry', backoff(++failures), readWhatIsDue),
-        )
+        .then(retries.reset, () => stopped || retries.fail())
         .finally(() => {
           reading = false;
           // Hints that came meanwhile wait for their turn, so that a busy morning costs one call a second.
-          cancel('lag');
-          lagging = failures > 0;
+          restartLag();
+          lagging = retries.isWaiting();
           if (all().some((source) => source.due || lacksEarlierDays(source))) readWhatIsDue();
           else checkSoon();
         });
@@ -236,7 +234,7 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
 
   function refresh(wanted: (source: Source) => boolean = () => true) {
     for (const source of all()) if (wanted(source)) source.due = true;
-    cancel('retry');
+    retries.reconnected();
     readWhatIsDue();
   }
 
@@ -249,6 +247,7 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
   return {
     prefix: cache.prefix,
     refresh,
+    endWait: retries.endWait,
     reload,
     checkSoon,
     timeZoneOf,
@@ -312,6 +311,7 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
 
     async stop(wipe: boolean) {
       stopped = true;
+      retries.endWait();
       timers.forEach((stop) => stop());
       if (wipe) await cache.exclusively(() => cache.keepOnly([], false));
     },
