@@ -65,7 +65,14 @@ it("shows a manager all of a child's days and history, and a teacher only her cl
   expect(all.lastYear).toEqual({ present: 5, absent: 1, excluded: 1 });
   expect(all.days).toHaveLength(31);
   expect(all.days[4]).toMatchObject({ classId: bees.id, closed: false, record: { reason: 'sick' } });
-  expect(all.days[8]).toEqual({ date: '2027-03-09', classId: owls.id, closed: false, future: false, record: null });
+  expect(all.days[8]).toEqual({
+    date: '2027-03-09',
+    classId: owls.id,
+    closed: false,
+    booked: true,
+    future: false,
+    record: null,
+  });
   expect(all.days[10]).toMatchObject({ future: true, record: { reason: 'holiday', approval: 'approved' } });
   expect([all.days[5].closed, all.days[14].closed]).toEqual([true, true]);
 

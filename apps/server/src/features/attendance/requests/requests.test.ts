@@ -179,23 +179,24 @@ describe('deciding', () => {
   });
 });
 
-it('withdraws a waiting request whole, and an approved one from tomorrow', async () => {
+it('withdraws the days of a request from today on', async () => {
   const { ask, tablet, withdraw, records } = await family();
   const waiting = await ask(1, 2);
   const [first, again] = [await withdraw(waiting), await withdraw(waiting)];
   expect([first.body.approval, again.body.approval]).toEqual(['withdrawn', 'withdrawn']);
   const approved = await ask(1, 5);
   await tablet.decide(approved, 'approved');
-  server.setNow('2027-03-02T08:00:00Z');
+  server.setNow('2027-03-03T08:00:00Z');
   expect((await withdraw(approved)).body).toMatchObject({ approval: 'approved', to: march(2), days: days(1, 2) });
   expect(await withdraw(approved)).toMatchObject({ status: 200, body: { approval: 'approved', days: days(1, 2) } });
   expect(datesOf(await records(1, 5))).toEqual(days(1, 2));
 });
 
-it('refuses to withdraw an approved request whose days have all come', async () => {
+it('refuses to withdraw an approved request whose days are all past', async () => {
   const { ask, tablet, withdraw } = await family();
   const approved = await ask(1, 1);
   await tablet.decide(approved, 'approved');
+  server.setNow('2027-03-02T08:00:00Z');
   expect((await withdraw(approved)).body.code).toBe('nothingToWithdraw');
 });
 
