@@ -60,7 +60,7 @@ test('a form acts only on the child or class that it shows', async ({ page, prod
   await signIn(page, manager, null);
   await switchTo(page, 'Vinohrady');
   await page.goto(`/chat/${south.thread.id}`);
-  await button(page, 'Emergency').click();
+  await button(page, 'New emergency about South Child').click();
   await expect(shown(page, 'South Child · South class')).toBeVisible();
 
   await manager.call(childrenApi.move, { body: { childIds: [north.childId], classId: null, from: today() } });
