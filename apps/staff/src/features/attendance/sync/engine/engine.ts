@@ -89,6 +89,7 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     },
     async onDeliveredElsewhere(entries) {
       await notices.load();
+      await dismissOvertaken(entries);
       const classIds = unique(entries.flatMap((entry) => entry.classId ?? []));
       await registers.reload(classIds);
       // That tab may have found no room for its copies.
@@ -99,6 +100,8 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   /** Stores the changes and the notices before the edits go, so that a kill at any point only repeats edits. */
   async function deliver(entries: Entry[]): Promise<Delivery[]> {
     await notices.flush();
+    // Another tab may have stored a notice that one of these edits replaces.
+    await notices.load();
     // Release 0.1.0 kept the time of the tap beside the edit.
     const edits = entries.map(({ edit, at }) => ({ at, ...edit }));
     let reply: SyncReply;
@@ -122,7 +125,7 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     entry: Entry,
     { conflicts, refusal, ...result }: SyncReply['results'][number],
   ): Promise<Delivery> {
-    await dismiss(notices.contents().conflicts.filter((notice) => isReplacedBy(notice, entry)));
+    await dismissOvertaken([entry]);
     // A kill came between storing its notice and deleting it, and the teacher may have answered part of the notice since.
     if (notices.isStored(entry.id)) return 'done';
     const refused = refusal ? [{ childId: null, code: refusal }] : result.refused;
@@ -133,6 +136,10 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   async function dismiss(rows: { id: string }[]) {
     if (rows.length > 0) await notices.dismiss(rows.map(({ id }) => id));
   }
+
+  /** A notice goes once the teacher's later edit of the same thing is delivered. */
+  const dismissOvertaken = (delivered: Entry[]) =>
+    dismiss(notices.contents().conflicts.filter((notice) => delivered.some((entry) => isReplacedBy(notice, entry))));
 
   /** A notice goes once the colleague's mark has become what the teacher wanted. */
   function dismissSettled() {
