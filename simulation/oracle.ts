@@ -1,5 +1,5 @@
 import { cellOf, createLedger, namedBy, said, Violation } from './ledger';
-import { DAYS } from './school';
+import { DAYS, START } from './school';
 import { CACHE, type Tab, type Tablet } from './tablet';
 
 interface Tap {
@@ -162,7 +162,9 @@ export function createOracle(world) {
       const follows = [...taps.values()].filter((each) => each.hand === hand && each.state === 'pending');
       const tap: Tap = { id, draft, user, tablet, hand, follows, state: 'writing', dismissed: new Set() };
       const at = world.time.now();
-      if (!tablet.isOld && draft.date === tablet.today && draft.date <= DAYS.today) tap.time = at;
+      // An edit that is tried again keeps the time of its first tap.
+      const tappedAt = draft.at ? Date.parse(draft.at) - START : at;
+      if (!tablet.isOld && draft.date === tablet.today && draft.date <= DAYS.today) tap.time = tappedAt;
       taps.set(id, tap);
       saving.then(
         () => void (tap.state = 'pending'),
