@@ -25,7 +25,7 @@ test('a seed repeats exactly', async () => {
 });
 
 test('a kill at each storage write of a short run loses nothing', async () => {
-  const run = (write, moment) => simulate(school, 3, { steps: 14, killAt: { write, moment } });
+  const run = (write, moment) => simulate(school, 4, { steps: 14, killAt: { write, moment } });
   const { counts } = await run(0, 'before');
   expect(counts.applied).toBeGreaterThan(2);
   for (let write = 1; write <= counts.write; write++) {
