@@ -80,9 +80,9 @@ export function applyDayEdit(day: Day, edit: DayEdit, author: Author): DayOutcom
     const presence =
       value.status !== 'present' ? NO_PRESENCE : before?.status === 'present' ? presenceOf(before) : arrival(tappedAt);
     const after: Mark = {
+      childId,
       ...valueOf(value),
       ...presence,
-      childId,
       classId: edit.slotId ? edit.classId : (day.heldBy(childId) ?? edit.classId),
       date: edit.date,
       slotId: edit.slotId,

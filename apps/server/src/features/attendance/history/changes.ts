@@ -26,20 +26,20 @@ export async function changesOf(
     const [was, is] = [valueOf(before ?? CLEARED), valueOf(after)];
     const visits = before?.visits ?? [];
     const cameOrWent = was.status === is.status && before?.wentHome !== after.wentHome;
-    if (!sameValue(was, is)) changes.push({ ...line, kind: 'mark', slotId, before: was, after: is });
+    if (!sameValue(was, is)) changes.push({ kind: 'mark', ...line, slotId, before: was, after: is });
     if (kind === 'handOver' && before?.handedTo !== after.handedTo)
-      changes.push({ ...line, kind: 'handOver', before: nameOf(before?.handedTo), after: nameOf(after.handedTo) });
+      changes.push({ kind: 'handOver', ...line, before: nameOf(before?.handedTo), after: nameOf(after.handedTo) });
     if (cameOrWent && kind !== 'visit')
-      changes.push({ ...line, kind: 'wentHome', slotId, before: !after.wentHome, after: after.wentHome });
+      changes.push({ kind: 'wentHome', ...line, slotId, before: !after.wentHome, after: after.wentHome });
     // An arrival or a departure has its line already. Any other change of times is a correction, or their loss.
     else if (was.status === 'present' && JSON.stringify(visits) !== JSON.stringify(after.visits))
-      changes.push({ ...line, kind: 'visits', before: visits, after: after.visits });
+      changes.push({ kind: 'visits', ...line, before: visits, after: after.visits });
   }
   for (const conflict of conflicts) {
     const line = { childId: conflict.childId, date, slotId, lost: true };
     if (conflict.kind === 'lost')
-      changes.push({ ...line, kind: 'mark', before: conflict.theirs, after: conflict.mine });
-    if (conflict.kind === 'stillHere') changes.push({ ...line, kind: 'wentHome', before: false, after: true });
+      changes.push({ kind: 'mark', ...line, before: conflict.theirs, after: conflict.mine });
+    if (conflict.kind === 'stillHere') changes.push({ kind: 'wentHome', ...line, before: false, after: true });
   }
   return changes;
 }
