@@ -1,8 +1,11 @@
 import type { RealtimeEvent } from '@rollbook/core/shared/realtime';
 import { useEffect, useRef } from 'react';
 
-/** `resumed` is the app's own: the socket has (re)connected or the app has come to the front, so events may be missed. */
-export type AppEvent = RealtimeEvent | { type: 'resumed' };
+/**
+ * Two are the app's own. `connected`: the socket has (re)connected, perhaps to a restarted server.
+ * `resumed`: that has happened or the app has come to the front, so events may have been missed.
+ */
+export type AppEvent = RealtimeEvent | { type: 'connected' } | { type: 'resumed' };
 type Of<Type> = Extract<AppEvent, { type: Type }>;
 
 const listeners = new Set<(event: AppEvent) => void>();

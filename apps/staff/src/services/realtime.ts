@@ -43,7 +43,7 @@ export function connectRealtime() {
     socket.onmessage = ({ data }: MessageEvent<string>) => {
       schedule(retry, 2 * HEARTBEAT.everyMs);
       failures = 0;
-      if (!greeted) emit({ type: 'resumed' });
+      if (!greeted) for (const type of ['connected', 'resumed'] as const) emit({ type });
       greeted = true;
       if (data !== HEARTBEAT.text) emit(JSON.parse(data) as RealtimeEvent);
     };

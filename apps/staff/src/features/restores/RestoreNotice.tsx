@@ -8,6 +8,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useFormats, useT } from '@/src/locales/language';
+import { useEvent } from '@/src/services/events';
 import { change, useApi } from '@/src/services/queries';
 import { useIsManager, useLocation, useModule } from '@/src/state/workspace';
 import { space } from '@/src/theme/tokens';
@@ -56,7 +57,12 @@ function Notice({ restore }: { restore: Restore }) {
 /** Tells managers to which moment a restore took the data back, and what to redo, until one of them has done it. */
 export function RestoreNotice() {
   const enabled = useIsManager();
-  const { data } = useApi(restoresApi.pending, undefined, { enabled });
+  // A restore needs the server stopped, so only a new connection can bring a notice.
+  const { data, refetch } = useApi(restoresApi.pending, undefined, {
+    enabled,
+    staleTime: ({ state }) => (state.data?.restore ? 0 : 'static'),
+  });
+  useEvent('connected', () => void (enabled && refetch()));
   return enabled && data?.restore ? <Notice restore={data.restore} /> : null;
 }
 
