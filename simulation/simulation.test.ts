@@ -8,16 +8,17 @@ beforeAll(async () => void (school = await openSchool()));
 afterAll(() => school.close());
 
 test('nothing is lost, doubled or leaked under seeded faults', async () => {
-  const happened = new Set();
-  for (let seed = 1; seed <= 30; seed++) {
-    const { violation, counts } = await simulate(school, seed);
-    expect(violation, `seed ${seed}`).toBeUndefined();
-    for (const name of Object.keys(counts)) happened.add(name);
-  }
   const faults = 'dropRequest dropReply lateRequest lateReply 401 429 500 portal kill unwritten switchUser access move';
   const outcomes =
     'batch 413 marks full unchanged oldApp restore stillHere applied lost skipped metRequest refused refusal';
-  expect([...happened]).toEqual(expect.arrayContaining(`${faults} ${outcomes}`.split(' ')));
+  const unseen = new Set(`${faults} ${outcomes}`.split(' '));
+  // Thirty seeds, and more until the rare outcomes have occurred too.
+  for (let seed = 1; seed <= 30 || (unseen.size > 0 && seed <= 200); seed++) {
+    const { violation, counts } = await simulate(school, seed);
+    expect(violation, `seed ${seed}`).toBeUndefined();
+    for (const name of Object.keys(counts)) unseen.delete(name);
+  }
+  expect([...unseen]).toEqual([]);
 });
 
 test('a seed repeats exactly', async () => {
