@@ -89,7 +89,8 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
     },
     async onDeliveredElsewhere(entries) {
       await notices.load();
-      await dismissOvertaken(entries);
+      // Dismissing needs the lane's turn, which this call holds, so waiting for it would never end.
+      dismissOvertaken(entries).catch(() => undefined);
       const classIds = unique(entries.flatMap((entry) => entry.classId ?? []));
       await registers.reload(classIds);
       // That tab may have found no room for its copies.

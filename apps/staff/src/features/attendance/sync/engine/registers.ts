@@ -284,7 +284,9 @@ export function createRegisters({ device, userId, read, awaitsReply, onChange }:
         if (!(range ? visible : classes).some((each) => each.id === classId)) sources.delete(key);
       }
       const added = classes.map(({ id }) => id).filter((id) => !sources.get(id)?.copy);
-      for (const id of added) sources.set(id, newSource(id));
+      // A source that a call is asking about must stay, or its reply would be thrown away.
+      for (const id of added)
+        sources.set(id, Object.assign(sources.get(id) ?? newSource(id), { due: true, error: undefined }));
       loading += 1;
       const pruned = cache.exclusively(async () => {
         if (!stopped) await cache.keepOnly([...sources.keys()], true);
