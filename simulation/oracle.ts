@@ -225,7 +225,9 @@ export function createOracle(world) {
         const untold = tap.owed?.filter(
           (label) => !labels.includes(label) && !tap.dismissed.has(label) && !isMoot(tap, label),
         );
-        const outdated = labels.filter((label) => isOvertaken(tap, label, (later) => later.state === 'pending'));
+        // Two tabs that tap at the same moment may queue in either order.
+        const surelyFollows = (later: Tap) => later.state === 'pending' && later.follows.includes(tap);
+        const outdated = labels.filter((label) => isOvertaken(tap, label, surelyFollows));
         if (outdated.length > 0) fail('outdated notice', { draft: tap.draft, outdated });
         if (untold?.length) fail('not told', { draft: tap.draft, untold });
         if (tap.owed && labels.some((label) => !tap.owed.includes(label)))
