@@ -139,8 +139,11 @@ export function createEngine({ device, transport, userId, onChange }: Options) {
   }
 
   /** A notice goes once the teacher's later edit of the same thing is delivered. */
-  const dismissOvertaken = (delivered: Entry[]) =>
-    dismiss(notices.contents().conflicts.filter((notice) => delivered.some((entry) => isReplacedBy(notice, entry))));
+  function dismissOvertaken(delivered: Entry[]) {
+    const sentAfter = ({ id }: Entry) => delivered.slice(delivered.findIndex((entry) => entry.id === id) + 1);
+    const { conflicts } = notices.contents();
+    return dismiss(conflicts.filter((notice) => sentAfter(notice.entry).some((entry) => isReplacedBy(notice, entry))));
+  }
 
   /** A notice goes once the colleague's mark has become what the teacher wanted. */
   function dismissSettled() {
