@@ -8,10 +8,10 @@ const date = new Date().toISOString().slice(0, 10);
 const markAs = (status) => ({ kind: 'mark', classId, date, marks: [{ childId, status, base: null }] });
 
 /** An engine whose calls wait in `calls` until the test answers them. */
-function openTab(disk = new Map()) {
+function openTab(disk = new Map(), now = () => new Date()) {
   const calls = [];
   const sync = (body) => new Promise((answer, fail) => calls.push({ body, answer, fail }));
-  const engine = createEngine({ device: memoryDevice(disk), transport: { sync }, userId, onChange() {} });
+  const engine = createEngine({ device: { ...memoryDevice(disk), now }, transport: { sync }, userId, onChange() {} });
   const nextCall = async () => (await expect.poll(() => calls.length).toBeGreaterThan(0), calls.shift());
   return { engine, nextCall };
 }
@@ -34,6 +34,28 @@ test('a notice goes when another tab delivers a later mark, and the queue goes o
 
   const third = await engine.submit(markAs('present'));
   expect((await nextCall()).body.edits).toMatchObject([{ id: third }]);
+  await engine.stop({ wipeCache: true });
+});
+
+test('a notice stays when another tab delivers it together with an earlier mark of the same instant', async () => {
+  const [disk, instant] = [new Map(), new Date()];
+  const { engine, nextCall } = openTab(disk, () => instant);
+  await engine.submit(markAs(null));
+  (await nextCall()).fail({ status: 401 });
+  const id = await engine.submit(markAs('present'));
+
+  const keys = [...disk.keys()].filter((each) => each.startsWith('queue/')).sort();
+  const mine = { status: 'present', reason: null, note: null };
+  const conflicts = [{ kind: 'metRequest', childId, mine, requestId: randomUUID(), reason: 'sick' }];
+  const notice = { format: 1, entry: JSON.parse(disk.get(keys[1])), conflicts, refused: [] };
+  disk.set(`notices/${userId}/${id}`, JSON.stringify(notice));
+  for (const key of keys) disk.delete(key);
+  await engine.storageChanged(keys[1]);
+
+  // The lane takes its turns in order, so a dismissal would have come before this edit.
+  await engine.submit({ ...markAs('present'), marks: [{ childId: randomUUID(), status: 'present', base: null }] });
+  expect(engine.snapshot().notices.conflicts).toMatchObject([{ entry: { id } }]);
+  expect(disk.has(`notices/${userId}/${id}`)).toBe(true);
   await engine.stop({ wipeCache: true });
 });
 

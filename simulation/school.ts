@@ -7,6 +7,7 @@ import { readConfig } from '../apps/server/src/platform/config';
 import { faultFor } from '../apps/server/src/platform/http/route';
 import { createServer, routes } from '../apps/server/src/server';
 import { daycare } from '../apps/server/testing/daycare';
+import { repeatIds } from './repeatable-ids';
 
 export const START = Date.parse('2027-03-03T08:00:00Z');
 export const DAYS = { longAgo: '2027-02-08', yesterday: '2027-03-02', today: '2027-03-03' } as const;
@@ -24,6 +25,7 @@ export async function openSchool() {
   const pragmas = ['synchronous = off', 'journal_mode = memory', 'locking_mode = exclusive', 'temp_store = memory'];
   for (const pragma of pragmas) await rows(`pragma ${pragma}`);
 
+  const endRepeating = repeatIds(0);
   const site = await daycare(await http.listen({ host: '127.0.0.1', port: 0 }), { children: 0 });
   const classIds = [site.bees.id, (await site.addClass('Owls')).id].sort();
   const children = [];
@@ -32,6 +34,7 @@ export async function openSchool() {
   for (const own of [classIds, classIds, classIds.slice(1)]) {
     teachers.push({ ...(await site.addTeacher(own)), classIds: own });
   }
+  endRepeating();
   await rows(`update "accessTokens" set "expiresAt" = '2100-01-01'`);
 
   const tables = (await rows(`select name from sqlite_schema where type = 'table'`)).map((table) => table.name);
