@@ -10,6 +10,7 @@ import { closures } from './closures/feature';
 import { contacts } from './contacts/feature';
 import { crashes } from './crashes/feature';
 import { deletion } from './deletion/feature';
+import { downloads } from './downloads/feature';
 import { events } from './events/feature';
 import { gallery } from './gallery/feature';
 import { gradebook } from './gradebook/feature';
@@ -44,6 +45,7 @@ const layered: Feature[] = [
   gradebook,
   chat,
   billing,
+  downloads,
   parentPage,
   childSearch,
   reports,

@@ -27,6 +27,10 @@ export const mediaApi = {
     summary: "A file's bytes, by the signed `url` or `thumbnailUrl` of its Media. It honours `Range`",
     access: 'public',
     params: z.object({ id, part: z.enum(['file', 'thumbnail']) }),
-    query: z.object({ expires: z.string().default(''), signature: z.string().default('') }),
+    query: z.object({
+      viewer: z.string().default(''),
+      expires: z.string().default(''),
+      signature: z.string().default(''),
+    }),
   }),
 };

@@ -3,9 +3,9 @@ import { sql, type Expression } from 'kysely';
 import { visibleClasses } from '#features/classes/access';
 import { allEnrolments, presentClass } from '#features/enrolments/queries';
 import type { Scope } from '#platform/database/scope';
-import type { ParentCaller, Staff } from '#platform/http/callers';
+import type { ParentCaller, Viewer } from '#platform/http/callers';
 
-export type Participant = Staff | ParentCaller;
+export type Participant = Viewer;
 
 export const isParent = (who: Participant): who is ParentCaller => 'parentId' in who;
 

@@ -59,8 +59,8 @@ async function repeatableAlarm(db: Scope, app: App, thread: ThreadRow, now: Date
 const lacksSms = (results: SmsResult[], phone: string) =>
   !results.some((result) => result.phone === phone && (result.status === 'sent' || result.status === 'queued'));
 
-export async function describeThread(db: Scope, app: App, row: ThreadRow, now: Date): Promise<Thread> {
-  const [conversation] = await toConversations(db, app, [row]);
+export async function describeThread(db: Scope, app: App, caller: Staff, row: ThreadRow, now: Date): Promise<Thread> {
+  const [conversation] = await toConversations(db, app, caller, [row]);
   const parents = await parentsOf(db, row.childId);
   const results = row.urgent ? await smsResults(db, row.id) : [];
   const mails = await emergencyMailStates(db, row.id, row.urgent ? parents.map(({ id }) => id) : []);
@@ -78,10 +78,10 @@ export async function describeThread(db: Scope, app: App, row: ThreadRow, now: D
   };
 }
 
-async function describeOnceAnswered(app: App, { institutionId }: Staff, row: ThreadRow, now: Date) {
-  const db = app.database.read(institutionId);
+async function describeOnceAnswered(app: App, caller: Staff, row: ThreadRow, now: Date) {
+  const db = app.database.read(caller.institutionId);
   for (let left = WAIT.times; left > 0 && (await smsResults(db, row.id)).some(isUnderWay); left--) await sleep(WAIT.ms);
-  return describeThread(db, app, row, now);
+  return describeThread(db, app, caller, row, now);
 }
 
 /** The 429 is thrown after the commit: the thread and the other numbers go out all the same. */

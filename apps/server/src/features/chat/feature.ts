@@ -15,7 +15,7 @@ export const chat: Feature = {
   jobs: [smsJob, unreadMailJob],
   routes: [
     route(chatApi.get, async ({ app, db, caller, params, now }) =>
-      describeThread(db, app, await requireThread(db, caller, params.id, now), now),
+      describeThread(db, app, caller, await requireThread(db, caller, params.id, now), now),
     ),
     slowRoute(chatApi.emergency, ({ app, caller, body, now }) => raiseEmergency(app, caller, body, now)),
     slowRoute(chatApi.resendSms, ({ app, caller, params, body, now }) =>
@@ -44,13 +44,13 @@ export const chat: Feature = {
     ...[chatApi.start, chatApi.parentStart].map((endpoint) =>
       route(endpoint, async ({ app, db, caller, body, now }) => {
         const thread = await startThread(db, caller, body.childId, now);
-        return found((await toConversations(db, app, [thread]))[0]);
+        return found((await toConversations(db, app, caller, [thread]))[0]);
       }),
     ),
     ...[chatApi.messages, chatApi.parentMessages].map((endpoint) =>
       route(endpoint, async ({ app, db, caller, params, query, now }) => {
         await requireThread(db, caller, params.id, now);
-        return listMessages(db, app, params.id, query);
+        return listMessages(db, app, caller, params.id, query);
       }),
     ),
     ...[chatApi.send, chatApi.parentSend].map((endpoint) =>

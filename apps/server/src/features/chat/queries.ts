@@ -20,9 +20,9 @@ export const messageRows = (db: Scope) =>
 
 type MessageRow = Awaited<ReturnType<ReturnType<typeof messageRows>['executeTakeFirstOrThrow']>>;
 
-export async function toMessages(db: Scope, app: App, rows: MessageRow[]): Promise<Message[]> {
+export async function toMessages(db: Scope, app: App, who: Participant, rows: MessageRow[]): Promise<Message[]> {
   const mediaIds = rows.flatMap((row) => row.mediaId ?? []);
-  const media = await loadMedia(db, app, mediaIds);
+  const media = await loadMedia(db, app, who, mediaIds);
   return rows.map(({ userId, parentId, mediaId, ...row }) => ({
     ...row,
     authorId: userId ?? parentId ?? '',
@@ -34,6 +34,7 @@ export async function toMessages(db: Scope, app: App, rows: MessageRow[]): Promi
 export async function listMessages(
   db: Scope,
   app: App,
+  who: Participant,
   conversationId: string,
   { cursor, after }: MessageQuery,
   most = MESSAGES_PER_PAGE,
@@ -45,12 +46,12 @@ export async function listMessages(
     .orderBy('messages.id', after === undefined ? 'desc' : 'asc')
     .limit(most + 1)
     .execute();
-  const items = await toMessages(db, app, rows.slice(0, most));
+  const items = await toMessages(db, app, who, rows.slice(0, most));
   return { items, next: rows.length > items.length ? String(items.at(-1)?.id) : undefined };
 }
 
 /** Looked up rather than read from `lastMessageId`, since that message may have been erased. */
-async function lastMessages(db: Scope, app: App, conversationIds: string[]) {
+async function lastMessages(db: Scope, app: App, who: Participant, conversationIds: string[]) {
   const newest = db
     .from('conversations')
     .select([
@@ -61,15 +62,20 @@ async function lastMessages(db: Scope, app: App, conversationIds: string[]) {
   const rows = await messageRows(db)
     .where(sql<boolean>`(messages."conversationId", messages.id) in ${newest}`)
     .execute();
-  return toMessages(db, app, rows);
+  return toMessages(db, app, who, rows);
 }
 
-export async function toConversations(db: Scope, app: App, rows: ThreadRow[]): Promise<Conversation[]> {
+export async function toConversations(
+  db: Scope,
+  app: App,
+  who: Participant,
+  rows: ThreadRow[],
+): Promise<Conversation[]> {
   if (rows.length === 0) return [];
   const all = (column: 'id' | 'childId' | 'classId') => unique(rows.map((row) => row[column]));
   const active = db.from('members').select('members.id').where('status', '=', 'active');
   const [last, parents, teachers, managers] = await Promise.all([
-    lastMessages(db, app, all('id')),
+    lastMessages(db, app, who, all('id')),
     db.from('childParents').select(['childId', 'parentId']).where('childId', 'in', all('childId')).execute(),
     active
       .innerJoin('classTeachers', 'classTeachers.memberId', 'members.id')
@@ -110,7 +116,7 @@ export async function listConversations(db: Scope, app: App, who: Participant, f
     .execute();
   const page = rows.slice(0, THREADS_PER_PAGE);
   return {
-    items: await toConversations(db, app, page),
+    items: await toConversations(db, app, who, page),
     next: rows.length > page.length ? String(page.at(-1)?.lastMessageId) : undefined,
   };
 }

@@ -99,12 +99,13 @@ export async function openEmergencies(db: Scope, app: App, who: Participant, now
   const firsts = await toMessages(
     db,
     app,
+    who,
     await firstMessageRows(
       db,
       rows.map(({ id }) => id),
     ),
   );
-  const conversations = await withUnread(db, who, await toConversations(db, app, rows));
+  const conversations = await withUnread(db, who, await toConversations(db, app, who, rows));
   return conversations.map((each) => ({
     ...each,
     firstMessage: firsts.find((message) => message.conversationId === each.id) ?? null,

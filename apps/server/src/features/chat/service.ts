@@ -102,5 +102,5 @@ export async function sendMessage(
   }
   const isOwn = isParent(who) ? row.parentId === who.parentId : row.userId === who.userId;
   if (!isOwn || row.body !== sent.body || row.mediaId !== sent.mediaId) throw chatFaults.clientIdUsed();
-  return found((await toMessages(db, app, [row]))[0]);
+  return found((await toMessages(db, app, who, [row]))[0]);
 }

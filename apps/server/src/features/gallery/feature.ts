@@ -20,19 +20,19 @@ export const gallery: Feature = {
   routes: [
     route(galleryApi.list, async ({ app, db, caller, query, now }) => {
       await requireClass(db, caller, query.classId, now);
-      return listAlbums(db, app, query.classId, query.cursor);
+      return listAlbums(db, app, caller, query.classId, query.cursor);
     }),
 
     route(galleryApi.get, async ({ app, db, caller, params, now }) =>
-      withItems(db, app, await describeAlbum(db, app, await requireAlbum(db, caller, params.id, now))),
+      withItems(db, app, caller, await describeAlbum(db, app, caller, await requireAlbum(db, caller, params.id, now))),
     ),
 
     route(galleryApi.create, async ({ app, db, caller, body, now }) =>
-      describeAlbum(db, app, await createAlbum(db, caller, body, now)),
+      describeAlbum(db, app, caller, await createAlbum(db, caller, body, now)),
     ),
 
     route(galleryApi.update, async ({ app, db, caller, params, body, now }) =>
-      describeAlbum(db, app, await changeAlbum(db, caller, await lockAlbum(db, caller, params.id, now), body)),
+      describeAlbum(db, app, caller, await changeAlbum(db, caller, await lockAlbum(db, caller, params.id, now), body)),
     ),
 
     route(galleryApi.remove, async ({ db, caller, params, now }) => {
@@ -43,7 +43,7 @@ export const gallery: Feature = {
     route(galleryApi.addItems, async ({ app, db, caller, params, body, now }) => {
       const album = await lockAlbum(db, caller, params.id, now);
       await addItems(db, caller, album, body.mediaIds);
-      return describeAlbum(db, app, album);
+      return describeAlbum(db, app, caller, album);
     }),
 
     route(galleryApi.removeItem, async ({ db, caller, params, now }) => {
@@ -51,12 +51,10 @@ export const gallery: Feature = {
       await removeItems(db, params.id, params.mediaId);
     }),
 
-    route(galleryApi.parentList, ({ app, db, caller, query }) =>
-      listFamilyAlbums(db, app, caller.parentId, query.cursor),
-    ),
+    route(galleryApi.parentList, ({ app, db, caller, query }) => listFamilyAlbums(db, app, caller, query.cursor)),
 
     route(galleryApi.parentGet, async ({ app, db, caller, params }) =>
-      found(await findFamilyAlbum(db, app, caller.parentId, params.id)),
+      found(await findFamilyAlbum(db, app, caller, params.id)),
     ),
   ],
 };

@@ -7,6 +7,7 @@ import { isForFamily, loadChosen, type Addressed } from '#features/media/audienc
 import type { App } from '#platform/app';
 import type { Scope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
+import type { ParentCaller, Staff, Viewer } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 
 const PAGE_SIZE = 24;
@@ -55,8 +56,8 @@ async function pageOf(albums: ReturnType<typeof allAlbums>, cursor: string | und
   return { rows: rows.slice(0, PAGE_SIZE), next: last && `${last.createdAt}_${last.id}` };
 }
 
-/** With a parent, the items and the cover are taken only from what that family may see. */
-async function describe(db: Scope, app: App, rows: AlbumRow[], parentId?: string): Promise<FamilyAlbum[]> {
+/** For a parent, the items and the cover are taken only from what that family may see. */
+async function describe(db: Scope, app: App, viewer: Viewer, rows: AlbumRow[]): Promise<FamilyAlbum[]> {
   if (rows.length === 0) return [];
   let items = db
     .from('albums')
@@ -67,7 +68,7 @@ async function describe(db: Scope, app: App, rows: AlbumRow[], parentId?: string
       'in',
       rows.map((row) => row.id),
     );
-  if (parentId) items = items.where(itemIsFor(db, parentId));
+  if ('parentId' in viewer) items = items.where(itemIsFor(db, viewer.parentId));
   const byAlbum = groupBy(await items.orderBy('albums.id').orderBy('position').execute(), (item) => item.albumId);
 
   const albums = rows.map(({ id, classId, title, coverMediaId, createdAt }) => {
@@ -86,18 +87,19 @@ async function describe(db: Scope, app: App, rows: AlbumRow[], parentId?: string
   const covers = await loadMedia(
     db,
     app,
+    viewer,
     albums.flatMap((album) => album.coverMediaId ?? []),
   );
   return albums.map((album) => ({ ...album, cover: covers.get(album.coverMediaId ?? '') ?? null }));
 }
 
-async function describeForStaff(db: Scope, app: App, rows: AlbumRow[]): Promise<Album[]> {
+async function describeForStaff(db: Scope, app: App, caller: Staff, rows: AlbumRow[]): Promise<Album[]> {
   const chosenOf = await loadChosen(
     db,
     'albumChildren',
     rows.map((row) => row.id),
   );
-  return (await describe(db, app, rows)).map((album, at) => ({
+  return (await describe(db, app, caller, rows)).map((album, at) => ({
     ...album,
     wholeClass: rows[at]?.wholeClass === 1,
     childIds: chosenOf(album.id),
@@ -106,30 +108,30 @@ async function describeForStaff(db: Scope, app: App, rows: AlbumRow[]): Promise<
 
 export const findAlbum = (db: Scope, id: string) => allAlbums(db).where('id', '=', id).executeTakeFirst();
 
-export const describeAlbum = async (db: Scope, app: App, row: AlbumRow) =>
-  found((await describeForStaff(db, app, [row]))[0]);
+export const describeAlbum = async (db: Scope, app: App, caller: Staff, row: AlbumRow) =>
+  found((await describeForStaff(db, app, caller, [row]))[0]);
 
-export async function withItems<Described extends FamilyAlbum>(db: Scope, app: App, album: Described) {
-  const media = await loadMedia(db, app, album.mediaIds);
+export async function withItems<Described extends FamilyAlbum>(db: Scope, app: App, viewer: Viewer, album: Described) {
+  const media = await loadMedia(db, app, viewer, album.mediaIds);
   return { ...album, media: album.mediaIds.flatMap((id) => media.get(id) ?? []) };
 }
 
-export async function listAlbums(db: Scope, app: App, classId: string, cursor: string | undefined) {
+export async function listAlbums(db: Scope, app: App, caller: Staff, classId: string, cursor: string | undefined) {
   const { rows, next } = await pageOf(allAlbums(db).where('classId', '=', classId), cursor);
-  return { items: await describeForStaff(db, app, rows), next };
+  return { items: await describeForStaff(db, app, caller, rows), next };
 }
 
-export async function listFamilyAlbums(db: Scope, app: App, parentId: string, cursor: string | undefined) {
-  const { rows, next } = await pageOf(familyAlbums(db, parentId), cursor);
-  return { items: await describe(db, app, rows, parentId), next };
+export async function listFamilyAlbums(db: Scope, app: App, parent: ParentCaller, cursor: string | undefined) {
+  const { rows, next } = await pageOf(familyAlbums(db, parent.parentId), cursor);
+  return { items: await describe(db, app, parent, rows), next };
 }
 
-export async function findFamilyAlbum(db: Scope, app: App, parentId: string, id: string) {
+export async function findFamilyAlbum(db: Scope, app: App, parent: ParentCaller, id: string) {
   const [album] = await describe(
     db,
     app,
-    await familyAlbums(db, parentId).where('albums.id', '=', id).execute(),
-    parentId,
+    parent,
+    await familyAlbums(db, parent.parentId).where('albums.id', '=', id).execute(),
   );
-  return album && withItems(db, app, album);
+  return album && withItems(db, app, parent, album);
 }

@@ -4,13 +4,15 @@ import type { App } from '#platform/app';
 import { textsOf } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import type { NewRow, Scope, WriteScope } from '#platform/database/scope';
-import { readKeys, signedPath, type Keys } from './keys';
+import type { Viewer } from '#platform/http/callers';
+import { signedPath } from './addresses';
+import { readKeys, type Keys } from './keys';
 import { releasedJob } from './sweep';
 
 /** A staff or parent caller will do. */
 export type Owner = { institutionId: string } & ({ userId: string } | { parentId: string });
 
-export function toMedia(row: NewRow<'media'>, keys: Keys, now: Date): Media {
+export function toMedia(row: NewRow<'media'>, keys: Keys, viewer: Viewer, now: Date): Media {
   const { id, kind, mime, name, sizeBytes, storageKey } = row;
   return {
     id,
@@ -21,8 +23,8 @@ export function toMedia(row: NewRow<'media'>, keys: Keys, now: Date): Media {
     sizeBytes,
     storageKey,
     durationSec: row.durationSec ?? null,
-    url: signedPath(keys, id, 'file', now),
-    thumbnailUrl: row.thumbnailBytes ? signedPath(keys, id, 'thumbnail', now) : null,
+    url: signedPath(keys, id, 'file', viewer, now),
+    thumbnailUrl: row.thumbnailBytes ? signedPath(keys, id, 'thumbnail', viewer, now) : null,
   };
 }
 
@@ -54,13 +56,20 @@ const byIds = prepared((db, args: { ids: string }) =>
   db.from('media').selectAll().where('id', 'in', textsOf(db, args.ids)),
 );
 
-/** Whoever holds a Media can fetch its file, so load only what the caller may see. Files that are gone are left out. */
-export async function loadMedia(db: Scope, app: App, ids: readonly string[]): Promise<Map<string, Media>> {
+/** The addresses work only for as long as the viewer may see the file. Files that are gone are left out. */
+export async function loadMedia(
+  db: Scope,
+  app: App,
+  viewer: Viewer,
+  ids: readonly string[],
+): Promise<Map<string, Media>> {
   const keys = ids.length > 0 && (await readKeys(db, app));
   if (!keys) return new Map();
   const rows = await byIds(db, { ids: JSON.stringify(ids) });
   const now = app.clock();
-  return new Map(rows.filter((row) => row.state !== 'released').map((row) => [row.id, toMedia(row, keys, now)]));
+  return new Map(
+    rows.filter((row) => row.state !== 'released').map((row) => [row.id, toMedia(row, keys, viewer, now)]),
+  );
 }
 
 /** The files stop being served at the commit, and their bytes go straight after it. */

@@ -1,16 +1,12 @@
-import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { App } from '#platform/app';
 import type { Connection } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 import { newSecret } from '#platform/secrets';
-import { MINUTE } from '#platform/time';
 import { loadKeys, storeFirstKeys } from './unscoped';
 
 export type Keys = Tables['mediaKeys'];
-type Part = 'file' | 'thumbnail';
-
-/** An address stays the same for this long, so that pictures stay cached, and works for as long again. */
-const WINDOW = 30 * MINUTE;
+export type Part = 'file' | 'thumbnail';
 
 const known = new WeakMap<App['database'], Keys>();
 
@@ -37,18 +33,4 @@ export const keyOfPart = (storageKey: string, part: Part) => (part === 'file' ? 
 export function mediaIdOf({ prefix }: Keys, key: string): string | undefined {
   const [owner, id] = key.split('_');
   return owner === prefix ? id : undefined;
-}
-
-const signatureOf = ({ secret }: Keys, id: string, part: Part, expires: string) =>
-  createHmac('sha256', secret).update(`${id} ${part} ${expires}`).digest('base64url');
-
-export function signedPath(keys: Keys, id: string, part: Part, now: Date) {
-  const expires = String(((Math.floor(now.getTime() / WINDOW) + 2) * WINDOW) / 1000);
-  return `/api/media/${id}/${part}?expires=${expires}&signature=${signatureOf(keys, id, part, expires)}`;
-}
-
-export function isSigned(keys: Keys, id: string, part: Part, given: { expires: string; signature: string }) {
-  const expected = Buffer.from(signatureOf(keys, id, part, given.expires));
-  const actual = Buffer.from(given.signature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
 }

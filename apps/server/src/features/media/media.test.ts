@@ -5,7 +5,6 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { mediaApi } from '@rollbook/core/media/api';
-import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { BufferSource, BufferTarget, Conversion, Input, Output, WEBM, WebMOutputFormat } from 'mediabunny';
 import sharp from 'sharp';
@@ -14,8 +13,7 @@ import writeXlsx from 'write-excel-file/node';
 import { withScratch } from '#platform/files/store';
 import { useTestServer } from '#testing/harness';
 import { fixture, formOf, sampleAudio, sampleImage, samplePdf, sampleVideo, upload } from '#testing/media';
-import { claimMedia, loadMedia, releaseMedia } from './attachments';
-import { rangeOf } from './download';
+import { claimMedia, releaseMedia } from './attachments';
 import { loadOf } from './pixel-limits';
 
 const MB = 2 ** 20;
@@ -321,57 +319,6 @@ describe('an upload that goes wrong', () => {
     onTestFinished(() => spy.mockRestore());
     expect(await attempt('image', await sampleImage())).toMatchObject({ status: 507, body: { code: 'diskFull' } });
     expect(await stored()).toEqual(before);
-  });
-});
-
-describe('signed addresses', () => {
-  it('serve a document as a download that can run nothing', async () => {
-    const { headers } = await get((await upload(manager, 'document', samplePdf(), 'Μενού (1).pdf')).url);
-    expect(Object.fromEntries(headers)).toMatchObject({
-      'content-type': 'application/pdf',
-      'x-content-type-options': 'nosniff',
-      'content-security-policy': expect.stringContaining('sandbox'),
-      'content-disposition': `attachment; filename="_____ _1_.pdf"; filename*=UTF-8''${encodeURIComponent('Μενού ')}%281%29.pdf`,
-    });
-  });
-
-  it('serve ranges', async () => {
-    const { url, sizeBytes } = await upload(manager, 'video');
-    const part = await get(url, { range: 'bytes=10-19' });
-    expect([part.status, part.headers.get('content-range')]).toEqual([206, `bytes 10-19/${sizeBytes}`]);
-    expect(Buffer.from(await part.arrayBuffer())).toEqual(sampleVideo().subarray(10, 20));
-    expect((await get(url, { range: `bytes=${sizeBytes}-` })).status).toBe(416);
-    const head = await fetch(server.url + url, { method: 'HEAD' });
-    expect(head.headers.get('content-length')).toBe(String(sizeBytes));
-    expect(rangeOf('bytes=-4', 10)).toEqual({ start: 6, end: 9 });
-  });
-
-  it('never read outside the file', () => {
-    const bound = fc.option(fc.nat(30), { nil: '' });
-    const property = fc.property(bound, bound, fc.integer({ min: 1, max: 20 }), (first, last, size) => {
-      const range = rangeOf(`bytes=${first}-${last}`, size);
-      expect(!range || (range.start >= 0 && range.start <= range.end && range.end < size)).toBe(true);
-    });
-    fc.assert(property, { seed: 1, numRuns: 500 });
-  });
-
-  it('work only as given, stay the same for a while and then expire', async () => {
-    const [media, other] = [await upload(manager), await upload(manager)];
-    const again = async () =>
-      (await loadMedia(server.app.database.read(oaks.institution.id), server.app, [media.id])).get(media.id).url;
-    for (const path of [
-      media.url.split('?')[0],
-      media.url.replace(media.id, other.id),
-      media.url.replace('expires=', 'expires=9'),
-      media.thumbnailUrl.replace('thumbnail', 'file'),
-    ])
-      expect((await get(path)).status).toBe(403);
-
-    server.setNow('2027-03-01T08:29:00Z');
-    expect(await again()).toBe(media.url);
-    server.setNow('2027-03-01T09:00:00Z');
-    expect(await (await get(media.url)).json()).toMatchObject({ code: 'addressExpired' });
-    expect((await get(await again())).status).toBe(200);
   });
 });
 

@@ -7,9 +7,11 @@ import { parseInput } from '@rollbook/core/shared/fields';
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { App } from '#platform/app';
+import type { Viewer } from '#platform/http/callers';
 import { spend, type Limit } from '#platform/rate-limit';
 import { DAY } from '#platform/time';
-import type { Owner } from './attachments';
+import { toMedia } from './attachments';
+import { ensureKeys } from './keys';
 import { storeUpload } from './store';
 
 /** Room for the other fields and the multipart framing. */
@@ -58,7 +60,7 @@ function decodeName(name: string) {
 /** Stores one file of a multipart request. Call it inside `draining`. */
 export async function storePart(
   app: App,
-  owner: Owner,
+  owner: Viewer,
   request: FastifyRequest,
   part: MultipartFile,
   kind: MediaKind,
@@ -67,7 +69,8 @@ export async function storePart(
   checkLimits(kind, Number(request.headers['content-length'] ?? 0) - ENVELOPE);
   const pieces = piecesOf(part.file);
   const content = 'userId' in owner ? pieces : counted(app, owner.parentId, pieces);
-  return storeUpload(app, owner, kind, content, decodeName(part.filename));
+  const row = await storeUpload(app, owner, kind, content, decodeName(part.filename));
+  return toMedia(row, await ensureKeys(app), owner, app.clock());
 }
 
 /** Runs `read`, and throws away the rest of the body. Closing on a client that still sends would lose it the answer. */
@@ -81,7 +84,7 @@ export async function draining<Result>(request: FastifyRequest, read: () => Prom
 }
 
 /** Stores the `file` of a multipart request. */
-export const receiveUpload = (app: App, owner: Owner, request: FastifyRequest, schema: Fields): Promise<Media> =>
+export const receiveUpload = (app: App, owner: Viewer, request: FastifyRequest, schema: Fields): Promise<Media> =>
   draining(request, async () => {
     const limits = { fileSize: Infinity, fieldSize: 1024, files: 1, fields: 8 };
     const part = await request.file({ limits }).catch(() => {

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { stat, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { checkLimits, type Media, type MediaKind } from '@rollbook/core/media/schema';
+import { checkLimits, type MediaKind } from '@rollbook/core/media/schema';
 import { tidy } from '@rollbook/core/shared/text';
 import type { App } from '#platform/app';
 import type { NewRow } from '#platform/database/scope';
 import { withScratch } from '#platform/files/store';
-import { toMedia, type Owner } from './attachments';
+import type { Owner } from './attachments';
 import { inspect } from './inspect';
 import { ensureKeys, keyOfPart, storageKeyOf } from './keys';
 import { removeMedia } from './sweep';
@@ -35,7 +35,7 @@ export function storeUpload(
   kind: MediaKind,
   content: Buffer | AsyncIterable<Buffer>,
   name = '',
-): Promise<Media> {
+): Promise<NewRow<'media'>> {
   return withScratch(app.config, async (path) => {
     await pipeline(withinLimit(content, kind), createWriteStream(path, { mode: 0o600, highWaterMark: 2 ** 20 }));
     const { mime, extension, durationSec = null, thumbnail } = await inspect(path, kind);
@@ -71,6 +71,6 @@ export function storeUpload(
       await removeMedia(app, row).catch(() => undefined);
       throw error;
     }
-    return toMedia(row, keys, app.clock());
+    return row;
   });
 }

@@ -18,7 +18,7 @@ export const newsfeed: Feature = {
       return listPosts(db, app, caller, query);
     }),
     route(postsApi.read, async ({ app, db, caller, params, now }) => {
-      const post = await loadPost(db, app, params.id);
+      const post = await loadPost(db, app, caller, params.id);
       await requireClass(db, caller, post.classId, now);
       if (!isPostShown(post, caller.modules)) throw faults.notFound();
       return post;
@@ -26,6 +26,6 @@ export const newsfeed: Feature = {
     route(postsApi.create, ({ app, db, caller, body, now }) => publishPost(db, app, caller, body, now)),
     route(postsApi.update, ({ app, db, caller, params, body, now }) => editPost(db, app, caller, params.id, body, now)),
     route(postsApi.remove, ({ app, db, caller, params, now }) => deletePost(db, app, caller, params.id, now)),
-    route(postsApi.parentList, ({ app, db, caller, query }) => listFamilyPosts(db, app, caller.parentId, query.cursor)),
+    route(postsApi.parentList, ({ app, db, caller, query }) => listFamilyPosts(db, app, caller, query.cursor)),
   ],
 };

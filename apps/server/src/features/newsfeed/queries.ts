@@ -12,7 +12,7 @@ import type { App } from '#platform/app';
 import { textsOf } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import type { Scope } from '#platform/database/scope';
-import type { Staff } from '#platform/http/callers';
+import type { ParentCaller, Staff, Viewer } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 
 type Ids = { ids: string };
@@ -71,7 +71,8 @@ export function copiesOf(db: Scope, id: string) {
 }
 
 /** Newest first. For a parent, the chosen children are narrowed to the parent's own. */
-async function loadPosts(db: Scope, app: App, postIds: string[], parentId?: string): Promise<Post[]> {
+async function loadPosts(db: Scope, app: App, viewer: Viewer, postIds: string[]): Promise<Post[]> {
+  const parentId = 'parentId' in viewer ? viewer.parentId : undefined;
   const ids = JSON.stringify(postIds);
   const rows = await postsById(db, { ids });
   const children = await (parentId ? ownChosen(db, { ids, parentId }) : allChosen(db, { ids }));
@@ -79,6 +80,7 @@ async function loadPosts(db: Scope, app: App, postIds: string[], parentId?: stri
   const files = await loadMedia(
     db,
     app,
+    viewer,
     attached.map((each) => each.mediaId),
   );
   const eventIds = rows.flatMap((row) => row.eventId ?? []);
@@ -109,7 +111,8 @@ async function loadPosts(db: Scope, app: App, postIds: string[], parentId?: stri
   });
 }
 
-export const loadPost = async (db: Scope, app: App, id: string) => found((await loadPosts(db, app, [id]))[0]);
+export const loadPost = async (db: Scope, app: App, caller: Staff, id: string) =>
+  found((await loadPosts(db, app, caller, [id]))[0]);
 
 /** Reads one post more than a page, which tells that there is a next. */
 function newestBefore(db: Scope, cursor: string | undefined) {
@@ -124,12 +127,12 @@ function newestBefore(db: Scope, cursor: string | undefined) {
   return newest.where((eb) => eb(eb.refTuple('posts.createdAt', 'posts.id'), '<', eb.tuple(createdAt, id)));
 }
 
-async function pageOf(db: Scope, app: App, rows: { id: string }[], parentId?: string) {
+async function pageOf(db: Scope, app: App, viewer: Viewer, rows: { id: string }[]) {
   const items = await loadPosts(
     db,
     app,
+    viewer,
     rows.slice(0, POSTS_PER_PAGE).map((row) => row.id),
-    parentId,
   );
   const last = rows.length > POSTS_PER_PAGE ? items.at(-1) : undefined;
   return { items, next: last && `${last.createdAt}_${last.id}` };
@@ -176,10 +179,11 @@ export async function listPosts(db: Scope, app: App, caller: Staff, { locationId
     .where('classId', 'in', classes)
     .where(isShown)
     .where(isLeadingCopy(sql`sibling."classId" in ${classes}`));
-  return pageOf(db, app, await newest.execute());
+  return pageOf(db, app, caller, await newest.execute());
 }
 
-export async function listFamilyPosts(db: Scope, app: App, parentId: string, cursor?: string) {
+export async function listFamilyPosts(db: Scope, app: App, parent: ParentCaller, cursor?: string) {
+  const { parentId } = parent;
   const forFamily = isReadByFamily(db, parentId);
   const classes = await familyEnrolments(db, parentId).select('enrolments.classId').distinct().execute();
   // Asked for all of them at once, PostgreSQL reads and sorts each class's whole history.
@@ -189,5 +193,5 @@ export async function listFamilyPosts(db: Scope, app: App, parentId: string, cur
     ids.push(...rows.map((row) => row.id));
   }
   const newest = newestBefore(db, undefined).where('posts.id', 'in', textsOf(db, JSON.stringify(ids)));
-  return pageOf(db, app, await newest.execute(), parentId);
+  return pageOf(db, app, parent, await newest.execute());
 }

@@ -38,7 +38,7 @@ export async function publishPost(db: WriteScope, app: App, caller: Staff, draft
     .returning('id')
     .executeTakeFirst();
   if (!inserted) {
-    const first = await loadPost(db, app, id);
+    const first = await loadPost(db, app, caller, id);
     if (first.authorId !== caller.userId || first.classId !== classId) throw faults.forbidden();
     return first;
   }
@@ -53,14 +53,14 @@ export async function publishPost(db: WriteScope, app: App, caller: Staff, draft
     postIds.flatMap((postId) => mediaIds.map((mediaId, position) => ({ postId, mediaId, position }))),
   );
   db.publish({ type: 'post.changed', classId });
-  return loadPost(db, app, id);
+  return loadPost(db, app, caller, id);
 }
 
 /** The copies of a post to several classes change together, under the lock of the first. */
 async function requireOwnPost(db: WriteScope, app: App, caller: Staff, id: string, now: Date) {
   const copy = await db.from('posts').select('firstCopyId').where('id', '=', id).executeTakeFirst();
   await db.lock('posts', copy?.firstCopyId ?? id);
-  const post = await loadPost(db, app, id);
+  const post = await loadPost(db, app, caller, id);
   await requireClass(db, caller, post.classId, now);
   if (!mayChangePost(post, caller)) throw faults.forbidden();
   return post;
@@ -89,7 +89,7 @@ export async function editPost(db: WriteScope, app: App, caller: Staff, id: stri
     .where('id', 'in', copiesOf(db, id))
     .execute();
   tellClasses(db, post);
-  return loadPost(db, app, id);
+  return loadPost(db, app, caller, id);
 }
 
 export async function deletePost(db: WriteScope, app: App, caller: Staff, id: string, now: Date) {

@@ -14,6 +14,8 @@ interface Person {
 interface Inside {
   institutionId: string;
   modules: ModuleName[];
+  /** A member's session id, or the hash of a parent's link. It names the sign-in, and cannot be used as a token. */
+  signIn: string;
 }
 
 export interface Staff extends Person, Inside {
@@ -33,6 +35,9 @@ export interface Account extends Person {
 export interface ParentCaller extends Person, Inside {
   parentId: string;
 }
+
+/** Whoever is signed in to an institution. */
+export type Viewer = Staff | ParentCaller;
 
 const accounts = (db: Connection) =>
   db.unscoped
@@ -68,7 +73,16 @@ function toAccount([row]: Awaited<ReturnType<typeof bySession>>): Account | unde
   const { sessionId, userId, name, email, language, memberId, role, institutionId, enabledModules } = row;
   const staff =
     memberId && role && institutionId && enabledModules
-      ? { userId, name, language, memberId, role, institutionId, modules: JSON.parse(enabledModules) as ModuleName[] }
+      ? {
+          userId,
+          name,
+          language,
+          memberId,
+          role,
+          institutionId,
+          modules: JSON.parse(enabledModules) as ModuleName[],
+          signIn: sessionId,
+        }
       : null;
   return { sessionId, userId, name, email, language, staff };
 }
@@ -102,12 +116,21 @@ const byParentLink = prepared((db, args: { hash: string; now: string }) =>
 );
 
 /** The parent behind any link that works. The first use of one accepts the invitation. */
-export async function findParent(db: Connection, token: string, now: Date): Promise<ParentCaller | undefined> {
-  const [row] = await byParentLink(db, { hash: hashOf(token), now: now.toISOString() });
+export const findParent = (db: Connection, token: string, now: Date) => findParentOfLink(db, hashOf(token), now);
+
+export async function findParentOfLink(db: Connection, hash: string, now: Date): Promise<ParentCaller | undefined> {
+  const [row] = await byParentLink(db, { hash, now: now.toISOString() });
   if (!row) return undefined;
   if (row.inviteStatus === 'pending') {
     await db.unscoped.updateTable('parents').set({ inviteStatus: 'accepted' }).where('id', '=', row.id).execute();
   }
   const modules = JSON.parse(row.enabledModules) as ModuleName[];
-  return { parentId: row.id, name: row.name, language: row.language, institutionId: row.institutionId, modules };
+  return {
+    parentId: row.id,
+    name: row.name,
+    language: row.language,
+    institutionId: row.institutionId,
+    modules,
+    signIn: hash,
+  };
 }

@@ -26,18 +26,17 @@ export const albums: Section = {
   count,
 
   async render(visit) {
-    const { app, db, home, query } = visit;
-    const { parentId, language } = visit.parent;
-    const t = translator('parentAlbums', language);
+    const { app, db, parent, home, query } = visit;
+    const t = translator('parentAlbums', parent.language);
     const asked = id.safeParse(query.get('album')).data;
-    const album = asked && (await findFamilyAlbum(db, app, parentId, asked));
+    const album = asked && (await findFamilyAlbum(db, app, parent, asked));
     if (album) {
       return card(album.title, [
         html`<div class="tiles">${album.media.map((each) => mediaPart(visit, each))}</div>`,
         html`<a class="button secondary" href="${home}/albums">${t('all')}</a>`,
       ]);
     }
-    const { items, next } = await listFamilyAlbums(db, app, parentId, albumCursor.safeParse(query.get('next')).data);
+    const { items, next } = await listFamilyAlbums(db, app, parent, albumCursor.safeParse(query.get('next')).data);
     await markSeen(visit);
     return plainCard([
       items.length > 0

@@ -76,7 +76,9 @@ async function threadCard(visit: Visit, topic: Topic, refused?: Refused) {
   const { language } = parent;
   const words = translator('chatWords', language);
   const cursor = position.safeParse(query.get('before') ?? undefined).data;
-  const { items = [], next } = topic.id ? await listMessages(db, app, topic.id, { cursor }, MOST_SHOWN) : {};
+  const { items = [], next } = topic.id
+    ? await listMessages(db, app, visit.parent, topic.id, { cursor }, MOST_SHOWN)
+    : {};
   const [newest] = items;
   if (newest && topic.unread)
     await noteDown(visit, (writing) => markRead(writing, parent, newest.conversationId, newest.id));
@@ -127,7 +129,7 @@ async function isRepeat({ app, db, parent }: Visit, conversationId: string, sent
     .executeTakeFirst();
   if (!stored?.mediaId || !sent.mediaId || stored.parentId !== parent.parentId || stored.body !== sent.body)
     return false;
-  const [first, second] = (await loadMedia(db, app, [stored.mediaId, sent.mediaId])).values();
+  const [first, second] = (await loadMedia(db, app, parent, [stored.mediaId, sent.mediaId])).values();
   return first?.name === second?.name && first?.sizeBytes === second?.sizeBytes;
 }
 

@@ -47,7 +47,7 @@ export const news: Section = {
     const { db, app, parent, query } = visit;
     const t = translator('parentNews', parent.language);
     const cursor = postCursor.safeParse(query.get('cursor')).data;
-    const { items, next } = await listFamilyPosts(db, app, parent.parentId, cursor);
+    const { items, next } = await listFamilyPosts(db, app, parent, cursor);
     if (!cursor) await markSeen(visit);
     if (items.length === 0) return notice('neutral', t('none'));
     const { cards, cutAfter } = fitting(items, (post) => postCard(visit, post));
