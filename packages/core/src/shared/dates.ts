@@ -66,6 +66,9 @@ export function dateIn(timeZone: string, instant: Date): LocalDate {
   return date;
 }
 
+/** Hermes on Android asks the system for hours from 1 to 24, whatever `hourCycle` says. */
+export const withMidnightAsZero = (text: string) => text.replace(/\b24(?=:\d\d)/, '00');
+
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 /** The time on a zone's wall clock at an instant, as `HH:mm`. */
@@ -74,7 +77,7 @@ export function timeIn(timeZone: string, instant: Date): string {
     clocks.get(timeZone) ??
     new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
   clocks.set(timeZone, clock);
-  return clock.format(instant);
+  return withMidnightAsZero(clock.format(instant));
 }
 
 /** The instant at which a zone's wall clock shows a date and time. It needs no `formatToParts`, so it runs on a phone. */

@@ -1,5 +1,5 @@
 import { LANGUAGE_TABLE, type Language } from '../locales/languages';
-import { addDays, atUtcMidnight, type DateRange, type LocalDate } from './dates';
+import { addDays, atUtcMidnight, withMidnightAsZero, type DateRange, type LocalDate } from './dates';
 
 const DATE_STYLES = {
   /** 04/03/2027 */
@@ -57,7 +57,7 @@ function createFormats(language: Language) {
     weekday: (weekday: number, style: 'weekday' | 'weekdayShort' = 'weekdayShort') =>
       date(addDays(A_SUNDAY, weekday), style),
     instant: (at: string | number | Date, style: keyof typeof INSTANT_STYLES, timeZone?: string) =>
-      formatter(style, INSTANT_STYLES[style], timeZone).format(new Date(at)),
+      withMidnightAsZero(formatter(style, INSTANT_STYLES[style], timeZone).format(new Date(at))),
     rate: (rate: number | null) => (rate === null ? '–' : percent.format(rate)),
     compare: (a: string, b: string) => collator.compare(a, b),
     /** Greek capitals drop their accents. */
