@@ -20,7 +20,7 @@ const WEDNESDAY_MORNING = '2027-03-03T07:00:00Z';
 export const today = () => dateIn('Europe/Prague', new Date());
 
 /** The built product on an empty data folder. `stop` and `start` keep its port and data. */
-export async function startProduct(settings = {}, startsAt = WEDNESDAY_MORNING) {
+export async function startProduct(settings = {}, startsAt = WEDNESDAY_MORNING, release = { spawnServer, daycare }) {
   const offset = offsetTo(startsAt);
   shiftClock(offset);
   const env = {
@@ -29,7 +29,7 @@ export async function startProduct(settings = {}, startsAt = WEDNESDAY_MORNING) 
     ...settings,
   };
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'rollbook-e2e-'));
-  let running = await spawnServer({ DATA_DIR, ...env });
+  let running = await release.spawnServer({ DATA_DIR, ...env });
   const { url } = running;
   return {
     url,
@@ -37,9 +37,9 @@ export async function startProduct(settings = {}, startsAt = WEDNESDAY_MORNING) 
     offset,
     dataDir: DATA_DIR,
     output: () => running.output(),
-    daycare: (options?) => daycare(url, options),
+    daycare: (options?) => release.daycare(url, options),
     stop: (signal?) => running.stop(signal),
-    start: async () => void (running = await spawnServer({ DATA_DIR, ...env, PORT: new URL(url).port })),
+    start: async () => void (running = await release.spawnServer({ DATA_DIR, ...env, PORT: new URL(url).port })),
     /** Restarts the server with its clock further on. Move the page's with `page.clock`. */
     async skipAhead(ms: number) {
       await running.stop();
