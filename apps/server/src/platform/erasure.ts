@@ -1,4 +1,4 @@
-import type { Person, Redactor } from '@rollbook/core/shared/redact';
+import type { Person } from '@rollbook/core/shared/redact';
 import type { DeletionRequest } from '@rollbook/core/deletion/schema';
 import { sql, type RawBuilder } from 'kysely';
 import type { App } from './app';
@@ -14,6 +14,8 @@ export type SubjectKind = DeletionRequest['kind'];
 export interface Hidden extends Person {
   /** The children whose invoices may use a first name alone. */
   familyIds?: string[];
+  /** The classes that the person or the family belonged to, which tell a text about them from one about a namesake. */
+  classIds?: string[];
   /** Other spellings under which the person was invoiced. */
   formerNames?: string[];
 }
@@ -26,10 +28,13 @@ export interface Subject {
   id: string;
   institutionId: string;
   hidden: Hidden;
-  /** Takes the subject out of a text, and spares everybody else of the institution. */
-  redactor: Redactor;
-  /** The children and parents who bear the very same name. */
-  namesakeIds: string[];
+  /**
+   * Takes the subject out of a text, and spares everybody else of the institution. `ownerId` is the child, parent, class
+   * or thread that the text belongs to, which decides whose name it is if the subject has a namesake.
+   */
+  redact: (text: string, ownerId?: string | null) => string;
+  /** Whether the subject is in a text under any owner. */
+  mayBeIn: (text: string) => boolean;
 }
 
 /** Columns of typed text, read a few owners at a time through the index on `by`. */

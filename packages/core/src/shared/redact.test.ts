@@ -47,6 +47,21 @@ it('takes only the full name, the email and the phone out of any other text', ()
     expect(fullNames(kept)).toBe(kept);
 });
 
+it("leaves a name that somebody else bears too, except in the erased person's own circle", () => {
+  const jan = redactor([{ name: 'Jan Novák', email: 'jan@example.com' }], { others: ['Jan Novák', 'Jana Nováka'] });
+  expect(jan.fullNames('S Janem Novákem, jan@example.com')).toBe('S Janem Novákem, ***');
+  expect(jan.nearbyText('S Janem Novákem a Jana Nováka')).toBe('S *** *** a Jana Nováka');
+  const father = redactor([{ name: 'Jan Novák' }], { relatives: ['Jan Novák'] });
+  expect(father.familyText('Jan Novák, obědy')).toBe('Jan Novák, obědy');
+});
+
+it('gives a name to the person whose whole name it is', () => {
+  const both = 'Anna Smith and Anna Maria Smith';
+  const without = (name, other) => redactor([{ name }], { others: [other] }).fullNames(both);
+  expect(without('Anna Smith', 'Anna Maria Smith')).toBe('*** *** and Anna Maria Smith');
+  expect(without('Anna Maria Smith', 'Anna Smith')).toBe('Anna Smith and *** *** ***');
+});
+
 it('removes a full name from among any words, and changes no other word', () => {
   const word = fc.stringMatching(/^[a-z]{1,9}$/);
   const { fullNames } = redactor([{ name: 'Žofie Dvořáková' }]);

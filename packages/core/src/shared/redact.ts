@@ -16,6 +16,7 @@ const PHONE_DIGITS = 8;
 
 /** How closely a written word follows a word of a name. */
 const FIT = { none: 0, declined: 1, suffixed: 2, exact: 3 } as const;
+const WHOLE_NAME = 0.5;
 
 interface Word {
   written: string;
@@ -71,7 +72,9 @@ function spell(name: Name, words: Word[], start: number) {
   // A man's name declines as a whole, so Daniela Smith is no form of Daniel Smith.
   if (first.fit !== FIT.exact && last.fit === FIT.exact && [first, last].every(({ part }) => endsInConsonant(part.key)))
     return undefined;
-  return { start, end: start + taken.length, score: taken.reduce((sum, { fit }) => sum + fit, 0) };
+  // "Anna Smith" is all of one person's name, and so fits better than as a part of Anna Maria Smith.
+  const score = taken.reduce((sum, { fit }) => sum + fit, unused.size === 0 ? WHOLE_NAME : 0);
+  return { start, end: start + taken.length, score };
 }
 
 /** Finds the names that a word may belong to. */
@@ -107,7 +110,7 @@ function readsAsName(words: Word[], position: number, fit: number) {
 }
 
 interface Bystanders {
-  /** The names of people who stay. Where one of them fits the text better, the text is theirs. */
+  /** The names of people who stay. Where one of them fits a text as well or better, the text is theirs. */
   others?: readonly string[];
   /** Those of them who belong to the family, and so may be meant by a first name alone. */
   relatives?: readonly string[];
@@ -140,20 +143,22 @@ export function redactor(people: readonly Person[], { others = [], relatives = [
       .replace(EMAIL, (email) => (emails.has(email.toLowerCase()) ? MARK : email))
       .replace(PHONE, (typed) => (phones.some((phone) => typed.replace(/\D/g, '').includes(phone)) ? MARK : typed));
 
-  function redact(original: string, about: 'anybody' | 'family' | 'them') {
+  function redact(original: string, about: 'anybody' | 'their circle' | 'family' | 'them') {
     const text = withoutAddresses(original);
     if (!touches(text)) return text;
     const words = wordsOf(text);
     const spared = staying.spans(words);
-    const named = erased
-      .spans(words)
-      .filter(({ start, end, score }) => !spared.some((it) => it.start < end && start < it.end && it.score > score));
+    const winsTies = about === 'them' || about === 'their circle';
+    const named = erased.spans(words).filter(({ start, end, score }) => {
+      const rivals = spared.filter((it) => it.start < end && start < it.end);
+      return rivals.every((rival) => score > rival.score || (score === rival.score && winsTies));
+    });
     const isIn = (spans: typeof named, position: number) =>
       spans.some(({ start, end }) => start <= position && position < end);
 
     function standsAlone({ key }: Word, position: number) {
       const fit = erased.fit(key);
-      if (about === 'anybody' || fit === FIT.none || isIn(spared, position)) return false;
+      if (about === 'anybody' || about === 'their circle' || fit === FIT.none || isIn(spared, position)) return false;
       if (about === 'them' ? fit < family.fit(key) : fit <= family.fit(key)) return false;
       const typedInLowerCase = text === text.toLowerCase() && !isMonth(key) && !EVERYDAY_WORDS.has(key);
       return readsAsName(words, position, fit) || (typedInLowerCase && erased.startsName(key));
@@ -167,9 +172,10 @@ export function redactor(people: readonly Person[], { others = [], relatives = [
     ownText: (text: string) => redact(text, 'them'),
     /** For a text about their family, where a name alone is theirs unless a relative bears it too. */
     familyText: (text: string) => redact(text, 'family'),
-    /** For any other text, where only a full name is theirs. */
+    /** For a text that is closer to them than to any namesake, where only a full name is theirs. */
+    nearbyText: (text: string) => redact(text, 'their circle'),
+    /** For any other text, where only a full name is theirs, and only if nobody else bears it. */
     fullNames: (text: string) => redact(text, 'anybody'),
-    withoutAddresses,
     /** Whether a text holds any word of their names. Only such names need to be passed as `others`. */
     touches,
   };

@@ -15,8 +15,6 @@ export interface Erased {
   isChild: (id: string | null) => boolean;
   isParent: (id: string | null) => boolean;
   redactFor: (row: Pick<InvoiceRow, 'childId' | 'parentId'>) => Redact;
-  /** For text that is about nobody in particular. */
-  fullNames: Redact;
   seller: Redact;
 }
 
@@ -136,14 +134,19 @@ async function* correctedWhere(db: Scope, isWanted: (before: Wording) => boolean
 }
 
 /**
- * Takes full names out of the rest of the institution's billing, or with `everyRow` visits each row. It reads without a
+ * Takes people out of all the institution's billing rows with a text for which `mayNeedIt` holds. It reads without a
  * lock, and writes only what changes, in short transactions that can be repeated.
  */
-export async function anonymizeEverywhere(database: Database, institutionId: string, erased: Erased, everyRow = false) {
+export async function anonymizeEverywhere(
+  database: Database,
+  institutionId: string,
+  erased: Erased,
+  mayNeedIt: (text: string) => boolean,
+) {
   const reader = database.read(institutionId);
-  const changes = (text: string | null | undefined) => Boolean(text && erased.fullNames(text) !== text);
+  const changes = (text: string | null | undefined) => mayNeedIt(text ?? '');
   const namedIn = (lines: Line[]) => lines.some(({ description }) => changes(description));
-  const isWanted = (row: Texts) => everyRow || namedIn(linesOf(row)) || changes(row.paymentRef) || changes(row.seller);
+  const isWanted = (row: Texts) => namedIn(linesOf(row)) || changes(row.paymentRef) || changes(row.seller);
   async function rewrite(found: AsyncGenerator<string[]>, work: typeof anonymizeInvoices) {
     for await (const ids of found) await inBatches(database, institutionId, ids, (db, some) => work(db, some, erased));
   }

@@ -45,7 +45,8 @@ it("takes out a child's name in every form, and leaves the sister's and a namesa
   const add = (firstName, lastName, contacts) =>
     oaks.addChild(oaks.bees.id, { firstName, lastName, parents: contacts });
   const [jan, jana] = [await add('Jan', 'Novák', parents), await add('Jana', 'Nováková', parents)];
-  const namesake = await oaks.sent({ childId: (await add('Jan', 'Novák', [])).id, lines: lines('Jan Novák, obědy') });
+  const other = await oaks.addChild((await oaks.addClass('Owls')).id, { firstName: 'Jan', lastName: 'Novák' });
+  const namesake = await oaks.sent({ childId: other.id, lines: lines('Jan Novák, obědy') });
   const own = await oaks.sent({ childId: jan.id, lines: lines('Jan, plavání') });
   await oaks.step('update', own, {
     lines: lines('Školné za Jana Nováka', 'Sleva, Jana Nováková'),

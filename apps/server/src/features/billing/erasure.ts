@@ -35,7 +35,6 @@ async function anonymizeFamily(db: WriteScope, kind: Kind, id: string, hidden: H
     isChild: (childId) => childId === id,
     isParent: (parentId) => parentId === id,
     redactFor: ({ childId }) => (childId === id ? ownText : familyText),
-    fullNames,
     seller: fullNames,
   };
   const idsIn = async (table: 'invoices' | 'billingPlans') => {
@@ -48,17 +47,18 @@ async function anonymizeFamily(db: WriteScope, kind: Kind, id: string, hidden: H
   await anonymizeInvoices(db, await idsIn('invoices'), erased);
 }
 
-async function anonymizeOthers({ database }: App, { id, institutionId, redactor, namesakeIds }: Subject) {
-  const { fullNames, withoutAddresses } = redactor;
-  await anonymizeEverywhere(database, institutionId, {
-    isChild: (childId) => childId === id,
-    isParent: (parentId) => parentId === id,
-    // On the invoice of a namesake, the name is the namesake's.
-    redactFor: (row) =>
-      namesakeIds.some((it) => it === row.childId || it === row.parentId) ? withoutAddresses : fullNames,
-    fullNames,
-    seller: fullNames,
-  });
+async function anonymizeOthers({ database }: App, { id, institutionId, redact, mayBeIn }: Subject) {
+  await anonymizeEverywhere(
+    database,
+    institutionId,
+    {
+      isChild: (childId) => childId === id,
+      isParent: (parentId) => parentId === id,
+      redactFor: (row) => (text) => redact(text, row.childId ?? row.parentId),
+      seller: redact,
+    },
+    mayBeIn,
+  );
 }
 
 const erasing = (kind: Kind) => async (app: App, subject: Subject) => {
@@ -101,16 +101,15 @@ export const billingErasure: Erasure = {
     child: erasing('child'),
     async institution(app, { id }) {
       const reader = app.database.read(id);
-      const { ownText, fullNames } = redactor(await everybodyIn(reader));
+      const { ownText } = redactor(await everybodyIn(reader));
       // The seller's text goes whole, since it may name anyone.
       const everybody = {
         isChild: () => true,
         isParent: () => true,
         redactFor: () => ownText,
-        fullNames,
         seller: () => '',
       };
-      await anonymizeEverywhere(app.database, id, everybody, true);
+      await anonymizeEverywhere(app.database, id, everybody, () => true);
       for (const location of await reader.from('locations').select('id').execute())
         await clearReferences(app, ['invoices', 'locationId'], location.id);
     },

@@ -2,8 +2,9 @@ import { eraseAccount, institutionsOfAccount } from '#features/accounts/erasure'
 import type { App } from '#platform/app';
 import { deleteReferring, type Erasure, type Hidden } from '#platform/erasure';
 import { refreshDevices } from './devices';
-import { describeSubject, removeMentions } from './mentions';
+import { removeMentions } from './mentions';
 import type { RequestRow } from './store';
+import { describeSubject } from './subject';
 
 /** Every step can be repeated, so an erasure that was cut off simply starts again. */
 export async function eraseSubject(app: App, erasures: Erasure[], request: RequestRow, hidden: Hidden) {

@@ -8,13 +8,14 @@ import { childrenOfParents, loadChild } from '#features/children/queries';
 import { requireParent } from '#features/contacts/links';
 import { getMember } from '#features/staff/queries';
 import { removeMember, updateMember } from '#features/staff/service';
-import { WriteScope, type Transaction } from '#platform/database/scope';
+import { Scope, WriteScope, type Transaction } from '#platform/database/scope';
 import type { Erasure, Hidden, SubjectKind } from '#platform/erasure';
 import type { Account } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 import { forgetQueuedOf } from '#platform/outbox/forget';
 import { refreshDevices } from './devices';
 import { addRequest, openRequestFor, requestsIn } from './store';
+import { classesOf } from './subject';
 
 /** One transaction, with what the features have declared. */
 export interface Hiding<Db = WriteScope> {
@@ -38,7 +39,8 @@ async function hideParent(hiding: Hiding, id: string, locationId?: string) {
   const { name, email, phone } = await requireParent(hiding.db, id);
   const familyIds = (await childrenOfParents(hiding.db, [id])).map(({ childId }) => childId);
   const formerNames = await invoicedNames(hiding.db, 'parent', id);
-  return hide(hiding, 'parent', id, { name, email, phone, familyIds, formerNames }, locationId);
+  const classIds = await classesOf(hiding.db, familyIds);
+  return hide(hiding, 'parent', id, { name, email, phone, familyIds, classIds, formerNames }, locationId);
 }
 
 /** Call it under the institution's lock. A repeat answers the first request. */
@@ -66,7 +68,8 @@ export async function requestForChild(hiding: Hiding, id: string) {
       await requestForParent(hiding, parentId, locationId);
   const familyIds = siblings.map(({ childId }) => childId);
   const formerNames = await invoicedNames(db, 'child', id);
-  return hide(hiding, 'child', id, { name: fullName(child), familyIds, formerNames }, locationId);
+  const classIds = await classesOf(db, [id, ...familyIds]);
+  return hide(hiding, 'child', id, { name: fullName(child), familyIds, classIds, formerNames }, locationId);
 }
 
 export async function closeInstitution(hiding: Hiding) {
@@ -97,6 +100,7 @@ export async function requestForAccount(
   choice: OwnRequest,
 ) {
   const { userId, name, email, staff } = account;
+  const classIds = staff ? await classesOf(new Scope(db, staff.institutionId), [userId]) : [];
   if (staff) await leaveStaff({ db: new WriteScope(db, staff.institutionId), erasures, now }, staff.memberId, choice);
   else if (choice.successorId || choice.eraseInstitution) throw faults.forbidden();
 
@@ -105,5 +109,5 @@ export async function requestForAccount(
   if (earlier) return earlier;
   for (const id of await institutionsOfAccount(db, userId)) await refreshDevices(new WriteScope(db, id));
   const institutionId = staff?.institutionId ?? null;
-  return addRequest(db, { kind: 'account', subjectId: userId, institutionId, hidden: { name, email } }, now);
+  return addRequest(db, { kind: 'account', subjectId: userId, institutionId, hidden: { name, email, classIds } }, now);
 }

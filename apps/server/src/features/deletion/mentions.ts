@@ -1,12 +1,10 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { redactor } from '@rollbook/core/shared/redact';
 import { chunks } from '@rollbook/core/shared/collections';
-import { caseless } from '@rollbook/core/shared/text';
 import { sql } from 'kysely';
-import { findByName } from '#features/billing/names';
 import type { Database } from '#platform/database/database';
 import type { Scope } from '#platform/database/scope';
-import { BY_ID, peopleOf, type Hidden, type Subject, type TypedText } from '#platform/erasure';
+import { BY_ID, type Subject, type TypedText } from '#platform/erasure';
+import { staffOf } from './subject';
 import { queuedMessagesOf, readTexts, replaceTexts } from './unscoped';
 
 const QUEUED_MAIL: TypedText = {
@@ -17,29 +15,10 @@ const QUEUED_MAIL: TypedText = {
 };
 const TYPED_KEYS = new Set(['collectedBy', 'note', 'subject', 'text']);
 
-const staffOf = (db: Scope) => db.from('members').innerJoin('users', 'users.id', 'members.userId');
-
 function ownersOf(db: Scope, owners: TypedText['owners']): Promise<{ id: string }[]> {
   if (owners === 'staff') return staffOf(db).select('users.id').distinct().execute();
   if (owners !== 'queuedMail') return db.from(owners).select(sql.ref<string>('id').as('id')).execute();
   return queuedMessagesOf(db);
-}
-
-/** Looks up whose names are like the subject's, so that a text about one of them is left alone. */
-export async function describeSubject(db: Scope, id: string, hidden: Hidden): Promise<Subject> {
-  const people = peopleOf(hidden);
-  const { touches } = redactor(people);
-  const { children, parents } = await findByName(db, touches);
-  const staff = await staffOf(db).select(['users.id', 'name']).execute();
-  const others = [...children, ...parents, ...staff.filter(({ name }) => touches(name))];
-  const namesakes = others.filter(({ name }) => caseless(name) === caseless(hidden.name));
-  return {
-    id,
-    institutionId: db.institutionId,
-    hidden,
-    redactor: redactor(people, { others: others.map(({ name }) => name) }),
-    namesakeIds: namesakes.map((namesake) => namesake.id),
-  };
 }
 
 /**
@@ -47,15 +26,21 @@ export async function describeSubject(db: Scope, id: string, hidden: Hidden): Pr
  * outcomes. It holds the database for one small read or write at a time.
  */
 export async function removeMentions(database: Database, texts: TypedText[], subject: Subject) {
-  const { id: subjectId, institutionId } = subject;
+  const { id: subjectId, institutionId, redact } = subject;
   const db = database.read(institutionId);
-  const redact = subject.redactor.fullNames;
-  const redactJson = (json: string) =>
-    JSON.stringify(JSON.parse(json), (key, value: unknown) => {
-      if (Array.isArray(value))
-        return value.filter((item) => !JSON.stringify(item).includes(`"childId":"${subjectId}"`));
-      return typeof value === 'string' && TYPED_KEYS.has(key) ? redact(value) : value;
-    });
+
+  /** A part of the JSON that names a child belongs to that child. */
+  function redactValue(value: unknown, ownerId: string, key = ''): unknown {
+    if (typeof value === 'string') return TYPED_KEYS.has(key) ? redact(value, ownerId) : value;
+    if (typeof value !== 'object' || value === null) return value;
+    if (Array.isArray(value)) {
+      const kept = value.filter((item) => !JSON.stringify(item).includes(`"childId":"${subjectId}"`));
+      return kept.map((item) => redactValue(item, ownerId));
+    }
+    const owner = 'childId' in value ? String(value.childId) : ownerId;
+    return Object.fromEntries(Object.entries(value).map(([name, inner]) => [name, redactValue(inner, owner, name)]));
+  }
+  const redactJson = (json: string, ownerId: string) => JSON.stringify(redactValue(JSON.parse(json), ownerId));
 
   const listed = new Map<TypedText['owners'], { id: string }[]>();
   for (const { table, by, owners, ownersPerRead, text = [], json } of [...texts, QUEUED_MAIL]) {
@@ -71,7 +56,7 @@ export async function removeMentions(database: Database, texts: TypedText[], sub
           like,
         );
         const changes = written
-          .map((row) => ({ ...row, redacted: json ? redactJson(row.value) : redact(row.value) }))
+          .map((row) => ({ ...row, redacted: (json ? redactJson : redact)(row.value, row.id) }))
           .filter(({ value, redacted }) => redacted !== (json ? JSON.stringify(JSON.parse(value)) : value));
         if (changes.length > 0) await replaceTexts(database, { table, by, column }, changes);
       }
