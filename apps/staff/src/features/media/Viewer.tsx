@@ -14,8 +14,9 @@ import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/src/locales/language';
 import { colors, space } from '@/src/theme/tokens';
+import { FileRow } from './FileRow';
 import { Picture } from './Picture';
-import type { Shown } from './shown';
+import { isUnplayable, type Shown } from './shown';
 
 const SWIPE_DISTANCE = 60;
 
@@ -55,6 +56,7 @@ function Stage({ item }: { item: Shown }) {
     item.onError?.();
   }
 
+  if (isUnplayable(item)) return <FileRow item={item} canOpen />;
   if (failedUri === item.uri) {
     return (
       <Callout tone="bad" text={t(item.kind === 'video' ? 'cannotPlay' : 'cannotShow')}>

@@ -7,6 +7,7 @@ import * as FileSystem from 'expo-file-system';
 import { createUploadTask } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { http } from '@/src/services/http';
 import { signOut } from '@/src/services/session';
@@ -14,6 +15,7 @@ import { renderSignedIn } from '@/testing/render';
 import { AudioPlayer } from './AudioPlayer';
 import { AudioRecorder } from './AudioRecorder';
 import { dropFile, formPartOf, holdFile, keepFile } from './device-files';
+import { MediaView } from './MediaView';
 import { uploadMedia, uploadWithRetries } from './upload';
 import { usePicker } from './usePicker';
 
@@ -33,6 +35,7 @@ jest.mock('expo-file-system', () => {
     get size() {
       return sizes.get(this.uri);
     }
+    static downloadFileAsync = async (_url, file) => file;
     create() {}
     open() {
       const writeBytes = (bytes) => {
@@ -62,6 +65,7 @@ jest.mock('expo-file-system/legacy', () => ({
   FileSystemUploadType: { BINARY_CONTENT: 0 },
   FileSystemSessionType: { FOREGROUND: 1 },
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
@@ -237,6 +241,15 @@ it('pauses a recording when another screen covers its player', async () => {
   await act(async () => listeners.blur());
   expect(sound.pauseAsync).toHaveBeenCalled();
   expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
+});
+
+it('says on iOS that a WebM recording does not play there, and offers the file', async () => {
+  const media: any = { id: 'a', kind: 'audio', mime: 'audio/webm', name: 'take.webm', sizeBytes: 900, url: '/a' };
+  render(<MediaView media={media} />);
+  if (Platform.OS === 'android') return expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
+  await press(/cannot play this file on an iPhone/);
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/opened/take.webm', expect.anything());
 });
 
 describe('when the app was ended with the camera open', () => {

@@ -1,17 +1,21 @@
 import type { Media } from '@rollbook/core/media/schema';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { refetch } from '@/src/services/queries';
 import { SERVER_URL } from '@/src/services/server-url';
 import { uriOf } from './device-files';
 import type { LocalFile } from './local-file';
 
 /** What the views need, whether the file is on the server or still on this device. */
-export interface Shown extends Pick<Media, 'id' | 'kind' | 'name' | 'sizeBytes' | 'durationSec'> {
+export interface Shown extends Pick<Media, 'id' | 'kind' | 'name' | 'mime' | 'sizeBytes' | 'durationSec'> {
   uri: string;
   thumbnailUri: string;
   /** Called when it fails to load. */
   onError?: () => void;
 }
+
+/** The player of iOS reads no WebM, Matroska or Ogg. Release 0.1.0 recorded WebM, and a browser can upload all three. */
+export const isUnplayable = ({ mime }: Shown) => Platform.OS === 'ios' && /\/(webm|x-matroska|ogg)$/.test(mime);
 
 const RENEWAL_GAP_MS = 30_000;
 let renewedAt = 0;
