@@ -13,6 +13,17 @@ export const fullName = (child: Named): string => `${child.firstName} ${child.la
 export const childKey = (child: Named & { birthDate: string }) =>
   `${child.birthDate} ${searchable(fullName(child).replace(/[-‐‑–]/g, ' '))}`;
 
+const GENDERED_ENDING = /(ova|ou|os|[aie]s|ου|[οηα]σ|[ayiηα])$/;
+
+/** A family name as brothers and sisters share it: Hájek with Hájková, and Παπαδάκης with Παπαδάκη. */
+export const familyKey = (lastName: string) =>
+  searchable(lastName)
+    .replace(GENDERED_ENDING, '')
+    .replace(/e(?=[ckl]$)/, '');
+
+/** A list that names no parent leaves the email or phone in the name's place. */
+export const isRealName = (name: string) => /\p{L}/u.test(name) && !name.includes('@');
+
 /** Lists read by family name, then given name, in the alphabet of the reader's language. */
 export const sortedByName = <Item extends Named & { id: string }>(
   children: readonly Item[],

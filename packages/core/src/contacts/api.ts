@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
-import { byId, id } from '../shared/fields';
-import { linkStateSchema, listedContactSchema, MAX_INVITES } from './schema';
+import { byId, id, listOf } from '../shared/fields';
+import { linkStateSchema, listedContactSchema, MAX_INVITES, partedContactSchema } from './schema';
 
 const parentIds = z.array(id).max(MAX_INVITES);
 
@@ -13,6 +13,19 @@ export const contactsApi = {
     access: 'manager',
     query: z.object({ locationId: id }),
     response: z.object({ items: z.array(listedContactSchema), canMail: z.boolean() }),
+  }),
+  parted: endpoint({
+    method: 'GET',
+    path: '/parted-contacts',
+    summary: 'The contacts that joined several families until the upgrade, and whose links it ended',
+    access: 'manager',
+    response: listOf(partedContactSchema),
+  }),
+  acknowledgeParted: endpoint({
+    method: 'DELETE',
+    path: '/parted-contacts',
+    summary: 'Say that those families have been seen to, which empties the list',
+    access: 'manager',
   }),
   addLinks: endpoint({
     method: 'POST',

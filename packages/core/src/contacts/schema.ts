@@ -34,3 +34,12 @@ export type ListedContact = z.output<typeof listedContactSchema>;
 
 /** A revoked contact is left out, so that handing out links in bulk never undoes a revocation. */
 export const needsLink = ({ link }: ListedContact): boolean => link === 'none' || link === 'notOpened';
+
+/** A contact that release 0.1.0 shared among families, as it was stored, and the children who now have one each. */
+export const partedContactSchema = z.object({
+  id,
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  childNames: z.array(z.string()),
+});
+export type PartedContact = z.output<typeof partedContactSchema>;

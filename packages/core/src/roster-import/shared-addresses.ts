@@ -1,16 +1,14 @@
-import { searchable } from '../shared/text';
+import { familyKey } from '../children/names';
 import { FAMILY_FIELDS, type ListedChild } from './schema';
 
 /** Siblings may well have two family names between them. */
 const FEWEST_FAMILIES = 3;
-/** Short enough that Novák and Nováková are one family. */
-const STEM = 4;
 
 /** The emails and phones that stand with the children of many families, as an office's or a placeholder does. */
 export function findSharedAddresses(children: ListedChild[]): string[] {
   const families = new Map<string, Set<string>>();
   for (const { lastName, parents } of children) {
-    const family = searchable(lastName).slice(0, STEM);
+    const family = familyKey(lastName);
     for (const address of parents.flatMap((contact) => FAMILY_FIELDS.flatMap((way) => contact[way] ?? [])))
       families.set(address, (families.get(address) ?? new Set<string>()).add(family));
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isRealName } from '@rollbook/core/children/names';
 import type { Contact } from '@rollbook/core/children/schema';
 import { chunks, unique } from '@rollbook/core/shared/collections';
 import { caseless } from '@rollbook/core/shared/text';
@@ -13,9 +14,6 @@ function addressKeysOf(contact: Details) {
   const name = caseless(contact.name);
   return WAYS.flatMap((way) => (contact[way] ? [`${contact[way]} ${name}`] : []));
 }
-
-/** A list that names no parent leaves the email or phone in the name's place. */
-const isRealName = (name: string) => /\p{L}/u.test(name) && !name.includes('@');
 
 /** Two contacts are one person when a real name matches, and so does the email or the phone. An address alone joins nobody. */
 export const keysOf = (contact: Details) => (isRealName(contact.name) ? addressKeysOf(contact) : []);

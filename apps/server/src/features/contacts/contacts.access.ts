@@ -9,6 +9,8 @@ export const access = [
     role: 'manager',
     input: ({ children }) => ({ body: { parentIds: children[1].parentIds } }),
   },
+  { endpoint: contactsApi.parted, role: 'manager', own: true },
+  { endpoint: contactsApi.acknowledgeParted, role: 'manager', own: true },
   { endpoint: contactsApi.link, role: 'manager', input: aParent },
   { endpoint: contactsApi.linkState, role: 'manager', input: aParent },
   { endpoint: contactsApi.revokeLink, role: 'manager', input: aParent },

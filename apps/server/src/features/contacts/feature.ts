@@ -7,7 +7,7 @@ import { canMail } from '#platform/outbox/mail';
 import { contactErasure } from './erasure';
 import { inviteParents } from './invites';
 import { addLinks, newLink, PARENTS_PER_QUERY, replaceLinks, requireParent } from './links';
-import { linkStateOf, listContacts, requireParents } from './queries';
+import { linkStateOf, listContacts, listPartedContacts, requireParents } from './queries';
 import { changeSettings } from './settings';
 import { expiredLinksJob } from './unscoped';
 
@@ -18,6 +18,10 @@ export const contacts: Feature = {
     route(contactsApi.list, async ({ app, db, caller, query, now }) => {
       const location = await requireLocation(db, caller, query.locationId);
       return { items: await listContacts(db, location, now), canMail: canMail(app) };
+    }),
+    route(contactsApi.parted, async ({ db }) => ({ items: await listPartedContacts(db) })),
+    route(contactsApi.acknowledgeParted, async ({ db }) => {
+      await db.update('parentSettings').set({ partedFromId: null }).where('partedFromId', 'is not', null).execute();
     }),
     route(contactsApi.link, async ({ app, db, caller, params: { id } }) => {
       await requireParent(db, id);

@@ -1,7 +1,8 @@
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { sql, type Generated } from 'kysely';
-import { index, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
+import { index, mentions, ownedTable, partOf, primary, required, type Migration } from '#platform/database/migrations';
 import type { Flag, Owned } from '#platform/database/tables';
+import { partStrangers } from './parting-migration';
 
 declare module '#platform/database/tables' {
   interface Tables {
@@ -21,6 +22,8 @@ declare module '#platform/database/tables' {
       mailedUntil: string | null;
       /** The form that the parent's page has carried out and not yet confirmed. */
       untoldAction: string | null;
+      /** The joined contact that the upgrade parted this one from, until a manager has been told. */
+      partedFromId: string | null;
     };
     /** The dates of a closure as parents were told them. Unless it was mailed at once, the daily mail reports it. */
     closureNotices: Owned & {
@@ -53,12 +56,15 @@ export const parentLinksMigration: Migration = async (db) => {
     .addColumn('mailedOn', 'text')
     .addColumn('mailedUntil', 'text')
     .addColumn('untoldAction', 'text')
+    .addColumn('partedFromId', 'text', mentions('parents'))
     .execute();
+  await index(db, 'parentSettings', ['partedFromId']).where('partedFromId', 'is not', null).execute();
   // A parent who has used a link and has none now had it taken away, and mail must not hand it back.
   await sql`insert into "parentSettings" ("institutionId", "parentId", "revoked")
     select "institutionId", "id", 1 from "parents" where "linkHash" is null and "inviteStatus" = 'accepted'`.execute(
     db,
   );
+  await partStrangers(db);
 
   await ownedTable(db, 'closureNotices')
     .addColumn('closureId', 'text', (column) => partOf('closures')(column).primaryKey())

@@ -1,5 +1,5 @@
 import { fullName } from '@rollbook/core/children/names';
-import type { LinkState, ListedContact } from '@rollbook/core/contacts/schema';
+import type { LinkState, ListedContact, PartedContact } from '@rollbook/core/contacts/schema';
 import { chunks, groupBy, unique } from '@rollbook/core/shared/collections';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
@@ -77,4 +77,24 @@ export async function listContacts(
       .filter((row, at, rows) => rows[at - 1]?.id !== row.id)
       .map((row) => ({ id: row.id, name: fullName(row), classId: row.classId, className: row.className })),
   }));
+}
+
+export async function listPartedContacts(db: Scope): Promise<PartedContact[]> {
+  const rows = await db
+    .from('parentSettings')
+    .innerJoin('parents as joined', 'joined.id', 'parentSettings.partedFromId')
+    .innerJoin('childParents', 'childParents.parentId', 'parentSettings.parentId')
+    .innerJoin('children', 'children.id', 'childParents.childId')
+    .select(['joined.id', 'email', 'phone', 'firstName', 'lastName'])
+    .where('partedFromId', 'is not', null)
+    .orderBy('lastName')
+    .orderBy('firstName')
+    .execute();
+  const contacts = new Map<string, PartedContact>();
+  for (const { id, email, phone, ...child } of rows) {
+    const contact = contacts.get(id) ?? { id, email, phone, childNames: [] };
+    contact.childNames.push(fullName(child));
+    contacts.set(id, contact);
+  }
+  return [...contacts.values()];
 }

@@ -2,7 +2,10 @@ import type { Selectable } from 'kysely';
 import type { Scope, WriteScope } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
 
-type Settings = Omit<Selectable<Tables['parentSettings']>, 'institutionId' | 'parentId' | 'mailedOn' | 'mailedUntil'>;
+type Settings = Omit<
+  Selectable<Tables['parentSettings']>,
+  'institutionId' | 'parentId' | 'mailedOn' | 'mailedUntil' | 'partedFromId'
+>;
 
 const DEFAULTS: Settings = { revoked: 0, dailyMail: 1, newsSeenAt: null, albumsSeenAt: null, untoldAction: null };
 
