@@ -18,6 +18,7 @@ import { gradebookMigration } from '#features/gradebook/migration';
 import { mediaMigration } from '#features/media/migration';
 import { classroomMigration } from '#features/newsfeed/classroom-migration';
 import { newsfeedMigration } from '#features/newsfeed/migration';
+import { slotPeriodsMigration } from '#features/timetable/migration';
 import { baseMigration } from '#platform/database/base-migration';
 import type { Migrations } from '#platform/database/migrate';
 import { operationsMigration } from '#platform/database/operations-migration';
@@ -48,4 +49,5 @@ export const migrations: Migrations = {
   '0313-unread-messages': unreadMigration,
   '0314-classroom': classroomMigration,
   '0315-office': officeMigration,
+  '0330-slot-periods': slotPeriodsMigration,
 };

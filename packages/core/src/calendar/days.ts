@@ -28,6 +28,8 @@ export function weekOf(date: LocalDate): DateRange {
 const takesPlaceOn = ({ local: { start, end } }: SchoolEvent, date: LocalDate) =>
   date === start.date || (date > start.date && `${date} 00:00` < `${end.date} ${end.time}`);
 
+const standsOn = ({ since, until }: Slot, date: LocalDate) => (since ?? date) <= date && date <= (until ?? date);
+
 /** What each day holds at a location. It works on wall-clock values only, so no zone or clock change can move anything. */
 export function calendarDays(range: DateRange, location: Weekdays, sources: CalendarSources): CalendarDay[] {
   const { closures, events, slots } = sources;
@@ -39,7 +41,7 @@ export function calendarDays(range: DateRange, location: Weekdays, sources: Cale
       open,
       closures: closures.filter((closure) => isWithin(date, closure)),
       events: events.filter((event) => takesPlaceOn(event, date)),
-      slots: (open && byWeekday.get(weekdayOf(date))) || [],
+      slots: (open && byWeekday.get(weekdayOf(date))?.filter((slot) => standsOn(slot, date))) || [],
     };
   });
 }

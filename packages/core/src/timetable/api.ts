@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../shared/endpoint';
-import { byId, id, listOf } from '../shared/fields';
+import { byId, id, listOf, localDate } from '../shared/fields';
 import { newSlotSchema, slotChangeSchema, slotSchema } from './schema';
 
 const forStaff = { access: 'staff', module: 'timetable' } as const;
@@ -10,8 +10,14 @@ export const timetableApi = {
     ...forStaff,
     method: 'GET',
     path: '/slots',
-    summary: "The timetable of the caller's classes, by weekday and time. Archived classes are left out",
-    query: z.object({ locationId: id.optional(), classId: id.optional() }),
+    summary:
+      "The timetable of the caller's classes, by weekday and time, or with `from` each lesson as it stood on the days from then on. Archived classes are left out",
+    query: z.object({
+      locationId: id.optional(),
+      classId: id.optional(),
+      from: localDate.optional(),
+      to: localDate.optional(),
+    }),
     response: listOf(slotSchema),
   }),
   teachers: endpoint({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { registerSlotSchema } from '../attendance/schema';
 import { defineFaults } from '../shared/faults';
-import { blankable, id, line, localTime, weekday } from '../shared/fields';
+import { blankable, id, line, localDate, localTime, weekday } from '../shared/fields';
 import { webLink } from '../shared/web-link';
 import { seen } from '../shared/merge-edit';
 
@@ -19,7 +19,12 @@ export const timetableFaults = defineFaults({
   lessonsWouldOverlap: 409,
 });
 
-export const slotSchema = registerSlotSchema.extend({ classId: id });
+export const slotSchema = registerSlotSchema.extend({
+  classId: id,
+  /** The first and last day on which the lesson stood like this. Null leaves that end open. */
+  since: localDate.nullable(),
+  until: localDate.nullable(),
+});
 export type Slot = z.output<typeof slotSchema>;
 
 export const slotInputSchema = z

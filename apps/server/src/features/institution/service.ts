@@ -25,6 +25,8 @@ declare module '#platform/database/changes' {
   interface Changes {
     /** A location's closures, weekdays or time zone changed, or a class moved there. */
     calendarChanged: { locationId: string; now: Date };
+    /** A location's clocks have moved against those of the others. */
+    timeZoneChanged: { locationId: string; now: Date };
     /** The currency is about to change. A listener may refuse with `currencyInUse`. */
     currencyChanging: { currency: string };
   }
@@ -63,6 +65,7 @@ export async function changeLocation(
     .set({ ...input, ...weekdayColumns(weekdays) })
     .where('id', '=', id)
     .execute();
+  if (input.timeZone !== held.timeZone) await db.announce('timeZoneChanged', { locationId: id, now });
   await db.announce('calendarChanged', { locationId: id, now });
   db.publish({ type: 'workspace.changed' });
   return { ...held, ...input, ...weekdays };

@@ -6,11 +6,21 @@ import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { startLesson } from './live';
 import { listSlots, listTeachers } from './queries';
-import { addSlot, changeSlot, checkTimetableOf, removeSlot } from './service';
+import { addSlot, changeSlot, checkTimetablesOf, removeSlot } from './service';
 
 export const timetable: Feature = {
   erasure: { texts: [{ ...BY_CLASS, table: 'slots', text: ['subject'] }] },
-  on: () => ({ classPlaced: (db, { classId, now }) => checkTimetableOf(db, classId, now) }),
+  on: () => ({
+    classPlaced: (db, { classId, now }) => checkTimetablesOf(db, [classId], now),
+    async timeZoneChanged(db, { locationId, now }) {
+      const classes = await db.from('classes').select('id').where('locationId', '=', locationId).execute();
+      await checkTimetablesOf(
+        db,
+        classes.map(({ id }) => id),
+        now,
+      );
+    },
+  }),
   routes: [
     route(timetableApi.list, async ({ db, caller, query, now }) => {
       if (query.locationId) await requireLocation(db, caller, query.locationId);

@@ -1,33 +1,39 @@
 import { groupBy } from '@rollbook/core/shared/collections';
+import type { DateRange } from '@rollbook/core/shared/dates';
 import type { Slot } from '@rollbook/core/timetable/schema';
 import { visibleClasses } from '#features/classes/access';
 import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 
-/** The slots on a timetable. A removed one is kept only for its attendance records. */
+/** The slots on a timetable. A removed one is kept for its attendance records and the calendar's past. */
 export const liveSlots = (db: Scope) => db.from('slots').where('slots.removed', '=', 0);
 
 const named = (db: Scope) =>
-  liveSlots(db)
+  db
+    .from('slots')
     .leftJoin('members', (join) => join.onRef('members.id', '=', 'slots.teacherId').on('members.status', '=', 'active'))
     .leftJoin('users', 'users.id', 'members.userId')
-    .select(['slots.id', 'classId', 'weekday', 'startTime', 'endTime', 'subject', 'teacherId', 'remoteUrl'])
+    .select((eb) => eb.fn.coalesce('copyOf', 'slots.id').as('id'))
+    .select(['classId', 'weekday', 'startTime', 'endTime', 'subject', 'teacherId', 'remoteUrl', 'since', 'until'])
     .select('users.name as teacherName');
 
 export const findSlot = (db: Scope, id: string): Promise<Slot | undefined> =>
-  named(db).where('slots.id', '=', id).executeTakeFirst();
+  named(db).where('slots.id', '=', id).where('removed', '=', 0).executeTakeFirst();
 
 /** By weekday and time. A location has few different times, so the slots are dealt out by those and not sorted. */
 export async function listSlots(
   db: Scope,
   caller: Staff,
-  { locationId, classId }: { locationId?: string; classId?: string },
+  { locationId, classId, from, to }: { locationId?: string; classId?: string } & Partial<DateRange>,
 ): Promise<Slot[]> {
   let classes = visibleClasses(db, caller).select('classes.id').where('archived', '=', 0);
   if (locationId) classes = classes.where('locationId', '=', locationId);
   if (classId) classes = classes.where('classes.id', '=', classId);
-  const slots = await named(db).where('classId', 'in', classes).orderBy('classId').execute();
-  const byStart = groupBy(slots, (slot) => `${slot.weekday} ${slot.startTime}`);
+  let slots = named(db)
+    .where('classId', 'in', classes)
+    .where((eb) => (from ? eb('removed', '=', 0).or('until', '>=', from) : eb('removed', '=', 0)));
+  if (to) slots = slots.where((eb) => eb('since', 'is', null).or('since', '<=', to));
+  const byStart = groupBy(await slots.orderBy('classId').execute(), (slot) => `${slot.weekday} ${slot.startTime}`);
   return [...byStart.keys()].sort().flatMap((start) => byStart.get(start) ?? []);
 }
 

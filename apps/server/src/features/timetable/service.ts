@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, type LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { mergeEdit } from '@rollbook/core/shared/merge-edit';
 import { findOverlap } from '@rollbook/core/timetable/overlap';
@@ -6,6 +7,7 @@ import {
   MAX_SLOTS_PER_CLASS,
   timetableFaults,
   type NewSlot,
+  type Slot,
   type SlotChange,
   type SlotInput,
 } from '@rollbook/core/timetable/schema';
@@ -53,19 +55,21 @@ async function checkTeacher(
   throw timetableFaults.slotOverlaps({ values: { subject, className, time } });
 }
 
-/** Refuses to restore or move a class if one of its teachers would then have two lessons at once. */
-export async function checkTimetableOf(db: WriteScope, classId: string, now: Date) {
+/** Refuses a change to these classes, or to their clocks, if one of their teachers would then have two lessons at once. */
+export async function checkTimetablesOf(db: WriteScope, classIds: string[], now: Date) {
+  if (classIds.length === 0) return;
+  const changed = new Set(classIds);
   const teachers = await liveSlots(db)
     .innerJoin('members', 'members.id', 'slots.teacherId')
     .select('members.id')
     .distinct()
-    .where('classId', '=', classId)
+    .where('classId', 'in', classIds)
     .where('status', '<>', 'removed')
     .execute();
   for (const teacher of teachers) {
     const lessons = await loadLessonsOf(db, teacher.id);
-    const others = lessons.filter((lesson) => lesson.classId !== classId);
-    for (const own of lessons.filter((lesson) => lesson.classId === classId)) {
+    const others = lessons.filter((lesson) => !changed.has(lesson.classId));
+    for (const own of lessons.filter((lesson) => changed.has(lesson.classId))) {
       const clash = findOverlap(own, others, now);
       if (!clash) continue;
       const { subject, className } = clash;
@@ -76,13 +80,28 @@ export async function checkTimetableOf(db: WriteScope, classId: string, now: Dat
   }
 }
 
-async function insertSlot(db: WriteScope, slot: Required<NewSlot>) {
+async function insertSlot(db: WriteScope, slot: Required<NewSlot> & { since: LocalDate }) {
   const inserting = db.insertInto('slots', [{ ...slot, removed: 0 }]).onConflict((conflict) => conflict.doNothing());
   if (!(await inserting.returning('id').executeTakeFirst())) throw faults.invalid({ fields: { id: 'badValue' } });
 }
 
-const retireSlot = (db: WriteScope, id: string) =>
-  db.update('slots').set({ removed: 1, remoteUrl: null }).where('id', '=', id).execute();
+/** A change holds from today, and earlier days keep the lesson as it was. */
+const endedBefore = (today: LocalDate) => ({ removed: 1, remoteUrl: null, until: addDays(today, -1) }) as const;
+
+const retireSlot = (db: WriteScope, id: string, today: LocalDate) =>
+  db.update('slots').set(endedBefore(today)).where('id', '=', id).execute();
+
+/** Edits a slot under its own id. What it said until now stays in a copy, for the calendar's past. */
+async function reviseSlot(db: WriteScope, slot: Slot, input: SlotInput, today: LocalDate) {
+  const { id, teacherName: _, ...earlier } = slot;
+  if (slot.since === null || slot.since < today)
+    await db.insert('slots', [{ ...earlier, ...endedBefore(today), id: randomUUID(), copyOf: id }]);
+  await db
+    .update('slots')
+    .set({ ...input, since: today })
+    .where('id', '=', id)
+    .execute();
+}
 
 export async function requireSlot(db: WriteScope, caller: Staff, id: string, now: Date) {
   await lockTimetables(db);
@@ -102,10 +121,10 @@ export async function changeSlot(db: WriteScope, caller: Staff, slotId: string, 
   const isAnother =
     input.weekday !== slot.weekday || (input.subject !== slot.subject && (await hasAttendance(db, slot)));
   const nextId = isAnother ? randomUUID() : id;
-  if (nextId === id) await db.update('slots').set(input).where('id', '=', id).execute();
+  if (nextId === id) await reviseSlot(db, slot, input, group.today);
   else {
-    await retireSlot(db, id);
-    await insertSlot(db, { ...input, id: nextId, classId: group.id });
+    await retireSlot(db, id, group.today);
+    await insertSlot(db, { ...input, id: nextId, classId: group.id, since: group.today });
     await db.update('replacedSlots').set({ successorId: nextId }).where('successorId', '=', id).execute();
     await db.insert('replacedSlots', [{ slotId: id, successorId: nextId }]);
   }
@@ -126,13 +145,13 @@ export async function addSlot(
   if (held.some((slot) => slot.id === id)) return changeSlot(db, caller, id, input, now);
   if (held.length >= MAX_SLOTS_PER_CLASS) throw timetableFaults.tooManySlots({ values: { most: MAX_SLOTS_PER_CLASS } });
   await checkTeacher(db, caller, group, { ...input, id }, now);
-  await insertSlot(db, { ...input, id, classId });
+  await insertSlot(db, { ...input, id, classId, since: group.today });
   await touchClasses(db, [classId]);
   return found(await findSlot(db, id));
 }
 
 export async function removeSlot(db: WriteScope, caller: Staff, id: string, now: Date) {
   const { slot, group } = await requireSlot(db, caller, id, now);
-  await retireSlot(db, slot.id);
+  await retireSlot(db, slot.id, group.today);
   await touchClasses(db, [group.id]);
 }

@@ -274,3 +274,47 @@ it('restores no class whose lesson would overlap one that its teacher has been g
   await edit(music, { startTime: '10:00' });
   expect((await archive(false)).body.archived).toBe(false);
 });
+
+it('gives a location no time zone in which a teacher would have two lessons at once', async () => {
+  const { add, manager, bees, addClass, teach } = await school();
+  const plaka = await manager.call(institutionApi.addLocation, { body: { name: 'Plaka', timeZone: 'Europe/Prague' } });
+  const owls = await addClass('Owls', plaka.id);
+  await teach([bees.id, owls.id]);
+  await add('09:00', '10:00');
+  await add('10:00', '11:00', { classId: owls.id, subject: 'Gym' });
+  const moveTo = (timeZone) =>
+    manager.attempt(institutionApi.updateLocation, { params: plaka, body: { ...plaka, timeZone } });
+  expect(await moveTo('Europe/Athens')).toMatchObject({
+    status: 409,
+    body: { message: expect.stringMatching(/Gym.*Music, Bees, 09:00/) },
+  });
+  expect((await moveTo('Europe/London')).status).toBe(200);
+});
+
+it('shows each past week with the timetable that it had', async () => {
+  const { add, edit, list, manager, location } = await school();
+  const onMarch = (day) => server.setNow(`${march(day)}T08:00:00Z`);
+  const music = await add();
+  onMarch(3);
+  await edit(music, { startTime: '08:00' });
+  await edit(music, { startTime: '08:30' });
+  const art = await add('11:00', '12:00', { subject: 'Art' });
+  onMarch(10);
+  await edit(art, { weekday: 2 });
+  onMarch(17);
+  await manager.call(timetableApi.remove, { params: music });
+
+  const range = { from: '2027-02-22', to: march(23) } as const;
+  const days = calendarDays(range, location, { slots: await list(range), events: [], closures: [] });
+  expect(days.flatMap((day) => day.slots.map((slot) => `${day.date} ${slot.startTime} ${slot.subject}`))).toEqual([
+    '2027-03-01 09:00 Music',
+    '2027-03-08 08:30 Music',
+    '2027-03-08 11:00 Art',
+    '2027-03-15 08:30 Music',
+    '2027-03-16 11:00 Art',
+    '2027-03-23 11:00 Art',
+  ]);
+  // The first week's lesson leads to the attendance that was taken in it.
+  expect(await list({ from: march(1), to: march(2) })).toMatchObject([{ id: music.id, startTime: '09:00' }]);
+  expect(await list()).toMatchObject([{ subject: 'Art', weekday: 2 }]);
+});

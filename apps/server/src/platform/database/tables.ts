@@ -62,8 +62,13 @@ export interface Tables {
     subject: string;
     teacherId: string | null;
     remoteUrl: string | null;
-    /** A removed slot stays for the sake of its attendance records. */
+    /** A removed slot stays for the sake of its attendance records and the calendar's past. */
     removed: Flag;
+    /** The first and last day on which the lesson stood like this. A removed slot without a last day is on no calendar. */
+    since: LocalDate | null;
+    until: LocalDate | null;
+    /** Set on a removed copy that keeps what this slot said before an edit. */
+    copyOf: string | null;
   };
   /** `classId` is the class of the latest enrolment. */
   children: Owned & {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { calendarDays, type CalendarDay } from '@rollbook/core/calendar/days';
 import { closuresApi } from '@rollbook/core/closures/api';
 import { eventsApi } from '@rollbook/core/events/api';
-import type { DateRange } from '@rollbook/core/shared/dates';
+import type { DateRange, LocalDate } from '@rollbook/core/shared/dates';
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { minuteOfDay } from '@rollbook/core/timetable/times';
 import { useEffect, useMemo } from 'react';
@@ -16,18 +16,20 @@ import { useClasses, useLocation, useModule } from '@/src/state/workspace';
 
 const NONE: never[] = [];
 
-/** The lessons and closures in the device's copies of these classes' registers. */
-function useHeld(classIds: string[]) {
-  const { data: registers } = useRegisters(classIds, useToday(useLocation().timeZone));
+/** The lessons and closures in the device's copies of these classes' registers, which know no earlier timetable. */
+function useHeld(classIds: string[], today: LocalDate) {
+  const { data: registers } = useRegisters(classIds, today);
   return useMemo(() => {
     const closures = registers?.[0]?.closures;
     return (
       closures && {
         closures,
-        slots: registers.flatMap(({ classId, slots }) => slots.map((slot) => ({ ...slot, classId }))),
+        slots: registers.flatMap(({ classId, slots }) =>
+          slots.map((slot) => ({ ...slot, classId, since: today, until: null })),
+        ),
       }
     );
-  }, [registers]);
+  }, [registers, today]);
 }
 
 /** The days of a period at the chosen location, for one class or all. Coming back to the screen fetches them again. Offline, what was not fetched comes from the registers, which hold no events. */
@@ -38,7 +40,10 @@ export function useCalendar({ from, to }: DateRange, classId: string | undefined
   const [hasSlots, hasEvents] = [useModule('timetable'), useModule('events')];
   const locationId = location.id;
   const closureQuery = useApi(closuresApi.list, { query: { locationId } }, { enabled: focused });
-  const slotQuery = useApi(timetableApi.list, { query: { locationId } }, { enabled: focused && hasSlots });
+  const today = useToday(location.timeZone);
+  // All periods to come share one answer.
+  const past = from < today ? { from, to } : {};
+  const slotQuery = useApi(timetableApi.list, { query: { locationId, ...past } }, { enabled: focused && hasSlots });
   const eventQuery = usePagedApi(
     eventsApi.list,
     { query: { locationId, from, to } },
@@ -53,7 +58,7 @@ export function useCalendar({ from, to }: DateRange, classId: string | undefined
   const queries = [closureQuery, ...(hasSlots ? [slotQuery] : []), ...(hasEvents ? [eventQuery] : [])];
   const failure = queries.find((query) => query.error)?.error;
   const offline = !useOnline() || isOffline(failure);
-  const held = useHeld(offline && focused ? classes.map(({ id }) => id) : NONE);
+  const held = useHeld(offline && focused ? classes.map(({ id }) => id) : NONE, today);
 
   const closures = closureQuery.data?.items ?? held?.closures;
   const slots = hasSlots ? (slotQuery.data?.items ?? held?.slots) : NONE;
