@@ -32,6 +32,7 @@ function readChild(entry: Entry, reading: Reading): ListedChild | { code: string
     ? splitName(wholeName(entry), reading.nameOrder)
     : { firstName: tidy(cell('firstName')), lastName: tidy(cell('lastName')) };
   const value = fullName(named).trim() || entry.cells.filter(Boolean).join(' ');
+  if (entry.isHidden) return { code: 'hiddenRow', value };
   if (entry.isShifted) return { code: 'extraCells', value };
   if (reading.isAtOtherSite(entry)) return { code: 'otherSite', value: `${value}: ${cell('site')}` };
   if (!named.firstName || !named.lastName) return { code: 'noChildName', value };
@@ -79,6 +80,7 @@ export function readChildren(entries: Entry[], reading: Reading) {
 
     // With a row per guardian, the child's cells are often merged, and so are empty in all rows but the first.
     const continues =
+      !entry.isHidden &&
       last?.entry.row === row - 1 &&
       last.entry.sheet === sheet &&
       !(['firstName', 'lastName', 'fullName', 'birthDate'] as const).some(cell) &&

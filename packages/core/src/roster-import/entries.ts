@@ -20,10 +20,18 @@ export const shorten = (text: string) => tidy(text.slice(0, 80));
 
 export function mapColumns(table: Table, index: number, mapping: ImportFields['mapping'] = {}) {
   const samples = table.headers.map((): string[] => []);
-  for (const { cells } of table.rows) {
+  for (const { cells, isHidden } of table.rows) {
+    if (isHidden) continue;
     cells.forEach((cell, at) => cell && (samples[at]?.length ?? SAMPLES) < SAMPLES && samples[at]?.push(shorten(cell)));
   }
-  const columns = suggestRoles(table.headers, samples, table.hasHeader).map((suggested, at): Column => {
+  // A hidden column is offered no role, and so takes none from a visible one. The manager can still give it one.
+  const isShown = (at: number) => !table.hiddenColumns.includes(at + 1);
+  const suggestions = suggestRoles(
+    table.headers.map((header, at) => (isShown(at) ? header : '')),
+    samples.map((cells, at) => (isShown(at) ? cells : [])),
+    table.hasHeader,
+  );
+  const columns = suggestions.map((suggested, at): Column => {
     const id = `${index}.${at}`;
     const chosen = mapping[id];
     return {

@@ -14,6 +14,7 @@ export const importFaults = defineFaults({
   noBirthDate: 422,
   noClass: 422,
   twoClasses: 422,
+  hiddenRow: 422,
   extraCells: 422,
   garbledText: 422,
   extraValue: 422,

@@ -92,7 +92,9 @@ function classReader(entries: Entry[], settings: ListSettings) {
 
 /** Turns cells into children. While a question is open, the children are read by its likeliest answer. */
 export function readList(sheets: Sheet[], settings: ListSettings, readPhone: ReadPhone): ReadList {
-  const tables = findTables(sheets).map((table, index) => mapColumns(table, index, settings.mapping));
+  const tables = findTables(sheets.filter(({ isHidden }) => !isHidden)).map((table, index) =>
+    mapColumns(table, index, settings.mapping),
+  );
   if (tables.length === 0) throw importFaults.emptyList();
   // A table of staff or of drop-down values has no dates of birth. One that has them is never passed over.
   const dated = tables.filter(({ roles }) => roles.includes('birthDate'));
@@ -103,9 +105,11 @@ export function readList(sheets: Sheet[], settings: ListSettings, readPhone: Rea
   const layout = {
     columns: tables.flatMap(({ columns }) => columns).filter(({ header, example }) => header || example),
     skippedSheets: sheetsOf(tables).flatMap((sheet) => (sheet && !listSheets.includes(sheet) ? sheet : [])),
+    hiddenSheets: sheets.flatMap(({ name = '', isHidden }) => (isHidden ? name : [])),
   };
-  const entries = read.flatMap(entriesOf);
-  if (entries.length > LIMITS.rows) throw importFaults.listTooLong();
+  const rows = read.flatMap(entriesOf);
+  if (rows.length > LIMITS.rows) throw importFaults.listTooLong();
+  const entries = rows.filter(({ isHidden }) => !isHidden);
   if (!lists.every(({ roles }) => canMakeChildren(roles))) {
     return { ...layout, children: [], places: [], problems: [], questions: [{ field: 'mapping' }], answered: [] };
   }
@@ -125,11 +129,11 @@ export function readList(sheets: Sheet[], settings: ListSettings, readPhone: Rea
   ask(nameQuestion(entries));
   ask(siteQuestion(entries, settings.otherLocations));
   ask(ownerQuestion(entries));
-  if (hasNone) questions.push({ field: 'classId' });
+  if (hasNone && entries.length > 0) questions.push({ field: 'classId' });
 
   const { dateOrder = dates.order, nameOrder = 'givenFirst', site = ALL_SITES, contactOwner = 'all' } = settings;
   let twoParents: string | undefined;
-  const { children, places, problems } = readChildren(entries, {
+  const { children, places, problems } = readChildren(rows, {
     today,
     readDate: remembering((cell) => readBirthDate(cell, dateOrder, today)),
     nameOrder,

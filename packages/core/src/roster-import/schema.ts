@@ -164,6 +164,8 @@ export const importResultSchema = z.object({
   columns: z.array(columnSchema),
   /** Sheets that hold something other than a class list. */
   skippedSheets: z.array(z.string()),
+  /** A workbook's hidden sheets are not read. Its hidden rows are among the `problems`, and its hidden columns get no role. */
+  hiddenSheets: z.array(z.string()),
   /** Positions in `children` of those whom the institution already has. They are left as they are. */
   known: z.array(z.int()),
   /** The question `sameChild` stays open until each of these is answered. */

@@ -8,6 +8,10 @@ import { LIMITS } from './schema';
 export interface Sheet {
   name?: string;
   rows: string[][];
+  isHidden?: boolean;
+  /** Rows and columns are counted from 1. */
+  hiddenRows?: ReadonlySet<number>;
+  hiddenColumns?: number[];
 }
 
 export interface TableRow {
@@ -16,6 +20,7 @@ export interface TableRow {
   cells: string[];
   /** From a line such as `Class: Bees` above it. */
   section?: string;
+  isHidden?: boolean;
 }
 
 /** All the rows that stand under the same header, wherever in the file. */
@@ -23,6 +28,7 @@ export interface Table {
   headers: string[];
   /** False if the headers are missing or in words that we do not know. */
   hasHeader: boolean;
+  hiddenColumns: number[];
   rows: TableRow[];
 }
 
@@ -68,14 +74,14 @@ function joinHeaders(upper: string[], lower: string[]): string[] {
 /** Splits sheets into tables, leaving out titles, blank rows, repeated headers and totals. */
 export function findTables(sheets: Sheet[]): Table[] {
   const tables = new Map<string, Table>();
-  function tableFor(headers: string[], hasHeader: boolean) {
-    const key = searchable(headers.join('|'));
-    const table = tables.get(key) ?? { headers: headers.map(tidy), hasHeader, rows: [] };
+  function tableFor(headers: string[], hasHeader: boolean, hiddenColumns: number[]) {
+    const key = searchable([...headers, ...hiddenColumns].join('|'));
+    const table = tables.get(key) ?? { headers: headers.map(tidy), hasHeader, hiddenColumns, rows: [] };
     tables.set(key, table);
     return table;
   }
 
-  for (const { name: sheet, rows: raw } of sheets) {
+  for (const { name: sheet, rows: raw, hiddenRows, hiddenColumns = [] } of sheets) {
     const rows = raw.map((cells) => cells.map(cleanCell));
     if (rows.some((cells) => cells.slice(LIMITS.columns).some(Boolean))) throw importFaults.listTooWide();
     const titles = new Set<string>();
@@ -93,7 +99,7 @@ export function findTables(sheets: Sheet[]): Table[] {
       }
       const named = sectionOf(cells);
       if (isHeader(cells)) {
-        table = tableFor(cells, true);
+        table = tableFor(cells, true, hiddenColumns);
         // Sorting a sheet can move its header into the middle.
         for (const row of above) {
           if (filled(row.cells).length > 2 && row.cells.some(looksLikeDate)) table.rows.push(row);
@@ -102,7 +108,7 @@ export function findTables(sheets: Sheet[]): Table[] {
         above = [];
       } else if (named) section = named;
       else if (!isTotal(cells) && !titles.has(filled(cells).join())) {
-        (table?.rows ?? above).push({ row: index + 1, sheet, cells, section });
+        (table?.rows ?? above).push({ row: index + 1, sheet, cells, section, isHidden: hiddenRows?.has(index + 1) });
       }
     }
 
@@ -116,6 +122,7 @@ export function findTables(sheets: Sheet[]): Table[] {
     const headless = tableFor(
       Array.from({ length: width }, (_, at) => heading?.cells[at] ?? ''),
       false,
+      hiddenColumns,
     );
     for (const [index, row] of above.entries()) {
       if (index >= start || (heading && row.row > heading.row)) headless.rows.push(row);

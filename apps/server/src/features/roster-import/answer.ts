@@ -21,6 +21,6 @@ async function* jsonOf({ children, problems, ...rest }: ImportResult) {
 
 /** Sends the result in pieces, since writing a long list as JSON in one go would stall every other request. */
 export async function sendResult(reply: FastifyReply, result: ImportResult): Promise<ImportResult> {
-  await reply.type('application/json; charset=utf-8').send(Readable.from(jsonOf(result)));
-  return result;
+  // Fastify's reply resolves once it is sent, with nothing that would be sent again.
+  return (await reply.type('application/json; charset=utf-8').send(Readable.from(jsonOf(result)))) as never;
 }

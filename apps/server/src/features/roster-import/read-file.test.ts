@@ -1,6 +1,7 @@
 import { addDays } from '@rollbook/core/shared/dates';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { readFile } from './read-file';
@@ -199,4 +200,37 @@ it('reads a class or a parent merged over several rows for each of them', async 
   const family = { className: 'Bees', parents: [{ name: 'Eva Adler', email: 'eva@example.com' }] };
   expect(list.children).toMatchObject([family, family]);
   expect(found(list)).toEqual(['7 noClass']);
+});
+
+it.each([
+  ['Excel', '1', '0'],
+  ['LibreOffice', 'true', 'false'],
+])('reads what %s shows of a workbook, and names what is hidden', async (_, yes, no) => {
+  const header = ['First name', 'Last name', 'Born', 'Parent', 'Phone', 'Phone'];
+  const parts = unzipSync(
+    await workbook({
+      List: [
+        header,
+        ['Class: Bees'],
+        ['Anna', 'Černá', '25.3.2022', 'Eva Černá', '601 555 999', '601 555 100'],
+        ['Lena', 'Leaver', '12/25/2019', 'Jo Leaver', '601 555 101'],
+      ],
+      'Last year': [header, ['Otto', 'Older', '25.3.2018']],
+    }),
+  );
+  const change = (path, edit) => (parts[path] = strToU8(edit(strFromU8(parts[path]))));
+  change('xl/workbook.xml', (xml) => xml.replace('name="Last year"', '$& state="hidden"'));
+  change('xl/worksheets/sheet1.xml', (xml) =>
+    xml
+      .replace(/<row r="(\d)"/g, (tag, row) => `${tag} hidden="${'24'.includes(row) ? yes : no}"`)
+      .replace('<sheetData', `<cols><col hidden="${yes}" max="5" min="5"/></cols>$&`),
+  );
+  const list = await read(zipSync(parts));
+  expect(list).toMatchObject({
+    problems: [{ row: 4, code: 'hiddenRow', value: 'Lena Leaver', skipped: true }],
+    questions: [],
+    hiddenSheets: ['Last year'],
+  });
+  expect(list.children).toEqual([{ ...anna, parents: [{ name: eva.name, phone: eva.phone }] }]);
+  expect(list.columns.filter(({ role }) => !role)).toMatchObject([{ position: 5, header: 'Phone' }]);
 });

@@ -18,7 +18,8 @@ export async function readFile(bytes: Buffer, settings: ListSettings): Promise<R
   const text = decode(bytes, settings.encoding);
   if (text === null) {
     const questions = [encodingQuestion(bytes)];
-    return { children: [], places: [], problems: [], questions, answered: [], columns: [], skippedSheets: [] };
+    const layout = { columns: [], skippedSheets: [], hiddenSheets: [] };
+    return { ...layout, children: [], places: [], problems: [], questions, answered: [] };
   }
   const list = readList([readText(text)], settings, readPhone);
   if (settings.encoding) list.answered.unshift(encodingQuestion(bytes));

@@ -5,7 +5,7 @@ import { utcDateOf } from '@rollbook/core/shared/dates';
 import { Fault } from '@rollbook/core/shared/faults';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { fillMergedCells, sheetSources } from './merged-cells';
+import { fillMergedCells, hiddenColumnsOf, hiddenRowsOf, sheetSources } from './sheet-layout';
 
 const SETTINGS = 'xl/workbook.xml';
 const FILLED_ROW = /<\/(v|is)><\/c><\/row>/g;
@@ -42,8 +42,10 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
       const rows = data.map((cells) =>
         cells.map((cell) => (cell instanceof Date ? utcDateOf(cell) : String(cell ?? ''))),
       );
-      fillMergedCells(rows, sources[index] ?? '');
-      return { name: sheet, rows };
+      const { xml = '', isHidden = false } = sources[index] ?? {};
+      fillMergedCells(rows, xml);
+      const hiddenColumns = hiddenColumnsOf(xml, Math.min(rows[0]?.length ?? 0, LIMITS.columns));
+      return { name: sheet, rows, isHidden, hiddenRows: hiddenRowsOf(xml), hiddenColumns };
     });
   } catch (error) {
     throw error instanceof Fault ? error : importFaults.notAList();

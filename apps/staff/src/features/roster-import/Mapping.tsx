@@ -90,6 +90,7 @@ export function Mapping({ list, changes, onChange }: Props) {
         </Text>
       )}
       {list.skippedSheets.length > 0 && <Text>{t('skippedSheets', { names: list.skippedSheets.join(', ') })}</Text>}
+      {list.hiddenSheets.length > 0 && <Text>{t('hiddenSheets', { names: list.hiddenSheets.join(', ') })}</Text>}
     </Card>
   );
 }
