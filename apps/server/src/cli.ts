@@ -55,6 +55,12 @@ program
     (await import('./commands/restore')).restore(config(), file, options),
   );
 
+program
+  .command('invoices')
+  .argument('[institution]', 'an id from the list')
+  .description('list the erased institutions whose invoices are kept, or print those of one as CSV')
+  .action(async (institution?: string) => (await import('./commands/invoices')).invoices(config(), institution));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -75,6 +75,12 @@ export async function listInvoices(db: Scope, query: InvoiceFilter & { cursor?: 
   return { items: await toInvoices(db, rows, now), next };
 }
 
+/** All of them, in the order in which they were numbered. */
+export async function listIssuedInvoices(db: Scope, now: Date) {
+  const issued = db.scan('invoices').selectAll().where('number', 'is not', null).orderBy('position');
+  return toInvoices(db, await issued.execute(), now);
+}
+
 export async function loadInvoiceDetail(db: Scope, app: App, id: string, now: Date): Promise<InvoiceDetail> {
   const invoice = await loadInvoice(db, id, now);
   const entries = await db
