@@ -12,6 +12,7 @@ import { useSession } from '@/src/state/session';
 import { Doorway } from './Doorway';
 import { ForgottenPasswordForm, PasswordSignInForm, SignUpForm } from './forms';
 import { ProviderButton } from './provider/ProviderButton';
+import { UnsentHint } from './UnsentHint';
 
 function WaysIn() {
   const t = useT('accounts');
@@ -22,6 +23,7 @@ function WaysIn() {
     <Doorway title={t(view)}>
       {view === 'signIn' && (
         <>
+          <UnsentHint />
           <PasswordSignInForm />
           <ProviderButton />
           {options?.signUpOpen && (

@@ -16,7 +16,7 @@ import { syncFaults } from '@/src/services/queue/faults';
 import { device } from '@/src/services/queue/this-device';
 
 /** A file on its way into an album. This is a stored format. */
-const uploadSchema = z.object({
+export const uploadSchema = z.object({
   format: z.literal(1),
   id: z.string(),
   albumId: z.string(),

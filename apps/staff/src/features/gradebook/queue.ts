@@ -8,7 +8,7 @@ import { request } from '@/src/services/http';
 import { queryClient, refetch } from '@/src/services/queries';
 
 /** A new value or comment for one cell. This is a stored format. */
-const queuedGradeSchema = z.object({
+export const queuedGradeSchema = z.object({
   format: z.literal(1),
   id: z.string(),
   classId: z.string(),

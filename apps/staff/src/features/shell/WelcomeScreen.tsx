@@ -8,6 +8,7 @@ import { Doorway } from '@/src/features/accounts/Doorway';
 import { RequestDeletionButton } from '@/src/features/deletion/RequestDeletionButton';
 import { Landing } from '@/src/features/frame/Landing';
 import { SignOutButton } from '@/src/features/settings/SignOutButton';
+import { StrandedWork } from '@/src/features/unsent/StrandedWork';
 import { useT } from '@/src/locales/language';
 import { useApi } from '@/src/services/queries';
 import { useSession } from '@/src/state/session';
@@ -42,6 +43,7 @@ export function WelcomeScreen() {
   return (
     <Doorway label={t('welcome')} title={profile.user.name}>
       <NextStep />
+      <StrandedWork userId={profile.user.id} />
       <SignOutButton />
       <RequestDeletionButton />
     </Doorway>

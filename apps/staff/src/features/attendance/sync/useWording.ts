@@ -10,34 +10,24 @@ const MOST_NAMES = 3;
 
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
-/** Puts a queued edit into words. With a `childId`, only that child's part of it. */
-export function useWording() {
+/** Says whom a queued edit is about and what it does, or with a `childId` only that child's part. It needs no membership. */
+export function useEditWording() {
   const t = useT('sync');
   const shared = useT('common');
   const word = useT('attendanceWords');
   const formats = useFormats();
-  const { classes } = useWorkspace();
-  const { timeZone } = useLocation();
 
   const value = ({ status, reason, note }: MarkValue) =>
     dotted(word(status ?? 'notMarked'), reason && word(reason), note);
 
   return {
     value,
-    time: (at: string) => formats.instant(at, 'dateTime', timeZone),
 
     who({ children }: Entry, childId?: string | null) {
       const names = children.filter((child) => !childId || child.id === childId).map((child) => child.name);
       const listed = names.length > 0 && names.length <= MOST_NAMES && names.every(Boolean);
       return listed ? names.join(', ') : t('children', { count: Math.max(1, names.length) });
     },
-
-    when: ({ edit, days, classId }: Entry) =>
-      dotted(
-        days && formats.range(days),
-        classes.find((each) => each.id === classId)?.name,
-        isDayEdit(edit) && edit.slotId && t('lesson'),
-      ),
 
     what({ edit }: Entry, childId?: string | null): string {
       switch (edit.kind) {
@@ -65,5 +55,23 @@ export function useWording() {
           return t('request', { value: word(edit.approval) });
       }
     },
+  };
+}
+
+/** Adds the times and the classes, as the member's institution has them. */
+export function useWording() {
+  const t = useT('sync');
+  const formats = useFormats();
+  const { classes } = useWorkspace();
+  const { timeZone } = useLocation();
+  return {
+    ...useEditWording(),
+    time: (at: string) => formats.instant(at, 'dateTime', timeZone),
+    when: ({ edit, days, classId }: Entry) =>
+      dotted(
+        days && formats.range(days),
+        classes.find((each) => each.id === classId)?.name,
+        isDayEdit(edit) && edit.slotId && t('lesson'),
+      ),
   };
 }
