@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery, PostgresDialect, sql, type Dialect, type Kysely } from 'kysely';
 import pg from 'pg';
 import { NOTIFY_CHANNEL } from './postgres-listener';
+import { statementNames } from './prepared';
 import type { Signal } from './scope';
 import type { Tables } from './tables';
 
@@ -10,9 +12,19 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A lost connection also fails the query that was using it, which is where it gets reported.
 const ignore = () => undefined;
 
+/** Sends a `prepared` query by its name, which Kysely cannot. Planning one afresh costs more than running it. */
+class NamingClient extends pg.Client {
+  override query(...args: unknown[]): never {
+    const [text, values] = args;
+    const name = typeof text === 'string' && statementNames.get(text);
+    return Reflect.apply(super.query, this, name ? [{ name, text, values }] : args) as never;
+  }
+}
+
 export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
+    Client: NamingClient,
     max: 10,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
@@ -26,6 +38,9 @@ export function postgresDialect(connectionString: string): Dialect {
     onCreateConnection: async (connection) => void (await connection.executeQuery(settings)),
   });
 }
+
+/** Each batch of hints wakes every process, so the next one waits this long. */
+const HINTS_GATHER_MS = 25;
 
 const isClassHint = (signal: Signal) => 'event' in signal && 'classId' in signal.event;
 
@@ -44,7 +59,10 @@ export function announcer(db: Kysely<Tables>) {
   let sending = false;
   async function send() {
     sending = true;
-    while (waiting.length > 0) await notify(db, waiting.splice(0)).catch(ignore);
+    while (waiting.length > 0) {
+      await notify(db, waiting.splice(0)).catch(ignore);
+      await sleep(HINTS_GATHER_MS);
+    }
     sending = false;
   }
   return {

@@ -3,6 +3,9 @@ import { Scope, WriteScope, type Connection, type Engine } from './scope';
 
 const PLACEHOLDER = '\0';
 
+/** A name for the text of each prepared query, under which PostgreSQL keeps its plan. */
+export const statementNames = new Map<string, string>();
+
 /**
  * Compiles a query once per engine, for the few paths where building it would cost more than running it.
  * `build` receives placeholders for the arguments and may only pass them on as values.
@@ -17,6 +20,7 @@ export function prepared<Args extends object, Row>(build: (db: WriteScope, args:
       `${PLACEHOLDER}institutionId`,
     );
     const query = build(scope, placeholders).compile();
+    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `prepared${statementNames.size}`);
     const names = query.parameters.map((value) =>
       typeof value === 'string' && value.startsWith(PLACEHOLDER) ? value.slice(1) : undefined,
     );
@@ -29,6 +33,7 @@ export function prepared<Args extends object, Row>(build: (db: WriteScope, args:
       if (name === undefined) return query.parameters[position];
       return name === 'institutionId' && db instanceof Scope ? db.institutionId : args[name as keyof Args];
     });
-    return (await db.unscoped.executeQuery<Row>({ ...query, parameters })).rows;
+    const { sql, queryId } = query;
+    return (await db.unscoped.executeQuery<Row>({ sql, queryId, query: query.query, parameters })).rows;
   };
 }
