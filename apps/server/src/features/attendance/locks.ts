@@ -3,13 +3,15 @@ import type { WriteScope } from '#platform/database/scope';
 
 /**
  * Reads what a change depends on, with every class that it concerns locked and its version raised.
- * Only reading tells which classes those are, so on PostgreSQL it reads again once it holds them.
+ * Only reading tells which classes those are, so on PostgreSQL it reads again once it holds them, unless their versions
+ * are still the `earlier` ones, which the caller read beforehand.
  * A change to marks alone reaches devices as such, unless it concerns several classes.
  */
 export async function readLocked<State extends { classIds: string[] }>(
   db: WriteScope,
   read: () => Promise<State>,
   changed: Changed = 'attendance',
+  earlier: Record<string, number> = {},
 ) {
   const versions: Record<string, number> = {};
   const held = new Set<string>();
@@ -18,6 +20,7 @@ export async function readLocked<State extends { classIds: string[] }>(
     const missing = state.classIds.filter((classId) => !held.has(classId));
     for (const classId of missing) held.add(classId);
     Object.assign(versions, await touchClasses(db, missing, state.classIds.length === 1 ? changed : 'attendance'));
-    if (missing.length === 0 || db.engine === 'sqlite') return { ...state, versions };
+    const isUntouched = (classId: string) => versions[classId] === (earlier[classId] ?? NaN) + 1;
+    if (db.engine === 'sqlite' || missing.every(isUntouched)) return { ...state, versions };
   }
 }

@@ -17,7 +17,7 @@ import { loadChildRows, loadClassRows } from '../records/queries';
 import { holderOf, marksOf, recordsOf, rowOf, WHOLE_DAY, type RecordRow } from '../records/rows';
 import { dayRow, settleRecords, storeRows } from '../records/store';
 import { loadLiveRequests } from '../requests/queries';
-import { findOutcome, storeOutcome, type Applied, type Outcome } from '../sync/outcomes';
+import { claimEdit, storeOutcome, type Applied, type Outcome } from '../sync/outcomes';
 import { loadBookings } from './bookings';
 
 const periodOf = ({ date }: DayEdit) => ({ from: date, to: date });
@@ -42,17 +42,19 @@ async function readDay(db: Scope, edit: DayEdit) {
   const named = await childrenOf(db, edit);
   const enrolments = await loadChildEnrolments(db, named, periodOf(edit));
   const enrolled = new Set(enrolments.filter((each) => each.classId === edit.classId).map((each) => each.childId));
-  const rows = (await loadChildRows(db, named, periodOf(edit))).filter(
+  const allRows = await loadChildRows(db, named, periodOf(edit));
+  const rows = allRows.filter(
     (row) => enrolled.has(row.childId) || row.classId === edit.classId || row.handedTo === edit.classId,
   );
   const childIds = new Set([
     ...enrolled,
     ...rows.filter((row) => row.classId === edit.classId).map((row) => row.childId),
   ]);
-  const liveRequests = liveRequestsOn(
-    await loadLiveRequests(db, unique([...childIds, ...rows.map((row) => row.childId)]), periodOf(edit)),
-    edit.date,
-  );
+  // A live request has a stored record on each of its days, so most edits need not look for one.
+  const known = new Set([...childIds, ...rows.map((row) => row.childId)]);
+  const requested = unique(allRows.filter((row) => row.requestId && known.has(row.childId)).map((row) => row.childId));
+  const requests = requested.length > 0 ? await loadLiveRequests(db, requested, periodOf(edit)) : [];
+  const liveRequests = liveRequestsOn(requests, edit.date);
   const [stored, wholeDays] = [byChild(rows, slotOf(edit)), byChild(rows, WHOLE_DAY)];
   const concerned = [...stored.values(), ...enrolments.filter((each) => childIds.has(each.childId))];
   const receivers = [...rows.map((row) => row.handedTo), edit.kind === 'handOver' ? edit.toClassId : null].flatMap(
@@ -132,11 +134,11 @@ export async function editDay(db: WriteScope, caller: Staff, edit: DayEdit, now:
   const { userId } = caller;
   const group = await requireClass(db, caller, edit.classId, now);
   const { today, timeZone } = group;
-  const state = await readLocked(db, () => readDay(db, edit), 'marks');
+  const state = await readLocked(db, () => readDay(db, edit), 'marks', { [group.id]: group.version });
   const { day, versions } = state;
   let rows = [...state.stored.values()];
 
-  let outcome = await findOutcome(db, userId, edit.id);
+  let outcome = await claimEdit(db, userId, edit.id, now);
   if (!outcome) {
     await checkDay(db, edit, group);
     if (edit.kind === 'handOver' && edit.toClassId) await requireNeighbour(db, group, edit.toClassId);
@@ -150,7 +152,7 @@ export async function editDay(db: WriteScope, caller: Staff, edit: DayEdit, now:
       { by: { userId }, now, versions, classId: edit.classId, tappedAt: edit.at },
       await changesOf(db, edit, result),
     );
-    await storeOutcome(db, userId, edit.id, outcome, now);
+    await storeOutcome(db, userId, edit.id, outcome);
   }
 
   // Of a guest, the answer says nothing.

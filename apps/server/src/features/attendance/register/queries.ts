@@ -4,6 +4,7 @@ import type { Bookings } from '@rollbook/core/children/bookings';
 import type { Weekdays } from '@rollbook/core/institution/schema';
 import { groupBy, unique } from '@rollbook/core/shared/collections';
 import { earliest, END_OF_TIME, isWithin, type DateRange, type LocalDate } from '@rollbook/core/shared/dates';
+import { sql } from 'kysely';
 import type { ClassAccess } from '#features/classes/access';
 import { lastDayOfChild, loadClassEnrolments } from '#features/enrolments/queries';
 import { weekdaysOf } from '#features/institution/queries';
@@ -35,10 +36,13 @@ const closuresSince = prepared((db, args: { locationId: string; from: LocalDate 
     .orderBy('from'),
 );
 
+// With a parameter for the status, SQLite would plan this query again at each call, to see if a partial index fits.
+const isActiveMember = sql<boolean>`members.status = 'active'`;
+
 const slotsOf = prepared((db, args: { classId: string }) =>
   db
     .from('slots')
-    .leftJoin('members', (join) => join.onRef('members.id', '=', 'slots.teacherId').on('members.status', '=', 'active'))
+    .leftJoin('members', (join) => join.onRef('members.id', '=', 'slots.teacherId').on(isActiveMember))
     .leftJoin('users', 'users.id', 'members.userId')
     .select([
       'slots.id',

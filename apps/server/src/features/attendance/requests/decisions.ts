@@ -11,7 +11,7 @@ import { found } from '#platform/http/route';
 import type { Signature } from '../history/log';
 import { loadChildRows, withRequestNotes } from '../records/queries';
 import { marksOf } from '../records/rows';
-import { findOutcome, storeOutcome, type Applied, type Outcome } from '../sync/outcomes';
+import { claimEdit, storeOutcome, type Applied, type Outcome } from '../sync/outcomes';
 import { requireOneOf } from './extent';
 import { changeLastDayAsStaff } from './last-day';
 import { mailDecision } from './mail';
@@ -58,7 +58,7 @@ async function applyOnce(db: WriteScope, app: App, caller: Staff, edit: RequestE
       ? await lockDays(db, edit.childId, parseInput(phonedRequestSchema, edit))
       : await lockRequest(db, edit.requestId);
   if (edit.kind !== 'ask' || held.classIds.length > 0) await requireOneOf(db, caller, held.classIds);
-  const earlier = await findOutcome(db, by.userId, edit.id);
+  const earlier = await claimEdit(db, by.userId, edit.id, now);
   if (earlier) return { outcome: earlier, versions: held.versions };
 
   let outcome = WENT_THROUGH;
@@ -73,7 +73,7 @@ async function applyOnce(db: WriteScope, app: App, caller: Staff, edit: RequestE
       found(await findRequest(db, edit.requestId)),
       edit,
     );
-  await storeOutcome(db, by.userId, edit.id, outcome, now);
+  await storeOutcome(db, by.userId, edit.id, outcome);
   return { outcome, versions: held.versions };
 }
 

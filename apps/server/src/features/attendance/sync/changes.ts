@@ -4,29 +4,29 @@ import type { Register, RegisterChild } from '@rollbook/core/attendance/schema';
 import type { ClassChanges, Wanted } from '@rollbook/core/attendance/sync/api';
 import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
 import { addDays, dateIn, END_OF_TIME, latest } from '@rollbook/core/shared/dates';
+import type { Role } from '@rollbook/core/staff/schema';
 import { visibleClasses } from '#features/classes/access';
 import { reloadVersion } from '#features/classes/versions';
 import { isAmong } from '#platform/database/batches';
-import { Scope } from '#platform/database/scope';
+import { prepared } from '#platform/database/prepared';
+import type { Scope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { loadRowsSince } from '../records/queries';
 import { marksOf } from '../records/rows';
 import { loadRegister } from '../register/queries';
 
-const loadClasses = (db: Scope, caller: Staff, wanted: Wanted[]) =>
-  visibleClasses(db, caller)
-    .innerJoin('locations', 'locations.id', 'classes.locationId')
-    .select([
-      'classes.id',
-      'version',
-      reloadVersion.as('reloadVersion'),
-      'locationId',
-      'timeZone',
-      'openWeekdays',
-      'earlierWeekdays',
-    ])
-    .where(isAmong(db, 'classes.id', JSON.stringify(wanted.map(({ classId }) => classId))))
-    .execute();
+const classesOpenTo = (role: Role) =>
+  prepared((db, args: { memberId: string; classIds: string }) =>
+    visibleClasses(db, { role, memberId: args.memberId })
+      .innerJoin('locations', 'locations.id', 'classes.locationId')
+      .select(['classes.id', 'version', reloadVersion.as('reloadVersion')])
+      .select(['locationId', 'timeZone', 'openWeekdays', 'earlierWeekdays'])
+      .where(isAmong(db, 'classes.id', args.classIds)),
+  );
+const CLASSES_BY_ROLE = { manager: classesOpenTo('manager'), teacher: classesOpenTo('teacher') };
+
+const loadClasses = (db: Scope, { role, memberId }: Staff, wanted: Wanted[]) =>
+  CLASSES_BY_ROLE[role](db, { memberId, classIds: JSON.stringify(wanted.map(({ classId }) => classId)) });
 
 type VersionedClass = Awaited<ReturnType<typeof loadClasses>>[number];
 

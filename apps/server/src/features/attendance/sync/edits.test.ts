@@ -36,6 +36,12 @@ describe('marking', () => {
     });
   });
 
+  it('refuses an edit every time when its lack of access shows only while it is applied', async () => {
+    const { tablet, asking } = await registerWorld(server);
+    const edit = tablet.draft({ kind: 'ask', ...asking({ id: randomUUID() }, 2, 3) });
+    for (let times = 0; times < 2; times++) expect(await tablet.attempt(edit)).toMatchObject({ status: 403 });
+  });
+
   it("takes today from the location's zone", async () => {
     const { tablet, children, records } = await registerWorld(server, { timeZone: 'Europe/Athens', children: 1 });
     server.setNow('2027-03-01T22:30:00Z');

@@ -2,23 +2,22 @@ import { isDayEdit, type Edit, type EditReply } from '@rollbook/core/attendance/
 import { attendanceFaults } from '@rollbook/core/attendance/schema';
 import { Fault } from '@rollbook/core/shared/faults';
 import type { App } from '#platform/app';
-import type { WriteScope } from '#platform/database/scope';
+import type { Scope, WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
 import { editDay } from '../register/day-edits';
 import { editRequest } from '../requests/decisions';
 import { findOutcome, storeRefusal, withNames, type Applied } from './outcomes';
 
-async function applyOrRepeat(db: WriteScope, app: App, caller: Staff, edit: Edit, now: Date): Promise<EditReply> {
-  // An edit that was stored before its author lost the class must not be reported as refused.
-  async function ifStoredEarlier(error: unknown): Promise<Applied> {
-    const outcome = error instanceof Fault && error.status === 403 && (await findOutcome(db, caller.userId, edit.id));
-    if (!outcome) throw error;
-    return { outcome, records: [], marks: [], requests: [], versions: {} };
-  }
+const replyOf = async (db: Scope, { id }: Edit, { outcome, ...current }: Applied): Promise<EditReply> => ({
+  id,
+  conflicts: await withNames(db, outcome.conflicts),
+  refused: outcome.refused,
+  ...current,
+});
 
-  const applying = isDayEdit(edit) ? editDay(db, caller, edit, now) : editRequest(db, app, caller, edit, now);
-  const { outcome, ...current } = await applying.catch(ifStoredEarlier);
-  return { id: edit.id, conflicts: await withNames(db, outcome.conflicts), refused: outcome.refused, ...current };
+async function applyOrRepeat(db: WriteScope, app: App, caller: Staff, edit: Edit, now: Date) {
+  const applied = isDayEdit(edit) ? editDay(db, caller, edit, now) : editRequest(db, app, caller, edit, now);
+  return replyOf(db, edit, await applied);
 }
 
 /**
@@ -32,6 +31,9 @@ export async function applyEdit(app: App, caller: Staff, edit: Edit, now: Date):
   return attempt().catch(async (error: unknown) => {
     if (!(error instanceof Fault)) throw error;
     if (await app.database.write(institutionId, (db) => storeRefusal(db, userId, edit.id, error, now))) throw error;
-    return attempt();
+    // An edit that was stored before its author lost the class must not be reported as refused.
+    const db = app.database.read(institutionId);
+    const outcome = error.status === 403 && (await findOutcome(db, userId, edit.id));
+    return outcome ? replyOf(db, edit, { outcome, records: [], marks: [], requests: [], versions: {} }) : attempt();
   });
 }

@@ -20,8 +20,11 @@ const find = prepared((db, args: { userId: string; id: string }) =>
   db.from('attendanceEdits').select('outcome').where('userId', '=', args.userId).where('id', '=', args.id),
 );
 
-const insert = prepared((db, args: { userId: string; id: string; outcome: string | null; at: string }) =>
-  db.insertInto('attendanceEdits', [{ userId: args.userId, id: args.id, outcome: args.outcome, at: args.at }]),
+const insertIfNew = prepared((db, args: { userId: string; id: string; outcome: string | null; at: string }) =>
+  db
+    .insertInto('attendanceEdits', [{ userId: args.userId, id: args.id, outcome: args.outcome, at: args.at }])
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
 );
 
 /** The outcome of an edit that was applied before. One that was refused before is refused again. */
@@ -42,17 +45,22 @@ export async function storeRefusal(
   now: Date,
 ) {
   const outcome: Outcome = { conflicts: [], refused: [], fault: { status, code, fields } };
-  const stored = await db
-    .insertInto('attendanceEdits', [{ userId, id, outcome: JSON.stringify(outcome), at: now.toISOString() }])
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
-  return stored.length > 0;
+  return (await insertIfNew(db, { userId, id, outcome: JSON.stringify(outcome), at: now.toISOString() })).length > 0;
 }
 
-export async function storeOutcome(db: WriteScope, userId: string, id: string, outcome: Outcome, now: Date) {
-  const isClean = outcome.conflicts.length + outcome.refused.length === 0;
-  await insert(db, { userId, id, outcome: isClean ? null : JSON.stringify(outcome), at: now.toISOString() });
+/** Notes a new edit as having gone through, which `storeOutcome` may amend. For a repeat it gives the first outcome. */
+export async function claimEdit(db: WriteScope, userId: string, id: string, now: Date) {
+  const claimed = await insertIfNew(db, { userId, id, outcome: null, at: now.toISOString() });
+  return claimed.length > 0 ? undefined : findOutcome(db, userId, id);
+}
+
+export async function storeOutcome(db: WriteScope, userId: string, id: string, outcome: Outcome) {
+  if (outcome.conflicts.length + outcome.refused.length === 0) return;
+  await db
+    .update('attendanceEdits')
+    .set({ outcome: JSON.stringify(outcome) })
+    .where((eb) => eb.and({ userId, id }))
+    .execute();
 }
 
 export async function withNames(db: Scope, conflicts: Outcome['conflicts']): Promise<Conflict[]> {
