@@ -4,6 +4,7 @@ import { features } from '#features/index';
 import { namedFiles } from '#features/media/named-files';
 import type { App } from '#platform/app';
 import { keepBackup } from '#platform/backup/automatic';
+import { UNWATCHED } from '#platform/clock-watch';
 import { OperatorError, type Config } from '#platform/config';
 import { openDatabase, type Database } from '#platform/database/database';
 import { lockSchema, migrate, missingMigrations } from '#platform/database/migrate';
@@ -74,7 +75,7 @@ export function appOf(
   { http, publicUrl }: ReturnType<typeof createHttp>,
   clock = () => new Date(),
 ): App {
-  const app = { ...installation, clock, log: http.log, publicUrl };
+  const app = { ...installation, clock, clockWatch: UNWATCHED, log: http.log, publicUrl };
   for (const { on } of features) if (on) app.database.listen(on(app));
   return app;
 }

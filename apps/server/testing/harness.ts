@@ -34,10 +34,10 @@ export async function freshInstallation() {
 }
 
 /** The real server on a fresh database and a free port, with a clock that the test sets. */
-export async function startTestServer(env = {}) {
+export async function startTestServer(env = {}, { isClockWatched = false } = {}) {
   const installation = await freshInstallation();
   let now = new Date(MONDAY_MORNING);
-  const server = await createServer(readConfig({ ...installation.env, ...env }), () => now);
+  const server = await createServer(readConfig({ ...installation.env, ...env }), () => now, isClockWatched);
   await server.start();
   const url = `http://127.0.0.1:${server.http.addresses()[0].port}`;
   return {
@@ -56,9 +56,9 @@ export async function startTestServer(env = {}) {
 }
 
 /** One server for a test file. Tests keep apart by making a daycare each; the clock starts each at `MONDAY_MORNING`. */
-export function useTestServer(env = {}) {
+export function useTestServer(env = {}, options?) {
   const server = {} as Awaited<ReturnType<typeof startTestServer>>;
-  beforeAll(async () => void Object.assign(server, await startTestServer(env)));
+  beforeAll(async () => void Object.assign(server, await startTestServer(env, options)));
   beforeEach(() => server.setNow(MONDAY_MORNING));
   afterAll(() => server.close());
   return server;

@@ -17,7 +17,7 @@ import { freshInstallation, MONDAY_MORNING, startTestServer, useTestServer } fro
 import { createServer } from '../server';
 
 // The source is always SQLite, so that the run on PostgreSQL proves the move from one to the other.
-const source = useTestServer({ DATABASE_URL: '' });
+const source = useTestServer({ DATABASE_URL: '' }, { isClockWatched: true });
 const folder = mkdtempSync(join(tmpdir(), 'rollbook-backup-'));
 const file = join(folder, 'oaks.tar');
 let oaks;
@@ -124,7 +124,7 @@ it('fails when the rows name files that the store lacks, and a restore of such a
 });
 
 it('keeps its backups, and goes on making them, after a start with the clock a year ahead', async () => {
-  const server = await startTestServer({ DATABASE_URL: '' });
+  const server = await startTestServer({ DATABASE_URL: '' }, { isClockWatched: true });
   onTestFinished(() => server.close());
   await server.daycare({ children: 0 });
   async function daysAfter(...days) {

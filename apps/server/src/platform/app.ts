@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { ClockWatch } from './clock-watch';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import type { FileStore, NamedFiles } from './files/store';
@@ -10,6 +11,7 @@ export interface App {
   files: FileStore;
   namedFiles: NamedFiles;
   clock: () => Date;
+  clockWatch: ClockWatch;
   log: FastifyBaseLogger;
   /** The address that links in mail begin with. It never comes from a request. */
   publicUrl: () => string;

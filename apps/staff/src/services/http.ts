@@ -68,7 +68,7 @@ async function send(endpoint: Endpoint, input: unknown, options: RequestOptions 
 function renew(holder: Credentials): Promise<string> {
   async function refresh() {
     try {
-      const body = { refreshToken: await refreshToken.read() };
+      const body = { refreshToken: await refreshToken.read(), deviceTime: Date.now() };
       const tokens = (await send(accountsApi.refresh, { body }, undefined)) as Tokens;
       // Another tab may have signed somebody else in, and the cookie is that user's.
       if (tokens.userId !== holder.userId) throw unauthorized();

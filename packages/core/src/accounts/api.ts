@@ -19,7 +19,9 @@ import {
   tokensSchema,
 } from './schema';
 
-const refreshBody = z.object({ refreshToken: secret.optional() }).nullish();
+const sessionBody = z.object({ refreshToken: secret.optional() });
+/** `deviceTime` is the device's own clock in Unix milliseconds. After a long stop it confirms the server's. */
+const refreshBody = sessionBody.extend({ deviceTime: z.number().optional() }).nullish();
 
 export const accountsApi = {
   options: endpoint({
@@ -86,7 +88,7 @@ export const accountsApi = {
     path: '/auth/sign-out',
     summary: 'End the session of a refresh token or its cookie',
     access: 'public',
-    body: refreshBody,
+    body: sessionBody.nullish(),
   }),
   describeLink: endpoint({
     method: 'POST',

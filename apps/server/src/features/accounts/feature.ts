@@ -56,7 +56,9 @@ export const accounts: Feature = {
     route(accountsApi.refresh, async (call) => {
       const token = call.body?.refreshToken ?? cookieToken(call.request);
       if (!token) throw faults.unauthorized();
-      return handOver(call, await call.app.database.transaction((db) => refreshSession(db, token, call.now)));
+      const tokens = await call.app.database.transaction((db) => refreshSession(db, token, call.now));
+      if (call.body?.deviceTime !== undefined) call.app.clockWatch.compare(call.body.deviceTime);
+      return handOver(call, tokens);
     }),
 
     route(accountsApi.signOut, async ({ app, body, request, reply }) => {

@@ -6,7 +6,8 @@ import { LINK_KINDS, RESET_MAIL } from './links';
 export const purgeJob: Job = {
   name: 'purgeExpired',
   schedule: '17 * * * *',
-  async run({ database: { unscoped }, clock }) {
+  async run({ database: { unscoped }, clock, clockWatch }) {
+    if (!clockWatch.isTrusted()) return;
     const now = clock();
     for (const table of ['accessTokens', 'sessions', 'links', 'oidcAttempts', 'rateLimits'] as const)
       await unscoped.deleteFrom(table).where('expiresAt', '<=', now.toISOString()).execute();

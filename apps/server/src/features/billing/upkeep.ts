@@ -52,6 +52,7 @@ async function sendReminders(db: WriteScope, app: App, ids: string[], today: Loc
  * It opens transactions of its own, and none when there is nothing to do.
  */
 export async function bringInvoicesUpToDate(app: App, institutionId: string) {
+  if (!app.clockWatch.isTrusted()) return;
   const now = app.clock();
   const reader = app.database.read(institutionId);
   // A restored backup does not know of the latest payments, so reminders wait with the sending.
@@ -95,6 +96,7 @@ export const billingJob: Job = {
   name: 'billing',
   schedule: '* * * * *',
   async run(app) {
+    if (!app.clockWatch.isTrusted()) return;
     const failures: unknown[] = [];
     for (const id of await app.database.institutionIds()) {
       await keepUp(app, id).catch((error: unknown) => failures.push(error));

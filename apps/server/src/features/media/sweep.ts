@@ -23,11 +23,12 @@ export const releasedJob: Job = {
   name: 'media',
   schedule: '23 * * * *',
   async run(app) {
-    await updateAnyMedia(app.database)
-      .set({ state: 'released' })
-      .where(notAttached)
-      .where('createdAt', '<', after(app.clock(), -UNATTACHED_FOR))
-      .execute();
+    if (app.clockWatch.isTrusted())
+      await updateAnyMedia(app.database)
+        .set({ state: 'released' })
+        .where(notAttached)
+        .where('createdAt', '<', after(app.clock(), -UNATTACHED_FOR))
+        .execute();
     const released = allMedia(app.database)
       .select(['id', 'storageKey'])
       .where(notAttached)

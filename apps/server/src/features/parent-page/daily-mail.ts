@@ -115,7 +115,7 @@ export const dailyMailJob: Job = {
   name: 'dailyMail',
   schedule: '*/10 * * * *',
   async run(app) {
-    if (!canMail(app)) return;
+    if (!canMail(app) || !app.clockWatch.isTrusted()) return;
     const now = app.clock();
     for (const { id, institutionId, timeZone } of await allLocations(app.database)) {
       if (formatsFor('en').instant(now, 'time', timeZone) < MAIL_TIME) continue;

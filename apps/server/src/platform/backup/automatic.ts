@@ -4,7 +4,6 @@ import type { Config } from '../config';
 import { withScratch } from '../files/store';
 import type { Job } from '../jobs';
 import { DAY, HOUR } from '../time';
-import { isClockTrusted } from './trusted-clock';
 import { writeBackup, type Source } from './write';
 
 /** Erasure runs by day 7 and is promised by day 30, so no automatic backup may outlive this. */
@@ -48,11 +47,14 @@ async function keptBackups(config: Config, now: Date) {
 /** Only a clock that was wrong can have named it so. */
 const isFromFuture = ({ age }: { age: number }) => age < -HOUR;
 
-/** Removes nothing while the clock is in doubt: a year ahead, every backup would look too old. */
+/** When the newest backup before this start was made, or else now. */
+export async function lastBackupTime(config: Config, now: Date) {
+  const earlier = (await keptBackups(config, now)).find(({ age }) => age > HOUR);
+  return new Date(now.getTime() - (earlier?.age ?? 0));
+}
+
 async function prune(config: Config, now: Date) {
   const found = await keptBackups(config, now);
-  const oldest = now.getTime() - (found.at(-1)?.age ?? 0);
-  if (!(await isClockTrusted(join(config.DATA_DIR, 'clock.json'), now.getTime(), oldest))) return;
   // Dated just before now, they keep their order and grow old like the others.
   for (const [position, { path, occasion }] of found.filter(isFromFuture).entries())
     await rename(path, pathOf(config, occasion, new Date(now.getTime() - 1 - position)));
@@ -78,7 +80,8 @@ export const backupJob: Job = {
       const { missingFiles } = await keepBackup(app, 'daily', now);
       if (missingFiles > 0) throw new Error(`The daily backup lacks ${missingFiles} files that the data names`);
     } finally {
-      await prune(config, now);
+      // With the clock a year ahead, every backup would look too old.
+      if (app.clockWatch.isTrusted()) await prune(config, now);
     }
   },
 };

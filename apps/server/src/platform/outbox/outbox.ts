@@ -122,7 +122,7 @@ async function attempt<Payload>(app: App, row: Row, send: Sender<Payload>): Prom
     // The error's text may quote the recipient, so only its code is logged.
     app.log.warn({ channel: row.channel, code: (error as { code?: string }).code }, 'A message was not delivered');
     if (error instanceof Undeliverable) return 'refused';
-    if (isOld) return 'expired';
+    if (isOld && app.clockWatch.isTrusted()) return 'expired';
     return perishable || error instanceof Deferred ? 'deferred' : 'troubled';
   }
 }
