@@ -111,5 +111,8 @@ export function adultsIn(cell: Cell, headers: string[], answers: FamilyAnswers, 
     if (free.length === 0) report('extraValue', shared);
     (owners.length > 0 ? owners : free.slice(0, 1)).forEach((adult, index) => (adult[way] = dealt?.[index] ?? shared));
   }
-  return adults.flatMap((adult) => separate(adult, cell(contactRole(adult.number, 'secondPhone')), answers));
+  return adults.flatMap((adult) => {
+    const secondPhone = cell(contactRole(adult.number, 'secondPhone'));
+    return adult.name || adult.email || adult.phone || secondPhone ? separate(adult, secondPhone, answers) : [];
+  });
 }

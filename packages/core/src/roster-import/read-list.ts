@@ -86,7 +86,8 @@ function classReader(entries: Entry[], settings: ListSettings) {
   const names = unique(entries.map(typed)).filter(Boolean);
   if (names.length > LIMITS.classes) throw importFaults.tooManyClasses();
   for (const name of names) if (!spellings.has(nameKey(name))) spellings.set(nameKey(name), name);
-  const classOf = (entry: Entry) => (names.length === 0 ? '' : (spellings.get(nameKey(typed(entry))) ?? null));
+  const spell = remembering((name) => spellings.get(nameKey(name)) ?? null);
+  const classOf = (entry: Entry) => (names.length === 0 ? '' : spell(typed(entry)));
   return { classOf, hasNone: names.length === 0 };
 }
 

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { isRealName } from '@rollbook/core/children/names';
 import type { Contact } from '@rollbook/core/children/schema';
 import { chunks, unique } from '@rollbook/core/shared/collections';
 import { caseless } from '@rollbook/core/shared/text';
+import { v7 as risingId } from 'uuid';
 import type { Scope } from '#platform/database/scope';
 
 export const WAYS = ['email', 'phone'] as const;
@@ -51,7 +51,7 @@ export function contactBook(db: Scope) {
   /** The person who this contact is. `gained` lists the details that the person lacked, and `differing` those that stay as stored. */
   function enter(contact: Details) {
     const known = find(contact);
-    const person = known ?? { id: randomUUID(), name: contact.name, email: null, phone: null, linkHash: null };
+    const person = known ?? { id: risingId(), name: contact.name, email: null, phone: null, linkHash: null };
     const gained = WAYS.filter((way) => contact[way] && !person[way]);
     for (const way of gained) person[way] = contact[way] ?? null;
     remember(person);

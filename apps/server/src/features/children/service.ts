@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { firstBookings } from '@rollbook/core/children/bookings';
 import {
   childFaults,
@@ -13,6 +12,7 @@ import { chunks } from '@rollbook/core/shared/collections';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { mergeEdit } from '@rollbook/core/shared/merge-edit';
+import { v7 as risingId } from 'uuid';
 import { requireActiveClass } from '#features/classes/access';
 import { loadTodays } from '#features/classes/queries';
 import { touchClasses } from '#features/classes/versions';
@@ -54,7 +54,8 @@ export async function addChildren(db: WriteScope, drafts: (NewChild & { startsOn
   const contacts = drafts.flatMap((draft) => draft.parents);
   const { idOf, clashes, newParentIds, completedIds } = await resolveContacts(db, contacts, language);
   await touchClasses(db, [...drafts.map((draft) => draft.classId), ...(await classesOfParents(db, completedIds))]);
-  const children = drafts.map((draft) => ({ ...draft, id: draft.id ?? randomUUID() }));
+  // Rising ids put a batch on a few pages of each index. With random ones, an import spends most of its time committing.
+  const children = drafts.map((draft) => ({ ...draft, id: draft.id ?? risingId() }));
   await db.insert(
     'children',
     children.map(({ id, classId, firstName, lastName, birthDate, bookedDays = null, careNote = null }) => ({

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { childKey } from '@rollbook/core/children/names';
 import type { Language } from '@rollbook/core/locales/languages';
+import { remembering } from '@rollbook/core/roster-import/cells';
 import { nameKey } from '@rollbook/core/roster-import/names';
 import type { ListedChild } from '@rollbook/core/roster-import/schema';
 import { chunks, unique } from '@rollbook/core/shared/collections';
@@ -68,18 +69,19 @@ interface Target {
  */
 export async function storeChildren(database: Database, target: Target, roll: Roll, children: ListedChild[]) {
   const { locationId, startsOn, chosen } = target;
-  const classIds = new Map(chosen && [[nameKey(chosen.name), chosen.id]]);
+  const classKey = remembering(nameKey);
+  const classIds = new Map(chosen && [[classKey(chosen.name), chosen.id]]);
   const parentIds = new Set<string>();
   let added = 0;
 
   async function ensureClasses(db: WriteScope, names: string[]) {
-    const missing = () => names.filter((name) => !classIds.has(nameKey(name)));
+    const missing = () => names.filter((name) => !classIds.has(classKey(name)));
     if (missing().length === 0) return;
     for (const { id, name } of await openClasses(db, locationId)) {
-      if (!classIds.has(nameKey(name))) classIds.set(nameKey(name), id);
+      if (!classIds.has(classKey(name))) classIds.set(classKey(name), id);
     }
     if (missing().length === 0) return;
-    for (const { id, name } of await addClasses(db, locationId, missing())) classIds.set(nameKey(name), id);
+    for (const { id, name } of await addClasses(db, locationId, missing())) classIds.set(classKey(name), id);
   }
 
   async function storeBatch(db: WriteScope, batch: ListedChild[]) {
@@ -95,7 +97,7 @@ export async function storeChildren(database: Database, target: Target, roll: Ro
       const drafts = fresh.map(({ className, parents, ...child }) => ({
         ...child,
         startsOn,
-        classId: classIds.get(nameKey(className)) ?? '',
+        classId: classIds.get(classKey(className)) ?? '',
         parents: parents.map(({ name, email = null, phone = null }) => ({ name, email, phone })),
       }));
       childIds.push(...(await addChildren(db, drafts, target.language)).childIds);
