@@ -1,12 +1,11 @@
 import { galleryApi } from '@rollbook/core/gallery/api';
 import type { Album } from '@rollbook/core/gallery/schema';
 import { useMemo } from 'react';
-import * as z from 'zod';
 import { create } from 'zustand';
 import { createOutbox, type Waiting } from '@/src/backlog/outbox';
 import { runningQueue } from '@/src/backlog/running';
 import { dropFile, keepFile } from '@/src/features/media/device-files';
-import { localFileSchema, type LocalFile } from '@/src/features/media/local-file';
+import type { LocalFile } from '@/src/features/media/local-file';
 import { retryDelay, uploadMedia } from '@/src/features/media/upload';
 import type { ApiError } from '@/src/services/api-error';
 import { request } from '@/src/services/http';
@@ -14,16 +13,8 @@ import { queryClient, refetch } from '@/src/services/queries';
 import { keep } from '@/src/services/queue/device';
 import { syncFaults } from '@/src/services/queue/faults';
 import { device } from '@/src/services/queue/this-device';
+import { queuedUploadSchema, type QueuedUpload } from './queued-upload';
 
-/** A file on its way into an album. This is a stored format. */
-export const uploadSchema = z.object({
-  format: z.literal(1),
-  id: z.string(),
-  albumId: z.string(),
-  albumTitle: z.string(),
-  file: localFileSchema,
-});
-type QueuedUpload = z.output<typeof uploadSchema>;
 export type Upload = Waiting<QueuedUpload>;
 
 /** The file that is going up, and how far it is from 0 to 1. */
@@ -61,7 +52,7 @@ const uploads = runningQueue((given) =>
   createOutbox(
     {
       name: 'uploads',
-      schema: uploadSchema,
+      schema: queuedUploadSchema,
       subjectOf: ({ file }) => file.id,
       send,
       mayRetry: (error, failures) => retryDelay(error, failures) !== undefined,

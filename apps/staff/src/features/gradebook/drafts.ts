@@ -3,7 +3,8 @@ import { OFF_SCALE, readGrade } from '@rollbook/core/gradebook/scales';
 import type { Assessment, Grade, GradedChild } from '@rollbook/core/gradebook/schema';
 import { createStore } from 'zustand';
 import { currentLanguage } from '@/src/locales/language';
-import { gradeQueue, subjectOf, useGradeQueue, type QueuedGrade } from './queue';
+import { gradeQueue, subjectOf, useGradeQueue } from './queue';
+import type { QueuedGrade } from './queued-grade';
 
 export interface Cell {
   assessment: Assessment;

@@ -1,27 +1,12 @@
 import { gradebookApi } from '@rollbook/core/gradebook/api';
 import type { Grade, Gradebook } from '@rollbook/core/gradebook/schema';
-import * as z from 'zod';
 import { createOutbox, type Waiting } from '@/src/backlog/outbox';
 import { runningQueue } from '@/src/backlog/running';
 import { ApiError } from '@/src/services/api-error';
 import { request } from '@/src/services/http';
 import { queryClient, refetch } from '@/src/services/queries';
+import { queuedGradeSchema, type QueuedGrade } from './queued-grade';
 
-/** A new value or comment for one cell. This is a stored format. */
-export const queuedGradeSchema = z.object({
-  format: z.literal(1),
-  id: z.string(),
-  classId: z.string(),
-  assessmentId: z.string(),
-  childId: z.string(),
-  /** The child and the assessment, for a message that is shown without the gradebook. */
-  label: z.string(),
-  field: z.enum(['value', 'comment']),
-  text: z.string().nullable(),
-  /** What the cell showed. The server overwrites nothing else. */
-  seen: z.string().nullable(),
-});
-export type QueuedGrade = z.output<typeof queuedGradeSchema>;
 export type UnsentGrade = Waiting<QueuedGrade>;
 
 export const subjectOf = ({ assessmentId, childId, field }: Pick<QueuedGrade, 'assessmentId' | 'childId' | 'field'>) =>

@@ -6,14 +6,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { entrySchema as editSchema } from '@/src/features/attendance/sync/engine/entry';
 import { dotted, useEditWording } from '@/src/features/attendance/sync/useWording';
-import { uploadSchema } from '@/src/features/gallery/uploads';
-import { queuedGradeSchema } from '@/src/features/gradebook/queue';
+import { queuedUploadSchema } from '@/src/features/gallery/queued-upload';
+import { queuedGradeSchema } from '@/src/features/gradebook/queued-grade';
 import { entrySchema as postSchema } from '@/src/features/newsfeed/queue/entry';
 import { useFormats, useLanguage, useT } from '@/src/locales/language';
 import { keysUnder, parseStored } from '@/src/services/queue/device';
 import { device } from '@/src/services/queue/this-device';
 
-const waitingSchema = z.union([editSchema, postSchema, queuedGradeSchema, uploadSchema]);
+const waitingSchema = z.union([editSchema, postSchema, queuedGradeSchema, queuedUploadSchema]);
 type Item = z.output<typeof waitingSchema>;
 
 /** One that failed is stored with its fault around it. */
