@@ -7,7 +7,7 @@ import { route, slowRoute } from '#platform/http/route';
 import { attendanceErasure } from './erasure';
 import { exportRoutes } from './export/routes';
 import { historyRoutes } from './history/routes';
-import { hasRecordsBefore, loadClassRows, loadReceivers, withRequestNotes } from './records/queries';
+import { hasRecordsBefore, loadClassRecords, loadReceivers } from './records/queries';
 import { loadRegister } from './register/queries';
 import { earliestToday, refitChildren, refitLocation } from './requests/refit';
 import { requestRoutes } from './requests/routes';
@@ -40,7 +40,7 @@ export const attendance: Feature = {
     ),
     route(attendanceApi.records, async ({ db, caller, query, now }) => {
       await requireClass(db, caller, query.classId, now);
-      return { items: await withRequestNotes(db, await loadClassRows(db, query.classId, query)) };
+      return { items: await loadClassRecords(db, query.classId, query) };
     }),
     {
       ...slowRoute(attendanceApi.edit, ({ app, caller, body, now }) => applyEdit(app, caller, body, now)),

@@ -8,7 +8,7 @@ import { isAmong, textsOf } from '#platform/database/batches';
 import { prepared } from '#platform/database/prepared';
 import { Scope } from '#platform/database/scope';
 import type { Flag } from '#platform/database/tables';
-import { RECORD_COLUMNS, recordsOf, type RecordRow } from './rows';
+import { RECORD_COLUMNS, recordsOf, SHOWN_COLUMNS, type RecordRow, type ShownRow } from './rows';
 
 const COUNTED = ['present', 'absent', 'excluded'] as const;
 
@@ -116,15 +116,25 @@ export const hasRecordsBefore = async (db: Scope, classId: string, date: LocalDa
     .limit(1)
     .executeTakeFirst()) !== undefined;
 
-/** The records of these rows, with the notes that their requests give them. */
-export async function withRequestNotes(db: Scope, rows: RecordRow[]): Promise<AttendanceRecord[]> {
-  const ids = unique(rows.flatMap((row) => (!row.markStatus && row.requestId) || []));
-  const requests = db
+const notesOf = prepared((db, args: { ids: string }) =>
+  db
     .from('absenceRequests')
     .select(['id', 'note'])
-    .where(isAmong(db, 'id', JSON.stringify(ids)));
-  return recordsOf(rows, ids.length > 0 ? await requests.execute() : []);
+    .where(isAmong(db, 'id', args.ids)),
+);
+
+/** The records of these rows, with the notes that their requests give them. */
+export async function withRequestNotes(db: Scope, rows: ShownRow[]): Promise<AttendanceRecord[]> {
+  const ids = unique(rows.flatMap((row) => (!row.markStatus && row.requestId) || []));
+  return recordsOf(rows, ids.length > 0 ? await notesOf(db, { ids: JSON.stringify(ids) }) : []);
 }
+
+const shownOfClass = prepared((db, args: DateRange & { classId: string }) =>
+  rowsOfClass(db, args).select(SHOWN_COLUMNS),
+);
+
+export const loadClassRecords = async (db: Scope, classId: string, { from, to }: DateRange) =>
+  withRequestNotes(db, await shownOfClass(db, { classId, from, to }));
 
 const countsOfClasses = prepared((db, { from, to, classIds }: DateRange & { classIds: string }) => {
   // Each count reads one range of the index, and nothing else.

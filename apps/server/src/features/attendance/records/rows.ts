@@ -16,6 +16,14 @@ export const VALUE_COLUMNS = [
 ];
 export const RECORD_COLUMNS = [...KEY_COLUMNS, ...VALUE_COLUMNS];
 
+/** The part of a row that the API's record shows. */
+export const SHOWN_COLUMNS = [
+  ...KEY_COLUMNS,
+  ...(['classId', 'status', 'reason', 'approval', 'requestId', 'stamp'] as const),
+  ...(['markStatus', 'markNote', 'wentHome', 'visits'] as const),
+];
+export type ShownRow = Pick<RecordRow, (typeof SHOWN_COLUMNS)[number]>;
+
 export const keyOf = ({ childId, date, slotId }: RecordKey) => `${childId} ${date} ${slotId}`;
 
 /** The class that holds a row's record. A row that is only a tombstone holds nothing. */
@@ -90,7 +98,7 @@ function idOf(key: RecordKey) {
 }
 
 /** The rows' records as the API gives them, by date. One with no mark carries the note of its request. */
-export function recordsOf(rows: RecordRow[], requests: Pick<AbsenceRequest, 'id' | 'note'>[]): AttendanceRecord[] {
+export function recordsOf(rows: ShownRow[], requests: Pick<AbsenceRequest, 'id' | 'note'>[]): AttendanceRecord[] {
   const notes = new Map<string | null, string | null>(requests.map(({ id, note }) => [id, note]));
   const records = rows.flatMap((row): AttendanceRecord[] => {
     const { childId, classId, date, status, reason, approval, requestId, stamp } = row;
