@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MAX_REGISTER_DAYS } from '@rollbook/core/attendance/api';
+import type { EditReply } from '@rollbook/core/attendance/edit-schema';
 import type { Register, RegisterChild } from '@rollbook/core/attendance/schema';
 import type { ClassChanges, Wanted } from '@rollbook/core/attendance/sync/api';
 import { packMarks } from '@rollbook/core/attendance/sync/packed-marks';
@@ -59,6 +60,18 @@ async function changesOf(db: Scope, group: VersionedClass, wanted: Wanted, now: 
     kind: 'earlier',
     register: packed({ ...register, marks, children: register.children.filter((child) => !isHeld(child)) }),
   };
+}
+
+/**
+ * After most taps a device lacks only what its own edit wrote, which that edit's reply holds already. The reply is that of
+ * a day's edit. Such an edit changes marks alone, unless it concerns several classes.
+ */
+export function changesIn({ versions, marks }: EditReply, wanted: Wanted[]): ClassChanges[] | undefined {
+  const [copy] = wanted;
+  if (copy?.version === undefined || wanted.length > 1 || copy.to || copy.heldFrom) return undefined;
+  const version = copy.version + 1;
+  if (versions[copy.classId] !== version || Object.keys(versions).length > 1) return undefined;
+  return [{ kind: 'marks', version, marks: packMarks(marks.filter(({ date }) => date >= copy.from)) }];
 }
 
 /** What a device lacks of each thing that it wants. A class that does not exist looks like somebody else's. */

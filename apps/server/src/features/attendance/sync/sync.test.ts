@@ -32,6 +32,24 @@ it('answers with a full copy, then only with the marks since, until anything els
   expect((await changes({ version: version + 99 })).kind).toBe('full');
 });
 
+it("answers an edit with what a later read gives, also after a colleague's mark and for a hand-over", async () => {
+  const { sync, changes, tablet, colleague, children, bees, addClass } = await world();
+  const [gabor, owls] = [await colleague(), await addClass('Owls')];
+  async function kindOfAnswer(edit, meanwhile = async () => undefined as unknown) {
+    const { version } = (await changes()).register;
+    await meanwhile();
+    const answer = await sync({ edits: [tablet.draft(edit)], wanted: [{ classId: bees.id, from: march(1), version }] });
+    const read = await changes({ version });
+    expect(answer.changes).toEqual([read]);
+    return read.kind;
+  }
+  expect(await kindOfAnswer({ kind: 'mark', marks: [present(children[0])] })).toBe('marks');
+  expect(await kindOfAnswer({ kind: 'mark', marks: [present(children[0])], date: '2027-02-26' })).toBe('marks');
+  const marksToo = () => gabor.mark([absent(children[1], 'sick')]);
+  expect(await kindOfAnswer({ kind: 'mark', marks: [present(children[2])] }, marksToo)).toBe('marks');
+  expect(await kindOfAnswer({ kind: 'handOver', childIds: [children[0].id], toClassId: owls.id })).toBe('full');
+});
+
 it('sends earlier days without the children and marks that the device holds', async () => {
   const { changes, tablet, children, move } = await world();
   await tablet.fill(children, { date: '2027-02-25' });
