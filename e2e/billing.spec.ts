@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { addDays } from '@rollbook/core/shared/dates';
 import { withBilling } from '../apps/server/testing/billing';
+import { holdPrint } from './print';
 import { button, DESKTOP, expect, expectAccessible, field, shown, signIn, test, today } from './support';
 
 const dialog = (page) => page.getByRole('dialog').last();
@@ -143,7 +144,9 @@ test('the office bills a month on a desktop', async ({ page, product }) => {
   expect(csv.match(/^INV-\d+/gm)).toEqual(['INV-0001', 'INV-0002', 'INV-0003', 'INV-0004']);
 
   await button(page, 'Žofie Malá').click();
-  await expect(button(page, 'Print')).toBeVisible();
+  const printed = holdPrint(page);
+  await button(page, 'Print').click();
+  expect(await (await printed).evaluate(({ body }) => body.innerText)).toMatch(/INV-000\d.*Žofie Malá.*€100.00/s);
   await page.goto(`${new URL(page.url()).pathname}/edit`);
   await expect(shown(page, 'This invoice is already paid')).toBeVisible();
   await expect(field(page, 'Description')).toBeHidden();

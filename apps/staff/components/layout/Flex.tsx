@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useTextScale } from '@/components/ui/text-scale';
 import { sizes, space, type Space } from '@/src/theme/tokens';
 
 interface Props extends ViewProps {
@@ -30,6 +31,12 @@ export function Row({ gap = 'sm', grow, wrap, spread, style, ...rest }: Props & 
 
 /** True where the menu is a sidebar and content may use columns. */
 export const useWide = () => useWindowDimensions().width >= sizes.wide;
+
+/** True on a small phone, and on a larger one with large text. */
+export const useCramped = () => useWindowDimensions().width / useTextScale() < sizes.cramped;
+
+/** The margin at each side of a screen. */
+export const useGutter = () => (useWide() ? space.xxl : 14);
 
 /** One column on a phone. On a wide screen its children flow into two, row by row. */
 export function Grid({ children }: { children: ReactNode }) {

@@ -28,9 +28,9 @@ export function Header({ title, ground = 'gold', context, onBack, action, tabs }
       variant="title"
       level={1}
       center={!wide}
-      numberOfLines={2}
+      numberOfLines={3}
       color={ground === 'dark' ? 'white' : 'navy'}
-      style={[styles.title, wide && styles.flush]}
+      style={[styles.title, wide && styles.flush, wide && Boolean(tabs) && styles.besideTabs]}
     >
       {title}
     </Text>
@@ -64,6 +64,7 @@ export function Header({ title, ground = 'gold', context, onBack, action, tabs }
 const styles = StyleSheet.create({
   wide: { minHeight: sizes.touch, marginVertical: space.sm },
   flush: { marginHorizontal: -6 },
+  besideTabs: { maxWidth: '35%' },
   end: { minWidth: sizes.touch, minHeight: sizes.touch },
   middle: { flex: 1, alignItems: 'center' },
   // The accent of a Greek capital hangs to the left of its letter, where a limit on lines would clip it.

@@ -3,10 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOST_GROWTH, TextGrowth } from '@/components/ui/text-scale';
 import { colors, shadows, sizes, space } from '@/src/theme/tokens';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Backdrop, type Ground } from './Backdrop';
-import { useWide } from './Flex';
+import { useGutter } from './Flex';
 import { useScreenFocus } from './screen-focus';
 
 /** True under a tab bar, which already keeps clear of the home bar. */
@@ -25,8 +26,6 @@ export interface ScreenProps {
   narrow?: boolean;
   children?: ReactNode;
 }
-
-const useGutter = () => (useWide() ? space.xxl : 14);
 
 /** The padding and width of a screen's scrolling content. It ends clear of a floating button and the home bar. */
 export function useContentStyle(narrow = false) {
@@ -53,7 +52,11 @@ export function Screen({ ground = 'gold', header, footer, floating, scroll = tru
       <Backdrop ground={ground} />
       <AboveKeyboard style={styles.fill}>
         <View style={[styles.fill, edges]}>
-          {header && <View style={[styles.header, { paddingHorizontal: gutter }]}>{header}</View>}
+          {header && (
+            <View style={[styles.header, { paddingHorizontal: gutter }]}>
+              <TextGrowth value={MOST_GROWTH.bar}>{header}</TextGrowth>
+            </View>
+          )}
           <View style={styles.fill}>
             {/* Before the content, so that Tab reaches it without passing a long list. */}
             {floating && (
@@ -71,7 +74,9 @@ export function Screen({ ground = 'gold', header, footer, floating, scroll = tru
           </View>
           {footer && (
             <View style={[styles.bar, { paddingBottom: space.sm + bottom }]}>
-              <View style={[content, styles.footer]}>{footer}</View>
+              <View style={[content, styles.footer]}>
+                <TextGrowth value={MOST_GROWTH.bar}>{footer}</TextGrowth>
+              </View>
             </View>
           )}
         </View>
@@ -95,5 +100,12 @@ const styles = StyleSheet.create({
   content: { width: '100%', alignSelf: 'center', paddingTop: space.xs, paddingBottom: 96, gap: space.md },
   floating: { position: 'absolute', zIndex: 1 },
   bar: { backgroundColor: colors.card, boxShadow: shadows.raised },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm, paddingBottom: 0 },
+  footer: {
+    maxWidth: sizes.form,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: 0,
+  },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Row, useGutter, useWide } from '@/components/layout/Flex';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ export function Chip({ label, icon, style, ...rest }: Props) {
   const ink = rest.selected ? 'brightGold' : 'navy';
   return (
     <Touch {...rest} style={[styles.chip, rest.selected && styles.selected, style]}>
-      <Text variant="strong" color={ink} numberOfLines={1} style={styles.label}>
+      <Text variant="strong" color={ink} center numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       {icon && <Icon icon={icon} size={18} color={ink} />}
@@ -22,16 +23,23 @@ export function Chip({ label, icon, style, ...rest }: Props) {
   );
 }
 
-/** One line of chips that scrolls sideways. */
+/** One line of chips that scrolls sideways, from edge to edge of a phone. A mouse cannot, so a wide screen wraps it. */
 export function ChipStrip({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+  const gutter = useGutter();
+  if (useWide())
+    return (
+      <Row wrap style={styles.line}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.line}
+      style={[styles.strip, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.line, { paddingHorizontal: gutter }]}
     >
       {children}
     </ScrollView>
@@ -48,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 12,
+    paddingVertical: 2,
     borderRadius: radii.round,
     borderWidth: sizes.rim,
     borderColor: colors.gold,

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   },
   dialog: { width: '100%', maxWidth: 480, flexShrink: 1, borderRadius: radii.hero, boxShadow: shadows.raised },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, padding: space.sm, paddingBottom: 0 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg, gap: space.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.lg, paddingTop: space.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { font } from '@/src/theme/fonts';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { Text } from './Text';
+import { MOST_GROWTH } from './text-scale';
 
 export interface FieldProps {
   label: string;
@@ -45,6 +46,7 @@ export function TextField({ label, hideLabel, hint, error, aside, style, ...inpu
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.hint}
+          maxFontSizeMultiplier={MOST_GROWTH.content}
           {...input}
           style={[fieldBox, styles.input, input.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
         />

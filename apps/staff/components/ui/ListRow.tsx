@@ -1,11 +1,15 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '@/src/theme/tokens';
 import { cardStyle } from './Card';
 import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
+import { useTextScale } from './text-scale';
 import { Touch } from './Touch';
+
+/** With less room for the words than this, `aside` goes under them. */
+const TEXT_WIDTH = 150;
 
 interface Props {
   title: string;
@@ -22,11 +26,12 @@ interface Props {
 
 export function ListRow({ title, detail, icon, aside, children, onPress, inset }: Props) {
   const style = [inset ? styles.inset : cardStyle, styles.row];
+  const flexBasis = TEXT_WIDTH * useTextScale();
   const content = (
     <>
       {icon && <Icon icon={icon} color="bronze" />}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis }]}>
           <Text variant="row">{title}</Text>
           {detail ? <Text variant="small">{detail}</Text> : null}
           {children}
@@ -64,5 +69,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * PixelRatio.getFontScale(), gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -5,6 +5,7 @@ import { useFormats } from '@/src/locales/language';
 import { colors } from '@/src/theme/tokens';
 import { Spinner } from './Loaded';
 import { Text } from './Text';
+import { MOST_GROWTH, TextGrowth } from './text-scale';
 
 const Calendar = lazy(() => import('react-native-calendars/src/calendar'));
 
@@ -37,18 +38,21 @@ const THEME = { calendarBackground: colors.clear, weekVerticalMargin: 1 };
 export function MonthGrid({ month, renderDay }: { month: LocalDate; renderDay: RenderDay }) {
   return (
     <DayRenderer value={renderDay}>
-      <Suspense fallback={<Spinner />}>
-        <Calendar
-          key={month}
-          current={month}
-          firstDay={1}
-          hideExtraDays
-          customHeader={Weekdays}
-          dayComponent={Day}
-          theme={THEME}
-          style={styles.calendar}
-        />
-      </Suspense>
+      {/* Seven columns leave large text no room. */}
+      <TextGrowth value={MOST_GROWTH.bar}>
+        <Suspense fallback={<Spinner />}>
+          <Calendar
+            key={month}
+            current={month}
+            firstDay={1}
+            hideExtraDays
+            customHeader={Weekdays}
+            dayComponent={Day}
+            theme={THEME}
+            style={styles.calendar}
+          />
+        </Suspense>
+      </TextGrowth>
     </DayRenderer>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'r
 import { Modal, StyleSheet, View } from 'react-native';
 import { DistanceFromTop } from '@/components/layout/AboveKeyboard';
 import { DialogCard, type DialogProps } from './DialogCard';
+import { MOST_GROWTH, TextGrowth } from './text-scale';
 
 const AskHere = createContext<((question: DialogProps | undefined) => void) | null>(null);
 
@@ -23,10 +24,12 @@ export function Overlay({ label, onClose, transparent, children }: Props) {
       onRequestClose={question?.onClose ?? onClose}
     >
       <DistanceFromTop value={0}>
-        <View style={question ? styles.hidden : styles.fill}>
-          <AskHere value={setQuestion}>{children}</AskHere>
-        </View>
-        {question && <DialogCard {...question} />}
+        <TextGrowth value={MOST_GROWTH.content}>
+          <View style={question ? styles.hidden : styles.fill}>
+            <AskHere value={setQuestion}>{children}</AskHere>
+          </View>
+          {question && <DialogCard {...question} />}
+        </TextGrowth>
       </DistanceFromTop>
     </Modal>
   );

@@ -97,7 +97,7 @@ export function Select<Value>({ options, value, onChange, ...field }: Props<Valu
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   option: {
     minHeight: sizes.touch + 4,
     paddingHorizontal: space.md,

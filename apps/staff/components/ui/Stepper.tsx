@@ -2,6 +2,7 @@ import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { monthOf, type LocalDate } from '@rollbook/core/shared/dates';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Flex';
 import { useFormats, useT } from '@/src/locales/language';
 import { IconButton } from './IconButton';
@@ -35,9 +36,11 @@ export function MonthStepper({ month, onChange }: { month: LocalDate; onChange: 
       nextLabel={t('nextMonth')}
       onStep={(step) => onChange(monthOf(month, step).from)}
     >
-      <Text variant="heading" aria-live="polite">
+      <Text variant="heading" center aria-live="polite" style={styles.month}>
         {formats.date(month, 'month')}
       </Text>
     </Stepper>
   );
 }
+
+const styles = StyleSheet.create({ month: { flexShrink: 1 } });

@@ -38,7 +38,7 @@ function Cell<Item>({ column, item, onPress }: { column: TableColumn<Item>; item
   const value = column.cell(item);
   const isText = typeof value === 'string';
   const content = isText ? (
-    <Text variant={column.main ? 'strong' : 'body'} color="navy" style={column.end && styles.figures}>
+    <Text variant={column.main ? 'strong' : 'body'} color="navy" style={[styles.text, column.end && styles.figures]}>
       {value}
     </Text>
   ) : (
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   totals: { backgroundColor: colors.inset },
   cell: { minWidth: 0, alignItems: 'flex-start', paddingHorizontal: space.sm, paddingVertical: 2 },
   end: { alignItems: 'flex-end' },
+  text: { maxWidth: '100%' },
   figures: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   opener: { minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center' },
 });

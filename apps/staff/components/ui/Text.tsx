@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { currentLanguage } from '@/src/locales/language';
 import { font } from '@/src/theme/fonts';
 import { colors, typeScale, type ColorName } from '@/src/theme/tokens';
+import { TextGrowth } from './text-scale';
 
 type Variant = keyof typeof typeScale;
 
@@ -39,6 +41,7 @@ export function Text({ variant = 'body', color, center, level, style, children, 
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <NativeText
+      maxFontSizeMultiplier={use(TextGrowth)}
       {...heading}
       {...rest}
       style={[variants[variant], color && inks[color], center && styles.center, style]}

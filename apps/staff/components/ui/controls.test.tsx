@@ -4,6 +4,8 @@ import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { safeFileName } from '@/src/services/files';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { Text } from './Text';
+import { MOST_GROWTH, TextGrowth } from './text-scale';
 import { useConfirm } from './useConfirm';
 
 const named = (name) => screen.getByRole('button', { name });
@@ -66,4 +68,15 @@ it('leaves no room for a keyboard that Android has hidden', async () => {
 
 it("gives a file a name that Android's file addresses accept", () => {
   expect(safeFileName('Včelky [1/A] ^{x}.csv')).toBe('Včelky -1-A- --x-.csv');
+});
+
+it('lets large text grow less in a bar than in a dialog that the bar opens', () => {
+  render(
+    <TextGrowth value={MOST_GROWTH.bar}>
+      <Text>Today</Text>
+      <Dialog title="Choose a day" onClose={jest.fn()} />
+    </TextGrowth>,
+  );
+  const limitOf = (text) => screen.getByText(text, { includeHiddenElements: true }).props.maxFontSizeMultiplier;
+  expect([limitOf('Today'), limitOf('Choose a day')]).toEqual([1.2, 2]);
 });

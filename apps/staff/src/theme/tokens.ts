@@ -25,6 +25,7 @@ export const sizes = {
   sidebar: 240,
   form: 640,
   content: 1400,
+  cramped: 360,
   wide: 900,
 } as const;
 

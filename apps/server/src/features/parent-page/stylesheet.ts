@@ -41,12 +41,11 @@ header { text-align: center }
 nav { position: fixed; z-index: 1; right: 0; bottom: 0; left: 0; padding-bottom: env(safe-area-inset-bottom); background: ${colors.deepNavy} }
 nav .stack { flex-direction: row; gap: 0; max-width: 600px; margin: 0 auto }
 nav a { position: relative; display: flex; flex: 1 1 auto; flex-direction: column; align-items: center; gap: 2px; min-width: 48px;
-  padding: 9px 2px 8px; color: ${colors.white}; font-size: .75rem; text-align: center; text-decoration: none }
+  padding: 9px 2px 8px; color: ${colors.white}; font-size: min(.75rem, 3.5vw); text-align: center; text-decoration: none }
 nav a[aria-current] { color: ${colors.brightGold}; box-shadow: inset 0 -3px ${colors.brightGold} }
 nav a:focus-visible { outline-color: ${colors.white}; outline-offset: -3px }
 nav svg { width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
-nav .badge { position: absolute; top: 4px; left: calc(50% + 3px) }
-@media (max-width: 359px) { nav a { font-size: .6875rem } }
+nav .badge { position: absolute; top: 4px; left: calc(50% + 3px); font-size: 12px }
 .badge { min-width: 20px; padding: 1px 6px; border-radius: 10px; background: ${colors.brightGold}; color: ${colors.navy};
   font-size: .75rem; text-align: center; white-space: nowrap }
 
@@ -66,15 +65,17 @@ nav .badge { position: absolute; top: 4px; left: calc(50% + 3px) }
 .aside { display: flex; align-items: center; min-height: 44px; margin: -12px -8px; padding: 0 8px; font-size: .875rem }
 .weeks { display: grid; gap: 4px }
 .week { display: grid; grid-auto-columns: minmax(0, 1fr); grid-auto-flow: column; gap: 4px; list-style: none }
-.week li { min-height: 54px; padding: 6px 1px; border-radius: 12px; font-size: .75rem; line-height: 1.25; text-align: center; hyphens: auto }
-.week b { display: block; color: ${colors.navy}; font-size: .8125rem }
+.week li { min-height: 54px; padding: 6px 1px; border-radius: 12px; font-size: min(.75rem, 3.7vw); line-height: 1.25; text-align: center; hyphens: auto }
+.week b { display: block; color: ${colors.navy}; font-size: 1.08em }
 .week span { display: block; overflow-wrap: break-word }
 .week .open { box-shadow: inset 0 0 0 1px ${colors.divider} }
 .week [aria-current] { box-shadow: inset 0 0 0 2px ${colors.navy} }
 .actions { display: flex; flex-wrap: wrap; gap: 8px }
-.actions > * { flex: 1 1 8rem }
+.actions > * { flex: 1 1 auto }
 .actions > [open] { flex-basis: 100% }
 .spread { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 4px 8px }
+.spread > b:last-child { margin-left: auto }
+.card > a[target]:not(.button) { display: flex; align-items: center; min-height: 44px }
 .columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 9.5rem), 1fr)); align-items: start; gap: 12px }
 .written { color: ${colors.typed}; white-space: pre-wrap }
 .hint { color: ${colors.hint}; font-size: .875rem }
@@ -97,7 +98,7 @@ legend { margin-bottom: 4px }
   border: 1px solid ${colors.gold}; background: ${colors.white}; color: ${colors.navy}; font: inherit; text-decoration: none; cursor: pointer }
 .chip { border-radius: 23px; font-size: .9375rem; font-weight: 700 }
 .languages { justify-content: center; gap: 4px }
-.languages .chip { padding: 4px 9px; font-size: .875rem }
+.languages .chip { flex: 1 1 40%; padding: 4px 9px; font-size: .875rem }
 label.chip { flex: 1 1 40% }
 .chip input { flex: none; width: 18px; height: 18px; margin: 0; accent-color: ${colors.brightGold} }
 .chip[aria-current], .action { ${CHOSEN} }

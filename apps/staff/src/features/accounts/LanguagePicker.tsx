@@ -1,7 +1,7 @@
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { LANGUAGE_TABLE, LANGUAGES, type Language } from '@rollbook/core/locales/languages';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/components/layout/Flex';
+import { Row, useCramped } from '@/components/layout/Flex';
 import { Chip } from '@/components/ui/Chip';
 import { currentLanguage, setLanguage, useLanguage, useT } from '@/src/locales/language';
 import { onEvent } from '@/src/services/events';
@@ -26,6 +26,7 @@ const choose = (language: Language) => void setLanguage(language).then(save);
 export function LanguagePicker() {
   const t = useT('common');
   const current = useLanguage();
+  const cramped = useCramped();
   return (
     <Row wrap gap="xs" role="group" aria-label={t('language')}>
       {LANGUAGES.map((language) => (
@@ -34,12 +35,12 @@ export function LanguagePicker() {
           label={LANGUAGE_TABLE[language].name}
           selected={language === current}
           onPress={() => choose(language)}
-          style={styles.chip}
+          style={[styles.chip, cramped && styles.half]}
         />
       ))}
     </Row>
   );
 }
 
-// All four fit one line of a small phone.
-const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: space.sm } });
+// The four share one line, or two lines evenly.
+const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: space.xs }, half: { flexBasis: '40%' } });

@@ -4,6 +4,7 @@ import { invoiceHtml } from '@rollbook/core/billing/invoice-html';
 import { amountOf, type Line } from '@rollbook/core/billing/lines';
 import type { Invoice, InvoiceDetail, LogEntry, Wording } from '@rollbook/core/billing/schema';
 import { describeFigures, factsOf } from '@rollbook/core/billing/text';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -51,9 +52,11 @@ function Sheet({ invoice }: { invoice: Invoice }) {
     <Card title={number ?? t('unnumbered')} aside={<StatusPill status={invoice.status} />}>
       <Column gap="xs">
         {facts.map(({ label, value }) => (
-          <Row key={label} wrap spread>
+          <Row key={label} wrap style={styles.fact}>
             <Text>{label}</Text>
-            <Text color="navy">{value}</Text>
+            <Text color="navy" style={styles.value}>
+              {value}
+            </Text>
           </Row>
         ))}
       </Column>
@@ -139,3 +142,5 @@ export function InvoiceScreen({ id }: { id: string }) {
     </StaffScreen>
   );
 }
+
+const styles = StyleSheet.create({ fact: { rowGap: 0 }, value: { marginLeft: 'auto' } });

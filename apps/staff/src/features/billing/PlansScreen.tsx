@@ -11,11 +11,12 @@ import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import type { TableColumn } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
 import { StaffScreen } from '@/src/features/frame/StaffScreen';
 import { useFormats, useT } from '@/src/locales/language';
 import { usePagedApi } from '@/src/services/queries';
 import { useLocation } from '@/src/state/workspace';
-import { Amount, useMoney } from './parts';
+import { useMoney } from './parts';
 
 const open = ({ id }: Plan) => router.push(`/plan/${id}`);
 
@@ -52,16 +53,12 @@ export function PlansScreen() {
           </>
         }
         renderItem={(plan) => (
-          <ListRow
-            title={plan.childName}
-            detail={nextOf(plan)}
-            aside={
-              <Amount text={money(plan.total)}>
-                <PlanPill plan={plan} />
-              </Amount>
-            }
-            onPress={() => open(plan)}
-          />
+          <ListRow title={plan.childName} detail={nextOf(plan)} onPress={() => open(plan)}>
+            <Row wrap spread>
+              <Text color="navy">{money(plan.total)}</Text>
+              <PlanPill plan={plan} />
+            </Row>
+          </ListRow>
         )}
         empty={
           <EmptyState icon={calendarSync} text={t('empty')}>

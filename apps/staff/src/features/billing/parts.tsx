@@ -1,9 +1,7 @@
 import type { Invoice, InvoiceStatus } from '@rollbook/core/billing/schema';
 import { STATUS_TONES } from '@rollbook/core/billing/text';
 import { formatMoney } from '@rollbook/core/shared/money';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/layout/Flex';
+import { Row } from '@/components/layout/Flex';
 import { Field } from '@/components/ui/Field';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -42,16 +40,6 @@ export function StatusPill({ status }: { status: InvoiceStatus }) {
   return <Pill label={useT('invoiceWords')(status)} tone={STATUS_TONES[status]} />;
 }
 
-/** The right end of a list's row. */
-export function Amount({ text, children }: { text: string; children: ReactNode }) {
-  return (
-    <Column gap="xs" style={styles.amount}>
-      <Text variant="row">{text}</Text>
-      {children}
-    </Column>
-  );
-}
-
 export function TotalRow({ text }: { text: string }) {
   return (
     <Row wrap spread role="status">
@@ -60,5 +48,3 @@ export function TotalRow({ text }: { text: string }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ amount: { alignItems: 'flex-end', marginLeft: 'auto' } });

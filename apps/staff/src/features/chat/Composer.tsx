@@ -16,6 +16,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { useAction } from '@/components/ui/useAction';
 import type { LocalFile } from '@/src/features/media/local-file';
 import { uploadWithRetries } from '@/src/features/media/upload';
@@ -48,6 +49,7 @@ export function Composer({ id, messages, onSent }: ComposerProps) {
   const media = useT('media');
   const shared = useT('common');
   const faultText = useFaultText();
+  const scale = useTextScale();
   const online = useOnline();
   const perLine = LETTERS_PER_LINE[useWide() ? 'wide' : 'narrow'];
   const picker = usePicker();
@@ -111,7 +113,7 @@ export function Composer({ id, messages, onSent }: ComposerProps) {
             error={textFault ? faultText(textFault) : undefined}
             style={[
               styles.input,
-              { height: 2 * space.md + 4 + LINE_HEIGHT * Math.min(MOST_LINES, linesOf(body, perLine)) },
+              { height: 2 * space.md + 4 + LINE_HEIGHT * scale * Math.min(MOST_LINES, linesOf(body, perLine / scale)) },
             ]}
           />
         </Column>

@@ -54,7 +54,7 @@ export function ChildHistoryScreen({ childId }: { childId: string }) {
   const t = useT('childPage');
   const { child, timeZone } = useChild(childId);
   return (
-    <StaffScreen title={child ? fullName(child) : t('history')} parent="/classes">
+    <StaffScreen narrow title={child ? fullName(child) : t('history')} parent="/classes">
       <ChildHistory childId={childId} timeZone={timeZone} />
     </StaffScreen>
   );

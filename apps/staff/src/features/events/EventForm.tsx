@@ -17,6 +17,7 @@ import { Choices } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DatePicker';
 import { OfflineCallout } from '@/components/ui/OfflineCallout';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { TimeField } from '@/components/ui/TimeField';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { goBack } from '@/src/features/frame/navigation';
@@ -50,10 +51,11 @@ interface MomentProps {
 function MomentField({ name, value, onChange, error }: MomentProps) {
   const t = useT('events');
   const today = useToday(useLocation().timeZone);
+  const scale = useTextScale();
   return (
     <Column gap="xs">
       <Row wrap style={styles.moment}>
-        <View style={styles.date}>
+        <View style={[styles.date, { flexBasis: 176 * scale }]}>
           <DateField
             label={t(`${name}Date`)}
             today={today}
@@ -61,7 +63,7 @@ function MomentField({ name, value, onChange, error }: MomentProps) {
             onChange={(date) => onChange({ ...value, date })}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, { flexBasis: 104 * scale }]}>
           <TimeField label={t(`${name}Time`)} value={value.time} onChange={(time) => onChange({ ...value, time })} />
         </View>
       </Row>
@@ -180,6 +182,6 @@ export function EventForm({ classIds, event }: { classIds: string[]; event?: Eve
 
 const styles = StyleSheet.create({
   moment: { alignItems: 'flex-start' },
-  date: { flexGrow: 3, flexBasis: 176 },
-  time: { flexGrow: 1, flexBasis: 104 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useWide } from '@/components/layout/Flex';
 import { useContentStyle } from '@/components/layout/Screen';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { Touch } from '@/components/ui/Touch';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
@@ -15,7 +16,8 @@ import { GradeCell } from './GradeCell';
 import { useLinkedScroll } from './useLinkedScroll';
 
 function useMeasures() {
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const wide = useWide();
   return {
     names: wide ? 280 : Math.min(160, width * 0.44),

@@ -10,5 +10,5 @@ interface Props extends FieldProps {
 
 export function WeekdayChoices(field: Props) {
   const formats = useFormats();
-  return <Choices {...field} options={WEEK.map((day) => ({ value: day, label: formats.weekday(day) }))} />;
+  return <Choices snug {...field} options={WEEK.map((day) => ({ value: day, label: formats.weekday(day) }))} />;
 }

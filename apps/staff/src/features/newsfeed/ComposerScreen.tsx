@@ -97,8 +97,8 @@ export function ComposerScreen({ type }: { type: WrittenType }) {
           </FormField>
         )}
         <WordingFields form={form} type={type} />
+        <FormActions form={form} label={t('publish')} />
       </Card>
-      <FormActions form={form} label={t('publish')} />
     </StaffScreen>
   );
 }

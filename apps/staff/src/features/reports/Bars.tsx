@@ -50,6 +50,7 @@ export default function Bars({ chart, width, height }: { chart: Chart; width: nu
         yAxisLabelTexts={steps}
         yAxisLabelWidth={axisWidth}
         yAxisTextStyle={styles.step}
+        allowFontScaling={false}
         yAxisThickness={0}
         xAxisColor={colors.gold}
         rulesType="solid"

@@ -4,6 +4,7 @@ import { Row, useWide } from '@/components/layout/Flex';
 import { Card } from '@/components/ui/Card';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { colors, space } from '@/src/theme/tokens';
 import { ChartView } from './ChartView';
 
@@ -11,25 +12,34 @@ type Table = NonNullable<Section['table']>;
 
 /** A little more than a digit of the small text takes, and the margins of the screen, the card and the row. */
 const [DIGIT_WIDTH, MARGINS] = [7.6, 80];
+const NAME_WIDTH = 80;
 
-/** On a phone, a row of several figures puts them under its name. Where they do not fit side by side, each gets a line. */
+/** On a phone, figures that leave a row's name no room go under it. Where they do not fit there either, each gets a line. */
 function useLayout({ head, rows, total }: Table) {
   const wide = useWide();
-  const { width, fontScale } = useWindowDimensions();
+  const scale = useTextScale();
+  const room = (useWindowDimensions().width - MARGINS) / scale;
   const figures = head.length - 1;
-  if (wide || figures === 1) return 'beside';
-  const longest = Math.max(...[...rows, total].flatMap((cells) => cells.slice(1).map((cell) => cell.length)));
-  return figures * longest * DIGIT_WIDTH * fontScale <= width - MARGINS ? 'under' : 'listed';
+  const words = [
+    ...head.slice(1).flatMap((heading) => heading.split(' ')),
+    ...[...rows, total].flatMap((cells) => cells.slice(1)),
+  ];
+  const column = Math.max(...words.map((word) => word.length)) * DIGIT_WIDTH;
+  if (wide || figures === 1 || figures * column + NAME_WIDTH <= room)
+    return { layout: 'beside', figureWidth: column * scale } as const;
+  return { layout: figures * column <= room ? 'under' : 'listed', figureWidth: 0 } as const;
 }
 
 interface LineProps {
-  layout: ReturnType<typeof useLayout>;
+  layout: ReturnType<typeof useLayout>['layout'];
+  /** The least width of a figure's column. */
+  figureWidth: number;
   headings: string[];
   cells: string[];
   kind?: 'head' | 'total';
 }
 
-function Line({ layout, headings, cells: [name, ...figures], kind }: LineProps) {
+function Line({ layout, figureWidth, headings, cells: [name, ...figures], kind }: LineProps) {
   const head = kind === 'head';
   const plain = layout === 'under' ? 'small' : 'body';
   const variant = head ? 'tag' : kind ? (layout === 'under' ? 'tag' : 'strong') : plain;
@@ -45,7 +55,7 @@ function Line({ layout, headings, cells: [name, ...figures], kind }: LineProps) 
         <View
           key={column}
           role={head ? 'columnheader' : 'cell'}
-          style={layout === 'listed' ? styles.listed : styles.figure}
+          style={layout === 'listed' ? styles.listed : [styles.figure, { minWidth: figureWidth }]}
         >
           {layout === 'listed' && <Text variant="small">{headings[column + 1]}</Text>}
           <Text variant={variant} color={color} style={styles.right}>
@@ -58,7 +68,7 @@ function Line({ layout, headings, cells: [name, ...figures], kind }: LineProps) 
 }
 
 function Figures({ title, table }: { title: string; table: Table }) {
-  const shared = { headings: table.head, layout: useLayout(table) } as const;
+  const shared = { headings: table.head, ...useLayout(table) };
   return (
     <View role="table" aria-label={title}>
       {shared.layout !== 'listed' && <Line {...shared} kind="head" cells={table.head} />}
@@ -71,12 +81,16 @@ function Figures({ title, table }: { title: string; table: Table }) {
 }
 
 export function SectionCard({ section: { title, tiles, chart, table, note } }: { section: Section }) {
+  const scale = useTextScale();
   return (
     <Card title={title}>
       {tiles && (
         <Row wrap>
           {tiles.map((tile) => (
-            <View key={tile.label} style={[styles.tile, { flexBasis: Math.max(120, tile.value.length * 11 + 20) }]}>
+            <View
+              key={tile.label}
+              style={[styles.tile, { flexBasis: Math.max(120, tile.value.length * 11 + 20) * scale }]}
+            >
               <StatTile {...tile} />
             </View>
           ))}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import * as z from 'zod';
+import { Row } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Dialog } from '@/components/ui/Dialog';
@@ -29,8 +30,10 @@ export function InstallOffer() {
   if (!step) return null;
   return (
     <Callout banner text={t('offer')}>
-      <Button label={t('how')} onPress={() => setStep('how')} />
-      <Button kind="plain" label={t('notNow')} onPress={dismiss} />
+      <Row wrap>
+        <Button label={t('how')} onPress={() => setStep('how')} />
+        <Button kind="plain" label={t('notNow')} onPress={dismiss} />
+      </Row>
       {step === 'how' && (
         <Dialog title={t('title')} onClose={dismiss} footer={<Button grow label={shared('done')} onPress={dismiss} />}>
           <Text variant="long">{t('why')}</Text>

@@ -3,9 +3,10 @@ import { blankCode, kindCode, kindName } from '@rollbook/core/attendance/month-s
 import { fullName, namesakesIn } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextStyle } from 'react-native';
 import { useWide } from '@/components/layout/Flex';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { Touch } from '@/components/ui/Touch';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space, tones, type ColorName } from '@/src/theme/tokens';
@@ -16,10 +17,20 @@ import { useScrollWith, type SharedScroll } from './shared-scroll';
 const PHONE = { name: 124, day: sizes.touch, idle: 24, sum: 32, row: sizes.touch };
 const DESK = { name: 130, day: 24, idle: 16, sum: 24, row: 38 };
 
+/** The names take a smaller share of large text, to leave room for some days. */
 function useMeasures() {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   const { name, day, idle, sum, row } = useWide() ? DESK : PHONE;
-  return { name, day: day * fontScale, idle: idle * fontScale, sum: sum * fontScale, row: row * fontScale };
+  // A phone scales a line's height by itself.
+  const cell = { height: row * scale, lineHeight: row - 1 };
+  return {
+    name: name * Math.sqrt(scale),
+    day: day * scale,
+    idle: idle * scale,
+    sum: sum * scale,
+    row: row * scale,
+    cell,
+  };
 }
 
 /** A day with nobody on its list, or a closed one with no record, has nothing to open and takes little room. */
@@ -27,18 +38,14 @@ const isIdle = (day: SheetDay) => (day.closed || day.kinds.size === 0) && ![...d
 
 interface CellProps {
   text: string | number | null;
-  height: number;
+  size: TextStyle;
   ink?: ColorName;
   tint?: ColorName;
 }
 
-function Cell({ text, height, ink = 'navy', tint = 'clear' }: CellProps) {
+function Cell({ text, size, ink = 'navy', tint = 'clear' }: CellProps) {
   return (
-    <Text
-      variant="small"
-      color={ink}
-      style={[styles.cell, { height, lineHeight: height - 1, backgroundColor: colors[tint] }]}
-    >
+    <Text variant="small" color={ink} style={[styles.cell, size, { backgroundColor: colors[tint] }]}>
       {text}
     </Text>
   );
@@ -60,7 +67,7 @@ function DayColumn({ day, roster, last, classId, today }: Omit<Props, 'sheet' | 
   const shared = useT('tally');
   const words = useT('attendanceWords');
   const formats = useFormats();
-  const { row, ...widths } = useMeasures();
+  const { row, cell, ...widths } = useMeasures();
   const idle = isIdle(day);
   const current = day.date === today;
   const style = [styles.column, { width: idle ? widths.idle : widths.day }, day.closed && styles.closed];
@@ -80,12 +87,12 @@ function DayColumn({ day, roster, last, classId, today }: Omit<Props, 'sheet' | 
       {!idle &&
         roster.map(({ id }) => {
           const kind = day.kinds.get(id);
-          if (!kind) return <Cell key={id} height={row} ink="hint" text={blankCode(day, id)} />;
+          if (!kind) return <Cell key={id} size={cell} ink="hint" text={blankCode(day, id)} />;
           const { ink, tint } = tones[KIND_TONES[kind]];
           const text = kindCode(kind, formats.language);
-          return <Cell key={id} height={row} text={text} ink={ink} tint={day.future ? 'clear' : tint} />;
+          return <Cell key={id} size={cell} text={text} ink={ink} tint={day.future ? 'clear' : tint} />;
         })}
-      {last && !idle && <Cell height={row} text={presentOn(day)} tint="inset" />}
+      {last && !idle && <Cell size={cell} text={presentOn(day)} tint="inset" />}
     </>
   );
   if (idle) {
@@ -180,11 +187,11 @@ export function SheetGrid({ sheet, scroll, ...block }: Props) {
         ))}
         {DAY_KINDS.filter((kind) => sheet.totals[kind] > 0).map((kind) => (
           <View key={kind} aria-hidden style={[styles.column, styles.sum, { minWidth: measures.sum }]}>
-            <Cell height={measures.row} text={kindCode(kind, language)} {...tones[KIND_TONES[kind]]} />
+            <Cell size={measures.cell} text={kindCode(kind, language)} {...tones[KIND_TONES[kind]]} />
             {roster.map((child) => (
-              <Cell key={child.id} height={measures.row} text={child.totals[kind] || null} />
+              <Cell key={child.id} size={measures.cell} text={child.totals[kind] || null} />
             ))}
-            {last && <Cell height={measures.row} text={sheet.totals[kind]} />}
+            {last && <Cell size={measures.cell} text={sheet.totals[kind]} />}
           </View>
         ))}
       </ScrollView>

@@ -5,6 +5,7 @@ import { Row } from '@/components/layout/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { useFormats, useLanguage, useT } from '@/src/locales/language';
 import { KIND_TONES } from './kind-tones';
 
@@ -12,6 +13,7 @@ export function TotalTiles({ totals }: { totals: Totals }) {
   const t = useT('monthSheet');
   const words = useT('attendanceWords');
   const formats = useFormats();
+  const scale = useTextScale();
   const tiles = [
     { value: totals.present, label: t('daysPresent') },
     { value: totals.absent, label: t('daysAbsent') },
@@ -20,7 +22,7 @@ export function TotalTiles({ totals }: { totals: Totals }) {
   return (
     <Row wrap>
       {tiles.map((tile) => (
-        <View key={tile.label} style={[styles.tile, tile.navy && styles.rate]}>
+        <View key={tile.label} style={[styles.tile, { flexBasis: (tile.navy ? 112 : 78) * scale }]}>
           <StatTile {...tile} />
         </View>
       ))}
@@ -52,6 +54,5 @@ export function TotalsByKind({ totals }: { totals: Totals }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', flexGrow: 1, flexBasis: 78, minWidth: 0, alignSelf: 'stretch' },
-  rate: { flexBasis: 112 },
+  tile: { flexDirection: 'row', flexGrow: 1, minWidth: 0, alignSelf: 'stretch' },
 });

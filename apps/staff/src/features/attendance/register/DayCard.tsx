@@ -6,6 +6,7 @@ import { cardStyle } from '@/components/ui/Card';
 import { DateDialog } from '@/components/ui/DatePicker';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { MOST_GROWTH, TextGrowth, useTextScale } from '@/components/ui/text-scale';
 import { Touch } from '@/components/ui/Touch';
 import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
@@ -17,6 +18,7 @@ import { useRoomy } from './useRoomy';
 
 /** From this width the date, the lesson and the state of sync share a line. */
 const ONE_LINE_WIDTH = 380;
+const [ARROWS_WIDTH, DATE_WIDTH] = [72, 112];
 
 function DayStepper() {
   const t = useT('register');
@@ -25,11 +27,13 @@ function DayStepper() {
   const store = useRegisterStore();
   const date = useSheet((state) => state.date);
   const today = useSheet((state) => state.today);
+  // A fixed width keeps the arrows under the finger from one day to the next.
+  const width = ARROWS_WIDTH + DATE_WIDTH * Math.min(useTextScale(), MOST_GROWTH.bar);
   const [picking, setPicking] = useState(false);
   const weekday = date === today ? shared('today') : formats.date(date, 'weekday');
   const day = formats.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
   return (
-    <View style={styles.stepper}>
+    <View style={{ width }}>
       <Stepper
         previousLabel={t('previousDay')}
         nextLabel={t('nextDay')}
@@ -97,24 +101,26 @@ export function DayCard({ children }: { children?: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
   const narrow = width / fontScale < ONE_LINE_WIDTH;
   return (
-    <View style={cardStyle}>
-      <Row spread gap="xs" style={[styles.top, roomy && styles.roomy]}>
-        <DayStepper />
-        {!narrow && <SlotPicker />}
-        {roomy && <Tally />}
-        <View style={styles.sync}>
-          <SyncPill />
-        </View>
-      </Row>
-      {narrow && (
-        <Row style={styles.below}>
-          <SlotPicker />
+    <TextGrowth value={MOST_GROWTH.bar}>
+      <View style={cardStyle}>
+        <Row spread gap="xs" style={[styles.top, roomy && styles.roomy]}>
+          <DayStepper />
+          {!narrow && <SlotPicker />}
+          {roomy && <Tally />}
+          <View style={styles.sync}>
+            <SyncPill />
+          </View>
         </Row>
-      )}
-      {!roomy && <Tally />}
-      {children}
-      <DayFlag />
-    </View>
+        {narrow && (
+          <Row style={styles.below}>
+            <SlotPicker />
+          </Row>
+        )}
+        {!roomy && <Tally />}
+        {children}
+        <DayFlag />
+      </View>
+    </TextGrowth>
   );
 }
 
@@ -122,8 +128,6 @@ const styles = StyleSheet.create({
   top: { paddingRight: space.sm, paddingTop: 2 },
   below: { justifyContent: 'center' },
   roomy: { paddingHorizontal: space.sm, paddingTop: space.sm },
-  // A fixed width keeps the arrows under the finger from one day to the next.
-  stepper: { width: 184 },
   date: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', marginHorizontal: -space.md },
   sync: { flexShrink: 1, minWidth: 84, alignItems: 'flex-end' },
   flag: {

@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, REASONS, type Reason } from '@rollbook/core/attendance/schema';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { Column, Row as Line } from '@/components/layout/Flex';
+import { Column, Row as Line, useCramped } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
@@ -28,6 +28,7 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
   const ofRequests = useT('requests');
   const faultText = useFaultText();
   const store = useRegisterStore();
+  const cramped = useCramped();
   const future = useIsFuture();
   const isLive = useSheet((sheet) => sheet.isLive);
   const pickingUp = useChoices((state) => state.filter === 'hereNow');
@@ -59,7 +60,7 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
               label={word(reason)}
               selected={standing?.reason === reason}
               onPress={() => act()?.choose(reason)}
-              style={styles.reason}
+              style={[styles.reason, cramped && styles.half]}
             />
           ))}
         </Line>
@@ -130,5 +131,6 @@ export function RowEditor({ row, draft }: { row: Row; draft: Draft }) {
 const styles = StyleSheet.create({
   editor: { paddingHorizontal: 6, paddingTop: space.sm, paddingBottom: space.xs },
   reason: { flexGrow: 1, paddingHorizontal: 6 },
+  half: { flexBasis: '40%' },
   links: { marginVertical: -6, rowGap: 0, columnGap: space.md },
 });

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { cardStyle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { Touch } from '@/components/ui/Touch';
 import { useAction } from '@/components/ui/useAction';
 import { useFormats, useT } from '@/src/locales/language';
@@ -36,6 +37,8 @@ export function RequestRow({ listed: { request, childName, pending }, more, onRe
   const words = useT('attendanceWords');
   const formats = useFormats();
   const { run, failure } = useAction();
+  // With large text the buttons go under the name.
+  const flexBasis = 90 * useTextScale();
   const days = shortRange(request, formats);
   return (
     <View role="group" aria-label={`${t('request')}: ${childName}`} style={[cardStyle, styles.card]}>
@@ -48,8 +51,8 @@ export function RequestRow({ listed: { request, childName, pending }, more, onRe
         </Text>
         <Icon icon={chevronRight} size={18} />
       </Touch>
-      <Row gap="xs">
-        <Touch onPress={onRead} style={styles.words}>
+      <Row wrap gap="xs">
+        <Touch onPress={onRead} style={[styles.words, { flexBasis }]}>
           <Text variant="row" numberOfLines={1}>
             {childName}
           </Text>
@@ -58,10 +61,11 @@ export function RequestRow({ listed: { request, childName, pending }, more, onRe
           </Text>
         </Touch>
         {request.approval === 'requested' ? (
-          <>
+          <Row gap="xs" style={styles.buttons}>
+            {' '}
             <Button label={t('approve')} onPress={() => run(() => decide(request, 'approved'))} style={styles.button} />
             <Button kind="danger" label={t('reject')} onPress={onReject} style={styles.button} />
-          </>
+          </Row>
         ) : (
           <RequestPills request={request} pending={pending} />
         )}
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
   },
   head: { minHeight: 26, flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
-  words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, justifyContent: 'center' },
+  buttons: { marginLeft: 'auto' },
   button: { minWidth: 76, minHeight: sizes.touch, paddingHorizontal: 6 },
 });

@@ -1,7 +1,8 @@
 import inbox from '@iconify-icons/mdi/inbox-outline';
 import phone from '@iconify-icons/mdi/phone-outline';
 import { useMemo, useState } from 'react';
-import { Grid, Row } from '@/components/layout/Flex';
+import { StyleSheet } from 'react-native';
+import { Grid, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
@@ -51,6 +52,7 @@ function Cards({ listed, open }: { listed: Listed[]; open: OpenDialog }) {
 
 function Lists({ registers }: { registers: RegisterView[] }) {
   const t = useT('requests');
+  const wide = useWide();
   const justDecided = useJustDecided();
   const [open, dialog] = useRequestDialogs();
   const listed = useMemo(() => listRequests(registers), [registers]);
@@ -60,7 +62,7 @@ function Lists({ registers }: { registers: RegisterView[] }) {
     .sort((a, b) => (recency(a) < recency(b) ? 1 : -1));
   return (
     <>
-      <ApproveSeveralButton listed={waiting} open={open} />
+      <ApproveSeveralButton listed={waiting} open={open} style={wide && styles.fitted} />
       {waiting.length > 0 ? (
         <Cards listed={waiting} open={open} />
       ) : (
@@ -103,3 +105,5 @@ export function RequestsScreen() {
     </StaffScreen>
   );
 }
+
+const styles = StyleSheet.create({ fitted: { alignSelf: 'flex-start' } });
