@@ -9,8 +9,8 @@ import { client } from '../apps/server/testing/client';
 import { rollbook } from '../apps/server/testing/command';
 import { PASSWORD } from '../apps/server/testing/daycare';
 import { freshInstallation, MONDAY_MORNING } from '../apps/server/testing/harness';
-import { memoryDevice, openTablet } from '../simulation/plain-tablet';
-import { postLane, read } from './reading';
+import { openTablet } from '../simulation/plain-tablet';
+import { classesOf, deviceOf, openLane, read, screenOf, withoutNetwork } from './reading';
 
 // Each folder holds what one release stored. Its files never change, and every later release must open them.
 describe.each(readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name)))(
@@ -19,6 +19,7 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name)
     const file = (name) => join(import.meta.dirname, release, name);
     const json = (name) => JSON.parse(readFileSync(file(name), 'utf8'));
     const expected = json('expected.json');
+    const storedDisk = () => new Map<string, string>(Object.entries(json('device.json')));
 
     async function open(prepare) {
       const { env, remove } = await freshInstallation();
@@ -54,8 +55,8 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name)
       expect((await fetch(new URL(albums[0].cover.url, url))).status).toBe(200);
 
       const teacher = await signIn(expected.teacher);
-      const disk = new Map<string, string>(Object.entries(json('device.json')));
-      const engine = openTablet(teacher, memoryDevice(disk));
+      const disk = storedDisk();
+      const engine = openTablet(teacher, deviceOf(disk));
       onTestFinished(() => engine.stop({ wipeCache: false }));
       const day = `/attendance?classId=${expected.classId}&from=2027-02-26&to=2027-02-26`;
       await expect
@@ -64,10 +65,27 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name)
           ['absent', 'Πυρετός'],
           ['present', null],
         ]);
+      await expect.poll(() => engine.snapshot().queue).toEqual({ items: [], unreadable: [] });
+      expect(engine.snapshot().notices.notSaved).toEqual([]);
 
-      const posts = postLane(disk, teacher.userId);
+      const posts = openLane('posts', disk, teacher.userId);
       await posts.load();
       expect(posts.contents()).toMatchObject({ items: [{ post: { body: 'Příští týden' } }], unreadable: [] });
+    });
+
+    // The cache of release 0.1.0 is in the sync engine's `copy.test.ts`.
+    it.runIf(expected.device)("shows a device's cache, notices and queues with no network", async () => {
+      const { userId, screen, lanes } = expected.device;
+      const disk = storedDisk();
+      const engine = openTablet(withoutNetwork({ userId }), deviceOf(disk));
+      onTestFinished(() => engine.stop({ wipeCache: false }));
+      await engine.setClasses(classesOf(expected.classId));
+      await expect.poll(() => screenOf(engine, expected.classId)).toMatchObject(screen);
+      for (const [name, item] of Object.entries(lanes)) {
+        const lane = openLane(name as never, disk, userId);
+        await lane.load();
+        expect(lane.contents()).toMatchObject({ items: [item], unreadable: [] });
+      }
     });
   },
 );

@@ -5,48 +5,13 @@ import { gzipSync } from 'node:zlib';
 import { rollbook } from '../apps/server/testing/command';
 import { freshInstallation, startTestServer } from '../apps/server/testing/harness';
 import { livedIn } from '../apps/server/testing/lived-in';
-import { memoryDevice, openTablet } from '../simulation/plain-tablet';
-import { postLane, read } from './reading';
-
-/** An offline device with a mark, a fill and a post waiting. */
-async function recordDevice({ teacher, bees, child, sister }) {
-  const disk = new Map<string, string>();
-  const offline = { userId: teacher.userId, attempt: () => Promise.reject(new Error('offline')) };
-  const engine = openTablet(offline, memoryDevice(disk));
-  const day = { classId: bees.id, date: '2027-02-26' } as const;
-  await engine.submit({
-    kind: 'mark',
-    ...day,
-    marks: [{ childId: child.id, status: 'absent', reason: 'sick', note: 'Πυρετός' }],
-  });
-  await engine.submit({ kind: 'fill', ...day, childIds: [sister.id] });
-  await engine.stop({ wipeCache: true });
-  const post = {
-    id: crypto.randomUUID(),
-    classId: bees.id,
-    type: 'text',
-    body: 'Příští týden',
-    url: null,
-    wholeClass: true,
-    childIds: [],
-  };
-  const entry = {
-    format: 1,
-    id: crypto.randomUUID(),
-    at: new Date().toISOString(),
-    post,
-    publishes: true,
-    files: [],
-    change: null,
-    deletes: false,
-  };
-  await postLane(disk, teacher.userId).append(entry as never);
-  return Object.fromEntries(disk);
-}
+import { read } from './reading';
+import { recordDevice } from './record-device';
 
 async function record(folder: string) {
   const server = await startTestServer({ DATABASE_URL: '', DAILY_BACKUPS: '0' });
   const oaks = await livedIn(server);
+  const device = await recordDevice(oaks);
   const [classId, locationId] = [oaks.bees.id, oaks.location.id];
   const paths = [
     '/members',
@@ -66,8 +31,8 @@ async function record(folder: string) {
 
   mkdirSync(folder);
   const write = (name, value) => writeFileSync(join(folder, name), `${JSON.stringify(value, null, 1)}\n`);
-  write('expected.json', { ...people, classId, answers });
-  write('device.json', await recordDevice(oaks));
+  write('expected.json', { ...people, classId, answers, device: device.expected });
+  write('device.json', device.stored);
   await rollbook(['backup', join(folder, 'backup.tar')], { DATA_DIR: server.env.DATA_DIR });
   await server.close();
 
