@@ -1,7 +1,7 @@
 import { requestFaults } from '@rollbook/core/attendance/requests/schema';
 import { fullName } from '@rollbook/core/children/names';
 import type { Enrolment, Parent } from '@rollbook/core/children/schema';
-import { groupBy } from '@rollbook/core/shared/collections';
+import { groupBy, unique } from '@rollbook/core/shared/collections';
 import { dateIn, type LocalDate } from '@rollbook/core/shared/dates';
 import { faults } from '@rollbook/core/shared/faults';
 import { loadChildren } from '#features/children/queries';
@@ -21,13 +21,14 @@ export interface Family {
 
 export async function loadFamilies(db: Scope, childIds: string[], now: Date): Promise<Map<string, Family>> {
   const families = new Map<string, Family>();
-  if (childIds.length === 0) return families;
   const children = await loadChildren(db, childIds);
+  if (children.length === 0) return families;
   const enrolments = groupBy(await enrolmentsOf(db, childIds), (each) => each.childId);
   const rows = await db
     .from('classes')
     .innerJoin('locations', 'locations.id', 'classes.locationId')
     .select(['classes.id', 'locationId', 'timeZone'])
+    .where('classes.id', 'in', unique([...children, ...[...enrolments.values()].flat()].map(({ classId }) => classId)))
     .execute();
   const locations = new Map(rows.map(({ id, ...row }) => [id, { ...row, today: dateIn(row.timeZone, now) }]));
   for (const child of children) {

@@ -50,8 +50,8 @@ export async function todayAt(db: Scope, { locationId }: InvoiceRow, now: Date) 
   return dateIn(location.timeZone, now);
 }
 
-/** How many plans or invoices are handled in one transaction. */
-export const BATCH_SIZE = 25;
+/** How many plans or invoices are handled in one transaction. With its mail each takes about a millisecond, while marks wait. */
+export const BATCH_SIZE = 10;
 
 /** Works through rows in short transactions. `work` checks them again, as another request or process may have been first. */
 export async function inBatches(
