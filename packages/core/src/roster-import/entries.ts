@@ -46,21 +46,25 @@ export function mapColumns(table: Table, index: number, mapping: ImportFields['m
   return { ...table, columns, roles: columns.map(({ role }) => role) };
 }
 
+/** Reads the first filled cell among a row's columns of that role. */
+function readerOf(role: Role, roles: Role[]): (cells: string[]) => string | undefined {
+  const places = roles.flatMap((each, at) => (each === role ? at : []));
+  const clean = FAMILY_NAME.test(role ?? '') ? String : withoutNull;
+  const filled = (cells: string[]) => places.map((at) => clean(cells[at] ?? '')).filter(Boolean);
+  // Allergies and medication may have a column each.
+  if (role === 'careNote') return (cells) => filled(cells).join('\n');
+  return (cells) => cells[places.find((at) => clean(cells[at] ?? '')) ?? -1];
+}
+
 export function entriesOf({ rows, roles, columns }: ReturnType<typeof mapColumns>): Entry[] {
-  const places = new Map(unique(roles).map((role) => [role, roles.flatMap((each, at) => (each === role ? at : []))]));
+  const readers = new Map(unique(roles).map((role) => [role, readerOf(role, roles)]));
   const contactHeaders = CONTACT_NUMBERS.map(
     (number) => columns.find(({ role }) => role?.startsWith(`parent${number}.`) && /name$/i.test(role))?.header ?? '',
   );
   return rows.map((row) => ({
     ...row,
     contactHeaders,
-    cell(role) {
-      const cells = places.get(role)?.map((at) => row.cells[at] ?? '');
-      if (!cells) return '';
-      const filled = (FAMILY_NAME.test(role ?? '') ? cells : cells.map(withoutNull)).filter(Boolean);
-      // Allergies and medication may have a column each.
-      return role === 'careNote' ? filled.join('\n') : (filled[0] ?? '');
-    },
+    cell: (role) => readers.get(role)?.(row.cells) ?? '',
     isShifted: row.cells.slice(roles.length).some(Boolean),
   }));
 }

@@ -1,11 +1,21 @@
 import { searchable, tidy } from '../shared/text';
 import { BETWEEN_NAMES, EMAIL, LONGEST_CELL, PHONE, type ContactCells, type Report } from './contacts';
 import { readLabel } from './labels';
-import { CONTACT_NUMBERS, contactRole, FAMILY_FIELDS, familyRole, type ImportFields, type Role } from './schema';
+import {
+  CONTACT_FIELDS,
+  CONTACT_NUMBERS,
+  contactRole,
+  FAMILY_FIELDS,
+  familyRole,
+  type ContactField,
+  type ImportFields,
+  type Role,
+} from './schema';
 
 // Works out which of a row's emails and phones are whose, before `readContacts` reads each adult.
 
 type Cell = (role: Role) => string;
+type ContactRoles = Record<ContactField, Role>;
 
 export interface FamilyAnswers {
   contactOwner: string;
@@ -15,6 +25,12 @@ export interface FamilyAnswers {
 
 const BETWEEN_VALUES = /[;,|&\n]|\/(?!\d)|\s\/|\s(?:and|a|és|και)\s/;
 const LABEL_THEN_NUMBER = /\p{L}[^\d@]*\d[^\p{L}]*/gu;
+
+/** Each contact's roles by field. Joining these strings anew for every row would take longer than reading its cells. */
+const CONTACTS = CONTACT_NUMBERS.map((number) => ({
+  number,
+  roles: Object.fromEntries(CONTACT_FIELDS.map((field) => [field, contactRole(number, field)])) as ContactRoles,
+}));
 
 const holdsValue = (text: string) => Boolean(text.match(EMAIL) ?? text.match(PHONE));
 const namesIn = (cell: string) => (holdsValue(cell) ? [cell] : cell.split(BETWEEN_NAMES).map(tidy).filter(Boolean));
@@ -54,10 +70,8 @@ function dealInOrder(cell: string, names: string[]): string[] | undefined {
   return parts.length === names.length ? parts : undefined;
 }
 
-function nameOf(cell: Cell, number: number) {
-  const [whole = '', given = '', family = ''] = (['name', 'firstName', 'lastName'] as const).map((field) =>
-    cell(contactRole(number, field)),
-  );
+function nameOf(cell: Cell, roles: ContactRoles) {
+  const [whole, given, family] = [cell(roles.name), cell(roles.firstName), cell(roles.lastName)];
   return (
     given && family ? `${given} ${family}` : `${whole || given} ${` ${whole} `.includes(` ${family} `) ? '' : family}`
   ).trim();
@@ -84,18 +98,17 @@ function separate(adult: ContactCells, secondPhone: string, answers: FamilyAnswe
 
 /** The cells of each adult in a row. `headers` are those of the contacts' name columns, such as `Mother`. */
 export function adultsIn(cell: Cell, headers: string[], answers: FamilyAnswers, report: Report): ContactCells[] {
-  const adults = CONTACT_NUMBERS.map((number) => {
-    const [phone = '', otherPhone = ''] = (['phone', 'otherPhone'] as const).map((field) =>
-      cell(contactRole(number, field)),
-    );
+  const adults = CONTACTS.map(({ number, roles }) => {
+    const [phone, otherPhone] = [cell(roles.phone), cell(roles.otherPhone)];
     if (phone && otherPhone && phone !== otherPhone) report('extraValue', otherPhone);
     const header = headers[number - 1] ?? '';
     return {
       number,
       header,
-      name: nameOf(cell, number),
-      email: cell(contactRole(number, 'email')),
+      name: nameOf(cell, roles),
+      email: cell(roles.email),
       phone: phone || otherPhone,
+      secondPhone: cell(roles.secondPhone),
     };
   });
 
@@ -111,8 +124,7 @@ export function adultsIn(cell: Cell, headers: string[], answers: FamilyAnswers, 
     if (free.length === 0) report('extraValue', shared);
     (owners.length > 0 ? owners : free.slice(0, 1)).forEach((adult, index) => (adult[way] = dealt?.[index] ?? shared));
   }
-  return adults.flatMap((adult) => {
-    const secondPhone = cell(contactRole(adult.number, 'secondPhone'));
-    return adult.name || adult.email || adult.phone || secondPhone ? separate(adult, secondPhone, answers) : [];
-  });
+  return adults
+    .filter(({ name, email, phone, secondPhone }) => name || email || phone || secondPhone)
+    .flatMap(({ name, email, phone, secondPhone }) => separate({ name, email, phone }, secondPhone, answers));
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
+import type { Place } from '@rollbook/core/roster-import/children';
 import { importFaults } from '@rollbook/core/roster-import/faults';
 import type { ListSettings, ReadList } from '@rollbook/core/roster-import/read-list';
 import type { ListedChild, Problem } from '@rollbook/core/roster-import/schema';
@@ -16,7 +17,12 @@ export interface Job {
 
 /** The long lists cross as pieces of JSON: cloning them in one go would stall the main thread. */
 export type Answer =
-  | { rest: Omit<ReadList, 'children' | 'problems'>; children: string[]; problems: string[] }
+  | {
+      rest: Omit<ReadList, 'children' | 'places' | 'problems'>;
+      children: string[];
+      places: string[];
+      problems: string[];
+    }
   | { fault: Pick<Fault, 'status' | 'code' | 'details'> };
 
 const HEAP_MB = 512;
@@ -57,6 +63,7 @@ export async function readInWorker(job: Job): Promise<ReadList> {
   return {
     ...answer.rest,
     children: await joined<ListedChild>(answer.children),
+    places: await joined<Place>(answer.places),
     problems: await joined<Problem>(answer.problems),
   };
 }

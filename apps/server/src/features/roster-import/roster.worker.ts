@@ -9,8 +9,8 @@ const inPieces = (items: unknown[]) => chunks(items, PER_PIECE).map((piece) => J
 
 async function answer({ bytes, settings }: Job): Promise<Answer> {
   try {
-    const { children, problems, ...rest } = await readFile(Buffer.from(bytes), settings);
-    return { rest, children: inPieces(children), problems: inPieces(problems) };
+    const { children, places, problems, ...rest } = await readFile(Buffer.from(bytes), settings);
+    return { rest, children: inPieces(children), places: inPieces(places), problems: inPieces(problems) };
   } catch (error) {
     if (!(error instanceof Fault)) throw error;
     return { fault: { status: error.status, code: error.code, details: error.details } };
