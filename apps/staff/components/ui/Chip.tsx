@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Row, useGutter, useWide } from '@/components/layout/Flex';
+import { useGutter, useWide } from '@/components/layout/Flex';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
@@ -23,23 +23,18 @@ export function Chip({ label, icon, style, ...rest }: Props) {
   );
 }
 
-/** One line of chips that scrolls sideways, from edge to edge of a phone. A mouse cannot, so a wide screen wraps it. */
+/** One line of chips that scrolls sideways: from edge to edge of a phone, and with a scroll bar for a mouse. */
 export function ChipStrip({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
-  const gutter = useGutter();
-  if (useWide())
-    return (
-      <Row wrap style={styles.line}>
-        {children}
-      </Row>
-    );
+  const [wide, gutter] = [useWide(), useGutter()];
+  const bleed = wide ? 0 : gutter;
   return (
     <ScrollView
       ref={ref}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={wide}
       keyboardShouldPersistTaps="handled"
-      style={[styles.strip, { marginHorizontal: -gutter }]}
-      contentContainerStyle={[styles.line, { paddingHorizontal: gutter }]}
+      style={[styles.strip, { marginHorizontal: -bleed }]}
+      contentContainerStyle={[styles.line, { paddingHorizontal: bleed }]}
     >
       {children}
     </ScrollView>

@@ -32,7 +32,11 @@ function LineRow({ line, currency }: { line: Line; currency: string }) {
       inset
       title={line.description}
       detail={figures}
-      aside={<Text variant="row">{money(amountOf(line))}</Text>}
+      aside={
+        <Text variant="row" style={styles.value}>
+          {money(amountOf(line))}
+        </Text>
+      }
     />
   );
 }

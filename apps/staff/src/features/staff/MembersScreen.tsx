@@ -2,6 +2,7 @@ import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import { staffApi } from '@rollbook/core/staff/api';
 import type { Member } from '@rollbook/core/staff/schema';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, Row, useWide } from '@/components/layout/Flex';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -34,14 +35,17 @@ const namesOf = (things: { name: string }[]) => things.map((each) => each.name).
 
 type Placed = ReturnType<typeof place>;
 
+/** Six columns need more room than a tablet leaves beside the sidebar. */
+const TABLE_FROM = 1200;
+
 function MemberList({ rows, onOpen }: { rows: Placed[]; onOpen: (row: Placed) => void }) {
   const t = useT('staff');
   const tMenu = useT('menu');
   const tCommon = useT('common');
-  const wide = useWide();
+  const { width } = useWindowDimensions();
   const where = ({ member, locations }: Placed) => (member.role === 'manager' ? t('allLocations') : namesOf(locations));
   const taught = ({ member, classes }: Placed) => namesOf(classes) || (member.role === 'manager' ? '' : t('noClass'));
-  if (wide) {
+  if (width >= TABLE_FROM) {
     return (
       <Table
         label={tMenu('staff')}
@@ -50,9 +54,9 @@ function MemberList({ rows, onOpen }: { rows: Placed[]; onOpen: (row: Placed) =>
         columns={[
           { title: t('name'), main: true, share: 4, cell: ({ member }) => nameOf(member) },
           { title: tCommon('email'), share: 4, cell: ({ member }) => (member.name ? member.email : '') },
-          { title: t('role'), share: 2, cell: ({ member }) => t(member.role) },
-          { title: t('locations'), share: 2, cell: where },
-          { title: tMenu('classes'), share: 2, cell: taught },
+          { title: t('role'), width: 130, cell: ({ member }) => t(member.role) },
+          { title: t('locations'), share: 3, cell: where },
+          { title: tMenu('classes'), share: 3, cell: taught },
           { title: t('status'), share: 3, cell: ({ member }) => <MemberStatus member={member} /> },
         ]}
       />
