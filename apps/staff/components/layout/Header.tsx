@@ -8,6 +8,9 @@ import { sizes, space } from '@/src/theme/tokens';
 import type { Ground } from './Backdrop';
 import { Column, Row, useWide } from './Flex';
 
+/** A title with more letters is set smaller, so that its two lines hold it. */
+const LONG_TITLE = 26;
+
 interface Props {
   title: string;
   ground?: Ground;
@@ -25,10 +28,10 @@ export function Header({ title, ground = 'gold', context, onBack, action, tabs }
   const back = onBack && <IconButton on={ground} icon={chevronLeft} label={t('back')} onPress={onBack} />;
   const heading = (
     <Text
-      variant="title"
+      variant={title.length > LONG_TITLE ? 'heading' : 'title'}
       level={1}
       center={!wide}
-      numberOfLines={3}
+      numberOfLines={2}
       color={ground === 'dark' ? 'white' : 'navy'}
       style={[styles.title, wide && styles.flush, wide && Boolean(tabs) && styles.besideTabs]}
     >

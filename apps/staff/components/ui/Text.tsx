@@ -1,6 +1,5 @@
 import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { currentLanguage } from '@/src/locales/language';
 import { font } from '@/src/theme/fonts';
 import { colors, typeScale, type ColorName } from '@/src/theme/tokens';
 import { TextGrowth } from './text-scale';
@@ -35,9 +34,8 @@ const inks = StyleSheet.create(
 );
 
 export function Text({ variant = 'body', color, center, level, style, children, ...rest }: Props) {
-  // Not `textTransform`: Greek capitals must drop their accents, which needs the language.
-  const shown =
-    variant === 'label' && typeof children === 'string' ? children.toLocaleUpperCase(currentLanguage()) : children;
+  // Not `textTransform`: Greek capitals drop their accents, in a name on an English screen too.
+  const shown = variant === 'label' && typeof children === 'string' ? children.toLocaleUpperCase('el') : children;
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <NativeText
