@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touch,
     minHeight: sizes.touch,
     justifyContent: 'center',
     paddingHorizontal: 2,
