@@ -2,7 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { EXPO_ENV, filesIn, root, run, step } from './steps.js';
+import { EXPO_ENV, filesIn, root, runQuietly, step } from './steps.js';
 
 const output = join(root, 'dist/web');
 
@@ -31,7 +31,7 @@ async function compress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   await writeFile(
     `${file}.br`,
-    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }),
   );
 }
 
@@ -44,7 +44,7 @@ export const buildWeb = () =>
     },
     async () => {
       await rm(output, { recursive: true, force: true });
-      run('npx expo export --platform web --output-dir ../../dist/web', {
+      runQuietly('npx expo export --platform web --output-dir ../../dist/web', {
         cwd: join(root, 'apps/staff'),
         env: EXPO_ENV,
       });

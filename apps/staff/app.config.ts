@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   splash: { image: './assets/icon-foreground.png', backgroundColor: NAVY, resizeMode: 'contain' },
   web: { output: 'single' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { icon: './assets/icon-foreground.png', color: NAVY }],

@@ -8,6 +8,7 @@ import { useSession } from '@/src/state/session';
 import { onEvent } from './events';
 import { request, setCredentials } from './http';
 import { onOtherTabWrite } from './other-tabs';
+import { firstPaint } from './paint';
 import { queryClient } from './queries';
 import { refreshToken } from './refresh-token';
 import { readStored, removeStored, wipeCache, writeStored } from './storage';
@@ -111,7 +112,7 @@ async function adoptStoredSession() {
   forget();
   actAs(stored.profile.user.id);
   useSession.setState({ profile: stored.profile });
-  void refreshProfile().catch(() => undefined);
+  void firstPaint.then(refreshProfile).catch(() => undefined);
 }
 
 /** Opens the stored session without waiting for the network, and keeps it in step with the server and other tabs. */

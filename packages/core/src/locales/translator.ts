@@ -27,9 +27,13 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** i18next is slow to find a text, and every row of a list asks again, so those with no values are remembered. */
+const plainTexts = new Map<string, string>();
+
 export function addCatalogues(language: Language, catalogues: readonly object[]) {
+  plainTexts.clear();
   for (const [namespace, texts] of catalogues.flatMap((catalogue) => Object.entries(catalogue)))
-    i18n.addResourceBundle(language, namespace, texts);
+    i18n.addResourceBundle(language, namespace, texts, false, false, { skipCopy: true });
 }
 
 /** Makes a language's texts available. The app loads the language in use, and the server loads them all. */
@@ -42,5 +46,10 @@ export const textOf = (namespace: Namespace, keys: string | string[], language: 
 
 export const translator =
   <Name extends Namespace>(namespace: Name, language: Language): Translate<Name> =>
-  (key, values) =>
-    textOf(namespace, key, language, values);
+  (key, values) => {
+    if (values) return textOf(namespace, key, language, values);
+    const id = `${language} ${namespace} ${key}`;
+    const text = plainTexts.get(id) ?? textOf(namespace, key, language);
+    plainTexts.set(id, text);
+    return text;
+  };

@@ -1,6 +1,8 @@
+import type { Profile } from '@rollbook/core/accounts/schema';
 import * as z from 'zod';
 import { CACHE_PREFIX, readStored, removeStored, writeStored } from '@/src/services/storage';
 import { useSession } from '@/src/state/session';
+import { homeFor, menuFor } from './menu';
 
 const SECTION_KEY = `${CACHE_PREFIX}section`;
 /** Stored, because signing in with a provider leaves the page and comes back. */
@@ -10,6 +12,7 @@ const WANTED_FOR_MS = 10 * 60_000;
 
 const wantedSchema = z.object({ href: z.string().regex(/^\/\w/), at: z.number() });
 
+/** The item of the menu that was open last. A sign-out forgets it. */
 let section: string | undefined;
 let wanted: z.output<typeof wantedSchema> | undefined;
 
@@ -23,9 +26,6 @@ useSession.subscribe((now, before) => {
   if (before.profile && !now.profile) section = undefined;
 });
 
-/** The item of the menu that was open last. A sign-out forgets it. */
-export const lastSection = () => section;
-
 export function rememberSection(href: string) {
   if (href === section) return;
   section = href;
@@ -33,7 +33,7 @@ export function rememberSection(href: string) {
 }
 
 /** The address that somebody opened before signing in. */
-export const wantedAddress = () => (wanted && Date.now() - wanted.at < WANTED_FOR_MS ? wanted.href : undefined);
+const wantedAddress = () => (wanted && Date.now() - wanted.at < WANTED_FOR_MS ? wanted.href : undefined);
 
 export function rememberWantedAddress(href: string) {
   wanted = { href, at: Date.now() };
@@ -43,4 +43,12 @@ export function rememberWantedAddress(href: string) {
 export function forgetWantedAddress() {
   if (wanted) removeStored(WANTED_KEY).catch(ignore);
   wanted = undefined;
+}
+
+/** Where the app's own address leads: to sign-in, Create institution, the address that was opened, or a section. */
+export function landingAddress(profile: Profile | null): string {
+  if (!profile) return '/sign-in';
+  const { workspace } = profile;
+  if (!workspace) return '/welcome';
+  return wantedAddress() ?? menuFor(workspace).find((item) => item.href === section)?.href ?? homeFor(workspace);
 }

@@ -1,38 +1,51 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { startSync } from '@/src/features/attendance/sync/start';
 import { EmergencyBanner } from '@/src/features/chat/EmergencyBanner';
+import { PartedContactsNotice } from '@/src/features/contacts/PartedContactsNotice';
 import { forgetWantedAddress, rememberWantedAddress } from '@/src/features/frame/start-place';
 import { Notifier } from '@/src/features/notifications/Notifier';
 import { RestoreNotice } from '@/src/features/restores/RestoreNotice';
 import { startQueues } from '@/src/features/unsent/start';
 import { connectRealtime } from '@/src/services/realtime';
 import { useSession } from '@/src/state/session';
-import { WorkspaceContext, type Membership } from '@/src/state/workspace';
-import { CountsProvider } from './counts';
+import { useWorkspace, WorkspaceContext, type Membership } from '@/src/state/workspace';
+import { AfterFirstPaint } from './AfterFirstPaint';
+import { useCounting } from './counts';
 import { InstallOffer } from './InstallOffer';
 import { StaffStack } from './StaffStack';
 
-function Signed({ membership }: { membership: Membership }) {
-  const userId = membership.user.id;
-  useEffect(() => startSync(userId), [userId]);
+/** What runs behind every screen. */
+function Background() {
+  const userId = useWorkspace().user.id;
   useEffect(() => startQueues(userId), [userId]);
   useEffect(() => connectRealtime(), []);
+  useCounting();
+  return (
+    <>
+      <Notifier />
+      <EmergencyBanner />
+    </>
+  );
+}
+
+function Signed({ membership }: { membership: Membership }) {
   useEffect(() => forgetWantedAddress(), []);
   return (
     <WorkspaceContext value={membership}>
-      <Notifier />
-      <CountsProvider>
-        <StaffStack
-          banners={
-            <>
+      <StaffStack
+        banners={
+          <>
+            <AfterFirstPaint>
               <RestoreNotice />
-              <InstallOffer />
-            </>
-          }
-        />
-      </CountsProvider>
-      <EmergencyBanner />
+              <PartedContactsNotice />
+            </AfterFirstPaint>
+            <InstallOffer />
+          </>
+        }
+      />
+      <AfterFirstPaint>
+        <Background />
+      </AfterFirstPaint>
     </WorkspaceContext>
   );
 }

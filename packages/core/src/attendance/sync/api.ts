@@ -6,9 +6,7 @@ import { MAX_REGISTER_DAYS } from '../api';
 import { editReplySchema } from '../edit-schema';
 import { registerSchema } from '../schema';
 import { packedMarksSchema } from './packed-marks';
-
-/** It rises when an app of an earlier release could no longer sync safely. */
-export const PROTOCOL = 1;
+import { PROTOCOL } from './protocol';
 
 export const MAX_EDITS_PER_SYNC = 200;
 export const MAX_COPIES_PER_SYNC = 500;

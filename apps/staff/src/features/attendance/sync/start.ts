@@ -1,8 +1,10 @@
 import type { Workspace } from '@rollbook/core/accounts/schema';
 import { syncApi } from '@rollbook/core/attendance/sync/api';
+import { faults } from '@rollbook/core/shared/faults';
 import { onEvent } from '@/src/services/events';
 import { request } from '@/src/services/http';
 import { onOtherTabWrite } from '@/src/services/other-tabs';
+import { firstPaint } from '@/src/services/paint';
 import { device } from '@/src/services/queue/this-device';
 import { hearServerTime } from '@/src/state/clock';
 import { useSession } from '@/src/state/session';
@@ -10,13 +12,19 @@ import { createEngine } from './engine/engine';
 import type { Transport } from './engine/transport';
 import { announceChange, setEngine, useEngine } from './store';
 
-const transport: Transport = {
+/** Another tab may hold the cache's lock for long. */
+const LONGEST_READ_MS = 500;
+
+const transportOf = (userId: string): Transport => ({
   async sync(body) {
+    await firstPaint;
+    // Another tab may have signed somebody else in meanwhile.
+    if (useSession.getState().profile?.user.id !== userId) throw faults.unauthorized();
     const reply = await request(syncApi.sync, { body });
     hearServerTime(reply.serverTime);
     return reply;
   },
-};
+});
 
 const classesOf = ({ classes, locations }: Workspace) =>
   classes.map((each) => ({
@@ -26,7 +34,7 @@ const classesOf = ({ classes, locations }: Workspace) =>
 
 /** Runs offline sync for the signed-in member. Returns a function that stops it. */
 export function startSync(userId: string): () => void {
-  const engine = createEngine({ device, transport, userId, onChange: announceChange });
+  const engine = createEngine({ device, transport: transportOf(userId), userId, onChange: announceChange });
   setEngine(engine);
   let workspace: Workspace | undefined;
 
@@ -55,3 +63,28 @@ export function startSync(userId: string): () => void {
   followSession();
   return () => stop(false);
 }
+
+/** From now on, sync runs for whichever member is signed in. */
+export function syncEachMember() {
+  function follow() {
+    const { profile } = useSession.getState();
+    if (profile?.workspace && profile.user.id !== useEngine.getState().engine?.userId) startSync(profile.user.id);
+  }
+  useSession.subscribe(follow);
+  follow();
+}
+
+/** Resolves once the registers that the device has stored are in memory. */
+export const storedCopiesRead = () =>
+  new Promise<void>((resolve) => {
+    const unsubscribe = useEngine.subscribe(check);
+    function finish() {
+      unsubscribe();
+      resolve();
+    }
+    function check() {
+      if (!useEngine.getState().engine?.snapshot().isLoading) finish();
+    }
+    setTimeout(finish, LONGEST_READ_MS);
+    check();
+  });

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { afterPaint } from './after-paint';
+import { afterPaint } from '@/src/services/paint';
 import type { Engine, Snapshot } from './engine/engine';
 
 /** The signed-in user's engine, and the snapshot of it that every screen reads through selectors. */

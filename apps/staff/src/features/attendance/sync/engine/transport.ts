@@ -1,5 +1,6 @@
 import type { Edit } from '@rollbook/core/attendance/edit-schema';
-import { PROTOCOL, type Wanted } from '@rollbook/core/attendance/sync/api';
+import type { Wanted } from '@rollbook/core/attendance/sync/api';
+import { PROTOCOL } from '@rollbook/core/attendance/sync/protocol';
 import { ApiError } from '@/src/services/api-error';
 import { syncReplySchema, type Entry, type SyncReply } from './stored';
 

@@ -1,22 +1,25 @@
-import { createContext, use, useId, useMemo, type ReactNode } from 'react';
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
 import { useWaitingRequestCount } from '@/src/features/attendance/requests/count';
 import { useUnreadThreads } from '@/src/features/chat/counts';
 
 /** What waits in a section, by its address. */
-const MenuCounts = createContext<Record<string, number>>({});
+const useMenuCounts = create<Record<string, number>>(() => ({}));
 
-/** Counts once for the whole app. A change renders only the menu's items again. */
-export function CountsProvider({ children }: { children: ReactNode }) {
+/** Counts once for the whole app. A change renders only its own item of the menu again. */
+export function useCounting() {
   const unread = useUnreadThreads();
   const waiting = useWaitingRequestCount();
-  const counts = useMemo(() => ({ '/chat': unread, '/attendance': waiting }), [unread, waiting]);
-  return <MenuCounts value={counts}>{children}</MenuCounts>;
+  useEffect(() => {
+    useMenuCounts.setState({ '/chat': unread, '/attendance': waiting });
+    return () => useMenuCounts.setState({}, true);
+  }, [unread, waiting]);
 }
 
 /** The props of a menu item's `Count`, and those that make screen readers say it after the item's name. */
 export function useCount(href: string) {
   const id = useId();
-  const value = use(MenuCounts)[href] ?? 0;
+  const value = useMenuCounts((counts) => counts[href] ?? 0);
   return {
     count: { id, value },
     described: value > 0 ? { 'aria-describedby': id, accessibilityHint: String(value) } : undefined,
