@@ -5,6 +5,7 @@ import type { Status } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '@/components/layout/Flex';
 import { cardStyle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -27,10 +28,11 @@ interface ToggleProps {
   status: Status;
   /** What the row says by what is on disk. */
   standing: Status | 'unfinished' | undefined;
+  cramped: boolean;
 }
 
 /** A tap changes only its colours, which needs no other render and no layout. The icon follows with the stored mark. */
-const Toggle = memo(function Toggle({ childId, rowKey, status, standing }: ToggleProps) {
+const Toggle = memo(function Toggle({ childId, rowKey, status, standing, cramped }: ToggleProps) {
   const store = useRegisterStore();
   const word = useT('attendanceWords');
   const look = useChoices(({ tapped }) => {
@@ -42,7 +44,7 @@ const Toggle = memo(function Toggle({ childId, rowKey, status, standing }: Toggl
     <Touch
       selected={look === status}
       onPress={() => actOn(store, childId)?.[status]()}
-      style={[styles.toggle, styles[look]]}
+      style={[styles.toggle, cramped && styles.narrow, styles[look]]}
     >
       {standing === status && <Icon icon={ICONS[status]} size={15} color={ink} />}
       <Text variant="strong" color={ink} maxFontSizeMultiplier={1.4}>
@@ -84,6 +86,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const row = useSheet((state) => state.rows[childId]);
   const draft = useDrafts((state) => row && state.drafts[row.key]);
   const future = useIsFuture();
+  const cramped = useCramped();
   const isLive = useSheet((state) => state.isLive);
   const pickingUp = useChoices((state) => state.filter === 'hereNow');
   const remember = useCallback(
@@ -121,8 +124,8 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
         {door && <DoorButton key={door} childId={childId} action={door} />}
         {!future && !door && (
           <>
-            <Toggle childId={childId} status="present" rowKey={row.key} standing={standing} />
-            <Toggle childId={childId} status="absent" rowKey={row.key} standing={standing} />
+            <Toggle childId={childId} status="present" rowKey={row.key} standing={standing} cramped={cramped} />
+            <Toggle childId={childId} status="absent" rowKey={row.key} standing={standing} cramped={cramped} />
           </>
         )}
       </View>
@@ -155,6 +158,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.rim,
     borderColor: colors.clear,
   },
+  narrow: { minWidth: 72 },
   door: { minWidth: 124, gap: space.xs, paddingHorizontal: space.sm },
   quiet: { backgroundColor: colors.white, borderColor: colors.gold },
   gone: { backgroundColor: colors.idle },
