@@ -72,6 +72,34 @@ test('joining and importing read as successes after a lost reply', async ({ page
   await expect(shown(page, '1 child added')).toBeVisible();
 });
 
+test('inviting and removing a member read as successes after a lost reply', async ({ page, product }) => {
+  const { manager, addTeacher } = await product.daycare({ children: 0 });
+  await addTeacher();
+  await signIn(page, manager, null);
+  await page.goto('/staff');
+  await button(page, /Tereza Teacher/).click();
+  await loseReply(page, '**/api/members/*');
+  // The live update would otherwise tell the screen what the lost reply did not.
+  await page.route('**/api/members', (route) => route.abort());
+  for (const fails of [true, false]) {
+    await button(page, 'Remove from staff').click();
+    await button(page, 'Remove').click();
+    await expect(fails ? shown(page.getByRole('dialog'), /offline/) : page.getByRole('dialog')).toHaveCount(
+      Number(fails),
+    );
+  }
+
+  await page.unrouteAll();
+  await page.reload();
+  await button(page, 'Invite').click();
+  await field(page, 'Email').fill('milan@example.com');
+  await loseReply(page, '**/api/members');
+  await button(page, 'Create invitation').click();
+  await expect(shown(page, /offline/)).not.toHaveCount(0);
+  await button(page, 'Create invitation').click();
+  await expect(button(page, 'Copy link')).toBeVisible();
+});
+
 test("a new device takes the account's language, and ticking a module keeps the focus", async ({ page, product }) => {
   const { manager } = await product.daycare({ children: 0 });
   await manager.call(accountsApi.update, { body: { language: 'cs' } });

@@ -36,4 +36,11 @@ const ids = z.array(id).max(1000);
 export const assignmentSchema = z.object({ role, locationIds: ids, classIds: ids });
 export type Assignment = z.output<typeof assignmentSchema>;
 
-export const invitationSchema = z.object({ email, role, locationIds: ids.default([]), classIds: ids.default([]) });
+export const invitationSchema = z.object({
+  /** Made by the client, so that a repeat after a lost answer gives a new link to the same invitation. */
+  id: id.optional(),
+  email,
+  role,
+  locationIds: ids.default([]),
+  classIds: ids.default([]),
+});

@@ -49,8 +49,15 @@ async function stepDown(db: WriteScope, { id, role }: Pick<Member, 'id' | 'role'
   await endLinksMadeBy(db, id);
 }
 
-export async function addMember(db: WriteScope, { email, ...assignment }: Assignment & { email: string }) {
-  const id = randomUUID();
+/** An id that is already stored is a repeat, whose invitation gives way to this one: the form may have been changed since. */
+export async function addMember(
+  db: WriteScope,
+  { id = randomUUID(), email, ...assignment }: Assignment & { id?: string; email: string },
+) {
+  if (await db.isStored('members', id)) {
+    await dropLinks(db, 'memberId', id);
+    await db.delete('members').where('id', '=', id).where('status', '=', 'invited').execute();
+  }
   const added = await db
     .insertInto('members', [{ id, userId: null, email, role: assignment.role, status: 'invited', locationIds: '[]' }])
     .onConflict((conflict) => conflict.doNothing())

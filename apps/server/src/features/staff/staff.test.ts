@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@rollbook/core/accounts/api';
 import { classesApi } from '@rollbook/core/classes/api';
 import { contactsApi } from '@rollbook/core/contacts/api';
@@ -149,4 +150,17 @@ it('says that no reset mail can be sent without a mail server', async () => {
   expect((await server.anonymous.call(accountsApi.options)).resetByMail).toBe(false);
   const answer = await server.anonymous.attempt(accountsApi.forgotPassword, { body: { email: newEmail() } });
   expect(answer.body.code).toBe('noMail');
+});
+
+it('takes an invitation again after a lost answer, with a corrected address, and leaves a member who has joined', async () => {
+  const { manager, addTeacher } = await server.daycare({ children: 0 });
+  const invite = (id, email) => manager.attempt(staffApi.invite, { body: { id, email, role: 'teacher' } });
+  const id = randomUUID();
+  const { body: first } = await invite(id, 'tereza@example.con');
+  expect((await invite(id, 'tereza@example.con')).status).toBe(200);
+  expect((await invite(id, 'tereza@example.com')).body).toMatchObject({ id, email: 'tereza@example.com' });
+  expect((await manager.call(staffApi.list)).items).toHaveLength(2);
+  await expect(signUp(server.url, { inviteToken: first.inviteToken } as object)).rejects.toThrow('linkDead');
+  const { memberId, email } = await addTeacher();
+  expect((await invite(memberId, email)).body.code).toBe('alreadyOnStaff');
 });

@@ -6,6 +6,7 @@ import { FormField, FormText } from '@/components/forms/FormField';
 import { useForm, useNewId } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DatePicker';
 import { DeleteButton } from '@/components/ui/DeleteButton';
+import { unlessGone } from '@/src/backlog/gone';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
 
@@ -53,7 +54,11 @@ export function ClosureDialog({ locationId, closure, today, onClose }: Props) {
         <DeleteButton
           title={t('deleteTitle', { name: closure.name })}
           text={t('deleteText')}
-          onDelete={() => change(closuresApi.remove, { params: { id: closure.id } }).then(onClose)}
+          onDelete={() =>
+            change(closuresApi.remove, { params: { id: closure.id } })
+              .catch(unlessGone)
+              .then(onClose)
+          }
         />
       )}
     </FormDialog>

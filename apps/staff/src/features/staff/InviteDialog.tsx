@@ -2,7 +2,7 @@ import { staffApi } from '@rollbook/core/staff/api';
 import { invitationSchema, type InvitedMember, type Member } from '@rollbook/core/staff/schema';
 import { useState } from 'react';
 import { FormDialog } from '@/components/forms/FormDialog';
-import { useForm } from '@/components/forms/useForm';
+import { useForm, useNewId } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmailField } from '@/src/features/accounts/fields';
@@ -18,10 +18,11 @@ export function InviteDialog({ members, onClose }: { members: Member[]; onClose:
   const t = useT('staff');
   const done = useT('common')('done');
   const [invited, setInvited] = useState<InvitedMember>();
+  const id = useNewId();
   const form = useForm({
     schema: invitationSchema,
     defaults: { email: '', role: 'teacher', locationIds: [useLocation().id], classIds: [] },
-    onSubmit: (body) => change(staffApi.invite, { body }).then(setInvited),
+    onSubmit: (body) => change(staffApi.invite, { body: { ...body, id } }).then(setInvited),
   });
   if (invited) {
     return (

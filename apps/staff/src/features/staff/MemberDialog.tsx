@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useAction } from '@/components/ui/useAction';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { unlessGone } from '@/src/backlog/gone';
 import { changeWorkspace } from '@/src/features/institution/change-workspace';
 import { useT } from '@/src/locales/language';
 import { change } from '@/src/services/queries';
@@ -47,7 +48,7 @@ export function MemberDialog({ member, onClose }: { member: Member; onClose: () 
     const title = t('removeTitle', { name: nameOf(member) });
     const text = joined ? t('removeAbout') : undefined;
     if (!(await confirm({ title, text, action: tCommon('remove'), danger: true }))) return;
-    await changeWorkspace(staffApi.remove, { params });
+    await changeWorkspace(staffApi.remove, { params }).catch(unlessGone);
     onClose();
   }
 
