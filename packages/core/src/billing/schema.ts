@@ -120,14 +120,28 @@ export const chargesSchema = z.object({
   lines: linesSchema,
 });
 
-export const newInvoiceSchema = chargesSchema.extend({ dueDate: localDate });
+/** A whole number, or one as a form holds it. */
+const whole = (min: number, max: number, fault: string) =>
+  z
+    .union([z.number(), z.string()], fault)
+    .transform((typed) => (/^\d+\.?$/.test(String(typed).trim()) ? Number(typed) : null))
+    .pipe(z.int(fault).min(min, fault).max(max, fault));
+
+export const newInvoiceSchema = chargesSchema.extend({
+  dueDate: localDate,
+  /** Counts the due date from Send instead, until an edit gives another date. */
+  daysUntilDue: whole(0, 365, 'badDaysUntilDue').optional(),
+});
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 
-export const invoiceChangeSchema = newInvoiceSchema.omit({ id: true }).partial({ childId: true }).extend({
-  /** The change is meant for a draft, and is refused if the invoice has been sent meanwhile. */
-  asDraft: z.boolean().optional(),
-  seen,
-});
+export const invoiceChangeSchema = newInvoiceSchema
+  .omit({ id: true, daysUntilDue: true })
+  .partial({ childId: true })
+  .extend({
+    /** The change is meant for a draft, and is refused if the invoice has been sent meanwhile. */
+    asDraft: z.boolean().optional(),
+    seen,
+  });
 export type InvoiceChange = z.output<typeof invoiceChangeSchema>;
 
 export const paymentSchema = z.object({
@@ -139,13 +153,6 @@ export type Payment = z.output<typeof paymentSchema>;
 
 export const confirmationSchema = paymentSchema.extend({ number: line(), paymentRef: line(), amount: sentAmount });
 export type Confirmation = z.output<typeof confirmationSchema>;
-
-/** A whole number, or one as a form holds it. */
-const whole = (min: number, max: number, fault: string) =>
-  z
-    .union([z.number(), z.string()], fault)
-    .transform((typed) => (/^\d+\.?$/.test(String(typed).trim()) ? Number(typed) : null))
-    .pipe(z.int(fault).min(min, fault).max(max, fault));
 
 export const newPlanSchema = chargesSchema.extend({
   dayOfMonth: whole(1, 28, 'badBillingDay'),

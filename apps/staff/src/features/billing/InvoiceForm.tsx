@@ -30,7 +30,7 @@ import { LineFields, LiveTotal } from './LineFields';
 import { FixedChild } from './parts';
 import { PayerField } from './PayerField';
 
-const invoiceForm = newInvoiceSchema.extend({ lines: typedLinesSchema });
+const invoiceForm = newInvoiceSchema.omit({ daysUntilDue: true }).extend({ lines: typedLinesSchema });
 
 function NextNumber() {
   const t = useT('invoices');
@@ -61,13 +61,15 @@ function InvoiceForm({ invoice }: { invoice?: Invoice }) {
         );
         return goBack(`/invoice/${id}`);
       }
-      await change(invoicesApi.create, { body: { ...body, id } });
+      // A date that nobody chose must not make a draft overdue the moment that it is sent.
+      const daysUntilDue = body.dueDate === seen?.dueDate ? DEFAULT_DAYS_UNTIL_DUE : undefined;
+      await change(invoicesApi.create, { body: { ...body, id, daysUntilDue } });
       router.replace(`/invoice/${id}`);
     },
   });
   const charges = chargesOf(form);
   const childId = useWatch({ control: form.control, name: 'childId' });
-  const dueHint = typeof invoice?.daysUntilDue === 'number' ? t('dueFromSend') : undefined;
+  const dueHint = invoice?.daysUntilDue === null ? undefined : t('dueFromSend');
   return (
     <>
       <OfflineCallout />
