@@ -58,7 +58,7 @@ export function MoveDialog({ kind, who, classId = '', today, onMoved, onClose, c
       <FormField form={form} name="from">
         {(field) => <DateField {...field} label={t(leaving ? 'leaveFrom' : 'moveFrom')} today={today} />}
       </FormField>
-      <Text variant="small">{t('moveAbout')}</Text>
+      <Text variant="small">{t(kind === 'move' ? 'moveKeepsLeaving' : 'moveAbout')}</Text>
       {kind === 'comeBack' && comeBackNote}
     </FormDialog>
   );
