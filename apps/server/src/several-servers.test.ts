@@ -6,11 +6,12 @@ import { staffApi } from '@rollbook/core/staff/api';
 import { dateIn } from '@rollbook/core/shared/dates';
 import { invoicesApi } from '@rollbook/core/billing/api';
 import { mediaApi } from '@rollbook/core/media/api';
+import { postsApi } from '@rollbook/core/newsfeed/api';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { client } from '#testing/client';
 import { daycare, newEmail } from '#testing/daycare';
-import { freshInstallation } from '#testing/harness';
+import { freshInstallation, startTestServer } from '#testing/harness';
 import { spawnServer } from '#testing/process';
 import { freshBucket } from '#testing/s3';
 import { startSmtp } from '#testing/smtp';
@@ -107,4 +108,25 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two processes on one PostgreSQL',
     const served = await fetch(servers[1].url + pathname + search);
     expect(await sharp(await served.arrayBuffer()).metadata()).toMatchObject({ width: 40, height: 30 });
   });
+});
+
+it.runIf(process.env.TEST_DATABASE_URL)("sends each parent's daily mail once from two servers", async () => {
+  const smtp = await startSmtp();
+  const first = await startTestServer({ SMTP_URL: smtp.url });
+  const second = await startTestServer({ SMTP_URL: smtp.url, DATABASE_URL: first.env.DATABASE_URL });
+  onTestFinished(() => second.close().then(first.close).then(smtp.stop));
+  const onBoth = (job) => Promise.all([first, second, first, second].map((server) => server.runJob(job)));
+  const { manager, bees, children } = await first.daycare({ children: 12 });
+
+  for (const [index, day] of ['2027-03-01', '2027-03-02'].entries()) {
+    first.setNow(`${day}T09:00:00Z`);
+    await manager.call(postsApi.create, { body: { classId: bees.id, type: 'text', body: 'News' } });
+    for (const server of [first, second]) server.setNow(`${day}T16:05:00Z`);
+    await onBoth('dailyMail');
+    await onBoth('mail');
+    const outbox = first.app.database.unscoped.selectFrom('outbox').select('status');
+    await expect.poll(() => outbox.where('status', '<>', 'sent').execute()).toEqual([]);
+    // Each parent's first mail is the invitation.
+    expect(children.map(({ parents }) => smtp.mailsTo(parents[0].email).length)).toEqual(children.map(() => index + 2));
+  }
 });
