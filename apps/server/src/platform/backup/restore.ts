@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import type { App } from '../app';
@@ -21,6 +20,17 @@ const ROWS_PER_INSERT = 500;
 /** In seconds, about three years. A wrong clock must not push versions out of a 32-bit column. */
 const LONGEST_LEAP = 1e8;
 
+/** Only a newline ends a row. From Node.js 24 on, `readline` also breaks at U+2028 and U+2029, which a note may hold. */
+async function* linesOf(input: Readable) {
+  let rest = '';
+  for await (const piece of input.setEncoding('utf8') as AsyncIterable<string>) {
+    const lines = (rest + piece).split('\n');
+    rest = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (rest) yield rest;
+}
+
 async function loadTable({ unscoped }: Connection, folder: string, table: string): Promise<number> {
   // A failure destroys the last stream too, and so reaches the loop below.
   const input = pipeline(createReadStream(tablePath(folder, table)), createGunzip(), () => undefined);
@@ -36,7 +46,7 @@ async function loadTable({ unscoped }: Connection, folder: string, table: string
     count += rows.length;
     rows = [];
   }
-  for await (const line of createInterface({ input })) {
+  for await (const line of linesOf(input)) {
     const values = JSON.parse(line) as unknown[];
     if (columns) rows.push(Object.fromEntries(columns.map((column, position) => [column, values[position]])));
     else columns = values as string[];
