@@ -30,7 +30,8 @@ let current: ReturnType<typeof start> | undefined;
 
 function start(): (job: Omit<ImageJob, 'id'>) => Promise<ImageOutcome> {
   const child = fork(join(DIST, 'server', 'image.worker.js'), {
-    execArgv: ['--max-semi-space-size=1'],
+    // Its own JavaScript does next to nothing, so V8 is kept small.
+    execArgv: ['--max-semi-space-size=1', '--max-lazy', '--no-opt'],
     env: { ...process.env, ...ALLOCATOR },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

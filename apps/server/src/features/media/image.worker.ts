@@ -6,6 +6,8 @@ import { loadOf } from './pixel-limits';
 
 /** Enough to print an A4 page. */
 const LONGEST_SIDE = 3200;
+/** Writing a GIF or a transparent WebP takes about 13 bytes a pixel. */
+const LONGEST_COSTLY_SIDE = 2048;
 const THUMBNAIL_SIDE = 720;
 const FIT = { fit: 'inside', withoutEnlargement: true } as const;
 
@@ -55,7 +57,8 @@ async function clean({ path, animated }: ImageJob): Promise<ImageOutcome> {
 
   return inLanes(share > SMALL_SHARE ? LANES : 1, async () => {
     const format = formatFor(metadata);
-    const shrunk = picture.resize(LONGEST_SIDE, LONGEST_SIDE, FIT).keepIccProfile();
+    const side = format === 'gif' || (format === 'webp' && metadata.hasAlpha) ? LONGEST_COSTLY_SIDE : LONGEST_SIDE;
+    const shrunk = picture.resize(side, side, FIT).keepIccProfile();
     const bytes = await shrunk.toFormat(format, OPTIONS[format]).toBuffer();
     const small = sharp(bytes).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, FIT).flatten({ background: 'white' });
     const thumbnail = await small.jpeg({ quality: 75 }).toBuffer();

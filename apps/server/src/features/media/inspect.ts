@@ -2,7 +2,9 @@ import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { DOCUMENT_TYPES, notOfKind, type MediaKind } from '@rollbook/core/media/schema';
 import { cleanImage } from './images';
-import { blankMovieTags } from './movie-tags';
+import { blankPlaces } from './places/blank';
+import { placesInMatroska } from './places/matroska';
+import { placesInMp4 } from './places/mp4';
 
 /** What a file really is, whatever its name and declared type say. */
 export interface Content {
@@ -38,8 +40,12 @@ async function inspectRecording(path: string, kind: 'audio' | 'video'): Promise<
   input.dispose();
   if (!found) throw notOfKind[kind]();
 
-  if (found.format === MP4 || found.format === QTFF) await blankMovieTags(path, 'mp4');
-  if (found.format === WEBM || found.format === MATROSKA) await blankMovieTags(path, 'matroska');
+  try {
+    if (found.format === MP4 || found.format === QTFF) await blankPlaces(path, placesInMp4);
+    if (found.format === WEBM || found.format === MATROSKA) await blankPlaces(path, placesInMatroska);
+  } catch (error) {
+    throw error instanceof RangeError ? notOfKind[kind]() : error;
+  }
   const subtype = found.format.mimeType.replace(/^\w+\//, '');
   const extensions: Record<string, string> = {
     mp4: kind === 'audio' ? 'm4a' : 'mp4',

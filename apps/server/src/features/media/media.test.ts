@@ -6,7 +6,17 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { mediaApi } from '@rollbook/core/media/api';
 import { strToU8, zipSync } from 'fflate';
-import { BufferSource, BufferTarget, Conversion, Input, Output, WEBM, WebMOutputFormat } from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BufferSource,
+  BufferTarget,
+  Conversion,
+  EncodedPacketSink,
+  Input,
+  Output,
+  WEBM,
+  WebMOutputFormat,
+} from 'mediabunny';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import writeXlsx from 'write-excel-file/node';
@@ -38,6 +48,15 @@ const stored = async () => ({
   scratch: filesIn('scratch'),
   rows: (await server.app.database.unscoped.selectFrom('media').select('id').execute()).length,
 });
+
+async function packetsOf(bytes) {
+  const packets = [];
+  for (const track of await new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) }).getTracks())
+    for await (const { data } of new EncodedPacketSink(track).packets())
+      packets.push(Buffer.from(data).toString('hex'));
+  expect(packets).not.toEqual([]);
+  return packets;
+}
 
 /** An upload whose body the test writes piece by piece, with no declared length. */
 function streamed(kind) {
@@ -184,6 +203,25 @@ describe('what a file really is', () => {
     expect((await upload(manager, 'video', served)).durationSec).toBe(2);
   });
 
+  it.each(['route.mp4', 'route-in-fragments.mp4', 'route.mkv'])(
+    "takes a camera's route out of %s, and changes no byte of the picture or the sound",
+    async (name) => {
+      const served = await bytesAt((await upload(manager, 'video', fixture(name))).url);
+      expect([fixture(name).includes('GPS(50.07'), served.includes('GPS(')]).toEqual([true, false]);
+      expect(await packetsOf(served)).toEqual(await packetsOf(fixture(name)));
+    },
+  );
+
+  it("takes the sensors' records off the end of an Insta360's video", async () => {
+    const footer = Buffer.from('8db42d694ccc418790edff439fe026bf'.padStart(78, '\0'));
+    const records = Buffer.from('GPS(50.0755,14.4378)');
+    footer.writeUInt32LE(records.length + footer.length, 38);
+    const taken = Buffer.concat([fixture('located.mp4'), records, footer]);
+    const served = await bytesAt((await upload(manager, 'video', taken)).url);
+    expect(served.includes('GPS(')).toBe(false);
+    expect(await packetsOf(served)).toEqual(await packetsOf(fixture('located.mp4')));
+  });
+
   it('keeps an AVIF transparent, with a white thumbnail', async () => {
     const clear = sharp({ create: { width: 32, height: 32, channels: 4, background: '#0000' } });
     const media = await upload(manager, 'image', await clear.avif().toBuffer());
@@ -261,7 +299,12 @@ describe('limits', () => {
     [{ format: 'jpeg', width: 8000, height: 6000, isProgressive: true }, false],
     [{ format: 'png', width: 12_000, height: 9000 }, false],
     [{ format: 'png', width: 1200, height: 20_000 }, true],
-    [{ format: 'heif', width: 4032, height: 3024 }, true],
+    [{ format: 'jpeg', width: 6000, height: 4000, isProgressive: true, chromaSubsampling: '4:2:0' }, true],
+    [{ format: 'jpeg', width: 6000, height: 4000, isProgressive: true, chromaSubsampling: '4:4:4' }, false],
+    [{ format: 'jpeg', width: 4032, height: 3024, isProgressive: true, chromaSubsampling: '4:4:4' }, true],
+    [{ format: 'png', width: 4032, height: 3024, isProgressive: true, depth: 'ushort' }, false],
+    [{ format: 'heif', width: 2880, height: 1920 }, true],
+    [{ format: 'heif', width: 4032, height: 3024 }, false],
     [{ format: 'gif', width: 480, height: 270 * 300, pageHeight: 270 }, true],
     [{ format: 'gif', width: 480, height: 270 * 900, pageHeight: 270 }, false],
   ])('judges the pixels of %o', (picture, fits) => {
