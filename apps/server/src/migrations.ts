@@ -12,6 +12,7 @@ import { hiddenChildrenMigration } from '#features/children/migration';
 import { peopleMigration } from '#features/children/people-migration';
 import { parentLinksMigration } from '#features/contacts/migration';
 import { deletionMigration } from '#features/deletion/migration';
+import { pagingMigration } from '#features/deletion/paging-migration';
 import { eventsMigration } from '#features/events/migration';
 import { galleryMigration } from '#features/gallery/migration';
 import { gradebookMigration } from '#features/gradebook/migration';
@@ -50,4 +51,5 @@ export const migrations: Migrations = {
   '0314-classroom': classroomMigration,
   '0315-office': officeMigration,
   '0330-slot-periods': slotPeriodsMigration,
+  '0340-erasure-pages': pagingMigration,
 };

@@ -37,22 +37,21 @@ export interface Subject {
   mayBeIn: (text: string) => boolean;
 }
 
-/** Columns of typed text, read a few owners at a time through the index on `by`. */
+/** Columns of typed text, read by their owners through the index on `by`. */
 export type TypedText = {
   [Table in keyof Tables]: {
     table: Table;
     by: keyof Tables[Table] & string;
     owners: OwnedTable | 'staff' | 'queuedMail';
-    ownersPerRead: number;
     text?: (keyof Tables[Table] & string)[];
     /** JSON with typed text in it. Only rows that match `like`, once the spaces that PostgreSQL adds are gone, are read. */
     json?: { column: keyof Tables[Table] & string; like: string };
   };
 }[keyof Tables];
 
-export const BY_CHILD = { by: 'childId', owners: 'children', ownersPerRead: 100 } as const;
-export const BY_CLASS = { by: 'classId', owners: 'classes', ownersPerRead: 1 } as const;
-export const BY_ID = { by: 'id', ownersPerRead: 500 } as const;
+export const BY_CHILD = { by: 'childId', owners: 'children' } as const;
+export const BY_CLASS = { by: 'classId', owners: 'classes' } as const;
+export const BY_ID = { by: 'id' } as const;
 
 /**
  * A feature's part in deleting somebody's data. Features take their turns from the highest layer down, so the rows of
@@ -67,7 +66,7 @@ export interface Erasure {
   texts?: TypedText[];
 }
 
-const ROWS_PER_WRITE = 500;
+const ROWS_PER_WRITE = 100;
 
 type Reference = { [Table in keyof Tables]: [Table, keyof Tables[Table] & string] }[keyof Tables];
 

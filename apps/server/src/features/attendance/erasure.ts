@@ -20,6 +20,10 @@ export const attendanceErasure: Erasure = {
       await clearReferences(app, ['attendanceHistory', 'userId'], id);
       await clearReferences(app, ['absenceRequests', 'decidedBy'], id);
     },
+    async child(app, { id }) {
+      await deleteReferring(app, ['attendanceHistory', 'childId'], id);
+      await deleteReferring(app, ['attendanceRecords', 'childId'], id);
+    },
     // A parent's requests are part of the child's attendance and stay, without their notes.
     parent: ({ database }, { id, institutionId }) =>
       database.write(institutionId, (db) =>
@@ -45,7 +49,6 @@ export const attendanceErasure: Erasure = {
       table: 'attendanceEdits',
       by: 'userId',
       owners: 'staff',
-      ownersPerRead: 1,
       json: { column: 'outcome', like: '%' },
     },
   ],

@@ -35,5 +35,5 @@ export const chatErasure: Erasure = {
         );
       }),
   },
-  texts: [{ table: 'messages', by: 'conversationId', owners: 'conversations', ownersPerRead: 10, text: ['body'] }],
+  texts: [{ table: 'messages', by: 'conversationId', owners: 'conversations', text: ['body'] }],
 };

@@ -20,19 +20,27 @@ export const queuedMessagesOf = (db: Scope) =>
     .execute();
 
 /** A column of text, reached through the ids of owners that were read within an institution. */
-interface TextColumn {
+export interface TextColumn {
   table: string;
   by: string;
   column: string;
+  /** For JSON, the pattern of the rows that hold typed text. */
+  like?: string;
 }
 
 /** The conditions are written as in the partial indexes that hold only the rows with typed text. */
-export async function readTexts(db: Connection, { table, by, column }: TextColumn, ownerIds: string[], like?: string) {
+export async function readTexts(
+  db: Connection,
+  { table, by, column, like }: TextColumn,
+  ownerIds: string[],
+  most?: number,
+) {
   const [owner, cell] = [sql.ref(by), sql.ref(column)];
   const isTyped = like ? sql`and replace(${cell}, ': ', ':') like ${sql.lit(like)}` : sql``;
   const query = sql<{ id: string; value: string }>`
-    select distinct ${owner} as id, ${cell} as value from ${sql.table(table)}
-    where ${isAmong(db, by, JSON.stringify(ownerIds))} and ${cell} is not null ${isTyped}`;
+    select ${owner} as id, ${cell} as value from ${sql.table(table)}
+    where ${isAmong(db, by, JSON.stringify(ownerIds))} and ${cell} is not null ${isTyped}
+    ${most ? sql`limit ${most}` : sql``}`;
   return (await query.execute(db.unscoped)).rows;
 }
 

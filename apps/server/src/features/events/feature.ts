@@ -11,7 +11,7 @@ export const events: Feature = {
     erase: { institution: (app, { id }) => deleteReferring(app, ['events', 'institutionId'], id) },
     texts: [
       { ...BY_ID, table: 'events', owners: 'events', text: ['title', 'place', 'description'] },
-      { table: 'cancelledInvitations', by: 'parentId', owners: 'parents', ownersPerRead: 500, text: ['title'] },
+      { table: 'cancelledInvitations', by: 'parentId', owners: 'parents', text: ['title'] },
     ],
   },
   routes: [
