@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type { App } from './app';
 import { primary, required, type Migration } from './database/migrations';
+import { prepared } from './database/prepared';
 import { hashOf } from './secrets';
 import { after } from './time';
 
@@ -67,6 +68,17 @@ export async function spend({ database, clock }: App, limit: Limit, who: string,
       .executeTakeFirstOrThrow(),
   );
   if (count > limit.most) throw (limit.refusal ?? faults.tooManyRequests)();
+}
+
+const counterOf = prepared((db, args: { key: string }) =>
+  db.unscoped.selectFrom('rateLimits').select(['count', 'expiresAt']).where('key', '=', args.key),
+);
+
+/** Throws the 429 that `spend` would, and writes nothing. */
+export async function refuseIfSpent({ database, clock }: App, limit: Limit, who: string) {
+  const [counter] = await counterOf(database, { key: keyOf(limit, who) });
+  if (counter && counter.count >= limit.most && counter.expiresAt > clock().toISOString())
+    throw (limit.refusal ?? faults.tooManyRequests)();
 }
 
 /** Takes back an attempt that proved honest. Counting first keeps parallel guesses from slipping under the limit. */

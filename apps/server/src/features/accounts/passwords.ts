@@ -1,18 +1,14 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
-import { faults } from '@rollbook/core/shared/faults';
-import pLimit from 'p-limit';
+import { takingTurns } from './turns';
 
 /** OWASP's 16 MiB setting for scrypt. Each hash names its own parameters, so these can rise later. */
 const COST = { N: 2 ** 14, r: 8, p: 5 };
 const KEY_BYTES = 32;
 
 /** Hashes share Node's four threads with every read of a file, so they get half of them. */
-const inTurn = pLimit(2);
-/** One behind more than this would be answered after the app has given up. */
-const MOST_WAITING = 100;
+const inTurn = takingTurns(2);
 
-async function derive(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
-  if (inTurn.pendingCount >= MOST_WAITING) throw faults.tooManyRequests();
+function derive(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
   return inTurn(
     () =>
       new Promise<Buffer>((resolve, reject) =>

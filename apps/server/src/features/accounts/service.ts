@@ -6,12 +6,13 @@ import type { App } from '#platform/app';
 import { isLoopback, type Config } from '#platform/config';
 import type { Transaction } from '#platform/database/scope';
 import type { Tables } from '#platform/database/tables';
-import { addressOf, refund, spend } from '#platform/rate-limit';
+import { addressOf, refund, refuseIfSpent, spend } from '#platform/rate-limit';
 import { acceptLink } from './join';
 import { LIMITS } from './limits';
 import { readLink } from './links';
 import { hashPassword, passwordMatches } from './passwords';
 import { startSession } from './sessions';
+import { takingTurns } from './turns';
 import { findUser } from './users';
 
 const FORWARDING_HEADERS = [
@@ -69,6 +70,12 @@ export async function signUp(app: App, request: FastifyRequest, input: z.output<
   });
 }
 
+/**
+ * Node accepts one new connection in each turn of its loop. If every sign-in of a rush wrote its counters on arrival,
+ * whoever connects after them would wait for all of those commits.
+ */
+const inTurn = takingTurns(3);
+
 /** The account, if this is its password. Only a wrong password counts against the limits. */
 export async function findByPassword(app: App, request: FastifyRequest, email: string, password: string) {
   const address = addressOf(request);
@@ -78,16 +85,20 @@ export async function findByPassword(app: App, request: FastifyRequest, email: s
     [LIMITS.wrongPasswordsFromAddress, address],
     [LIMITS.wrongPasswordsForAccount, email],
   ] as const;
-  for (const [limit, who] of counters) await spend(app, limit, who);
+  // Whoever is shut out takes no place in the queue.
+  for (const [limit, who] of counters) await refuseIfSpent(app, limit, who);
 
-  const user = await findUser(app.database, email);
-  let isWrong = false;
-  try {
-    isWrong = !(await passwordMatches(password, user?.passwordHash));
-    return isWrong ? undefined : user;
-  } finally {
-    if (!isWrong) for (const [limit, who] of counters) await refund(app, limit, who);
-  }
+  return inTurn(async () => {
+    for (const [limit, who] of counters) await spend(app, limit, who);
+    const user = await findUser(app.database, email);
+    let isWrong = false;
+    try {
+      isWrong = !(await passwordMatches(password, user?.passwordHash));
+      return isWrong ? undefined : user;
+    } finally {
+      if (!isWrong) for (const [limit, who] of counters) await refund(app, limit, who);
+    }
+  });
 }
 
 export async function signInWithPassword(
