@@ -34,8 +34,11 @@ program
 program
   .command('check')
   .option('--mail-to <email>', 'also send a test mail to this address')
+  .option('--sms-to <number>', 'also send a test SMS to this number, such as +420601123456')
   .description('try the database, file store, mail, SMS and sign-in settings, and say what is wrong')
-  .action(async (options: { mailTo?: string }) => (await import('./commands/check')).check(config(), options));
+  .action(async (options: { mailTo?: string; smsTo?: string }) =>
+    (await import('./commands/check')).check(config(), options),
+  );
 
 program
   .command('backup')

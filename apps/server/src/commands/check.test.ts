@@ -5,6 +5,7 @@ import { rollbook } from '#testing/command';
 import { freshInstallation } from '#testing/harness';
 import { startProvider } from '#testing/oidc';
 import { freshBucket } from '#testing/s3';
+import { startSmsGateway } from '#testing/sms';
 import { startSmtp } from '#testing/smtp';
 
 const verdictsOf = ({ output }) =>
@@ -29,6 +30,17 @@ it('passes settings that work, and sends nothing', async () => {
     'Sign-in': 'ok',
   });
   expect([answer.code, smtp.mails]).toEqual([0, []]);
+});
+
+it('sends a test SMS when asked, and fails if the gateway only holds it', async () => {
+  const [{ env, remove }, gateway] = await Promise.all([freshInstallation(), startSmsGateway()]);
+  onTestFinished(() => remove().then(gateway.close));
+  const [reachable, held] = ['+420602000001', '+420602000002'];
+  gateway.answers.set(held, 'hold');
+  const check = async (to) =>
+    verdictsOf(await rollbook(['check', '--sms-to', to], { ...env, SMS_URL: gateway.url })).SMS;
+  expect([await check(reachable), await check(held)]).toEqual(['ok', 'FAILED']);
+  expect(gateway.takenFor(reachable)).toHaveLength(1);
 });
 
 it('tries every service although each fails, and prints no password', async () => {

@@ -10,12 +10,13 @@ import { lockSchema, missingMigrations } from '#platform/database/migrate';
 import type { Signal } from '#platform/database/scope';
 import { openFileStore, withScratch } from '#platform/files/store';
 import { checkTransport, createHttp } from '#platform/http/transport';
-import { checkSms } from '#platform/outbox/sms-kannel';
+import { checkSms, sendThroughKannel } from '#platform/outbox/sms-kannel';
 import { openSmtp, senderOf, type SmtpError } from '#platform/outbox/smtp';
 import { openData, requireUnicode } from '../installation';
 import { migrations } from '../migrations';
 
 const SIGNAL_TIMEOUT_MS = 5000;
+const TEST_SMS_MINUTES = 10;
 
 const MAIL_HINTS: Record<string, string> = {
   EAUTH: 'Check the user and password in SMTP_URL, in which @, / and : must be percent-encoded',
@@ -89,9 +90,16 @@ async function checkMail(config: Config, url: string, to?: string) {
   }
 }
 
-async function checkGateway(config: Config) {
+async function checkGateway(config: Config, url: string, to?: string) {
   await checkSms(config).catch(({ message }: Error) => Promise.reject(new Error(`${message}. Check SMS_URL`)));
-  return 'The gateway lets Rollbook in. No SMS was sent';
+  if (!to) return 'The gateway lets Rollbook in. Add --sms-to NUMBER to try a delivery';
+  const sms = { to, text: 'SMS from this Rollbook server arrives.', validity: TEST_SMS_MINUTES };
+  const outcome = await sendThroughKannel(url, sms).catch(({ code }: NodeJS.ErrnoException) =>
+    Promise.reject(new Error(code)),
+  );
+  if (outcome === 'accepted') throw new Error('Kannel has no connection to an SMS centre. Check its group = smsc');
+  if (outcome === 'unknown') throw new Error('The gateway did not answer, so the SMS may not have gone');
+  return `The gateway took a test SMS for ${to}`;
 }
 
 function checkAddress(config: Config) {
@@ -101,14 +109,14 @@ function checkAddress(config: Config) {
 }
 
 /** Tries each service with the server's settings, and prints a line for each. The server may be running or not. */
-export async function check(config: Config, { mailTo }: { mailTo?: string }) {
+export async function check(config: Config, { mailTo, smsTo }: { mailTo?: string; smsTo?: string }) {
   const { SMTP_URL, SMS_URL, OIDC_ISSUER } = config;
   const checks = {
     Address: () => checkAddress(config),
     Database: () => checkDatabase(config),
     Files: () => checkFiles(config),
     Mail: SMTP_URL && (() => checkMail(config, SMTP_URL, mailTo)),
-    SMS: SMS_URL && (() => checkGateway(config)),
+    SMS: SMS_URL && (() => checkGateway(config, SMS_URL, smsTo)),
     'Sign-in': OIDC_ISSUER && (() => checkProvider(config).then(() => 'The provider answers')),
   };
   const failed: string[] = [];

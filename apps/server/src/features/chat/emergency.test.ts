@@ -114,6 +114,17 @@ it('lets no failing number hold up another, keeps what may yet go, and logs no s
   expect(JSON.stringify(warn.mock.calls)).not.toMatch(new RegExp(`${SMS_PASSWORD}|private|420602`));
 });
 
+it.skipIf(process.env.TEST_DATABASE_URL)('gives one copy to a gateway that answers after 12 seconds', async () => {
+  const phone = newPhone();
+  gateway.answers.set(phone, 'slow');
+  const { raise, statuses } = await family([phone]);
+  const { id } = (await raise()).body;
+  await expect.poll(() => statuses(id), { timeout: 30_000 }).toEqual(['sent']);
+  server.setNow('2027-03-01T08:05:00Z');
+  await server.runJob('sms');
+  expect(gateway.takenFor(phone)).toHaveLength(1);
+});
+
 it('never sends an emergency that is more than six hours old', async () => {
   const phone = newPhone();
   gateway.answers.set(phone, 503);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountsApi } from '@rollbook/core/accounts/api';
 import { chatApi } from '@rollbook/core/chat/api';
 import { settingsApi } from '@rollbook/core/settings/api';
 import { afterAll, expect, it } from 'vitest';
@@ -98,4 +99,30 @@ it('mails nobody once Chat is switched off', async () => {
   await say(manager, id);
   await manager.call(settingsApi.switchModule, { params: { name: 'chat' }, body: { enabled: false } });
   expect(await mailsAt('08:10', [eva])).toEqual([0]);
+});
+
+it('mails an emergency and a password reset ahead of the mail that waits', async () => {
+  const { manager, child, eva, bees, addChild } = await talk();
+  await mailsAt('08:00', []);
+  await smtp.stop();
+  for (let n = 0; n < 2; n++) await addChild(bees.id);
+  // The invitations fall due for another try first.
+  server.setNow('2027-03-01T08:00:45Z');
+  const { email } = manager;
+  await manager.call(chatApi.emergency, { body: { childId: child.id, body: 'Please call' } });
+  await server.anonymous.call(accountsApi.forgotPassword, { body: { email } });
+  const waiting = server.app.database.unscoped.selectFrom('outbox').select('id').where('status', '=', 'queued');
+  // Two invitations, two emergency mails and the reset, each of which has been tried.
+  await expect
+    .poll(() =>
+      server.runJob('mail').then(() => waiting.where('outcome', 'is', null).where('attempts', '>', 0).execute()),
+    )
+    .toHaveLength(5);
+  const earlier = smtp.mails.length;
+  await smtp.start();
+  server.setNow('2027-03-01T08:05:00Z');
+  await server.runJob('mail');
+  const first = [await smtp.mailTo(email), await smtp.mailTo(eva.email)];
+  expect(first.map((mail) => smtp.mails.indexOf(mail) - earlier < 3)).toEqual([true, true]);
+  expect(first[1].link).toContain('thread=');
 });
