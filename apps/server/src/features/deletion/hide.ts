@@ -14,6 +14,7 @@ import type { Account } from '#platform/http/callers';
 import { found } from '#platform/http/route';
 import { forgetQueuedOf } from '#platform/outbox/forget';
 import { refreshDevices } from './devices';
+import { formerContactsOf } from './former-contacts';
 import { addRequest, openRequestFor, requestsIn } from './store';
 import { classesOf } from './subject';
 
@@ -63,7 +64,7 @@ export async function requestForChild(hiding: Hiding, id: string) {
     .where('id', '=', child.classId)
     .executeTakeFirstOrThrow();
   const siblings = (await childrenOfParents(db, child.parentIds)).filter(({ childId }) => childId !== id);
-  for (const parentId of child.parentIds)
+  for (const parentId of [...child.parentIds, ...(await formerContactsOf(db, child))])
     if (!siblings.some((sibling) => sibling.parentId === parentId))
       await requestForParent(hiding, parentId, locationId);
   const familyIds = siblings.map(({ childId }) => childId);

@@ -16,7 +16,7 @@ declare module '#platform/database/tables' {
       hidden: string | null;
       /** Until then the process that took the request has it to itself. */
       claimedUntil: string;
-      /** The spare room in SQLite's file has been wiped since it was done. */
+      /** SQLite's spare room has been wiped, or PostgreSQL has vacuumed, since it was done. */
       compacted: Flag;
     };
   }

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { deletionApi } from '@rollbook/core/deletion/api';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { emptyWriteAheadLog, wipeSpareRoom } from '#platform/database/sqlite-upkeep';
-import { useTestServer } from '#testing/harness';
+import { startTestServer, useTestServer } from '#testing/harness';
 
 const server = useTestServer({ DAILY_BACKUPS: '0' });
 
@@ -40,3 +41,19 @@ it.skipIf(process.env.TEST_DATABASE_URL)(
     expect(await run(sql`select * from notes where body <> 'new'`)).toEqual(before);
   },
 );
+
+it.skipIf(process.env.TEST_DATABASE_URL)('leaves a file alone whose pages it could mistake', async () => {
+  const { app, close } = await startTestServer({ DAILY_BACKUPS: '0' });
+  onTestFinished(close);
+  for (const statement of [sql`pragma auto_vacuum = full`, sql`vacuum`]) await statement.execute(app.database.unscoped);
+  await expect(wipeSpareRoom(app.database)).rejects.toThrow('auto_vacuum');
+});
+
+it.runIf(process.env.TEST_DATABASE_URL)('has PostgreSQL vacuum after an erasure', async () => {
+  const { manager, children } = await server.daycare({ children: 1 });
+  await manager.call(deletionApi.recordForChild, { params: { id: children[0].id } });
+  server.setNow('2027-03-09T08:00:00Z');
+  for (const job of ['erasure', 'compaction']) await server.runJob(job);
+  const vacuumed = sql`select 1 from pg_stat_user_tables where relname = 'children' and last_vacuum is not null`;
+  await expect.poll(async () => (await vacuumed.execute(server.app.database.unscoped)).rows).toHaveLength(1);
+});

@@ -56,3 +56,6 @@ export const replaceTexts = (
         unscoped,
       );
   });
+
+/** For PostgreSQL. Without shortening the files, it takes no lock that a request would wait for. */
+export const vacuum = (db: Connection) => sql`vacuum (truncate false, index_cleanup on)`.execute(db.unscoped);
