@@ -52,11 +52,16 @@ async function nearnessTest(db: Scope, id: string, { familyIds = [], classIds = 
 export async function describeSubject(db: Scope, id: string, hidden: Hidden): Promise<Subject> {
   const people = peopleOf(hidden);
   const alone = redactor(people);
-  const couldBeMistaken = (name: string) => alone.fullNames(name) !== name;
-  const { children, parents } = await findByName(db, alone.touches);
+  const mistakable = new Set<string>();
+  function isAlike(name: string) {
+    if (!alone.touches(name)) return false;
+    if (alone.fullNames(name) !== name) mistakable.add(name);
+    return true;
+  }
+  const { children, parents } = await findByName(db, isAlike);
   const staff = await staffOf(db).select(['users.id', 'name']).execute();
-  const others = [...children, ...parents, ...staff.filter(({ name }) => alone.touches(name))];
-  const namesakeIds = others.filter(({ name }) => couldBeMistaken(name)).map((namesake) => namesake.id);
+  const others = [...children, ...parents, ...staff.filter(({ name }) => isAlike(name))];
+  const namesakeIds = others.filter(({ name }) => mistakable.has(name)).map((namesake) => namesake.id);
 
   const isNear = await nearnessTest(db, id, hidden, namesakeIds);
   const { nearbyText, fullNames } = redactor(people, { others: others.map(({ name }) => name) });
