@@ -31,7 +31,7 @@ let current: ReturnType<typeof start> | undefined;
 function start(): (job: Omit<ImageJob, 'id'>) => Promise<ImageOutcome> {
   const child = fork(join(DIST, 'server', 'image.worker.js'), {
     // Its own JavaScript does next to nothing, so V8 is kept small.
-    execArgv: ['--max-semi-space-size=1', '--max-lazy', '--no-opt'],
+    execArgv: ['--max-semi-space-size=1', '--max-lazy', '--no-opt', '--expose-gc'],
     env: { ...process.env, ...ALLOCATOR },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

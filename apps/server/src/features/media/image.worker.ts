@@ -56,6 +56,8 @@ async function clean({ path, animated }: ImageJob): Promise<ImageOutcome> {
   if (share > 1) return { megapixels };
 
   return inLanes(share > SMALL_SHARE ? LANES : 1, async () => {
+    // Left to itself, V8 keeps the bytes of earlier pictures until they add up to tens of megabytes.
+    globalThis.gc?.();
     const format = formatFor(metadata);
     const side = format === 'gif' || (format === 'webp' && metadata.hasAlpha) ? LONGEST_COSTLY_SIDE : LONGEST_SIDE;
     const shrunk = picture.resize(side, side, FIT).keepIccProfile();
