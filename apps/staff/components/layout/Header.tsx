@@ -33,7 +33,7 @@ export function Header({ title, ground = 'gold', context, onBack, action, tabs }
       center={!wide}
       numberOfLines={2}
       color={ground === 'dark' ? 'white' : 'navy'}
-      style={[styles.title, wide && styles.flush, wide && Boolean(tabs) && styles.besideTabs]}
+      style={[styles.title, wide && Boolean(tabs) && styles.besideTabs]}
     >
       {title}
     </Text>
@@ -66,10 +66,8 @@ export function Header({ title, ground = 'gold', context, onBack, action, tabs }
 
 const styles = StyleSheet.create({
   wide: { minHeight: sizes.touch, marginVertical: space.sm },
-  flush: { marginHorizontal: -6 },
   besideTabs: { maxWidth: '35%' },
   end: { minWidth: sizes.touch, minHeight: sizes.touch },
   middle: { flex: 1, alignItems: 'center' },
-  // The accent of a Greek capital hangs to the left of its letter, where a limit on lines would clip it.
-  title: { flexShrink: 1, maxWidth: '100%', paddingHorizontal: 6, pointerEvents: 'none' },
+  title: { flexShrink: 1, maxWidth: '100%', pointerEvents: 'none' },
 });

@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   selected: { backgroundColor: colors.navy, borderColor: colors.navy },
-  // Room for the accent of a Greek capital.
   label: { flexShrink: 1, paddingHorizontal: 2 },
   strip: { flexGrow: 0, flexShrink: 0 },
   line: { gap: 6 },

@@ -1,10 +1,21 @@
-import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 import { DistanceFromTop } from '@/components/layout/AboveKeyboard';
 import { DialogCard, type DialogProps } from './DialogCard';
 import { MOST_GROWTH, TextGrowth } from './text-scale';
 
 const AskHere = createContext<((question: DialogProps | undefined) => void) | null>(null);
+
+const useOpenCount = create(() => 0);
+
+/** Follows a value, but not while an overlay is open. It is for a layout whose change would unmount a dialog with its typing. */
+export function useHeldUnderOverlay<Value>(value: Value): Value {
+  const [held, setHeld] = useState(value);
+  const mayFollow = useOpenCount((count) => count === 0 && held !== value);
+  if (mayFollow) setHeld(value);
+  return held;
+}
 
 interface Props {
   label: string;
@@ -16,6 +27,10 @@ interface Props {
 /** A layer over the whole app, open while it is rendered. A `Question` inside it takes its place until answered. */
 export function Overlay({ label, onClose, transparent, children }: Props) {
   const [question, setQuestion] = useState<DialogProps>();
+  useEffect(() => {
+    useOpenCount.setState((count) => count + 1);
+    return () => useOpenCount.setState((count) => count - 1);
+  }, []);
   return (
     <Modal
       transparent={transparent}

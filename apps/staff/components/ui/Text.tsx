@@ -36,17 +36,28 @@ const inks = StyleSheet.create(
 export function Text({ variant = 'body', color, center, level, style, children, ...rest }: Props) {
   // Not `textTransform`: Greek capitals drop their accents, in a name on an English screen too.
   const shown = variant === 'label' && typeof children === 'string' ? children.toLocaleUpperCase('el') : children;
+  const mayClipAccent = rest.numberOfLines && typeof shown === 'string' && /^[ΆΈΉΊΌΎΏ]/.test(shown);
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <NativeText
       maxFontSizeMultiplier={use(TextGrowth)}
       {...heading}
       {...rest}
-      style={[variants[variant], color && inks[color], center && styles.center, style]}
+      style={[
+        variants[variant],
+        color && inks[color],
+        center && styles.center,
+        Boolean(mayClipAccent) && styles.accented,
+        style,
+      ]}
     >
       {shown}
     </NativeText>
   );
 }
 
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  // The accent of a Greek capital hangs to the left of its letter, where a limit on lines would clip it.
+  accented: { paddingLeft: 4 },
+});

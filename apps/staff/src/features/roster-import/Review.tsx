@@ -71,7 +71,7 @@ export function Review({ frame, source, location, classId, onChangeSource, onSto
     });
 
   const footer = list && (
-    <Column grow gap="sm" style={wide && styles.action}>
+    <Column grow gap="sm">
       {storing.failure}
       <Button
         kind="main"
@@ -143,5 +143,4 @@ export function Review({ frame, source, location, classId, onChangeSource, onSto
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   beside: { alignItems: 'flex-start' },
-  action: { maxWidth: 420, marginLeft: 'auto' },
 });

@@ -16,6 +16,7 @@ import { cardStyle } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { LoadState } from '@/components/ui/Loaded';
+import { useHeldUnderOverlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useT } from '@/src/locales/language';
@@ -155,7 +156,7 @@ export function ChildList() {
   const matched = useMatched();
   const unfolded = useChoices((state) => state.unfolded);
   const folded = useRowIds((row) => !search && !matched && isFolded(row, unfolded));
-  const columns = useRoomy() ? 2 : 1;
+  const columns = useHeldUnderOverlay(useRoomy() ? 2 : 1);
   const listed = useMemo(() => {
     const words = searchable(search ?? '').split(' ');
     const found = (child: RegisterChild) => words.every((word) => searchable(fullName(child)).includes(word));

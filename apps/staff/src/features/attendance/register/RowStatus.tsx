@@ -18,6 +18,9 @@ interface Props {
   showNote: boolean;
 }
 
+/** A care note with more letters gets a line of its own. */
+const SHORT_NOTE = 6;
+
 type Line = [text: string, ink: ColorName];
 
 /** What a present child's row says: where the child is, or the day's times. */
@@ -76,24 +79,22 @@ export function RowStatus({ row, unfinished, future, showNote }: Props) {
   }
 
   const [text, ink] = describe() ?? [];
+  const isShort = (child.careNote?.length ?? 0) <= SHORT_NOTE;
+  const care = child.careNote && (
+    <View style={styles.care}>
+      <Icon icon={alertCircle} size={15} color="bad" />
+      <Text variant="tag" color="bad" numberOfLines={1} style={styles.text}>
+        {child.careNote}
+      </Text>
+    </View>
+  );
   return (
     <>
+      {!isShort && care}
       <View style={styles.line}>
-        {child.careNote && (
-          <View style={styles.care}>
-            <Icon icon={alertCircle} size={15} color="bad" />
-            <Text variant="tag" color="bad" numberOfLines={1} style={styles.text}>
-              {child.careNote}
-            </Text>
-          </View>
-        )}
+        {isShort && care}
         {text && (
-          <Text
-            variant="small"
-            color={ink}
-            numberOfLines={saving || standing?.status === 'present' ? 1 : 2}
-            style={styles.text}
-          >
+          <Text variant="small" color={ink} numberOfLines={standing?.reason && !saving ? 2 : 1} style={styles.text}>
             {text}
           </Text>
         )}
@@ -119,7 +120,7 @@ export function RowStatus({ row, unfinished, future, showNote }: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  care: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '45%' },
+  care: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
   text: { flexShrink: 1 },
   tag: { flexShrink: 0, paddingHorizontal: 6, borderRadius: radii.segment, overflow: 'hidden' },
   pending: { backgroundColor: colors.waitingTint },
