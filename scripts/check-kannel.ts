@@ -7,6 +7,7 @@ import { chatApi } from '@rollbook/core/chat/api';
 import { isUnderWay, MAX_EMERGENCY_LENGTH } from '@rollbook/core/chat/schema';
 import { readConfig } from '../apps/server/src/platform/config';
 import { checkSms } from '../apps/server/src/platform/outbox/sms-kannel';
+import { rollbook } from '../apps/server/testing/command';
 import { daycare } from '../apps/server/testing/daycare';
 import { DOCUMENTED, startKannel, until } from '../apps/server/testing/kannel';
 import { spawnServer } from '../apps/server/testing/process';
@@ -75,6 +76,11 @@ test('without a sender the log says so, and the SMS can be sent again once that 
   const { phone, outcome, resend } = await raise();
   assert.equal(await outcome(), 'failed');
   assert.match(server.output(), /give its sendsms-user a default-sender/);
+  const checked = await rollbook(['check', '--sms-to', phone], {
+    DATA_DIR: join(folder, 'check'),
+    SMS_URL: DOCUMENTED.url,
+  });
+  assert.match(checked.output, /FAILED .*give its sendsms-user a default-sender/);
   await broken.stop();
 
   const mended = await kannelFor(context);
