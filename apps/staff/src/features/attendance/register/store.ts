@@ -95,16 +95,6 @@ export function createRegisterStore(
     return sheetFor(register(), notSaved, chosenDate ?? today, chosenSlotId);
   }
 
-  const listeners = new Set<() => void>();
-  let unfollow: (() => void)[] = [];
-  let told: { register?: RegisterView; sheet?: Sheet } = {};
-  /** Most changes leave the day as it is, and then none of the hundreds of listeners needs to look. */
-  function tellIfChanged() {
-    const before = told;
-    told = { register: register(), sheet: sheet() };
-    if (told.sheet !== before.sheet || told.register !== before.register) listeners.forEach((listener) => listener());
-  }
-
   return {
     ...choices,
     classId,
@@ -113,16 +103,10 @@ export function createRegisterStore(
     views,
     register,
     sheet,
+    /** Calls the listener whenever the sheet may have changed. */
     subscribeToSheet(listener: () => void) {
-      if (listeners.size === 0) {
-        told = {};
-        unfollow = [useEngine.subscribe(tellIfChanged), choices.subscribe(tellIfChanged)];
-      }
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-        if (listeners.size === 0) unfollow.forEach((unsubscribe) => unsubscribe());
-      };
+      const subscriptions = [useEngine.subscribe(listener), choices.subscribe(listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     goTo: (date: LocalDate, chosenSlotId: string | null = null) =>
       choices.setState({ chosenDate: date === today ? null : date, chosenSlotId, unfolded: null, filter: 'all' }),
