@@ -144,7 +144,7 @@ function RollCall({ classes, location, classId, count }: Props) {
           testID={`roll-call-of-${rows.length}`}
           data={lines}
           extraData={ticks}
-          initialNumToRender={20}
+          initialNumToRender={12}
           windowSize={5}
           keyExtractor={(line) => ('row' in line ? line.row.child.id : line.group)}
           contentContainerStyle={[content, styles.list]}
