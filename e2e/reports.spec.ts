@@ -176,7 +176,7 @@ test('Sentry hears where the app failed and nothing about people', async ({ brow
 
     const errors = sentry.events().map(({ exception }) => exception.values[0]);
     expect(errors.map(({ type }) => type).sort()).toEqual(['RangeError', 'TypeError', 'UnhandledRejection']);
-    expect(errors[2].stacktrace.frames.at(-1)).toMatchObject({ filename: expect.stringMatching(/^reports-\w+\.js$/) });
+    expect(errors[2].stacktrace.frames.at(-1)).toMatchObject({ filename: expect.stringMatching(/^index-\w+\.js$/) });
     expect(sentry.events()[2]).toMatchObject({ environment: 'web', release: expect.stringMatching(/^rollbook@\d/) });
     for (const traffic of [sentry.requests, sent]) {
       expect(JSON.stringify(traffic)).not.toMatch(/Anna|Marta|Oaks|fever|token|example|Mozilla|\/sign-in|\/reports/i);
