@@ -79,6 +79,16 @@ test.describe('on a touch screen', () => {
     await button(lowest, 'Absent').tap();
     await expect(button(lowest, 'Save')).toBeInViewport({ ratio: 1 });
   });
+
+  test('a note is saved when the teacher goes on to mark the next child', async ({ page, product }) => {
+    const school = await product.daycare({ children: 2 });
+    const [anna, bence] = school.children;
+    await signIn(page, await school.addTeacher());
+    for (const name of ['Absent', 'Sick']) await button(row(page, anna), name).tap();
+    await field(row(page, anna), 'Note').fill('Fever');
+    await button(row(page, bence), 'Present').tap();
+    await stored(school).toEqual(['absent sick Fever', 'present']);
+  });
 });
 
 test('an absence needs a reason, and approval leaves only a holiday out of the rate', async ({ page, product }) => {

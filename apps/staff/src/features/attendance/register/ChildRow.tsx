@@ -4,8 +4,7 @@ import exitRun from '@iconify-icons/mdi/exit-run';
 import type { Status } from '@rollbook/core/attendance/schema';
 import { fullName } from '@rollbook/core/children/names';
 import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCramped } from '@/components/layout/Flex';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { cardStyle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +13,7 @@ import { useFormats, useT } from '@/src/locales/language';
 import { colors, radii, sizes, space } from '@/src/theme/tokens';
 import { useDrafts } from './drafts';
 import { actOn, needsReason } from './marking';
+import { quickTouch } from './quick-touch';
 import { RowEditor } from './RowEditor';
 import { RowStatus } from './RowStatus';
 import type { Row } from './sheet';
@@ -42,6 +42,7 @@ const Toggle = memo(function Toggle({ childId, rowKey, status, standing, cramped
   const ink = INKS[look];
   return (
     <Touch
+      {...quickTouch}
       selected={look === status}
       onPress={() => actOn(store, childId)?.[status]()}
       style={[styles.toggle, cramped && styles.narrow, styles[look]]}
@@ -86,7 +87,7 @@ export const ChildRow = memo(function ChildRow({ childId }: { childId: string })
   const row = useSheet((state) => state.rows[childId]);
   const draft = useDrafts((state) => row && state.drafts[row.key]);
   const future = useIsFuture();
-  const cramped = useCramped();
+  const cramped = useWindowDimensions().width < sizes.cramped;
   const isLive = useSheet((state) => state.isLive);
   const pickingUp = useChoices((state) => state.filter === 'hereNow');
   const remember = useCallback(
