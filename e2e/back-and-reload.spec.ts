@@ -104,6 +104,8 @@ test('Back leads to the first screen, and Cancel on a form leaves its address in
   await button(page, /event/).first().click();
   await field(page, 'Title').fill('Spring fair');
   await expect(menu(page, 'Events')).toHaveAttribute('aria-pressed', 'true');
+  // The stack hears of typed text two renders later. On a busy machine a script, unlike a person, can be faster.
+  await page.evaluate('new Promise((resolve) => requestIdleCallback(resolve))');
   await page.goBack();
   await button(page, 'Cancel').click();
   await expect(page).toHaveURL('/event/new');
