@@ -4,10 +4,18 @@ import { faults } from '@rollbook/core/shared/faults';
 import { staffFaults, type Assignment, type Member } from '@rollbook/core/staff/schema';
 import { dropLinks } from '#features/accounts/links';
 import { endSessionsOf } from '#features/accounts/sessions';
+import { visibleClasses } from '#features/classes/access';
 import { touchClasses } from '#features/classes/versions';
 import { endLinksMadeBy } from '#features/contacts/links';
 import type { WriteScope } from '#platform/database/scope';
 import type { Staff } from '#platform/http/callers';
+
+declare module '#platform/database/changes' {
+  interface Changes {
+    /** A member who stays on the staff can no longer see these classes. */
+    classesWithdrawn: { memberId: string; classIds: string[] };
+  }
+}
 
 const managers = (db: WriteScope) =>
   db.from('members').select('id').where('role', '=', 'manager').where('status', '=', 'active');
@@ -70,7 +78,13 @@ export async function addMember(
 
 export async function updateMember(db: WriteScope, member: Member, changes: Partial<Assignment>) {
   if (changes.role === 'teacher') await stepDown(db, member);
+  const visibleAs = async (role: Member['role']) =>
+    (await visibleClasses(db, { role, memberId: member.id }).select('classes.id').execute()).map(({ id }) => id);
+  const before = await visibleAs(member.role);
   await assign(db, member.id, { ...member, ...changes });
+  const after = new Set(await visibleAs(changes.role ?? member.role));
+  const classIds = before.filter((id) => !after.has(id));
+  if (classIds.length > 0) await db.announce('classesWithdrawn', { memberId: member.id, classIds });
 }
 
 /** The row stays, as the author of the member's marks. Ending the sessions also makes the member's devices wipe their copies. */

@@ -6,12 +6,13 @@ import type { Feature } from '#platform/feature';
 import { route } from '#platform/http/route';
 import { startLesson } from './live';
 import { listSlots, listTeachers } from './queries';
-import { addSlot, changeSlot, checkTimetablesOf, removeSlot } from './service';
+import { addSlot, changeSlot, checkTimetablesOf, releaseTeacher, removeSlot } from './service';
 
 export const timetable: Feature = {
   erasure: { texts: [{ ...BY_CLASS, table: 'slots', text: ['subject'] }] },
   on: () => ({
     classPlaced: (db, { classId, now }) => checkTimetablesOf(db, [classId], now),
+    classesWithdrawn: (db, { memberId, classIds }) => releaseTeacher(db, memberId, classIds),
     async timeZoneChanged(db, { locationId, now }) {
       const classes = await db.from('classes').select('id').where('locationId', '=', locationId).execute();
       await checkTimetablesOf(

@@ -155,3 +155,18 @@ export async function removeSlot(db: WriteScope, caller: Staff, id: string, now:
   await retireSlot(db, slot.id, group.today);
   await touchClasses(db, [group.id]);
 }
+
+/** The lessons stay on the timetable, and wait for another teacher. */
+export async function releaseTeacher(db: WriteScope, memberId: string, classIds: string[]) {
+  const released = await db
+    .update('slots')
+    .set({ teacherId: null })
+    .where((eb) => eb.and({ teacherId: memberId, removed: 0 as const }))
+    .where('classId', 'in', classIds)
+    .returning('classId')
+    .execute();
+  await touchClasses(
+    db,
+    released.map(({ classId }) => classId),
+  );
+}

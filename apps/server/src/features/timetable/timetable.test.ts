@@ -318,3 +318,17 @@ it('shows each past week with the timetable that it had', async () => {
   expect(await list({ from: march(1), to: march(2) })).toMatchObject([{ id: music.id, startTime: '09:00' }]);
   expect(await list()).toMatchObject([{ subject: 'Art', weekday: 2 }]);
 });
+
+it('frees the lessons of a class that is taken from their teacher, on the register too', async () => {
+  const { add, list, teach, addClass, register, bees, teacher } = await school();
+  const [owls, foxes] = [await addClass('Owls'), await addClass('Foxes')];
+  await teach([bees.id, owls.id]);
+  await add('09:00', '10:00');
+  await add('11:00', '12:00', { classId: owls.id });
+  const { version } = await register();
+
+  await teach([owls.id, foxes.id]);
+  expect(await list()).toMatchObject([{ teacherId: null, teacherName: null }, { teacherId: teacher.memberId }]);
+  expect(await register()).toMatchObject({ version: version + 1, slots: [{ teacherName: null }] });
+  expect(await add('09:00', '10:00', { classId: foxes.id })).toMatchObject({ teacherId: teacher.memberId });
+});
