@@ -105,10 +105,7 @@ function RollCall({ classes, location, classId, count }: Props) {
             <Text color="navy">{t('lastSync', { time: timeOf(syncedAt, stale ? 'dateTime' : 'time') })}</Text>
             <SyncPill />
           </Row>
-          <Text variant="small">
-            {times.length > 0 && `${t('startedAt', { time: timeOf(Math.min(...times)) })} · `}
-            {t('ticksOnly')}
-          </Text>
+          <Text variant="small">{t('ticksOnly')}</Text>
         </Card>
       )}
     </Column>
@@ -124,7 +121,12 @@ function RollCall({ classes, location, classId, count }: Props) {
         complete={missing.length === 0}
       />
       {times.length > 0 && (
-        <Button kind="secondary" label={t('clear')} onPress={() => void startAgain()} style={styles.clear} />
+        <Column gap="xs">
+          <Button kind="secondary" label={t('clear')} onPress={() => void startAgain()} style={styles.clear} />
+          <Text variant="small" center>
+            {t('startedAt', { time: timeOf(Math.min(...times)) })}
+          </Text>
+        </Column>
       )}
     </>
   );
