@@ -9,6 +9,7 @@ export const quickTouch: ViewProps = {
     if (event.nativeEvent.pointerType === 'touch') event.preventDefault();
   },
   onPointerUp({ nativeEvent }) {
-    if (nativeEvent.pointerType === 'touch') (document.activeElement as HTMLElement | null)?.blur();
+    const focused = document.activeElement as HTMLElement | null;
+    if (nativeEvent.pointerType === 'touch' && focused !== document.body) focused?.blur();
   },
 };

@@ -36,7 +36,8 @@ function share<Item>(previous: Item[] | undefined, next: Item[], keyOf: (item: I
   let known: Map<string, Item> | undefined;
   const shared = next.map((item, index) => {
     if (previous[index] === item) return item;
-    known ??= new Map(previous.map((each) => [keyOf(each), each]));
+    // A tap leaves all but one of thousands of marks in their places, and those need no key.
+    known ??= new Map(previous.filter((each, place) => each !== next[place]).map((each) => [keyOf(each), each]));
     const old = known.get(keyOf(item));
     return old && (old === item || JSON.stringify(old) === JSON.stringify(item)) ? old : item;
   });
