@@ -57,24 +57,24 @@ it("refuses a slot that overlaps its teacher's, and nothing else", async () => {
 });
 
 it('compares locations by their clocks, names no class that the caller may not see, and skips archived ones', async () => {
-  const { add, attempt, slot, list, manager, teacher, addClass, location, teach, bees } = await school();
+  const { add, attempt, slot, list, manager, addTeacher, addClass, location, teach, bees } = await school();
+  const colleague = await addTeacher([bees.id]);
   const athens = await manager.call(institutionApi.addLocation, {
     body: { name: 'Plaka', timeZone: 'Europe/Athens', openWeekdays: [1] },
   });
   const owls = await addClass('Owls', athens.id);
   await teach([bees.id, owls.id]);
   await add('09:00', '10:00', { classId: owls.id, subject: 'Speech therapy' });
-  await teach([bees.id]);
   await add('09:00', '10:00');
   expect((await attempt('08:00', '08:30')).body.message).toContain('Owls, 09:00–10:00 (Europe/Athens)');
-  expect((await teacher.attempt(timetableApi.create, slot('08:00', '08:30'))).body).toEqual({
+  expect((await colleague.attempt(timetableApi.create, slot('08:00', '08:30'))).body).toEqual({
     code: 'slotOverlapsElsewhere',
     message: 'This overlaps a lesson that the teacher has in another class',
   });
   const subjects = async (...args) => (await list(...args)).map((each) => each.subject);
   expect(await subjects({ locationId: athens.id })).toEqual(['Speech therapy']);
   expect(await subjects({ locationId: location.id })).toEqual(['Music']);
-  expect(await subjects({}, teacher)).toEqual(['Music']);
+  expect(await subjects({}, colleague)).toEqual(['Music']);
 
   await manager.call(classesApi.update, { params: owls, body: { archived: true } });
   await add('08:00', '08:30');
