@@ -21,7 +21,7 @@ if (serverUrl && !/^(https:\/\/[^/]+|http:\/\/localhost(:\d+)?)\/?$/.test(server
 const config: ExpoConfig = {
   name: 'Rollbook',
   slug: 'rollbook',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'rollbook',
   icon: './assets/icon.png',
   newArchEnabled: true,
