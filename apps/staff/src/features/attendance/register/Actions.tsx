@@ -12,6 +12,7 @@ import { sizes, space } from '@/src/theme/tokens';
 import { useDrafts } from './drafts';
 import { markRestPresent, needsReason, restOf, undoFill } from './marking';
 import { useChoices, useRegisterStore, useRowIds, useSheet } from './store';
+import { totalsOf } from './totals';
 import { useNeighbours } from './useNeighbours';
 
 /** The one thing to do next: "Mark the rest present" with its Undo, then the pick-up list, and there the hand-over. */
@@ -25,9 +26,9 @@ export function MainAction() {
   const rest = useSheet(({ rows }) => restOf(rows, drafts).length);
   const unfinished = useRowIds((row) => needsReason(row, drafts[row.key]));
   const filled = useRowIds((row) => row.mark?.fillId === fill?.id && fill !== null).length;
-  const waiting = useSheet(({ isLive, hereNow }) => (isLive ? hereNow : 0));
+  const waiting = useSheet(({ isLive, rows }) => (isLive ? totalsOf(rows).hereNow : 0));
   const isEmpty = useSheet(({ children, date, today }) => children.length === 0 || date > today);
-  const isDone = useSheet(({ tally }) => tally.notMarked === 0);
+  const isDone = useSheet(({ rows }) => totalsOf(rows).notMarked === 0);
   const mayHandOver = useNeighbours().length > 0;
   const [first] = unfinished;
 

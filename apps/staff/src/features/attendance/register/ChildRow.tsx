@@ -37,7 +37,7 @@ const Toggle = memo(function Toggle({ childId, rowKey, status, standing, cramped
   const word = useT('attendanceWords');
   const look = useChoices(({ tapped }) => {
     if (standing === 'unfinished') return status === 'absent' ? standing : 'idle';
-    return ((tapped?.key === rowKey && tapped.status) || standing) === status ? status : 'idle';
+    return ((tapped?.key === rowKey && tapped.value.status) || standing) === status ? status : 'idle';
   });
   const ink = INKS[look];
   return (

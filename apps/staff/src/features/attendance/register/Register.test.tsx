@@ -267,6 +267,21 @@ it('says that a day is not on the device, rather than show it as unmarked', asyn
   expect(names()).toEqual([]);
 });
 
+it('counts a tap before it is on disk, and takes it back out if the device is full', async () => {
+  await open();
+  let fail;
+  const full = new Promise<void>((_, reject) => (fail = reject));
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const working = setItem.getMockImplementation();
+  setItem.mockImplementation(() => full);
+  await tap(ANNA, 'Present');
+  expect(screen.getByLabelText('Totals')).toHaveTextContent(/^1 here now0 went home0 absent2 not marked/);
+  expect(screen.queryByText('Pending')).toBeNull();
+  await act(async () => fail(new Error('full')));
+  await waitFor(() => expect(screen.getByLabelText('Totals')).toHaveTextContent(/^0 here now.*3 not marked/));
+  setItem.mockImplementation(working);
+});
+
 it('counts in Czech, with no gender', async () => {
   await open();
   await act(() => setLanguage('cs'));

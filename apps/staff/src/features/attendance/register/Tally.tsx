@@ -6,12 +6,13 @@ import { Touch } from '@/components/ui/Touch';
 import { useFormats, useT } from '@/src/locales/language';
 import { radii, sizes, space, type ColorName } from '@/src/theme/tokens';
 import type { Sheet } from './sheet';
-import { useChoices, useRegisterStore, useSheet, type Filter } from './store';
+import { useChoices, useRegisterStore, useSheet, useTotals, type Filter } from './store';
+import type { Totals } from './totals';
 
 interface FigureProps {
   of: Exclude<Filter, 'all'>;
   label: 'hereNow' | 'wentHome' | 'present' | 'absent' | 'notMarked' | 'expectedCount';
-  count: (sheet: Sheet) => number;
+  count: (totals: Totals, sheet: Sheet) => number;
   ink: ColorName;
 }
 
@@ -19,7 +20,7 @@ interface FigureProps {
 const Figure = memo(function Figure({ of, label, count: countOf, ink }: FigureProps) {
   const t = useT('register');
   const store = useRegisterStore();
-  const count = useSheet((sheet) => (sheet.loaded ? countOf(sheet) : null));
+  const count = useTotals((totals, sheet) => (sheet.loaded ? countOf(totals, sheet) : null));
   const selected = useChoices((state) => state.filter === of);
   const color = selected ? 'brightGold' : ink;
   return (
@@ -40,16 +41,16 @@ const Figure = memo(function Figure({ of, label, count: countOf, ink }: FigurePr
 });
 
 const FIGURES = {
-  hereNow: { of: 'hereNow', label: 'hereNow', ink: 'good', count: (sheet) => sheet.hereNow },
-  wentHome: { of: 'wentHome', label: 'wentHome', ink: 'secondary', count: ({ tally }) => tally.wentHome },
-  present: { of: 'present', label: 'present', ink: 'good', count: ({ tally }) => tally.present },
-  absent: { of: 'absent', label: 'absent', ink: 'bad', count: ({ tally }) => tally.absent },
-  notMarked: { of: 'notMarked', label: 'notMarked', ink: 'waiting', count: ({ tally }) => tally.notMarked },
+  hereNow: { of: 'hereNow', label: 'hereNow', ink: 'good', count: (totals) => totals.hereNow },
+  wentHome: { of: 'wentHome', label: 'wentHome', ink: 'secondary', count: (totals) => totals.wentHome },
+  present: { of: 'present', label: 'present', ink: 'good', count: (totals) => totals.present },
+  absent: { of: 'absent', label: 'absent', ink: 'bad', count: (totals) => totals.absent },
+  notMarked: { of: 'notMarked', label: 'notMarked', ink: 'waiting', count: (totals) => totals.notMarked },
   expected: {
     of: 'notMarked',
     label: 'expectedCount',
     ink: 'navy',
-    count: ({ closed, tally }) => (closed ? 0 : tally.notMarked),
+    count: (totals, { closed }) => (closed ? 0 : totals.notMarked),
   },
 } satisfies Record<string, FigureProps>;
 
@@ -62,7 +63,7 @@ const SHOWN = {
 function Rate() {
   const t = useT('register');
   const formats = useFormats();
-  const rate = useSheet(({ tally }) => tally.rate);
+  const rate = useTotals((totals) => totals.rate);
   return (
     <View style={styles.figure}>
       <Text variant="small" color="navy" center>

@@ -47,7 +47,7 @@ export function actOn(store: RegisterStore, childId: string) {
     const hesitated = value.status === 'absent' && draft?.absent && draft.base !== undefined;
     const base = (hesitated ? draft.base : mark?.stamp) ?? null;
     const marks = [{ childId, ...value, base, noteOnly, seenRequestId: request?.id ?? null }];
-    const tapped = { key, status: value.status };
+    const tapped = { key, value };
     const losesNote = mark?.status === 'absent' && mark.note && value.status !== 'absent';
     store.setState({ tapped, replaced: losesNote ? { childId, key, value: valueOf(mark) } : null });
     void submit({ kind: 'mark', ...day, marks }).then((editId) => {

@@ -1,7 +1,6 @@
 import { isOpen } from '@rollbook/core/attendance/records';
-import { dayList, guestList, tallyOf, type DayRow, type Tally } from '@rollbook/core/attendance/register/day-list';
+import { dayList, guestList, type DayRow } from '@rollbook/core/attendance/register/day-list';
 import type { Register, RegisterChild, RegisterSlot } from '@rollbook/core/attendance/schema';
-import { isHereNow } from '@rollbook/core/attendance/visits';
 import { unique } from '@rollbook/core/shared/collections';
 import { isWithin, weekdayOf, type LocalDate } from '@rollbook/core/shared/dates';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -32,13 +31,10 @@ export interface Sheet {
   formerSlots: Register['formerSlots'];
   /** The whole day of today, on which children come and go. */
   isLive: boolean;
-  /** The children whom this class has in its care at the moment. */
-  hereNow: number;
   /** Null on an open day. A weekday that is never open has no name. */
   closed: { name: string | undefined } | null;
   children: RegisterChild[];
   rows: Record<string, Row>;
-  tally: Tally;
   /** What the request cards show: the requests, and the ids of those whose decision is unsent. */
   requests: { all: Register['requests']; pending: string[] };
 }
@@ -98,12 +94,10 @@ export function sheetOf(register: RegisterView | undefined, setting: SheetSettin
     formerSlotIds,
     formerSlots: register?.formerSlots ?? [],
     isLive,
-    hereNow: rows.filter((row) => isHereNow(row.mark) && !row.awayWith).length,
     rows: Object.fromEntries(rows.map((row) => [row.child.id, row])),
     loaded: register !== undefined,
     closed: register && !isOpen(register, date) ? { name: closure?.name } : null,
     children: rows.map((row) => row.child),
-    tally: tallyOf(list),
     requests: { all: requests, pending: requests.map(({ id }) => id).filter((id) => register?.pending.has(id)) },
   });
 }

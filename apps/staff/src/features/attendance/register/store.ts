@@ -1,4 +1,4 @@
-import type { MarkValue, Reason, RegisterChild, Status } from '@rollbook/core/attendance/schema';
+import type { MarkValue, Reason, RegisterChild } from '@rollbook/core/attendance/schema';
 import { isHereNow } from '@rollbook/core/attendance/visits';
 import { namesakesIn, sortedByName } from '@rollbook/core/children/names';
 import type { LocalDate } from '@rollbook/core/shared/dates';
@@ -13,6 +13,7 @@ import type { NotSaved } from '../sync/engine/notices';
 import type { RegisterView } from '../sync/engine/view';
 import { useEngine } from '../sync/store';
 import { sheetOf, type Row, type Sheet } from './sheet';
+import { totalsOf, type Tapped, type Totals } from './totals';
 
 export const FILTERS = ['all', 'hereNow', 'wentHome', 'present', 'absent', 'notMarked'] as const;
 export type Filter = (typeof FILTERS)[number];
@@ -33,8 +34,7 @@ interface Choices {
   filter: Filter;
   /** The row to scroll into view. It is a new object at each call. */
   revealed: { childId: string } | null;
-  /** The last mark tapped, until it is on disk. Its button answers at once; "Pending" waits for the disk. */
-  tapped: { key: string; status: Status | null } | null;
+  tapped: Tapped | null;
   /** The fill that Undo takes back. */
   fill: { id: string; date: LocalDate; slotId: string | null } | null;
   /** The absence that the last tap replaced, while Undo is on offer. */
@@ -88,6 +88,7 @@ export function createRegisterStore(
       return (last = sheetOf(register, setting, last));
     },
   );
+  const totalsFor = memoizeOne(totalsOf);
   const register = () => registerIn(useEngine.getState().snapshot, choices.getState().chosenDate ?? today);
   function sheet() {
     const { chosenDate, chosenSlotId } = choices.getState();
@@ -103,6 +104,7 @@ export function createRegisterStore(
     views,
     register,
     sheet,
+    totals: () => totalsFor(sheet().rows, choices.getState().tapped),
     /** Calls the listener whenever the sheet may have changed. */
     subscribeToSheet(listener: () => void) {
       const subscriptions = [useEngine.subscribe(listener), choices.subscribe(listener)];
@@ -129,6 +131,11 @@ export function useRegisterStore(): RegisterStore {
 export function useSheet<Slice>(select: (sheet: Sheet) => Slice): Slice {
   const store = useRegisterStore();
   return useSyncExternalStore(store.subscribeToSheet, () => select(store.sheet()));
+}
+
+export function useTotals<Slice>(select: (totals: Totals, sheet: Sheet) => Slice): Slice {
+  const store = useRegisterStore();
+  return useSheet((sheet) => select(store.totals(), sheet));
 }
 
 export const useChoices = <Slice>(select: (choices: Choices) => Slice): Slice => useStore(useRegisterStore(), select);
