@@ -72,7 +72,6 @@ export async function countUnreadThreads(db: Scope, who: Participant, now: Date,
   const { count } = await threads
     .clearSelect()
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('lastMessageId', '>', 0)
     .where(isUnread(who))
     .executeTakeFirstOrThrow();
   return count;
