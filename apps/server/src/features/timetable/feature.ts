@@ -1,5 +1,6 @@
 import { timetableApi } from '@rollbook/core/timetable/api';
 import { requireClass } from '#features/classes/access';
+import { classIdsAt } from '#features/classes/queries';
 import { requireLocation } from '#features/institution/queries';
 import { BY_CLASS } from '#platform/erasure';
 import type { Feature } from '#platform/feature';
@@ -13,14 +14,7 @@ export const timetable: Feature = {
   on: () => ({
     classPlaced: (db, { classId, now }) => checkTimetablesOf(db, [classId], now),
     classesWithdrawn: (db, { memberId, classIds }) => releaseTeacher(db, memberId, classIds),
-    async timeZoneChanged(db, { locationId, now }) {
-      const classes = await db.from('classes').select('id').where('locationId', '=', locationId).execute();
-      await checkTimetablesOf(
-        db,
-        classes.map(({ id }) => id),
-        now,
-      );
-    },
+    timeZoneChanged: async (db, { locationId, now }) => checkTimetablesOf(db, await classIdsAt(db, locationId), now),
   }),
   routes: [
     route(timetableApi.list, async ({ db, caller, query, now }) => {
