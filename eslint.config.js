@@ -88,6 +88,10 @@ export default defineConfig(
             'JSXAttribute[name.name=/^(label|title|text|detail|hint|placeholder|aria-label)$/] > Literal[value=/[a-z]{2}/]',
           message: 'Texts come from the catalogues in core.',
         },
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'A phone draws a string only inside Text, even a space.',
+        },
       ],
     },
   },

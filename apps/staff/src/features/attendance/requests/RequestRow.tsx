@@ -62,7 +62,6 @@ export function RequestRow({ listed: { request, childName, pending }, more, onRe
         </Touch>
         {request.approval === 'requested' ? (
           <Row gap="xs" style={styles.buttons}>
-            {' '}
             <Button label={t('approve')} onPress={() => run(() => decide(request, 'approved'))} style={styles.button} />
             <Button kind="danger" label={t('reject')} onPress={onReject} style={styles.button} />
           </Row>
