@@ -117,15 +117,20 @@ it.runIf(process.env.TEST_DATABASE_URL)("sends each parent's daily mail once fro
   onTestFinished(() => second.close().then(first.close).then(smtp.stop));
   const onBoth = (job) => Promise.all([first, second, first, second].map((server) => server.runJob(job)));
   const { manager, bees, children } = await first.daycare({ children: 12 });
+  async function deliverAll() {
+    await onBoth('mail');
+    const outbox = first.app.database.unscoped.selectFrom('outbox').select('status');
+    await expect.poll(() => outbox.where('status', '<>', 'sent').execute()).toEqual([]);
+  }
+  // An invitation that is under way when the clock is set forward would lose its claim, and go twice.
+  await deliverAll();
 
   for (const [index, day] of ['2027-03-01', '2027-03-02'].entries()) {
     first.setNow(`${day}T09:00:00Z`);
     await manager.call(postsApi.create, { body: { classId: bees.id, type: 'text', body: 'News' } });
     for (const server of [first, second]) server.setNow(`${day}T16:05:00Z`);
     await onBoth('dailyMail');
-    await onBoth('mail');
-    const outbox = first.app.database.unscoped.selectFrom('outbox').select('status');
-    await expect.poll(() => outbox.where('status', '<>', 'sent').execute()).toEqual([]);
+    await deliverAll();
     // Each parent's first mail is the invitation.
     expect(children.map(({ parents }) => smtp.mailsTo(parents[0].email).length)).toEqual(children.map(() => index + 2));
   }
